@@ -1,0 +1,846 @@
+openapi: 3.0.3
+info:
+  title: Dogear API
+  version: 0.1.0
+  description: |
+    Every record belongs to the signed-in user; another user's id is `not_found`.
+    Clients choose record ids. A create that is sent again returns the stored record unchanged.
+    A write to a deleted record, or under a deleted parent, is `record_deleted`.
+    Text is NFC, and offsets into it count UTF-16 code units.
+
+    `GET /live` upgrades to a WebSocket. The client's first message is `{"token": "..."}`.
+    The server then sends `{"type": "changed"}` once, and again whenever `/changes` has more.
+security:
+  - bearerAuth: []
+
+paths:
+  /health/live:
+    get:
+      operationId: getLiveness
+      tags: [health]
+      security: []
+      responses:
+        '204': { description: The process is running. }
+        default: { $ref: '#/components/responses/Error' }
+  /health/ready:
+    get:
+      operationId: getReadiness
+      tags: [health]
+      security: []
+      responses:
+        '204': { description: 'PostgreSQL, Redis and the object store answer.' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/email/request:
+    post:
+      operationId: requestEmailCode
+      tags: [account]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: { type: string, maxLength: 320 }
+      responses:
+        '204': { description: The code was sent. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/email/verify:
+    post:
+      operationId: verifyEmailCode
+      tags: [account]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, code, ageConfirmed]
+              properties:
+                email: { type: string, maxLength: 320 }
+                code: { type: string, maxLength: 32 }
+                ageConfirmed: { type: boolean }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/google:
+    post:
+      operationId: signInWithGoogle
+      tags: [account]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [idToken, ageConfirmed]
+              properties:
+                idToken: { type: string, maxLength: 8192 }
+                ageConfirmed: { type: boolean }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/session:
+    delete:
+      operationId: signOut
+      tags: [account]
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /changes:
+    get:
+      operationId: listChanges
+      tags: [changefeed]
+      parameters:
+        - name: cursor
+          in: query
+          required: true
+          description: The `cursor` of the previous response; 0 for everything.
+          schema: { type: integer, format: int64, minimum: 0 }
+      responses:
+        '200':
+          description: The records that changed after the cursor, each in its current state.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChangeSet' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /books/lookup:
+    get:
+      operationId: lookUpBook
+      tags: [library]
+      parameters:
+        - name: isbn
+          in: query
+          required: true
+          description: As printed or typed.
+          schema: { type: string, maxLength: 64 }
+      responses:
+        '200':
+          description: The catalogue entry.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CatalogEntry' }
+        default: { $ref: '#/components/responses/Error' }
+  /covers/{isbn}:
+    get:
+      operationId: getCover
+      tags: [library]
+      parameters:
+        - name: isbn
+          in: path
+          required: true
+          schema: { type: string, pattern: '^[0-9]{13}$' }
+      responses:
+        '200': { $ref: '#/components/responses/Image' }
+        default: { $ref: '#/components/responses/Error' }
+  /books/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: createBook
+      tags: [library]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewBook' }
+      responses:
+        '200': { $ref: '#/components/responses/Book' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateBook
+      tags: [library]
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BookUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/Book' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteBook
+      tags: [library]
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Error' }
+  /chapters/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: createChapter
+      tags: [library]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewChapter' }
+      responses:
+        '200': { $ref: '#/components/responses/Chapter' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateChapter
+      tags: [library]
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChapterUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/Chapter' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteChapter
+      tags: [library]
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Error' }
+  /word-corrections/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: createWordCorrection
+      tags: [library]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewWordCorrection' }
+      responses:
+        '200':
+          description: The stored correction.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WordCorrection' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteWordCorrection
+      tags: [library]
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /pages:
+    post:
+      operationId: uploadPage
+      tags: [page]
+      description: Creates a page from a photo and queues its extraction. The fields precede the file.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [id, chapterId, importId, sortOrder, file]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                chapterId: { $ref: '#/components/schemas/Id' }
+                importId: { $ref: '#/components/schemas/Id' }
+                sortOrder: { $ref: '#/components/schemas/SortOrder' }
+                file: { type: string, format: binary }
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+        default: { $ref: '#/components/responses/Error' }
+  /pages/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    patch:
+      operationId: updatePage
+      tags: [page]
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PageUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deletePage
+      tags: [page]
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Error' }
+  /pages/{id}/text:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: savePageText
+      tags: [page]
+      description: |
+        Stores the text and its approval as one write. A stale `baseRevision` is
+        `revision_conflict` unless the text equals the stored text.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PageTextWrite' }
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+        default: { $ref: '#/components/responses/Error' }
+  /pages/{id}/ocr:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: rerunPageOcr
+      tags: [page]
+      description: Reads the page's image again. Also retries a failed page.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [extractionId]
+              properties:
+                extractionId: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+        default: { $ref: '#/components/responses/Error' }
+  /pages/{id}/image:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: retakePage
+      tags: [page]
+      description: Queues an extraction of a new photo of the page. The fields precede the file.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [extractionId, file]
+              properties:
+                extractionId: { $ref: '#/components/schemas/Id' }
+                file: { type: string, format: binary }
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+        default: { $ref: '#/components/responses/Error' }
+  /extractions/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    get:
+      operationId: getExtraction
+      tags: [page]
+      responses:
+        '200':
+          description: A complete extraction, which never changes. Any other is `not_found`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Extraction' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /imports:
+    post:
+      operationId: uploadPdf
+      tags: [pdfimport]
+      description: Keeps a PDF for at most 24 hours, until its range is confirmed. The fields precede the file.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [id, chapterId, fileName, file]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                chapterId: { $ref: '#/components/schemas/Id' }
+                fileName: { type: string, maxLength: 255 }
+                file: { type: string, format: binary }
+      responses:
+        '204': { description: The file is stored. It may still need a password. }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    delete:
+      operationId: deletePdfImport
+      tags: [pdfimport]
+      description: Discards a PDF whose range was not confirmed.
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}/outline:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: getPdfOutline
+      tags: [pdfimport]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                password: { $ref: '#/components/schemas/PdfPassword' }
+      responses:
+        '200':
+          description: The PDF's pages.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PdfOutline' }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}/previews:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: renderPdfPreviews
+      tags: [pdfimport]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [pageIndexes]
+              properties:
+                password: { $ref: '#/components/schemas/PdfPassword' }
+                pageIndexes:
+                  type: array
+                  minItems: 1
+                  maxItems: 12
+                  items: { type: integer, minimum: 0 }
+      responses:
+        '200':
+          description: A small picture of each requested page.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: '#/components/schemas/PdfPreview' }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}/pages:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: confirmPdfRange
+      tags: [pdfimport]
+      description: Creates up to 50 pages and queues their extraction. Sent again, it changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PdfRange' }
+      responses:
+        '204': { description: The pages are in the change feed. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /media/{key}:
+    get:
+      operationId: getMedia
+      tags: [media]
+      parameters:
+        - name: key
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/MediaKey' }
+      responses:
+        '200': { $ref: '#/components/responses/Image' }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    RecordId:
+      name: id
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: A write with a key that was already applied changes nothing and returns the current record.
+      schema: { $ref: '#/components/schemas/Id' }
+
+  responses:
+    Error:
+      description: A refusal or a failure.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    Deleted:
+      description: The record is deleted, with everything under it.
+    Image:
+      description: An image that never changes.
+      content:
+        image/jpeg:
+          schema: { type: string, format: binary }
+    Session:
+      description: A new session.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Session' }
+    Book:
+      description: The stored book.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Book' }
+    Chapter:
+      description: The stored chapter.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Chapter' }
+    Page:
+      description: The stored page.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Page' }
+
+  schemas:
+    Id: { type: string, format: uuid }
+    Timestamp: { type: string, format: date-time }
+    ChangeSequence:
+      type: integer
+      format: int64
+      description: The position of the record's last change in its user's change feed.
+    SortOrder: { type: integer, minimum: 0, maximum: 1000000 }
+    MediaKey:
+      type: string
+      maxLength: 80
+      description: One path segment. The file behind a key never changes.
+
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string, description: For developers; never shown to a learner. }
+    ErrorCode:
+      type: string
+      enum:
+        - invalid_request
+        - unauthorized
+        - account_deleted
+        - not_found
+        - record_deleted
+        - revision_conflict
+        - request_too_large
+        - rate_limited
+        - service_unavailable
+        - internal_error
+        - age_not_confirmed
+        - email_invalid
+        - email_code_invalid
+        - email_code_limit_reached
+        - email_not_sent
+        - google_token_invalid
+        - isbn_invalid
+        - isbn_check_digit_invalid
+        - image_too_large
+        - image_type_unsupported
+        - image_corrupt
+        - import_image_limit_reached
+        - daily_page_limit_reached
+        - page_text_too_long
+        - page_move_after_approval
+        - pdf_too_large
+        - pdf_type_unsupported
+        - pdf_corrupt
+        - pdf_password_required
+        - pdf_password_incorrect
+        - pdf_range_invalid
+        - extraction_failed
+
+    User:
+      type: object
+      required: [id, email, displayName, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        email: { type: string }
+        displayName: { type: string }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+
+    RecordType:
+      type: string
+      description: The name of the record's list in a ChangeSet.
+      enum:
+        - books
+        - chapters
+        - wordCorrections
+        - pages
+    Deletion:
+      type: object
+      description: The root of a deletion. Devices delete its descendants themselves.
+      required: [recordType, id]
+      properties:
+        recordType: { $ref: '#/components/schemas/RecordType' }
+        id: { $ref: '#/components/schemas/Id' }
+    ChangeSet:
+      type: object
+      description: A list with no changes may be absent.
+      required: [cursor, hasMore]
+      properties:
+        cursor: { $ref: '#/components/schemas/ChangeSequence' }
+        hasMore: { type: boolean }
+        deletions: { type: array, items: { $ref: '#/components/schemas/Deletion' } }
+        books: { type: array, items: { $ref: '#/components/schemas/Book' } }
+        chapters: { type: array, items: { $ref: '#/components/schemas/Chapter' } }
+        wordCorrections: { type: array, items: { $ref: '#/components/schemas/WordCorrection' } }
+        pages: { type: array, items: { $ref: '#/components/schemas/Page' } }
+
+    BookTitle: { type: string, minLength: 1, maxLength: 200 }
+    BookAuthor: { type: string, maxLength: 200 }
+    CoverUrl:
+      type: string
+      description: A path on this server, such as `/covers/9780000000002`.
+    CatalogEntry:
+      type: object
+      required: [isbn, title]
+      properties:
+        isbn: { type: string, description: The 13-digit form. }
+        title: { $ref: '#/components/schemas/BookTitle' }
+        author: { $ref: '#/components/schemas/BookAuthor' }
+        coverUrl: { $ref: '#/components/schemas/CoverUrl' }
+    NewBook:
+      type: object
+      description: The server sets the book's `coverUrl` from its catalogue.
+      required: [title]
+      properties:
+        title: { $ref: '#/components/schemas/BookTitle' }
+        author: { $ref: '#/components/schemas/BookAuthor' }
+        isbn: { type: string, maxLength: 64, description: As printed or typed. }
+    BookUpdate:
+      type: object
+      properties:
+        title: { $ref: '#/components/schemas/BookTitle' }
+        author: { $ref: '#/components/schemas/BookAuthor' }
+    Book:
+      type: object
+      required: [id, title, createdAt, changeSequence]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/BookTitle' }
+        author: { $ref: '#/components/schemas/BookAuthor' }
+        isbn: { type: string }
+        coverUrl: { $ref: '#/components/schemas/CoverUrl' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+
+    ChapterTitle: { type: string, minLength: 1, maxLength: 120 }
+    NewChapter:
+      type: object
+      required: [bookId, title, order]
+      properties:
+        bookId: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/ChapterTitle' }
+        order: { $ref: '#/components/schemas/SortOrder' }
+    ChapterUpdate:
+      type: object
+      properties:
+        title: { $ref: '#/components/schemas/ChapterTitle' }
+        order: { $ref: '#/components/schemas/SortOrder' }
+    Chapter:
+      type: object
+      required: [id, bookId, title, order, changeSequence]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        bookId: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/ChapterTitle' }
+        order: { $ref: '#/components/schemas/SortOrder' }
+        changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+
+    WordText: { type: string, minLength: 1, maxLength: 200 }
+    NewWordCorrection:
+      type: object
+      required: [bookId, reading, correction, createdAt]
+      properties:
+        bookId: { $ref: '#/components/schemas/Id' }
+        reading: { $ref: '#/components/schemas/WordText' }
+        correction: { $ref: '#/components/schemas/WordText' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    WordCorrection:
+      type: object
+      description: How the learner settled a word in a book. A kept word has `correction` equal to `reading`.
+      required: [id, bookId, reading, correction, createdAt, changeSequence]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        bookId: { $ref: '#/components/schemas/Id' }
+        reading: { $ref: '#/components/schemas/WordText' }
+        correction: { $ref: '#/components/schemas/WordText' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+
+    PageStatus:
+      type: string
+      description: A page is `uploading` only on the device that holds its photo.
+      enum: [uploading, extracting, needs_review, approved, failed]
+    PageLabel:
+      type: string
+      maxLength: 20
+      description: The printed number or the PDF's label. When empty, the page's position stands for it.
+    PageRotation:
+      type: integer
+      description: Clockwise degrees, applied when the image is displayed.
+      minimum: 0
+      maximum: 270
+      multipleOf: 90
+    PageNotice:
+      type: string
+      enum: [blank, blurred, not_english, picture]
+    FlaggedWords:
+      type: array
+      description: The low-confidence words that remain in the text, one entry per occurrence.
+      items: { type: string }
+    ExtractionStatus:
+      type: string
+      enum: [pending, complete, failed]
+    Page:
+      type: object
+      description: |
+        A complete `latestExtractionId` that is neither `extractionId` nor `dismissedExtractionId`
+        is a candidate for the learner to compare and accept.
+      required:
+        - id
+        - chapterId
+        - importId
+        - sortOrder
+        - status
+        - pageLabel
+        - rotation
+        - sourceHash
+        - editedText
+        - revision
+        - hasText
+        - flaggedWords
+        - notices
+        - isTextLayer
+        - wasApproved
+        - latestExtractionId
+        - latestExtractionStatus
+        - updatedAt
+        - changeSequence
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        chapterId: { $ref: '#/components/schemas/Id' }
+        importId: { $ref: '#/components/schemas/Id' }
+        sortOrder: { $ref: '#/components/schemas/SortOrder' }
+        status: { $ref: '#/components/schemas/PageStatus' }
+        pageLabel: { $ref: '#/components/schemas/PageLabel' }
+        pageNumber: { type: integer, description: The value of `pageLabel` when it is an integer. }
+        rotation: { $ref: '#/components/schemas/PageRotation' }
+        fileName: { type: string, description: The PDF's name. Absent for a photo. }
+        sourceHash:
+          type: string
+          description: Equal for two pages from the same photo file, or the same page of the same PDF file.
+        imageKey: { $ref: '#/components/schemas/MediaKey' }
+        thumbKey: { $ref: '#/components/schemas/MediaKey' }
+        editedText: { type: string }
+        revision: { type: integer, description: Incremented whenever `editedText` changes. }
+        hasText: { type: boolean, description: Whether `editedText` holds more than white space. }
+        flaggedWords: { $ref: '#/components/schemas/FlaggedWords' }
+        notices: { type: array, items: { $ref: '#/components/schemas/PageNotice' } }
+        isTextLayer:
+          { type: boolean, description: 'Whether the text came from a PDF, without OCR.' }
+        wasApproved:
+          { type: boolean, description: A page that was ever approved keeps its chapter. }
+        extractionId: { $ref: '#/components/schemas/Id' }
+        latestExtractionId: { $ref: '#/components/schemas/Id' }
+        latestExtractionStatus: { $ref: '#/components/schemas/ExtractionStatus' }
+        dismissedExtractionId: { $ref: '#/components/schemas/Id' }
+        failureCode: { $ref: '#/components/schemas/ErrorCode' }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+        changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+    PageUpdate:
+      type: object
+      properties:
+        chapterId: { $ref: '#/components/schemas/Id' }
+        sortOrder: { $ref: '#/components/schemas/SortOrder' }
+        pageLabel: { $ref: '#/components/schemas/PageLabel' }
+        rotation: { $ref: '#/components/schemas/PageRotation' }
+        dismissedExtractionId: { $ref: '#/components/schemas/Id' }
+    PageTextWrite:
+      type: object
+      description: |
+        `extractionId` accepts a candidate: the page takes that extraction's image and notices.
+        The text is limited to 50,000 characters.
+      required: [baseRevision, text, approved, flaggedWords]
+      properties:
+        baseRevision: { type: integer, minimum: 0 }
+        text: { type: string }
+        approved: { type: boolean }
+        flaggedWords: { $ref: '#/components/schemas/FlaggedWords' }
+        extractionId: { $ref: '#/components/schemas/Id' }
+
+    Quadrilateral:
+      type: array
+      description: x and y of the top-left, top-right, bottom-right and bottom-left corners, from 0 to 1.
+      minItems: 8
+      maxItems: 8
+      items: { type: number, format: float }
+    ExtractedWord:
+      type: object
+      description: A run of `ocrText` between white space, with its punctuation.
+      required: [start, end, boxes, confidence]
+      properties:
+        start: { type: integer }
+        end: { type: integer }
+        boxes:
+          type: array
+          description: Two for a word that was hyphenated across lines.
+          items: { $ref: '#/components/schemas/Quadrilateral' }
+        confidence: { type: number, format: float }
+        isLowConfidence: { type: boolean }
+        isHeading: { type: boolean }
+        suggestions:
+          type: array
+          description: Replacements for the whole run, likeliest first.
+          maxItems: 3
+          items: { type: string }
+        isSuggestionLikelier:
+          type: boolean
+          description: Whether the first suggestion is likelier than the word as read.
+    LeftOutLine:
+      type: object
+      required: [text, kind, box]
+      properties:
+        text: { type: string }
+        kind:
+          type: string
+          enum: [header, footer, figure_label, facing_page, fragment]
+        box: { $ref: '#/components/schemas/Quadrilateral' }
+    Extraction:
+      type: object
+      required: [id, pageId, imageKey, imageWidth, imageHeight, ocrText, words, leftOutLines]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        pageId: { $ref: '#/components/schemas/Id' }
+        imageKey: { $ref: '#/components/schemas/MediaKey' }
+        imageWidth: { type: integer }
+        imageHeight: { type: integer }
+        ocrText: { type: string, description: A blank line separates paragraphs. }
+        words: { type: array, items: { $ref: '#/components/schemas/ExtractedWord' } }
+        leftOutLines: { type: array, items: { $ref: '#/components/schemas/LeftOutLine' } }
+
+    PdfPassword: { type: string, maxLength: 256, description: Never stored or logged. }
+    PdfOutline:
+      type: object
+      required: [pageLabels]
+      properties:
+        pageLabels:
+          type: array
+          description: One per page; its label in the PDF, else its position.
+          items: { type: string }
+    PdfPreview:
+      type: object
+      required: [pageIndex, jpeg]
+      properties:
+        pageIndex: { type: integer }
+        jpeg: { type: string, format: byte }
+    PdfRange:
+      type: object
+      required: [firstPageIndex, pageCount, firstSortOrder]
+      properties:
+        password: { $ref: '#/components/schemas/PdfPassword' }
+        firstPageIndex: { type: integer, minimum: 0 }
+        pageCount: { type: integer, minimum: 1 }
+        firstSortOrder: { $ref: '#/components/schemas/SortOrder' }

@@ -1,0 +1,75 @@
+import { Image, StyleSheet, Text, View } from 'react-native';
+
+import { coverColors, fonts } from '../../theme';
+
+interface BookCoverProps {
+  title: string;
+  /** A local file; the cover is drawn from the title while there is none. */
+  uri?: string | null;
+  width?: number;
+}
+
+const HEIGHT_TO_WIDTH = 1.39;
+/** Literata's mean glyph width, in ems, with a margin for capitals. */
+const GLYPH_WIDTH_EM = 0.6;
+
+const selectBackground = (title: string): string | undefined => {
+  const codeSum = [...title].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return coverColors.backgrounds[codeSum % coverColors.backgrounds.length];
+};
+
+/** Returns the largest legible size at which the title's longest word fits one line. */
+const fitFontSize = (title: string, lineWidth: number): number => {
+  const longestWordLength = Math.max(...title.split(/\s+/).map(word => word.length));
+  const fittedSize = lineWidth / (longestWordLength * GLYPH_WIDTH_EM);
+  return Math.max(lineWidth / 8, Math.min(lineWidth / 4.2, fittedSize));
+};
+
+export const BookCover = ({ title, uri, width = 62 }: BookCoverProps) => {
+  const fontSize = fitFontSize(title, width * 0.77);
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.cover,
+        { width, height: width * HEIGHT_TO_WIDTH, backgroundColor: selectBackground(title) },
+      ]}
+    >
+      <Text
+        allowFontScaling={false}
+        numberOfLines={4}
+        style={[styles.title, { fontSize, lineHeight: fontSize * 1.25 }]}
+      >
+        {title}
+      </Text>
+      {uri ? (
+        <Image source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
+      ) : null}
+      <View style={styles.spine} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  cover: {
+    overflow: 'hidden',
+    borderRadius: 5,
+    borderTopRightRadius: 10,
+    borderBottomRightRadius: 10,
+  },
+  title: {
+    marginTop: '16%',
+    marginLeft: '17%',
+    marginRight: '4%',
+    fontFamily: fonts.readingBold,
+    color: coverColors.title,
+  },
+  spine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: '7%',
+    backgroundColor: coverColors.spine,
+  },
+});

@@ -1,0 +1,23 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+
+interface ErrorStateProps {
+  title: string;
+  /** The cause, usually from `getErrorMessage`. */
+  message: string;
+  onRetry: () => void;
+  bottomInset?: number;
+}
+
+export const ErrorState = ({ onRetry, ...stateProps }: ErrorStateProps) => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon={TriangleAlert} {...stateProps}>
+      <Button label={t('common.retry')} icon={RotateCw} onPress={onRetry} />
+    </EmptyState>
+  );
+};

@@ -1,0 +1,78 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { radii, spacing, useTheme } from '../../theme';
+import { Card } from '../Card';
+
+const PULSE_DURATION_MS = 800;
+
+interface SkeletonProps {
+  width?: DimensionValue;
+  height?: DimensionValue;
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A pulsing placeholder. Reanimated skips the animation under Reduce Motion. */
+export const Skeleton = ({
+  width = '100%',
+  height = 14,
+  radius = radii.small,
+  style,
+}: SkeletonProps) => {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+
+  useEffect(() => {
+    opacity.value = withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true);
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[
+        { width, height, borderRadius: radius, backgroundColor: colors.border },
+        pulseStyle,
+        style,
+      ]}
+    />
+  );
+};
+
+/** The loading state of a list of cards. */
+export const SkeletonList = ({ rowCount = 3 }: { rowCount?: number }) => {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index} style={styles.row}>
+          <Skeleton width={62} height={86} />
+          <View style={styles.lines}>
+            <Skeleton width="70%" height={16} />
+            <Skeleton width="45%" />
+            <Skeleton height={6} />
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  lines: { flex: 1, gap: spacing.md },
+});

@@ -1,0 +1,11 @@
+import { i18next } from '.';
+import errors from '../locales/en/errors.json';
+
+const isKnownCode = (code: unknown): code is keyof typeof errors =>
+  typeof code === 'string' && Object.keys(errors).includes(code);
+
+/** Returns the learner's wording for an error code, or for a thrown value that has a `code`. */
+export const getErrorMessage = (error: unknown): string => {
+  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : error;
+  return i18next.t(`errors.${isKnownCode(code) ? code : 'unknown'}`);
+};

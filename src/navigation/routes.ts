@@ -1,0 +1,43 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignedOutParamList = {
+  Welcome: undefined;
+  EmailAddress: undefined;
+  EmailCode: { email: string };
+};
+
+export type TabParamList = {
+  Library: undefined;
+  Review: undefined;
+  Progress: undefined;
+};
+
+export type ImportSource = 'camera' | 'photos' | 'pdf';
+
+export type SignedInParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Search: undefined;
+  Settings: undefined;
+  Book: { bookId: string };
+  Chapter: { chapterId: string };
+  Import: { bookId?: string; chapterId?: string; source?: ImportSource } | undefined;
+  /** `matchStart` and `matchEnd` are UTF-16 offsets into the page's text. */
+  PageReview: { pageId: string; matchStart?: number; matchEnd?: number };
+};
+
+export type SignedOutScreenProps<Name extends keyof SignedOutParamList> = NativeStackScreenProps<
+  SignedOutParamList,
+  Name
+>;
+
+export type SignedInScreenProps<Name extends keyof SignedInParamList> = NativeStackScreenProps<
+  SignedInParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends SignedInParamList {}
+  }
+}

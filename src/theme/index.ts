@@ -1,0 +1,5 @@
+export * from './appearanceStore';
+export * from './metrics';
+export * from './palettes';
+export * from './ThemeProvider';
+export * from './typography';

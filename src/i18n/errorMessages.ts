@@ -1,8 +1,12 @@
 import { i18next } from '.';
 import errors from '../locales/en/errors.json';
+import type { components } from '../services/api/schema';
+
+// The annotation makes a server error code with no wording a compile error.
+const messagesByCode: Record<components['schemas']['ErrorCode'], string> = errors;
 
 const isKnownCode = (code: unknown): code is keyof typeof errors =>
-  typeof code === 'string' && Object.keys(errors).includes(code);
+  typeof code === 'string' && Object.keys(messagesByCode).includes(code);
 
 /** Returns the learner's wording for an error code, or for a thrown value that has a `code`. */
 export const getErrorMessage = (error: unknown): string => {

@@ -1,0 +1,17 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
+import { ReviewScreen } from '../screens/review/ReviewScreen';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabParamList } from './routes';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const renderTabBar = (props: BottomTabBarProps) => <FloatingTabBar {...props} />;
+
+export const BottomTabs = () => (
+  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Screen name="Review" component={ReviewScreen} />
+    <Tabs.Screen name="Progress" component={ProgressScreen} />
+  </Tabs.Navigator>
+);

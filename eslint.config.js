@@ -16,7 +16,17 @@ const browserGlobals = [
 ];
 
 module.exports = [
-  { ignores: ['android', 'ios', 'server', 'build', '.dev', 'src/services/api/schema.ts'] },
+  {
+    ignores: [
+      'android',
+      'ios',
+      'server',
+      'build',
+      '.dev',
+      'test-results',
+      'src/services/api/schema.ts',
+    ],
+  },
   ...reactNativeConfig,
   {
     rules: {

@@ -1,0 +1,106 @@
+import {
+  MediaStatusError,
+  MissingFileError,
+  type DeviceAdapters,
+  type MediaAdapter,
+  type StoredFile,
+} from '../../src/services/device';
+import { callDevRoute } from '../preview/devApi';
+import { samplePdfs, samplePhotos } from '../samples';
+import { browserPermissions } from './browserPermissions';
+import { compressBlob } from './compressBlob';
+import { openBlobStore, type BlobStore } from './openBlobStore';
+import { pickFiles } from './pickFiles';
+import { pickGoogleAccount } from './pickGoogleAccount';
+import { uploadBlob } from './uploadBlob';
+
+const createMediaAdapter = (store: BlobStore): MediaAdapter => ({
+  async downloadMedia({ url, headers, cacheKey }) {
+    const cachedUri = store.getUri(cacheKey);
+    if (cachedUri) {
+      return cachedUri;
+    }
+    const response = await fetch(url, { headers });
+    if (!response.ok) {
+      throw new MediaStatusError(cacheKey, response.status);
+    }
+    return store.putBlob(cacheKey, await response.blob());
+  },
+  getCachedMediaUri: async cacheKey => store.getUri(cacheKey) ?? null,
+  removeMedia: store.removeBlob,
+  async clearMedia() {
+    await Promise.all(store.listKeys().map(store.removeBlob));
+  },
+});
+
+export const createBrowserDevice = async (): Promise<DeviceAdapters> => {
+  const documents = await openBlobStore('documents');
+
+  const storeFile = async (userId: string, blob: Blob): Promise<StoredFile> => {
+    const fileName = `${userId}/${crypto.randomUUID()}`;
+    await documents.putBlob(fileName, blob);
+    return { fileName, mimeType: blob.type, byteCount: blob.size };
+  };
+
+  const readFile = ({ fileName }: StoredFile): Blob => {
+    const blob = documents.getBlob(fileName);
+    if (!blob) {
+      throw new MissingFileError(fileName);
+    }
+    return blob;
+  };
+
+  const pickImages = async (userId: string, title: string, allowsMultiple: boolean) => {
+    const files = await pickFiles({
+      title,
+      samples: samplePhotos,
+      accept: 'image/*',
+      allowsMultiple,
+    });
+    return Promise.all(files.map(file => storeFile(userId, file)));
+  };
+
+  return {
+    camera: {
+      capturePhoto: async userId => (await pickImages(userId, 'Camera', false))[0] ?? null,
+    },
+    photos: { pickPhotos: userId => pickImages(userId, 'Photos', true) },
+    pdfPicker: {
+      async pickPdf(userId) {
+        const [file] = await pickFiles({
+          title: 'Files',
+          samples: samplePdfs,
+          accept: 'application/pdf',
+          allowsMultiple: false,
+        });
+        return file ? { ...(await storeFile(userId, file)), displayName: file.name } : null;
+      },
+    },
+    resizer: {
+      async compressImage(file, rotationDegrees) {
+        const { blob, width, height } = await compressBlob(readFile(file), rotationDegrees);
+        const userId = file.fileName.slice(0, file.fileName.indexOf('/'));
+        return { ...(await storeFile(userId, blob)), width, height };
+      },
+    },
+    files: {
+      getFileUri: fileName => documents.getUri(fileName) ?? '',
+      removeFile: documents.removeBlob,
+      async removeUserFiles(userId) {
+        const fileNames = documents.listKeys().filter(key => key.startsWith(`${userId}/`));
+        await Promise.all(fileNames.map(documents.removeBlob));
+      },
+      uploadFile: async request => uploadBlob(request, readFile(request.file)),
+    },
+    media: createMediaAdapter(await openBlobStore('media')),
+    permissions: browserPermissions,
+    oauth: {
+      async requestGoogleIdToken() {
+        const email = await pickGoogleAccount();
+        return email
+          ? (await callDevRoute<{ idToken: string }>('google-id-token', { email })).idToken
+          : null;
+      },
+    },
+  };
+};

@@ -1,0 +1,25 @@
+export interface Sample {
+  label: string;
+  fileName: string;
+  url: string;
+}
+
+const createSample = (label: string, fileName: string): Sample => ({
+  label,
+  fileName,
+  url: new URL(`./files/${fileName}`, import.meta.url).href,
+});
+
+export const samplePhotos = [
+  createSample('Cell membrane', 'cell-membrane.jpg'),
+  createSample('Osmosis', 'osmosis.jpg'),
+  createSample('Active transport', 'active-transport.jpg'),
+  createSample('Words to check', 'words-to-check.jpg'),
+  createSample('Blurred page', 'blurred.jpg'),
+];
+
+export const samplePdfs = [
+  createSample('The heart, 3 pages', 'the-heart.pdf'),
+  createSample('Workbook, 60 pages', 'workbook.pdf'),
+  createSample('Locked, password “dogear”', 'locked.pdf'),
+];

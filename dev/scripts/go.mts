@@ -1,0 +1,3 @@
+import { runGo } from './goCommands.mts';
+
+runGo(process.argv.slice(2));

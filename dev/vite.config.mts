@@ -1,0 +1,67 @@
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { defineConfig, type Plugin } from 'vite';
+
+const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+const webFirstExtensions = [...extensions.map(extension => `.web${extension}`), ...extensions];
+
+// React Native packages publish JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+const workletLibraryPattern =
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler|draggable-flatlist|keyboard-controller)\//;
+const workletSourcePattern = /worklet|react-native-reanimated|react-native-gesture-handler/;
+
+/** Without Babel's worklets plugin, animated styles never update, and no error is raised. */
+const createWorkletsPlugin = (): Plugin => ({
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /\.[jt]sx?$/ },
+    async handler(code, id) {
+      const hasWorklets = id.includes('node_modules')
+        ? workletLibraryPattern.test(id) && /worklet|useAnimated|useDerived|Gesture\./.test(code)
+        : workletSourcePattern.test(code);
+      if (!hasWorklets) {
+        return null;
+      }
+      const result = await transformAsync(code, {
+        filename: id,
+        babelrc: false,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
+        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+      });
+      return result?.code ? { code: result.code, map: result.map } : null;
+    },
+  },
+});
+
+export default defineConfig(({ mode }) => {
+  const define = { global: 'globalThis', __DEV__: String(mode !== 'production') };
+  return {
+    root: import.meta.dirname,
+    cacheDir: '../.dev/vite',
+    clearScreen: false,
+    plugins: [createWorkletsPlugin(), react()],
+    define,
+    resolve: { alias: { 'react-native': 'react-native-web' }, extensions: webFirstExtensions },
+    server: { host: '127.0.0.1', strictPort: true },
+    preview: { host: '127.0.0.1', strictPort: true },
+    build: {
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 4000,
+      reportCompressedSize: false,
+      rolldownOptions: { moduleTypes, checks: { pluginTimings: false } },
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        moduleTypes,
+        resolve: { extensions: webFirstExtensions },
+        transform: { define },
+        plugins: [createWorkletsPlugin()],
+      },
+    },
+  };
+});

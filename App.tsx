@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import './src/i18n';
+import { RootNavigator } from './src/navigation/RootNavigator';
 import { DeviceProvider, type DeviceAdapters } from './src/services/device';
 import { ThemeProvider } from './src/theme';
 
@@ -15,7 +16,9 @@ const App = ({ device }: AppProps) => (
   <GestureHandlerRootView style={styles.root}>
     <KeyboardProvider>
       <DeviceProvider device={device}>
-        <ThemeProvider />
+        <ThemeProvider>
+          <RootNavigator />
+        </ThemeProvider>
       </DeviceProvider>
     </KeyboardProvider>
   </GestureHandlerRootView>

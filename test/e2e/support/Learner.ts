@@ -12,7 +12,7 @@ export const extractionTimeoutMs = 120_000;
 const readJson = async <Body>(response: Response): Promise<Body> => {
   const text = await response.text();
   expect(response.ok, `${response.url}: status=${response.status} body=${text}`).toBe(true);
-  return text ? JSON.parse(text) : undefined;
+  return JSON.parse(text || 'null');
 };
 
 /** One account, with API calls that set up a test's data without the screens. */

@@ -7,7 +7,6 @@ export { apiUrl, getSamplePath } from './settings';
 export { expect };
 
 export const test = baseTest.extend<{ learner: Learner }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies here.
   learner: async ({}, provide) => provide(await Learner.create()),
 
   page: async ({ page }, provide) => {

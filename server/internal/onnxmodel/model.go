@@ -1,0 +1,87 @@
+// Package onnxmodel runs ONNX models that have one float32 input and one float32 output.
+package onnxmodel
+
+import (
+	"errors"
+	"fmt"
+	"sync"
+
+	onnxruntime "github.com/yalue/onnxruntime_go"
+)
+
+var runtimeMutex sync.Mutex
+
+// LoadRuntime loads the ONNX Runtime shared library. A process loads it once; later calls do nothing.
+func LoadRuntime(libraryPath string) error {
+	runtimeMutex.Lock()
+	defer runtimeMutex.Unlock()
+	if onnxruntime.IsInitialized() {
+		return nil
+	}
+	onnxruntime.SetSharedLibraryPath(libraryPath)
+	if err := onnxruntime.InitializeEnvironment(); err != nil {
+		return fmt.Errorf("load ONNX Runtime: libraryPath=%s: %w", libraryPath, err)
+	}
+	return onnxruntime.DisableTelemetry()
+}
+
+// Spec says which model to open and how to run it.
+type Spec struct {
+	Path        string
+	InputName   string
+	OutputName  string
+	ThreadCount int // Threads within one Run call.
+}
+
+// Model is an inference session. Run is safe for concurrent use.
+type Model struct {
+	session *onnxruntime.DynamicAdvancedSession
+}
+
+// Open loads a model. Call LoadRuntime first.
+func Open(spec Spec) (*Model, error) {
+	options, err := onnxruntime.NewSessionOptions()
+	if err != nil {
+		return nil, fmt.Errorf("create session options: %w", err)
+	}
+	defer options.Destroy() //nolint:errcheck // It fails only for options that were already destroyed.
+	if err := errors.Join(
+		options.SetIntraOpNumThreads(spec.ThreadCount),
+		// A spinning thread takes a core from the other jobs of the process.
+		options.AddSessionConfigEntry("session.intra_op.allow_spinning", "0"),
+		options.AddSessionConfigEntry("session.set_denormal_as_zero", "1"),
+		// Memory patterns are cached per input shape, and nearly every input has a new shape.
+		options.SetMemPattern(false),
+	); err != nil {
+		return nil, fmt.Errorf("set session options: %w", err)
+	}
+	session, err := onnxruntime.NewDynamicAdvancedSession(spec.Path, []string{spec.InputName}, []string{spec.OutputName}, options)
+	if err != nil {
+		return nil, fmt.Errorf("open model: path=%s: %w", spec.Path, err)
+	}
+	return &Model{session: session}, nil
+}
+
+// Run returns the model's output for input, both flattened in row-major order.
+func (m *Model) Run(input []float32, shape ...int64) ([]float32, error) {
+	inputTensor, err := onnxruntime.NewTensor(shape, input)
+	if err != nil {
+		return nil, fmt.Errorf("create tensor: shape=%v: %w", shape, err)
+	}
+	outputs := []onnxruntime.Value{nil}
+	if err := errors.Join(m.session.Run([]onnxruntime.Value{inputTensor}, outputs), inputTensor.Destroy()); err != nil {
+		return nil, fmt.Errorf("run model: shape=%v: %w", shape, err)
+	}
+	outputTensor, isFloat32 := outputs[0].(*onnxruntime.Tensor[float32])
+	if !isFloat32 {
+		return nil, errors.Join(fmt.Errorf("run model: output type=%T is not a float32 tensor", outputs[0]), outputs[0].Destroy())
+	}
+	// The data of an output tensor is Go memory, so it outlives the tensor.
+	output := outputTensor.GetData()
+	return output, outputTensor.Destroy()
+}
+
+// Close frees the session.
+func (m *Model) Close() error {
+	return m.session.Destroy()
+}

@@ -1,0 +1,3 @@
+export const MAX_BOOK_TITLE_LENGTH = 200;
+export const MAX_BOOK_AUTHOR_LENGTH = 200;
+export const MAX_CHAPTER_TITLE_LENGTH = 120;

@@ -1,0 +1,64 @@
+import type { AppErrorCode, Schemas } from './types';
+
+const payloadTooLargeStatus = 413;
+
+export class ApiError extends Error {
+  readonly code: AppErrorCode;
+  /** Absent when no response arrived. */
+  readonly status?: number;
+
+  constructor(code: AppErrorCode, message: string, status?: number) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+  }
+}
+
+export const getErrorCode = (error: unknown): AppErrorCode =>
+  error instanceof ApiError ? error.code : 'internal_error';
+
+const parseErrorBody = (body: string): Partial<Schemas['Error']> | null => {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return null;
+  }
+};
+
+/** A response without a `code` comes from a proxy or a captive portal, not from the API. */
+export const createResponseError = (status: number, body: string): ApiError => {
+  const error = parseErrorBody(body);
+  const proxyCode = status === payloadTooLargeStatus ? 'request_too_large' : 'service_unavailable';
+  const message = `request failed: status=${status} message=${error?.message ?? ''}`;
+  return new ApiError(error?.code ?? proxyCode, message, status);
+};
+
+/**
+ * `transient`: send the request again later. `serverError`: likewise, a limited number of times.
+ * `deleted`: the target no longer exists. `refused`: the same request would be refused again.
+ */
+export type FailureKind = 'transient' | 'serverError' | 'deleted' | 'refused';
+
+export const classifyFailure = (error: unknown): FailureKind => {
+  switch (getErrorCode(error)) {
+    case 'network_unavailable':
+    case 'timeout':
+    case 'service_unavailable':
+    case 'rate_limited':
+    // The session ends, and the request is kept for the same user's next one.
+    case 'unauthorized':
+    case 'account_deleted':
+      return 'transient';
+    case 'internal_error':
+      return 'serverError';
+    case 'record_deleted':
+    case 'not_found':
+      return 'deleted';
+    default:
+      return 'refused';
+  }
+};
+
+/** After this many `serverError` failures, a queued request waits for the learner's Retry. */
+export const maxServerErrorCount = 5;

@@ -1,0 +1,11 @@
+export { ApiError, classifyFailure, getErrorCode, maxServerErrorCount } from './ApiError';
+export {
+  createApiClient,
+  readData,
+  sendRequest,
+  type ApiClient,
+  type ApiConnection,
+} from './createApiClient';
+export type { paths } from './schema';
+export type { AppErrorCode, Schemas } from './types';
+export { uploadFile, type FileUpload } from './uploadFile';

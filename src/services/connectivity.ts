@@ -1,0 +1,20 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+
+const noContentStatus = 204;
+
+/** Feeds TanStack's `onlineManager`, the app's one source of whether the API is reachable. */
+export const watchConnectivity = (apiUrl: string): void => {
+  // NetInfo's default probe calls a third party, and says nothing about our server.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health/live`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async response => response.status === noContentStatus,
+    useNativeReachability: false,
+  });
+  onlineManager.setEventListener(setOnline =>
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      setOnline(isConnected !== false && isInternetReachable !== false),
+    ),
+  );
+};

@@ -1,0 +1,38 @@
+import { ApiError, type ApiConnection } from '../api';
+import { MediaStatusError, type MediaAdapter } from '../device';
+
+const notFoundStatus = 404;
+
+export type MediaLoader = ReturnType<typeof createMediaLoader>;
+
+export const getMediaPath = (mediaKey: string) => `/media/${mediaKey}`;
+
+const convertToApiError = (path: string, error: unknown) => {
+  const message = `GET ${path}: ${String(error)}`;
+  if (error instanceof MediaStatusError) {
+    const code = error.status === notFoundStatus ? 'not_found' : 'service_unavailable';
+    return new ApiError(code, message, error.status);
+  }
+  return new ApiError('network_unavailable', message);
+};
+
+/** Downloads the API's images, by path, into the device's cache. */
+export const createMediaLoader = (connection: ApiConnection, adapter: MediaAdapter) => {
+  const pendingDownloads = new Map<string, Promise<string>>();
+
+  const downloadMedia = (path: string) =>
+    adapter
+      .downloadMedia({ url: connection.apiUrl + path, headers: connection.headers, cacheKey: path })
+      .catch((error: unknown) => Promise.reject(convertToApiError(path, error)))
+      .finally(() => pendingDownloads.delete(path));
+
+  return {
+    /** Resolves to a local URI for `Image`. */
+    loadMedia(path: string): Promise<string> {
+      const download = pendingDownloads.get(path) ?? downloadMedia(path);
+      pendingDownloads.set(path, download);
+      return download;
+    },
+    removeMedia: (path: string) => adapter.removeMedia(path),
+  };
+};

@@ -1,0 +1,2 @@
+export { createMediaLoader, getMediaPath, type MediaLoader } from './createMediaLoader';
+export { PageCache } from './PageCache';

@@ -1,0 +1,148 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+import { createApiClient, readData, type ApiClient, type ApiError, type Schemas } from '../api';
+import type { DeviceAdapters } from '../device';
+import { clearUserStorage, JsonStorage, openUserStorage, type OpenDatabase } from '../storage';
+import { startUserServices, type UserServices } from '../userServices';
+
+const sessionKey = 'session';
+const ageConfirmedKey = 'ageConfirmed';
+
+interface SessionManagerOptions {
+  apiUrl: string;
+  device: DeviceAdapters;
+  openDatabase: OpenDatabase;
+  queryClient: QueryClient;
+}
+
+export interface SessionState {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  isAgeConfirmed: boolean;
+  user?: Schemas['User'];
+  userServices?: UserServices;
+  /** Why the server ended the last session. */
+  endReason?: 'unauthorized' | 'account_deleted';
+}
+
+/** Signs in and out, and starts and stops the signed-in user's services. */
+export class SessionManager {
+  readonly state = createStore<SessionState>(() => ({ status: 'loading', isAgeConfirmed: false }));
+  private readonly options: SessionManagerOptions;
+  private readonly api: ApiClient;
+  private readonly storage: JsonStorage;
+  private previousSessionEnd: Promise<unknown> = Promise.resolve();
+
+  constructor(options: SessionManagerOptions) {
+    this.options = options;
+    this.api = createApiClient({ apiUrl: options.apiUrl, headers: {} });
+    this.storage = new JsonStorage(options.openDatabase('dogear-session'), 'device');
+  }
+
+  /** Reopens the stored session, without the network. */
+  async restoreSession(): Promise<void> {
+    const [session, isAgeConfirmed = false] = await Promise.all([
+      this.storage.readValue<Schemas['Session']>(sessionKey),
+      this.storage.readValue<boolean>(ageConfirmedKey),
+    ]);
+    this.state.setState({ isAgeConfirmed });
+    try {
+      if (session) {
+        await this.openSession(session);
+      }
+    } finally {
+      this.state.setState(({ status }) => ({
+        status: status === 'loading' ? 'signedOut' : status,
+      }));
+    }
+  }
+
+  async confirmAge(): Promise<void> {
+    this.state.setState({ isAgeConfirmed: true });
+    await this.storage.writeValue(ageConfirmedKey, true);
+  }
+
+  async requestEmailCode(email: string): Promise<void> {
+    await this.api.POST('/auth/email/request', { body: { email } });
+  }
+
+  async signInWithEmailCode(email: string, code: string): Promise<void> {
+    const body = { email, code, ageConfirmed: this.state.getState().isAgeConfirmed };
+    await this.startSession(await readData(this.api.POST('/auth/email/verify', { body })));
+  }
+
+  /** Leaves the learner signed out when they cancel in the browser. */
+  async signInWithGoogle(): Promise<void> {
+    const idToken = await this.options.device.oauth.requestGoogleIdToken();
+    if (idToken !== null) {
+      const body = { idToken, ageConfirmed: this.state.getState().isAgeConfirmed };
+      await this.startSession(await readData(this.api.POST('/auth/google', { body })));
+    }
+  }
+
+  async startSession(session: Schemas['Session']): Promise<void> {
+    await this.previousSessionEnd;
+    await this.storage.writeValue(sessionKey, session);
+    await this.openSession(session);
+  }
+
+  /** Clears the device, unsent changes included. Works offline. */
+  async signOut(): Promise<void> {
+    const { userServices } = this.state.getState();
+    if (userServices) {
+      const sessionEnd = this.endSession(undefined);
+      // Offline, the session cannot be revoked; its only token is deleted with the rest.
+      void Promise.allSettled([userServices.api.DELETE('/auth/session')]);
+      await sessionEnd;
+    }
+  }
+
+  private async openSession(session: Schemas['Session']): Promise<void> {
+    const { apiUrl, device, openDatabase } = this.options;
+    const storage = openUserStorage(openDatabase, session.user.id);
+    const onResponseError = ({ code }: ApiError) => {
+      const isCurrentSession = this.state.getState().userServices?.storage === storage;
+      if (isCurrentSession && (code === 'unauthorized' || code === 'account_deleted')) {
+        void this.endSession(code);
+      }
+    };
+    const userServices = await startUserServices({
+      apiUrl,
+      device,
+      session,
+      storage,
+      onResponseError,
+    });
+    const { user } = session;
+    this.state.setState({ status: 'signedIn', user, userServices, endReason: undefined });
+  }
+
+  private endSession(endReason: SessionState['endReason']): Promise<void> {
+    const { userServices } = this.state.getState();
+    this.state.setState({
+      status: 'signedOut',
+      user: undefined,
+      userServices: undefined,
+      endReason,
+    });
+    const sessionEnd = userServices
+      ? this.closeUserServices(userServices, endReason === 'unauthorized')
+      : Promise.resolve();
+    this.previousSessionEnd = Promise.allSettled([sessionEnd]);
+    return sessionEnd;
+  }
+
+  /** An expired session keeps the user's data, so their unsent changes go after the next sign-in. */
+  private async closeUserServices(services: UserServices, shouldKeepData: boolean): Promise<void> {
+    const { device, queryClient } = this.options;
+    await services.stop();
+    await this.storage.writeValue(sessionKey, undefined);
+    queryClient.clear();
+    if (!shouldKeepData) {
+      await Promise.all([
+        clearUserStorage(services.storage),
+        device.files.removeUserFiles(services.user.id),
+        device.media.clearMedia(),
+      ]);
+    }
+  }
+}

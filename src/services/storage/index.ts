@@ -1,0 +1,7 @@
+export { JsonStorage } from './JsonStorage';
+export {
+  clearUserStorage,
+  openUserStorage,
+  type OpenDatabase,
+  type UserStorage,
+} from './userStorage';

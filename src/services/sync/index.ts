@@ -1,0 +1,2 @@
+export { LiveConnection } from './LiveConnection';
+export { SyncEngine, type SyncState } from './SyncEngine';

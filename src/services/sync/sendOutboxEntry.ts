@@ -1,0 +1,31 @@
+import { getDefinition } from '../../store/records/recordFields';
+import type { Fields, OutboxEntry } from '../../store/records/types';
+import { sendRequest, type ApiConnection } from '../api';
+
+const routes = {
+  create: { method: 'PUT', pathSuffix: '' },
+  update: { method: 'PATCH', pathSuffix: '' },
+  saveText: { method: 'PUT', pathSuffix: '/text' },
+  delete: { method: 'DELETE', pathSuffix: '' },
+} as const satisfies Record<OutboxEntry['operation'], object>;
+
+/** Resolves to the stored record, or to `undefined` for a deletion. */
+export const sendOutboxEntry = async (
+  connection: ApiConnection,
+  entry: OutboxEntry,
+): Promise<Fields | undefined> => {
+  const { method, pathSuffix } = routes[entry.operation];
+  const path = getDefinition(entry.recordType).path.replace('{id}', entry.recordId) + pathSuffix;
+  const isDeletion = entry.operation === 'delete';
+  const request = new Request(connection.apiUrl + path, {
+    method,
+    headers: {
+      ...connection.headers,
+      'Content-Type': 'application/json',
+      'Idempotency-Key': entry.id,
+    },
+    body: isDeletion ? undefined : JSON.stringify(entry.body),
+  });
+  const response = await sendRequest(connection, request);
+  return isDeletion ? undefined : response.json();
+};

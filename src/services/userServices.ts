@@ -1,0 +1,86 @@
+import { onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { createLibraryActions } from '../store/actions/createLibraryActions';
+import { createPageActions } from '../store/actions/createPageActions';
+import { RecordStore } from '../store/records';
+import { createApiClient, type ApiConnection, type ApiError, type Schemas } from './api';
+import type { DeviceAdapters } from './device';
+import { createMediaLoader, PageCache } from './media';
+import type { UserStorage } from './storage';
+import { LiveConnection, SyncEngine } from './sync';
+import { createUploadService } from './upload';
+
+interface UserServiceOptions {
+  apiUrl: string;
+  device: DeviceAdapters;
+  session: Schemas['Session'];
+  storage: UserStorage;
+  onResponseError: (error: ApiError) => void;
+}
+
+export type UserServices = Awaited<ReturnType<typeof startUserServices>>;
+
+/** Opens one user's records and starts syncing them. Nothing here outlives the session. */
+export const startUserServices = async (options: UserServiceOptions) => {
+  const { apiUrl, device, session, storage, onResponseError } = options;
+  const headers = { Authorization: `Bearer ${session.token}` };
+  const connection: ApiConnection = { apiUrl, headers, onResponseError };
+  const api = createApiClient(connection);
+  const records = await RecordStore.open(storage);
+  const sync = new SyncEngine(connection, api, records);
+  const media = createMediaLoader(connection, device.media);
+  const pageCache = new PageCache({ api, media, records, storage: storage.extractions });
+  const uploads = await createUploadService({
+    connection,
+    api,
+    files: device.files,
+    storage: storage.drafts,
+    records,
+    sync,
+  });
+  const live = new LiveConnection({
+    apiUrl,
+    token: session.token,
+    onChange: () => sync.requestSync(),
+  });
+
+  const resumeWork = () => {
+    sync.requestSync();
+    uploads.queue.resume();
+    live.connect();
+  };
+  const unsubscribeFromNetwork = onlineManager.subscribe(isOnline => isOnline && resumeWork());
+  const appStateSubscription = AppState.addEventListener(
+    'change',
+    appState => appState === 'active' && resumeWork(),
+  );
+  const unsubscribeFromSync = sync.state.subscribe(
+    ({ isSyncing }) => isSyncing || pageCache.prefetch(),
+  );
+  resumeWork();
+
+  return {
+    user: session.user,
+    connection,
+    api,
+    storage,
+    records,
+    sync,
+    media,
+    pageCache,
+    uploads,
+    library: createLibraryActions(records),
+    pages: createPageActions({ api, records, sync, uploads }),
+
+    /** Resolves once nothing more will be written to the user's storage. */
+    async stop(): Promise<void> {
+      unsubscribeFromNetwork();
+      unsubscribeFromSync();
+      appStateSubscription.remove();
+      live.disconnect();
+      sync.stop();
+      pageCache.stop();
+      await Promise.all([uploads.queue.stop(), records.close()]);
+    },
+  };
+};

@@ -1,0 +1,194 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { SerialTask } from '../../services/SerialTask';
+import type { UserStorage } from '../../services/storage';
+import { applyOutbox, applyOutboxToDetail } from './applyOutbox';
+import { appendChange, isTextEntry, type LocalChange } from './outbox';
+import { getDetailKey, getTextContent, mapRecordTypes } from './recordFields';
+import { readPersistedState, writeStateChanges, type PersistedState } from './recordPersistence';
+import { storeServerRecords } from './serverRecords';
+import type {
+  CreateBody,
+  Fields,
+  RecordDetail,
+  RecordState,
+  RecordSummary,
+  RecordTable,
+  RecordTables,
+  RecordType,
+  ServerRecord,
+  TextWrite,
+  UpdateBody,
+} from './types';
+
+type LocalFields<Type extends RecordType> = Partial<ServerRecord<Type>>;
+
+const createEmptyState = (): RecordState => ({
+  serverTables: mapRecordTypes(() => new Map()),
+  serverDetails: new Map(),
+  outbox: [],
+  cursor: 0,
+  tables: mapRecordTypes(() => new Map()),
+  hasStorageFailure: false,
+});
+
+/** One user's records on this device. A change shows at once, is stored, and waits in the outbox. */
+export class RecordStore {
+  readonly state: StoreApi<RecordState>;
+  private readonly storage: UserStorage;
+  private readonly saveTask = new SerialTask(() => this.saveChanges());
+  private savedState: PersistedState;
+  private isClosed = false;
+
+  static async open(storage: UserStorage): Promise<RecordStore> {
+    return new RecordStore(storage, await readPersistedState(storage));
+  }
+
+  private constructor(storage: UserStorage, persisted: PersistedState) {
+    const emptyState = createEmptyState();
+    const tables = applyOutbox(persisted, emptyState);
+    this.storage = storage;
+    this.savedState = persisted;
+    this.state = createStore(() => ({ ...emptyState, ...persisted, tables }));
+  }
+
+  getTable<Type extends RecordType>(recordType: Type): RecordTable<Type> {
+    return this.state.getState().tables[recordType] as RecordTable<Type>;
+  }
+
+  getRecord<Type extends RecordType>(recordType: Type, recordId: string) {
+    return this.getTable(recordType).get(recordId) as RecordSummary<Type> | undefined;
+  }
+
+  /** Returns `undefined` until `loadDetails` has read the record. */
+  getDetail<Type extends RecordType>(recordType: Type, recordId: string) {
+    const detail = applyOutboxToDetail(this.state.getState(), recordType, recordId);
+    return detail as RecordDetail<Type> | undefined;
+  }
+
+  async loadDetails(recordType: RecordType, recordIds: readonly string[]): Promise<void> {
+    const findUnloadedKeys = () => {
+      const { serverTables, serverDetails } = this.state.getState();
+      return recordIds
+        .filter(recordId => serverTables[recordType].has(recordId))
+        .map(recordId => getDetailKey(recordType, recordId))
+        .filter(detailKey => !serverDetails.has(detailKey));
+    };
+    const storedDetails = await this.storage.details.readValues<Fields>(findUnloadedKeys());
+    if (storedDetails.size > 0) {
+      // A detail that a pull delivered during the read is newer than the stored one.
+      this.update(({ serverDetails }) => ({
+        serverDetails: new Map([...storedDetails, ...serverDetails]),
+      }));
+    }
+    if (findUnloadedKeys().length > 0) {
+      // A full pull restores the unreadable details.
+      this.update(() => ({ cursor: 0 }));
+    }
+  }
+
+  createRecord<Type extends RecordType>(
+    recordType: Type,
+    recordId: string,
+    body: CreateBody<Type>,
+    localFields?: LocalFields<Type>,
+  ): void {
+    this.append({ recordType, recordId, operation: 'create', body: body as Fields, localFields });
+  }
+
+  updateRecord<Type extends RecordType>(
+    recordType: Type,
+    recordId: string,
+    body: UpdateBody<Type>,
+    localFields?: LocalFields<Type>,
+  ): void {
+    this.append({ recordType, recordId, operation: 'update', body: body as Fields, localFields });
+  }
+
+  deleteRecord(recordType: RecordType, recordId: string): void {
+    this.append({ recordType, recordId, operation: 'delete', body: {} });
+  }
+
+  /**
+   * `previousContent` is the text that the learner saw before this edit. When another device's
+   * text has replaced it since, the write gets a stale base, so the server reports a conflict.
+   */
+  saveText<Type extends RecordType>(
+    recordType: Type,
+    recordId: string,
+    write: TextWrite<Type>,
+    previousContent: string,
+  ): void {
+    const state = this.state.getState();
+    const detail = applyOutboxToDetail(state, recordType, recordId);
+    if (!detail) {
+      throw new Error(`save text: recordType=${recordType} recordId=${recordId} is not loaded`);
+    }
+    const pendingEntry = state.outbox.find(entry => isTextEntry(entry, recordId));
+    const isCurrent = getTextContent(recordType, detail) === previousContent;
+    const seenRevision = Math.max(0, Number(detail.revision) - (isCurrent ? 0 : 1));
+    const body = { ...write, baseRevision: pendingEntry?.body.baseRevision ?? seenRevision };
+    this.append({ recordType, recordId, operation: 'saveText', body });
+  }
+
+  /** Ends a conflict by keeping this device's text, or the other device's. */
+  resolveTextConflict(recordType: RecordType, recordId: string, choice: 'local' | 'server'): void {
+    this.update(({ outbox, serverDetails }) => {
+      const otherEntries = outbox.filter(entry => !isTextEntry(entry, recordId));
+      if (choice === 'server') {
+        return { outbox: otherEntries };
+      }
+      const bodies = outbox.filter(entry => isTextEntry(entry, recordId)).map(entry => entry.body);
+      const baseRevision = serverDetails.get(getDetailKey(recordType, recordId))?.revision;
+      const body: Fields = Object.assign({}, ...bodies, { baseRevision });
+      return {
+        outbox: appendChange(otherEntries, { recordType, recordId, operation: 'saveText', body }),
+      };
+    });
+  }
+
+  /** Stores records that an online call returned, ahead of the change feed. */
+  receiveRecords<Type extends RecordType>(recordType: Type, records: ServerRecord<Type>[]): void {
+    this.update(state => storeServerRecords(state, recordType, records));
+  }
+
+  /** Applies a state transition, derives the visible tables, and schedules the save. */
+  update(getChanges: (state: RecordState) => Partial<PersistedState>): void {
+    if (this.isClosed) {
+      return;
+    }
+    const state = this.state.getState();
+    const nextState = { ...state, ...getChanges(state) };
+    const tables: RecordTables = applyOutbox(nextState, state);
+    this.state.setState({ ...nextState, tables });
+    this.saveTask.schedule();
+  }
+
+  /** Resolves once the current state is on the device, and rejects if it cannot be written. */
+  save(): Promise<void> {
+    return this.saveTask.run();
+  }
+
+  /** Finishes the pending save and ignores later changes, such as a response that arrives late. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.saveTask.waitUntilIdle();
+  }
+
+  private append(change: LocalChange): void {
+    this.update(({ outbox }) => ({ outbox: appendChange(outbox, change) }));
+  }
+
+  private async saveChanges(): Promise<void> {
+    const state = this.state.getState();
+    let hasStorageFailure = true;
+    try {
+      await writeStateChanges(this.storage, this.savedState, state);
+      this.savedState = state;
+      hasStorageFailure = false;
+    } finally {
+      if (hasStorageFailure !== this.state.getState().hasStorageFailure) {
+        this.state.setState({ hasStorageFailure });
+      }
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import type { paths, Schemas } from '../../services/api';
+
+type RecordType = Schemas['RecordType'];
+type FullRecord<Type extends RecordType> = NonNullable<Schemas['ChangeSet'][Type]>[number];
+
+export interface TextDefinition<Item> {
+  /** The fields that a text write shows as until the server acknowledges it. */
+  getWrittenFields(write: never, isSuspended: boolean): Partial<Item>;
+  /** The text that two devices can conflict over. Only detail fields may contribute. */
+  getContent(record: Item): string;
+}
+
+export interface RecordDefinition<Item> {
+  /** Takes PUT to create, PATCH to update and DELETE; `/text` under it takes text writes. */
+  path: keyof paths;
+  parent?: { recordType: RecordType; field: keyof Item & string };
+  detailFields?: readonly (keyof Item & string)[];
+  /** Records of a bucket share a storage key. The default bucket is the parent's id. */
+  getBucket?(record: Item): string;
+  text?: TextDefinition<Item>;
+}
+
+/** Every synced record type, each after its parent. */
+export const recordDefinitions = {
+  books: { path: '/books/{id}' },
+  chapters: { path: '/chapters/{id}', parent: { recordType: 'books', field: 'bookId' } },
+  wordCorrections: {
+    path: '/word-corrections/{id}',
+    parent: { recordType: 'books', field: 'bookId' },
+  },
+  pages: {
+    path: '/pages/{id}',
+    parent: { recordType: 'chapters', field: 'chapterId' },
+    detailFields: ['editedText', 'revision'],
+    text: {
+      getWrittenFields: (write: Schemas['PageTextWrite'], isSuspended: boolean) => {
+        const isApproved = write.approved && !isSuspended;
+        return {
+          editedText: write.text,
+          hasText: write.text.trim() !== '',
+          flaggedWords: write.flaggedWords,
+          status: isApproved ? 'approved' : 'needs_review',
+          ...(isApproved && { wasApproved: true }),
+          ...(write.extractionId && { extractionId: write.extractionId }),
+        };
+      },
+      getContent: page => page.editedText,
+    },
+  },
+} as const satisfies { [Type in RecordType]: RecordDefinition<FullRecord<Type>> };

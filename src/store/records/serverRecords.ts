@@ -1,0 +1,69 @@
+import type { Schemas } from '../../services/api';
+import { getDefinition, getDetailKey, getParentId, recordTypes, splitFields } from './recordFields';
+import type { Fields, RecordState, RecordType } from './types';
+
+export type ServerRecords = Pick<RecordState, 'serverTables' | 'serverDetails'>;
+
+/** Stores each record unless a later state of it is already stored. */
+export const storeServerRecords = (
+  current: ServerRecords,
+  recordType: RecordType,
+  records: readonly Fields[],
+): ServerRecords => {
+  if (records.length === 0) {
+    return current;
+  }
+  const table = new Map(current.serverTables[recordType]);
+  const details = getDefinition(recordType).detailFields && new Map(current.serverDetails);
+  for (const record of records) {
+    const recordId = record.id as string;
+    if (Number(record.changeSequence) >= Number(table.get(recordId)?.changeSequence ?? 0)) {
+      const { summary, detail } = splitFields(recordType, record);
+      table.set(recordId, summary);
+      details?.set(getDetailKey(recordType, recordId), detail);
+    }
+  }
+  return {
+    serverTables: { ...current.serverTables, [recordType]: table },
+    serverDetails: details ?? current.serverDetails,
+  };
+};
+
+/** Removes the records and their descendants. */
+export const removeServerRecords = (
+  current: ServerRecords,
+  deletions: readonly Schemas['Deletion'][],
+): ServerRecords => {
+  if (deletions.length === 0) {
+    return current;
+  }
+  const deletedIds = new Set(deletions.map(deletion => deletion.id));
+  const serverTables = { ...current.serverTables };
+  const serverDetails = new Map(current.serverDetails);
+  for (const recordType of recordTypes) {
+    const table = new Map(serverTables[recordType]);
+    table.forEach((record, recordId) => {
+      if (deletedIds.has(recordId) || deletedIds.has(getParentId(recordType, record) ?? '')) {
+        deletedIds.add(recordId);
+        table.delete(recordId);
+        serverDetails.delete(getDetailKey(recordType, recordId));
+      }
+    });
+    if (table.size < serverTables[recordType].size) {
+      serverTables[recordType] = table;
+    }
+  }
+  return { serverTables, serverDetails };
+};
+
+/** Deletions come last, so that a record that moved away from a deleted parent survives. */
+export const applyChangeSet = (
+  current: ServerRecords,
+  changeSet: Schemas['ChangeSet'],
+): ServerRecords => {
+  const stored = recordTypes.reduce(
+    (records, recordType) => storeServerRecords(records, recordType, changeSet[recordType] ?? []),
+    current,
+  );
+  return removeServerRecords(stored, changeSet.deletions ?? []);
+};

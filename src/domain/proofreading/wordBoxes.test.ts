@@ -1,0 +1,27 @@
+import { buildExtraction } from '../../../test/fixtures/buildExtraction';
+import { alignWords } from './alignWords';
+import { findRangeBoxes, findWordAtPoint } from './wordBoxes';
+
+const extraction = buildExtraction('the ce11 wall');
+const editedText = 'Note: the cell wall';
+
+test('finds the edited word under a point of the image', () => {
+  const word = findWordAtPoint(
+    { x: 0.25, y: 0.11 },
+    alignWords(editedText, extraction),
+    extraction,
+  );
+  expect(word.text).toBe('cell');
+});
+
+test('finds no word in the margin', () => {
+  const words = alignWords(editedText, extraction);
+  expect(findWordAtPoint({ x: 0.5, y: 0.9 }, words, extraction)).toBeNull();
+});
+
+test('finds the boxes of a range of edited text', () => {
+  expect(findRangeBoxes(editedText, { start: 10, end: 19 }, extraction)).toEqual([
+    ...extraction.words[1].boxes,
+    ...extraction.words[2].boxes,
+  ]);
+});

@@ -1,0 +1,134 @@
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import type { Point, Quadrilateral } from '../../domain/proofreading';
+import { useFrameSize, useFrameStyles } from './frame';
+import { Marks, RotatedImage } from './PageCanvas';
+import {
+  getCanvasBounds,
+  getCanvasRectangle,
+  getCanvasSize,
+  toImagePoint,
+  type PageImage,
+  type Size,
+} from './pageGeometry';
+import { useZoomGestures } from './useZoomGestures';
+import { anchorViewport, fitBoundsWidth, revealBounds, type Viewport } from './viewport';
+
+export { PageCrop } from './PageCrop';
+export type { PageImage };
+
+const NO_BOXES: readonly Quadrilateral[] = [];
+const WHOLE_IMAGE: readonly Quadrilateral[] = [[0, 0, 1, 0, 1, 1, 0, 1]];
+const ORIGIN = { x: 0, y: 0 };
+
+interface PageViewerProps {
+  /** Memoise it, and each list of boxes. */
+  image: PageImage;
+  accessibilityLabel: string;
+  /** Tinted, like a highlighter stroke. */
+  highlightedBoxes?: readonly Quadrilateral[];
+  /** Tinted and outlined. */
+  selectedBoxes?: readonly Quadrilateral[];
+  /** Brought into view at a readable size whenever this list or the viewer's size changes. */
+  revealedBoxes?: readonly Quadrilateral[];
+  /** The boxes of all the page's words; the viewer opens on them and leaves the margins out. */
+  textBoxes?: readonly Quadrilateral[];
+  onPressPoint?: (point: Point) => void;
+  style?: StyleProp<ViewStyle>;
+  /** Controls drawn over the image. */
+  children?: ReactNode;
+}
+
+const revealBoxes = (
+  viewport: Viewport,
+  boxes: readonly Quadrilateral[],
+  image: PageImage,
+  frame: Size,
+): Viewport => {
+  const [firstBox] = boxes;
+  if (!firstBox) {
+    return viewport;
+  }
+  const lineHeight = Math.max(getCanvasRectangle(firstBox, image).height, 1);
+  const bounds = getCanvasBounds(boxes, image);
+  return revealBounds(viewport, bounds, lineHeight, getCanvasSize(image), frame);
+};
+
+const ZoomableCanvas = ({
+  image,
+  frame,
+  accessibilityLabel,
+  highlightedBoxes = NO_BOXES,
+  selectedBoxes = NO_BOXES,
+  revealedBoxes = NO_BOXES,
+  textBoxes = NO_BOXES,
+  onPressPoint,
+}: PageViewerProps & { frame: Size }) => {
+  const styles = useFrameStyles();
+  const canvas = useMemo(() => getCanvasSize(image), [image]);
+  const [initialViewport] = useState(() => {
+    const bounds = getCanvasBounds(textBoxes.length > 0 ? textBoxes : WHOLE_IMAGE, image);
+    return revealBoxes(fitBoundsWidth(bounds, canvas, frame), revealedBoxes, image, frame);
+  });
+
+  // Read through a ref, so that a new callback does not rebuild the gestures on every keystroke.
+  const onPressPointRef = useRef(onPressPoint);
+  useEffect(() => {
+    onPressPointRef.current = onPressPoint;
+  });
+  const handleTap = useCallback(
+    (point: Point) => onPressPointRef.current?.(toImagePoint(point, image)),
+    [image],
+  );
+  const { gesture, canvasStyle, getViewport, setViewport } = useZoomGestures(
+    canvas,
+    frame,
+    initialViewport,
+    handleTap,
+  );
+
+  const previousFrame = useRef(frame);
+  useEffect(() => {
+    const isResized = previousFrame.current !== frame;
+    previousFrame.current = frame;
+    if (isResized || revealedBoxes.length > 0) {
+      const current = getViewport();
+      const clamped = anchorViewport(ORIGIN, current, current.scale, canvas, frame);
+      setViewport(revealBoxes(clamped, revealedBoxes, image, frame), !isResized);
+    }
+  }, [canvas, frame, getViewport, image, revealedBoxes, setViewport]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={accessibilityLabel}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View testID="page-canvas" style={[styles.canvas, canvas, canvasStyle]}>
+          <RotatedImage image={image} />
+          <Marks image={image} boxes={highlightedBoxes} />
+          <Marks image={image} boxes={selectedBoxes} isOutlined />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+};
+
+/** A page image with marked words that can be pinched, panned and double-tapped. */
+export const PageViewer = ({ style, children, ...canvasProps }: PageViewerProps) => {
+  const styles = useFrameStyles();
+  const { frame, onLayout } = useFrameSize();
+  const { uri, rotation } = canvasProps.image;
+  return (
+    <View testID="page-viewer" style={[styles.frame, style]} onLayout={onLayout}>
+      {frame && <ZoomableCanvas key={`${uri} ${rotation}`} frame={frame} {...canvasProps} />}
+      {children}
+    </View>
+  );
+};

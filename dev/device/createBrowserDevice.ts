@@ -5,6 +5,8 @@ import {
   type MediaAdapter,
   type StoredFile,
 } from '../../src/services/device';
+import { createFileName, getFileOwnerId } from '../../src/services/device/fileNames';
+import { sendMultipart } from '../../src/services/device/sendMultipart';
 import { callDevRoute } from '../preview/devApi';
 import { samplePdfs, samplePhotos } from '../samples';
 import { browserPermissions } from './browserPermissions';
@@ -12,7 +14,6 @@ import { compressBlob } from './compressBlob';
 import { openBlobStore, type BlobStore } from './openBlobStore';
 import { pickFiles } from './pickFiles';
 import { pickGoogleAccount } from './pickGoogleAccount';
-import { uploadBlob } from './uploadBlob';
 
 const createMediaAdapter = (store: BlobStore): MediaAdapter => ({
   async downloadMedia({ url, headers, cacheKey }) {
@@ -37,7 +38,7 @@ export const createBrowserDevice = async (): Promise<DeviceAdapters> => {
   const documents = await openBlobStore('documents');
 
   const storeFile = async (userId: string, blob: Blob): Promise<StoredFile> => {
-    const fileName = `${userId}/${crypto.randomUUID()}`;
+    const fileName = createFileName(userId, blob.type === 'application/pdf' ? 'pdf' : 'jpg');
     await documents.putBlob(fileName, blob);
     return { fileName, mimeType: blob.type, byteCount: blob.size };
   };
@@ -79,18 +80,18 @@ export const createBrowserDevice = async (): Promise<DeviceAdapters> => {
     resizer: {
       async compressImage(file, rotationDegrees) {
         const { blob, width, height } = await compressBlob(readFile(file), rotationDegrees);
-        const userId = file.fileName.slice(0, file.fileName.indexOf('/'));
-        return { ...(await storeFile(userId, blob)), width, height };
+        return { ...(await storeFile(getFileOwnerId(file.fileName), blob)), width, height };
       },
     },
     files: {
       getFileUri: fileName => documents.getUri(fileName) ?? '',
       removeFile: documents.removeBlob,
       async removeUserFiles(userId) {
-        const fileNames = documents.listKeys().filter(key => key.startsWith(`${userId}/`));
+        const fileNames = documents.listKeys().filter(key => getFileOwnerId(key) === userId);
         await Promise.all(fileNames.map(documents.removeBlob));
       },
-      uploadFile: async request => uploadBlob(request, readFile(request.file)),
+      uploadFile: request =>
+        sendMultipart(request, body => body.append('file', readFile(request.file))),
     },
     media: createMediaAdapter(await openBlobStore('media')),
     permissions: browserPermissions,

@@ -7,6 +7,7 @@ import {
   type StoredFile,
   type UploadRequest,
 } from '../../src/services/device';
+import { getFileOwnerId } from '../../src/services/device/fileNames';
 
 const createUploadBody = ({ fields, file }: UploadRequest): FormData => {
   const body = new FormData();
@@ -48,7 +49,7 @@ export const createFakeDevice = () => {
     },
     resizer: {
       compressImage: jest.fn(async ({ fileName }) => ({
-        ...createFile(fileName.slice(0, fileName.indexOf('/'))),
+        ...createFile(getFileOwnerId(fileName)),
         width: 1500,
         height: 2000,
       })),
@@ -60,7 +61,7 @@ export const createFakeDevice = () => {
       }),
       removeUserFiles: jest.fn(async userId => {
         [...storedFileNames]
-          .filter(fileName => fileName.startsWith(`${userId}/`))
+          .filter(fileName => getFileOwnerId(fileName) === userId)
           .forEach(fileName => storedFileNames.delete(fileName));
       }),
       uploadFile: jest.fn(async request => {

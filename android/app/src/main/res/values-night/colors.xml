@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#121217</color>
+</resources>

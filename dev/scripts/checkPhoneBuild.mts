@@ -1,0 +1,89 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { dataDirectory, exitWithMessage, projectDirectory } from './environment.mts';
+
+type PhonePlatform = 'android' | 'ios';
+
+interface ReactNativeConfig {
+  project: Record<PhonePlatform, object | null>;
+  dependencies: Record<string, { platforms: Record<PhonePlatform, object | null> }>;
+}
+
+const platforms: PhonePlatform[] = ['android', 'ios'];
+const outputDirectory = path.join(dataDirectory, 'phone-build');
+const forbiddenSourcePattern = /^(dev|test|node_modules\/(react-native-web|react-dom))\//;
+const hermescDirectories: Record<string, string> = {
+  darwin: 'osx-bin',
+  linux: 'linux64-bin',
+  win32: 'win64-bin',
+};
+
+const runReactNativeCli = (args: string[]): string =>
+  execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {
+    cwd: projectDirectory,
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+
+const checkAutolinking = () => {
+  const { project, dependencies }: ReactNativeConfig = JSON.parse(runReactNativeCli(['config']));
+  for (const platform of platforms) {
+    if (!project[platform]) {
+      exitWithMessage(`react-native config found no project for platform=${platform}`);
+    }
+    const unlinkedNames = Object.entries(dependencies)
+      .filter(([, dependency]) => !dependency.platforms[platform])
+      .map(([name]) => name);
+    if (unlinkedNames.length > 0) {
+      exitWithMessage(`not linked for platform=${platform}: ${unlinkedNames.join(', ')}`);
+    }
+  }
+  console.log(`${Object.keys(dependencies).length} native libraries link on both platforms.`);
+};
+
+const createBundle = (platform: PhonePlatform): string => {
+  const bundlePath = path.join(outputDirectory, `${platform}.js`);
+  runReactNativeCli([
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+  ]);
+  return bundlePath;
+};
+
+const checkBundleSources = (bundlePath: string) => {
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const relativePaths = sources.map(source =>
+    path.relative(projectDirectory, source).replaceAll(path.sep, '/'),
+  );
+  if (!relativePaths.includes('App.tsx')) {
+    exitWithMessage(`the source map of ${bundlePath} does not list App.tsx`);
+  }
+  const forbiddenPaths = relativePaths.filter(source => forbiddenSourcePattern.test(source));
+  if (forbiddenPaths.length > 0) {
+    exitWithMessage(`${bundlePath} holds development code: ${forbiddenPaths.join(', ')}`);
+  }
+};
+
+const compileBytecode = (bundlePath: string) => {
+  const hermescPath = path.join(
+    projectDirectory,
+    `node_modules/hermes-compiler/hermesc/${hermescDirectories[process.platform]}/hermesc`,
+  );
+  const args = ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath];
+  execFileSync(hermescPath, args, { stdio: 'inherit' });
+};
+
+mkdirSync(outputDirectory, { recursive: true });
+checkAutolinking();
+for (const platform of platforms) {
+  const bundlePath = createBundle(platform);
+  checkBundleSources(bundlePath);
+  compileBytecode(bundlePath);
+  console.log(`The ${platform} bundle compiles and holds no development code.`);
+}

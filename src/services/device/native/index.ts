@@ -1,0 +1,20 @@
+import type { DeviceAdapters } from '../types';
+import { files } from './files';
+import { media } from './media';
+import { createOAuthAdapter } from './oauth';
+import { permissions } from './permissions';
+import { camera, pdfPicker, photos } from './pickers';
+import { resizer } from './resizer';
+
+export { parsePhoneSettings } from './phoneSettings';
+
+export const createNativeDevice = (googleClientId: string | undefined): DeviceAdapters => ({
+  camera,
+  photos,
+  pdfPicker,
+  resizer,
+  files,
+  media,
+  permissions,
+  oauth: createOAuthAdapter(googleClientId),
+});

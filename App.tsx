@@ -3,23 +3,22 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { DeviceProvider, type DeviceAdapters } from './src/services/device';
+import { AppServicesProvider, type AppServices } from './src/services/appServices';
 import { ThemeProvider } from './src/theme';
 
 interface AppProps {
-  device: DeviceAdapters;
-  apiUrl: string;
+  services: AppServices;
 }
 
-/** The entry point supplies the safe-area context, along with the props. */
-const App = ({ device }: AppProps) => (
+/** Each entry point builds `services` on its own device adapters, and supplies the safe area. */
+const App = ({ services }: AppProps) => (
   <GestureHandlerRootView style={styles.root}>
     <KeyboardProvider>
-      <DeviceProvider device={device}>
+      <AppServicesProvider services={services}>
         <ThemeProvider>
           <RootNavigator />
         </ThemeProvider>
-      </DeviceProvider>
+      </AppServicesProvider>
     </KeyboardProvider>
   </GestureHandlerRootView>
 );

@@ -5,14 +5,15 @@ import Config from 'react-native-config';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import App from './App';
 import { name as appName } from './app.json';
+import { createAppServices } from './src/services/appServices';
 import { createNativeDevice, parsePhoneSettings } from './src/services/device/native';
 
 const { apiUrl, googleClientId } = parsePhoneSettings(Config, __DEV__);
-const device = createNativeDevice(googleClientId);
+const services = createAppServices({ device: createNativeDevice(googleClientId), apiUrl });
 
 const PhoneApp = () => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-    <App device={device} apiUrl={apiUrl} />
+    <App services={services} />
   </SafeAreaProvider>
 );
 

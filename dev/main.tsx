@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import App from '../App';
+import { createAppServices } from '../src/services/appServices';
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { apiUrl } from './preview/devApi';
 import { loadFonts } from './preview/loadFonts';
@@ -18,10 +19,12 @@ const renderPreview = async (container: HTMLElement) => {
     return;
   }
 
-  const [device] = await Promise.all([createBrowserDevice(), loadFonts(), signInFromUrl()]);
+  const [device] = await Promise.all([createBrowserDevice(), loadFonts()]);
+  const services = createAppServices({ device, apiUrl });
+  await signInFromUrl(services.session);
   root.render(
     <SimulatedSafeArea>
-      <App device={device} apiUrl={apiUrl} />
+      <App services={services} />
     </SimulatedSafeArea>,
   );
 };

@@ -46,9 +46,10 @@ export const classifyFailure = (error: unknown): FailureKind => {
     case 'timeout':
     case 'service_unavailable':
     case 'rate_limited':
-    // The session ends, and the request is kept for the same user's next one.
+      return 'transient';
     case 'unauthorized':
     case 'account_deleted':
+      // The session ends, and the request is kept for the same user's next one.
       return 'transient';
     case 'internal_error':
       return 'serverError';

@@ -122,10 +122,12 @@ export const createUploadService = async (options: UploadServiceOptions) => {
         await confirmPdfRange(id, { firstPageIndex: 0, pageCount });
       }
     } catch (error) {
-      if (getErrorCode(error) !== 'pdf_password_required') {
+      const errorCode = getErrorCode(error);
+      if (errorCode === 'pdf_password_required') {
+        queue.updateUpload<PdfUpload>(id, { stage: 'needsPassword' });
+      } else if (errorCode !== 'not_found') {
         throw error;
       }
-      queue.updateUpload<PdfUpload>(id, { stage: 'needsPassword' });
     }
   };
 

@@ -1,0 +1,100 @@
+import { launchSignedIn, relaunchServices } from '../../../test/launchServices';
+import { InMemoryServer } from '../../../test/server';
+
+let server;
+let page;
+let phone;
+beforeEach(async () => {
+  server = new InMemoryServer();
+  page = server.addPage(server.addChapter().id, { text: 'Osmosis' });
+  phone = await launchSignedIn(server);
+  await phone.records.save();
+});
+
+const corruptValue = (databaseName, key) =>
+  phone.openDatabase(databaseName).setItem(`v1:${server.user.id}:${key}`, '{"truncated');
+
+test('reads no page text at launch', async () => {
+  phone = await relaunchServices(phone);
+
+  expect(phone.records.getDetail('pages', page.id)).toBeUndefined();
+});
+
+test('opens the other records when one value is unreadable', async () => {
+  await corruptValue('dogear-summaries', `pages:${page.chapterId}`);
+  server.setOffline(true);
+
+  phone = await relaunchServices(phone);
+
+  expect(phone.records.getTable('chapters').size).toBe(1);
+});
+
+test('pulls the records of an unreadable value again', async () => {
+  await corruptValue('dogear-summaries', `pages:${page.chapterId}`);
+
+  phone = await relaunchServices(phone);
+  await phone.sync.syncNow();
+
+  expect(phone.records.getTable('pages').size).toBe(1);
+});
+
+test('pulls unreadable page text again', async () => {
+  await corruptValue('dogear-details', `pages:${page.id}`);
+  phone = await relaunchServices(phone);
+
+  await phone.records.loadDetails('pages', [page.id]);
+  await phone.sync.syncNow();
+
+  expect(phone.records.getDetail('pages', page.id).editedText).toBe('Osmosis');
+});
+
+test('reports a failed write to the device', async () => {
+  const database = phone.openDatabase('dogear-summaries');
+  jest.spyOn(database, 'setMany').mockRejectedValue(new Error('disk full'));
+
+  phone.library.createBook({ title: 'Statistics' });
+  await Promise.allSettled([phone.records.save()]);
+
+  expect(phone.records.state.getState().hasStorageFailure).toBe(true);
+});
+
+test('stores a change whose first write failed with the next one', async () => {
+  const database = phone.openDatabase('dogear-summaries');
+  server.setOffline(true);
+  jest.spyOn(database, 'setMany').mockRejectedValueOnce(new Error('disk full'));
+  phone.library.createBook({ title: 'First' });
+  await Promise.allSettled([phone.records.save()]);
+
+  phone.library.createBook({ title: 'Second' });
+  phone = await relaunchServices(phone);
+
+  expect(phone.records.getTable('books').size).toBe(3);
+});
+
+test('opens values in storage format version 1', async () => {
+  const book = {
+    id: 'book-1',
+    title: 'Stored',
+    createdAt: '2027-01-01T00:00:00Z',
+    changeSequence: 1,
+  };
+  const entry = {
+    id: 'entry-1',
+    position: 1,
+    recordType: 'books',
+    recordId: 'book-1',
+    operation: 'update',
+    body: { author: 'Faculty of Law' },
+    wasSent: false,
+    serverErrorCount: 0,
+  };
+  await phone.openDatabase('dogear-summaries').setMany({
+    [`v1:${server.user.id}:books:all`]: JSON.stringify([book]),
+    [`v1:${server.user.id}:outbox:entry-1`]: JSON.stringify(entry),
+  });
+  server.setOffline(true);
+
+  phone = await relaunchServices(phone);
+
+  expect(phone.records.getRecord('books', 'book-1')).toEqual({ ...book, author: 'Faculty of Law' });
+});

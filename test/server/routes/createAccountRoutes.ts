@@ -1,0 +1,27 @@
+import type { Schemas } from '../../../src/services/api';
+import { RouteError, type RouteRequest, type Routes } from '../routing';
+
+export const emailCode = '123456';
+
+interface SignInBody {
+  code?: string;
+  ageConfirmed: boolean;
+}
+
+export const createAccountRoutes = (createSession: () => Schemas['Session']): Routes => {
+  const signIn = ({ body }: RouteRequest<SignInBody>) => {
+    if (body.code !== undefined && body.code !== emailCode) {
+      throw new RouteError('email_code_invalid');
+    }
+    if (!body.ageConfirmed) {
+      throw new RouteError('age_not_confirmed');
+    }
+    return createSession();
+  };
+  return {
+    'POST /auth/email/request': () => undefined,
+    'POST /auth/email/verify': signIn,
+    'POST /auth/google': signIn,
+    'DELETE /auth/session': () => undefined,
+  };
+};

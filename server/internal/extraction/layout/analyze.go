@@ -1,16 +1,59 @@
 package layout
 
-// Analyze returns each line of page as a paragraph, in input order.
-func Analyze(page Page, _ Lexicon) Result {
-	var result Result
-	for lineIndex, line := range page.Lines {
-		paragraph := Paragraph{Kind: ParagraphBody}
-		for wordIndex, word := range line.Words {
-			paragraph.Words = append(paragraph.Words, ParagraphWord{Text: word.Text, Sources: []WordIndex{{lineIndex, wordIndex}}})
-		}
-		if len(paragraph.Words) > 0 {
-			result.Paragraphs = append(result.Paragraphs, paragraph)
-		}
+// analysis holds what the stages share while one image is analysed.
+type analysis struct {
+	page      Page
+	lexicon   Lexicon
+	pageWords map[string]bool
+	ink       *inkMap
+	// bodySize is the font size of the running text in pixels, and linePitchEms its line spacing.
+	bodySize     float64
+	linePitchEms float64
+	result       Result
+}
+
+// Analyze returns the paragraphs of page in reading order, the lines that are not part of the
+// text, and the printed page number.
+func Analyze(page Page, lexicon Lexicon) Result {
+	lines := readLines(page)
+	if len(lines) == 0 {
+		return Result{}
 	}
-	return result
+	if !page.IsTextLayer {
+		estimateFontSizes(lines)
+	}
+	a := &analysis{page: page, lexicon: lexicon, pageWords: collectPageWords(lines), ink: newInkMap(page.Image, lines)}
+	if !page.IsTextLayer {
+		lines = a.removeCutOffPage(lines)
+	}
+	lines = flattenLines(a.removeRotatedLines(lines), page.IsTextLayer)
+	lines = splitAtGutters(joinCollinearLines(a.attachDropCapitals(lines)))
+
+	var paragraphs []*block
+	for _, pageLines := range splitSpread(lines) {
+		paragraphs = append(paragraphs, a.findParagraphs(sortBy(pageLines, getCenterY))...)
+	}
+	for _, paragraph := range a.arrangeFlow(paragraphs) {
+		a.result.Paragraphs = append(a.result.Paragraphs, Paragraph{Kind: paragraph.kind, Words: a.buildWords(paragraph)})
+	}
+	return a.result
+}
+
+// findParagraphs returns the paragraphs of one printed page, whose lines are sorted from top to bottom.
+func (a *analysis) findParagraphs(lines []*textLine) []*block {
+	a.bodySize, a.linePitchEms = findBodySize(lines), measureLinePitch(lines)
+	blocks := a.removeFigureLabels(a.buildBlocks(a.removeRunningLines(lines)))
+	a.markFootnotes(blocks)
+	footnotes, text := partition(blocks, func(b *block) bool { return b.kind == ParagraphFootnote })
+	paragraphs := a.orderBlocks(a.splitIntoParagraphs(text))
+	for _, column := range groupIntoColumns(footnotes) {
+		paragraphs = append(paragraphs, a.splitIntoParagraphs(sortBy(column, getTop))...)
+	}
+	return paragraphs
+}
+
+func (a *analysis) leaveOut(kind LeftOutKind, lines ...*textLine) {
+	for _, line := range lines {
+		a.result.LeftOutLines = append(a.result.LeftOutLines, LeftOutLine{Kind: kind, Text: line.text, Box: line.getImageBox()})
+	}
 }

@@ -1,0 +1,127 @@
+package layout
+
+import "slices"
+
+const (
+	// defaultLinePitchEms, and the bounds on a measured pitch, run from solid to double spacing.
+	defaultLinePitchEms = 1.25
+	minLinePitchEms     = 1.0
+	maxLinePitchEms     = 2.5
+	// maxPitchRatio times the page's line pitch is the widest step within a block.
+	maxPitchRatio = 1.3
+	// exactSizeRatio and estimatedSizeRatio are the ratios within which two lines have the same font
+	// size, in a text layer and in OCR.
+	exactSizeRatio     = 1.06
+	estimatedSizeRatio = 1.25
+	// minProseLineEms is the narrowest newspaper column, about four words.
+	minProseLineEms = 9
+	// minProseLineCount lines, of which minFullLineShare fill the column, make running text.
+	minProseLineCount = 3
+	minFullLineShare  = 0.5
+)
+
+// block is a stack of lines in one column and one font size, with no extra space between them.
+// A table row is a block too: its lines are its cells' lines in reading order.
+type block struct {
+	rectangle
+	lines    []*textLine
+	fontSize float64
+	kind     ParagraphKind
+	// isFloating marks a caption or margin note, which is read after the paragraph that it interrupts.
+	isFloating bool
+}
+
+func newBlock(lines []*textLine, kind ParagraphKind) *block {
+	return &block{rectangle: uniteBounds(lines), lines: lines, fontSize: getMedianFontSize(lines), kind: kind}
+}
+
+func collectLines(blocks []*block) []*textLine {
+	var lines []*textLine
+	for _, item := range blocks {
+		lines = append(lines, item.lines...)
+	}
+	return lines
+}
+
+// isProse reports whether lines are running text: wide, and mostly as wide as each other.
+func isProse(lines []*textLine) bool {
+	if len(lines) < minProseLineCount {
+		return false
+	}
+	typicalWidth := getWeightedMedian(lines, (*textLine).getWidth, (*textLine).getWidth)
+	return getShare(lines, func(l *textLine) bool {
+		return l.getWidthInEms() >= minProseLineEms && l.getWidth() >= fullLineRatio*typicalWidth
+	}) >= minFullLineShare
+}
+
+// measureLinePitch returns the usual distance from one baseline to the next, in ems.
+func measureLinePitch(lines []*textLine) float64 {
+	type step struct{ pitchEms, width float64 }
+	var steps []step
+	for index, line := range lines {
+		if below := findLinesBelow(lines, index, maxLinePitchEms); len(below) > 0 {
+			steps = append(steps, step{(below[0].getCenterY() - line.getCenterY()) / line.fontSize, line.getOverlapX(below[0].rectangle)})
+		}
+	}
+	if len(steps) < minProseLineCount {
+		return defaultLinePitchEms
+	}
+	return max(minLinePitchEms, getWeightedMedian(steps, func(s step) float64 { return s.pitchEms }, func(s step) float64 { return s.width }))
+}
+
+// findLinesBelow returns the lines directly below lines[index], at most maxPitchEms away. lines is
+// sorted from top to bottom.
+func findLinesBelow(lines []*textLine, index int, maxPitchEms float64) []*textLine {
+	line := lines[index]
+	var below []*textLine
+	for _, other := range lines[index+1:] {
+		pitch := other.getCenterY() - line.getCenterY()
+		if pitch > maxPitchEms*line.fontSize {
+			break
+		}
+		isHidden := slices.ContainsFunc(below, func(l *textLine) bool { return l.getOverlapX(other.rectangle) > 0 })
+		if pitch > baselineToleranceEms*line.fontSize && line.getOverlapX(other.rectangle) > 0 && !isHidden {
+			below = append(below, other)
+		}
+	}
+	return below
+}
+
+// buildBlocks chains each line to the one below it where neither has another such neighbour, so
+// that a block ends where columns begin. lines is sorted from top to bottom.
+func (a *analysis) buildBlocks(lines []*textLine) []*block {
+	linesBelow, aboveCounts := map[*textLine][]*textLine{}, map[*textLine]int{}
+	for index, line := range lines {
+		for _, below := range findLinesBelow(lines, index, maxPitchRatio*a.linePitchEms) {
+			if a.isSameSize(line.fontSize, below.fontSize) {
+				linesBelow[line] = append(linesBelow[line], below)
+				aboveCounts[below]++
+			}
+		}
+	}
+
+	var blocks []*block
+	isChained := map[*textLine]bool{}
+	for _, line := range lines {
+		if isChained[line] {
+			continue
+		}
+		chain := []*textLine{line}
+		for below := linesBelow[line]; len(below) == 1 && aboveCounts[below[0]] == 1; below = linesBelow[below[0]] {
+			chain, isChained[below[0]] = append(chain, below[0]), true
+		}
+		item := newBlock(chain, ParagraphBody)
+		if captionStartPattern.MatchString(line.text) {
+			item.kind, item.isFloating = ParagraphCaption, true
+		}
+		blocks = append(blocks, item)
+	}
+	return blocks
+}
+
+func (a *analysis) isSameSize(first, second float64) bool {
+	if a.page.IsTextLayer {
+		return getRatio(first, second) <= exactSizeRatio
+	}
+	return getRatio(first, second) <= estimatedSizeRatio
+}

@@ -1,0 +1,97 @@
+package layout
+
+import "slices"
+
+const (
+	// maxMarginWidthRatio of the text column's width is the widest margin column. Columns of one text
+	// are equally wide.
+	maxMarginWidthRatio = 0.62
+	// maxMarginNoteWordCount parts a margin note, which belongs to a paragraph, from a sidebar.
+	maxMarginNoteWordCount = 45
+	// topToleranceEms is how far apart the tops of two blocks in one row may be.
+	topToleranceEms = 0.6
+	// minAlignedShare of the blocks in the margin start level with a block of the text when they are
+	// its headings or terms.
+	minAlignedShare = 0.7
+)
+
+// orderColumns orders blocks that stand side by side: as a table, as a text with margins, or as
+// columns that are read one after the other.
+func (a *analysis) orderColumns(columns [][]*block) []*block {
+	if a.isTable(columns) {
+		return a.buildTableRows(columns)
+	}
+	textWidth := 0.0
+	for _, column := range columns {
+		if isProse(collectLines(column)) {
+			textWidth = max(textWidth, uniteBounds(column).getWidth())
+		}
+	}
+	isNarrow := func(column []*block) bool { return uniteBounds(column).getWidth() < maxMarginWidthRatio*textWidth }
+
+	var ordered []*block
+	var margins [][]*block
+	for start, end := 0, 0; start < len(columns); start = end {
+		for end = start + 1; end < len(columns) && isNarrow(columns[start]) && isNarrow(columns[end]); {
+			end++
+		}
+		group := columns[start:end]
+		switch {
+		case len(group) > 1 && a.isTable(group):
+			ordered = append(ordered, a.buildTableRows(group)...)
+		case isNarrow(group[0]) && !a.isBodyText(slices.Concat(group...)):
+			margins = append(margins, group...)
+		default:
+			for _, column := range group {
+				ordered = append(ordered, a.orderBlocks(column)...)
+			}
+		}
+	}
+	for _, margin := range margins {
+		ordered = a.insertMargin(ordered, a.orderBlocks(margin))
+	}
+	return ordered
+}
+
+// isBodyText reports whether a narrow column is part of the text all the same: it is prose in the
+// body's size that starts or ends in mid-sentence.
+func (a *analysis) isBodyText(column []*block) bool {
+	lines := sortBy(collectLines(column), getTop)
+	return isProse(lines) && getRatio(getMedianFontSize(lines), a.bodySize) <= bodySizeTolerance &&
+		(startsInLowerCase(lines[0].text) || !endsSentence(getLast(lines).text))
+}
+
+// insertMargin adds the blocks of a margin column to the ordered blocks of the text beside it.
+func (a *analysis) insertMargin(ordered, margin []*block) []*block {
+	lines := collectLines(margin)
+	isSmall := a.isSmallPrint(getMedianFontSize(lines))
+	findAlignedIndex := func(item *block) int {
+		return slices.IndexFunc(ordered, func(b *block) bool {
+			return b.left > item.right && isWithin(b.top, item.top, topToleranceEms*item.fontSize)
+		})
+	}
+	areHeadings := !isSmall && !isProse(lines) && getShare(margin, func(b *block) bool { return findAlignedIndex(b) >= 0 }) >= minAlignedShare
+	areNotes := (isSmall || len(lines) <= minProseLineCount*len(margin) && len(margin) <= 2) &&
+		!slices.ContainsFunc(margin, func(b *block) bool {
+			return b.kind == ParagraphBody && len(collectWords(b.lines)) > maxMarginNoteWordCount
+		})
+
+	followsCaption := false
+	for _, item := range margin {
+		followsCaption = item.kind == ParagraphCaption || followsCaption && isSmall
+		switch index := findAlignedIndex(item); {
+		case areHeadings && index >= 0 && !followsCaption:
+			ordered = slices.Insert(ordered, index, item)
+		case followsCaption || areNotes || areHeadings:
+			if item.kind == ParagraphBody {
+				item.kind = ParagraphSidebar
+			}
+			item.isFloating = true
+			ordered = insertBeside(ordered, item)
+		default:
+			item.kind = ParagraphSidebar
+			ordered = append(ordered, item)
+		}
+	}
+	return ordered
+}

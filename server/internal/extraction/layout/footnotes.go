@@ -1,0 +1,30 @@
+package layout
+
+import "slices"
+
+// markFootnotes marks the small print at the foot of each column, from its first note mark down.
+// A note continued from the previous page has no mark: it counts if a marked note follows it or the
+// text above it breaks off in mid-sentence.
+func (a *analysis) markFootnotes(blocks []*block) {
+	isBody := func(b *block) bool { return b.kind == ParagraphBody && !a.isSmallPrint(b.fontSize) }
+	for _, item := range sortBy(blocks, getTop) {
+		if item.kind != ParagraphBody || !a.isSmallPrint(item.fontSize) {
+			continue
+		}
+		sameColumn := sortBy(filter(blocks, func(b *block) bool { return b != item && b.getOverlapX(item.rectangle) > 0 }), getTop)
+		above, below := partition(sameColumn, func(b *block) bool { return b.top < item.top })
+		if !slices.ContainsFunc(above, isBody) || slices.ContainsFunc(below, isBody) || isGridCell(item, blocks) {
+			continue
+		}
+		previous := getLast(above)
+		isContinuation := isBody(previous) && isProse(previous.lines) && item.top-previous.bottom < maxWordGapEms*a.bodySize &&
+			(!endsSentence(getLast(previous.lines).text) || startsInLowerCase(item.lines[0].text))
+		if hasNoteMark(item) || previous.kind == ParagraphFootnote || isContinuation {
+			item.kind = ParagraphFootnote
+		}
+	}
+}
+
+func hasNoteMark(item *block) bool {
+	return len(item.lines[0].words) > 1 && footnoteStartPattern.MatchString(item.lines[0].text)
+}

@@ -1,0 +1,155 @@
+package layout
+
+import (
+	"slices"
+	"sort"
+)
+
+const (
+	// narrowGutterEms parts a margin note from the text. It is no wider than a space, so
+	// minNarrowGutterSupport other lines must confirm it.
+	narrowGutterEms        = 0.35
+	minNarrowGutterSupport = 7
+	// wideGutterEms parts columns and table cells. Spaces after full stops are as wide, but seldom
+	// line up in minWideGutterSupport other lines.
+	wideGutterEms        = 0.8
+	minWideGutterSupport = 2
+	// openGapEms parts two runs of words unless a line directly above or below spans the gap.
+	openGapEms = 1.6
+	// gutterSearchEms is how far a gutter is traced up and down: about ten lines.
+	gutterSearchEms = 13
+	// edgeToleranceEms is how far from a column's edge its lines may start or end.
+	edgeToleranceEms = 0.3
+	// adjacentLineEms is the distance within which a line is directly above or below another.
+	adjacentLineEms = 1.8
+	// sideBySideSizeRatio is a change of font size at a gap that shows two separate texts.
+	sideBySideSizeRatio = 1.2
+)
+
+// splitAtGutters splits lines wherever they cross from one column or table cell to the next.
+func splitAtGutters(lines []*textLine) []*textLine {
+	pageWords := sortBy(collectWords(lines), getCenterY)
+	var parts []*textLine
+	for _, line := range lines {
+		start := 0
+		for index := 1; index <= len(line.words); index++ {
+			if index == len(line.words) || isGutter(line.words[start:index], line.words[index:], pageWords) {
+				parts = append(parts, newTextLine(slices.Clone(line.words[start:index])))
+				start = index
+			}
+		}
+	}
+	return parts
+}
+
+// isGutter reports whether the gap between leftWords and rightWords parts two texts. pageWords
+// is sorted from top to bottom.
+func isGutter(leftWords, rightWords, pageWords []*word) bool {
+	left, right := getLast(leftWords), rightWords[0]
+	fontSize := min(left.fontSize, right.fontSize)
+	gap := rectangle{left.right, right.top, right.left, right.bottom}
+	gapEms := gap.getWidth() / fontSize
+	switch {
+	case gapEms < narrowGutterEms:
+		return false
+	case gap.getWidth() > maxWordGapEms*max(left.fontSize, right.fontSize):
+		return true
+	case len(leftWords) == 1 && isMarkerOf(left, right), left.IsMonospace && right.IsMonospace && gapEms < openGapEms:
+		return false
+	}
+
+	if gapEms >= wideGutterEms {
+		strip := traceStrip(gap, wideGutterEms*fontSize, pageWords)
+		if strip.countSupport(gap, pageWords) >= minWideGutterSupport || gapEms >= openGapEms && isOpenGap(gap, pageWords) {
+			return true
+		}
+	}
+	strip := traceStrip(gap, narrowGutterEms*fontSize/2, pageWords)
+	isSeparateInput := left.sources[0].Line != right.sources[0].Line
+	if isSeparateInput && getRatio(left.fontSize, right.fontSize) >= sideBySideSizeRatio && len(leftWords) > 1 && len(rightWords) > 1 {
+		return true
+	}
+	return isOpenGap(gap, pageWords) && strip.countSupport(gap, pageWords) >= minNarrowGutterSupport &&
+		(isSeparateInput || strip.countDividedLines(gap, pageWords) > 0)
+}
+
+// isMarkerOf reports whether marker is the bullet or number of the item that starts with next.
+func isMarkerOf(marker, next *word) bool {
+	isNumber := sectionNumberPattern.MatchString(marker.Text) || footnoteStartPattern.MatchString(marker.Text) && !hasLetter(marker.Text)
+	return isListMarker(marker.Text) || isNumber && hasLetter(next.Text)
+}
+
+// isOpenGap reports whether no word directly above or below covers the middle of gap.
+func isOpenGap(gap rectangle, pageWords []*word) bool {
+	reach := adjacentLineEms * gap.getHeight()
+	return !slices.ContainsFunc(findWordsBetween(pageWords, gap.getCenterY()-reach, gap.getCenterY()+reach), func(w *word) bool {
+		return w.left < gap.getCenterX() && w.right > gap.getCenterX()
+	})
+}
+
+// blankStrip is a vertical strip of the page without words.
+type blankStrip struct{ rectangle }
+
+// traceStrip extends gap up and down for as long as minWidth of it stays blank.
+func traceStrip(gap rectangle, minWidth float64, pageWords []*word) blankStrip {
+	centerY, fontSize := gap.getCenterY(), gap.getHeight()
+	strip := gap
+	trace := func(words []*word, limit float64) float64 {
+		for _, item := range words {
+			if item.getOverlapX(strip) <= 0 {
+				continue
+			}
+			leftWidth, rightWidth := item.left-strip.left, strip.right-item.right
+			switch {
+			case max(leftWidth, rightWidth) < minWidth:
+				return item.getCenterY()
+			case leftWidth > rightWidth:
+				strip.right = item.left
+			default:
+				strip.left = item.right
+			}
+		}
+		return limit
+	}
+	top, bottom := centerY-gutterSearchEms*fontSize, centerY+gutterSearchEms*fontSize
+	above := slices.Clone(findWordsBetween(pageWords, top, gap.top))
+	slices.Reverse(above)
+	strip.top = trace(above, top) + fontSize/2
+	strip.bottom = trace(findWordsBetween(pageWords, gap.bottom, bottom), bottom) - fontSize/2
+	return blankStrip{strip}
+}
+
+// countSupport returns the number of other lines along the strip that start or end where gap does.
+func (s blankStrip) countSupport(gap rectangle, pageWords []*word) int {
+	tolerance := edgeToleranceEms * gap.getHeight()
+	words := s.findOtherWords(gap, pageWords)
+	return max(
+		len(filter(words, func(w *word) bool { return isWithin(w.left, gap.right, tolerance) })),
+		len(filter(words, func(w *word) bool { return isWithin(w.right, gap.left, tolerance) })),
+		s.countDividedLines(gap, pageWords),
+	)
+}
+
+// countDividedLines returns the number of other lines with a word close to each side of the strip.
+func (s blankStrip) countDividedLines(gap rectangle, pageWords []*word) int {
+	reach := maxWordGapEms * gap.getHeight()
+	words := s.findOtherWords(gap, pageWords)
+	rightWords := filter(words, func(w *word) bool { return w.left >= s.right && w.left < s.right+reach })
+	leftWords := filter(words, func(w *word) bool {
+		return w.right <= s.left && w.right > s.left-reach &&
+			slices.ContainsFunc(rightWords, func(other *word) bool { return other.getOverlapY(w.rectangle) > 0 })
+	})
+	return len(groupIntoBands(leftWords, gap.getHeight()))
+}
+
+func (s blankStrip) findOtherWords(gap rectangle, pageWords []*word) []*word {
+	return slices.Concat(findWordsBetween(pageWords, s.top, gap.top), findWordsBetween(pageWords, gap.bottom, s.bottom))
+}
+
+// findWordsBetween returns the words whose centres lie between top and bottom.
+func findWordsBetween(pageWords []*word, top, bottom float64) []*word {
+	search := func(y float64) int {
+		return sort.Search(len(pageWords), func(index int) bool { return pageWords[index].getCenterY() >= y })
+	}
+	return pageWords[search(top):search(max(top, bottom))]
+}

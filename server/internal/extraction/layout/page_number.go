@@ -1,0 +1,72 @@
+package layout
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// numberEvidence ranks the ways in which a page number is printed, from the least certain.
+type numberEvidence int
+
+const (
+	numberMissing  numberEvidence = iota
+	numberAttached                // "The Cell 227"
+	numberDetached                // "227 | The Cell"
+	numberAlone                   // "227", "- 227 -", "Page 227 of 300"
+)
+
+type pageNumber struct {
+	text     string
+	evidence numberEvidence
+}
+
+// numberExpression matches 1 to 1899, which excludes recent years, and Roman numerals up to 89.
+const numberExpression = `([1-9]\d{0,2}|0\d|1[0-8]\d\d|l?x{0,3}(?:ix|iv|v?i{0,3})|L?X{0,3}(?:IX|IV|V?I{0,3}))`
+
+var (
+	loneNumberPattern = regexp.MustCompile(
+		`^[^\pL\d]*(?i:page ?|p\. ?|seite )?` + numberExpression + `(?: ?(?:of|/) ?\d+)?(?: ?\| ?P ?a ?g ?e)?[^\pL\d]*$`)
+	namedNumberPattern = regexp.MustCompile(`\b(?i:page) (\d{1,4})\b`)
+	numberPattern      = regexp.MustCompile(`^` + numberExpression + `$`)
+	separatorPattern   = regexp.MustCompile(`^[|•·■◆/–—]$`)
+	// countedNounPattern matches a word whose number is not the page's.
+	countedNounPattern = regexp.MustCompile(
+		`^(?i:chapter|part|unit|lesson|section|appendix|lecture|module|book|vol(ume)?|no|issue|figure|table|week|step|version)[.,]?$`)
+)
+
+// findPageNumber returns the most certain page number in a row whose parts run from left to right.
+func findPageNumber(parts []*textLine) pageNumber {
+	for _, part := range parts {
+		if match := loneNumberPattern.FindStringSubmatch(part.text); match != nil && match[1] != "" {
+			return pageNumber{match[1], numberAlone}
+		}
+	}
+	row := joinLines(parts...)
+	if match := namedNumberPattern.FindStringSubmatch(row.text); match != nil && !endsSentence(row.text) {
+		return pageNumber{match[1], numberDetached}
+	}
+	if len(row.words) < 2 {
+		return pageNumber{}
+	}
+	reversed := slices.Clone(row.words)
+	slices.Reverse(reversed)
+	leading, trailing := readEndNumber(row.words[0], row.words[1]), readEndNumber(reversed[0], reversed[1])
+	if trailing.evidence == numberAttached && countedNounPattern.MatchString(reversed[1].Text) || leading.evidence >= trailing.evidence {
+		return leading
+	}
+	return trailing
+}
+
+// readEndNumber reads the word at one end of a row, beside neighbor.
+func readEndNumber(end, neighbor *word) pageNumber {
+	text := strings.Trim(end.Text, "|•·[]")
+	switch {
+	case text == "" || text == "I" || !numberPattern.MatchString(text):
+		return pageNumber{}
+	case separatorPattern.MatchString(neighbor.Text) || -end.getOverlapX(neighbor.rectangle) >= detachedNumberEms*neighbor.fontSize:
+		return pageNumber{text, numberDetached}
+	default:
+		return pageNumber{text, numberAttached}
+	}
+}

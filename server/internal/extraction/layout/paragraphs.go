@@ -1,0 +1,108 @@
+package layout
+
+import "slices"
+
+const (
+	// minIndentEms is the smallest first-line indent.
+	minIndentEms = 0.6
+	// raggedSlackEms is the space, beyond the next word's width, that ragged text leaves at a line's end.
+	raggedSlackEms = 1.5
+	// maxHeadingLineCount lines in large or bold print are a heading, and more are a lead paragraph.
+	maxHeadingLineCount = 3
+	// maxHeadingWordCount is the longest heading that only its standing alone marks as one.
+	maxHeadingWordCount = 10
+)
+
+// splitIntoParagraphs splits each block of text into one block for each paragraph, list item and
+// code line.
+func (a *analysis) splitIntoParagraphs(blocks []*block) []*block {
+	var paragraphs []*block
+	for _, item := range blocks {
+		start := 0
+		for index := 1; index <= len(item.lines); index++ {
+			if index == len(item.lines) || item.kind != ParagraphTableRow && startsParagraph(item, start, index) {
+				paragraph := newBlock(item.lines[start:index:index], item.kind)
+				paragraph.isFloating = item.isFloating
+				if item.kind == ParagraphBody {
+					paragraph.kind = a.classifyParagraph(paragraph, item)
+				}
+				paragraphs = append(paragraphs, paragraph)
+				start = index
+			}
+		}
+	}
+	return paragraphs
+}
+
+// startsParagraph reports whether item.lines[index] ends the paragraph that began at line start.
+func startsParagraph(item *block, start, index int) bool {
+	previous, line := item.lines[index-1], item.lines[index]
+	// Margins are local, because text that wraps around a figure changes its width.
+	neighbors := uniteBounds(item.lines[max(0, index-2):min(len(item.lines), index+2)])
+	if index < 2 || len(item.lines) <= maxHeadingLineCount+1 {
+		neighbors = uniteBounds(item.lines[:min(len(item.lines), maxHeadingLineCount+1)])
+	}
+	freeWidth := neighbors.getWidth() - previous.getWidth()
+	isCentered := isWithin(previous.getCenterX(), line.getCenterX(), minIndentEms*line.fontSize)
+	if !isCentered {
+		freeWidth = neighbors.right - previous.right
+	}
+	endsShort := freeWidth > line.words[0].getWidth()+raggedSlackEms*line.fontSize
+	isItem := startsWithListMarker(item.lines[start]) || item.kind == ParagraphFootnote
+	isFinished := endsSentence(previous.text)
+
+	switch {
+	case isCode(previous) && isCode(line) && !isTypewritten(item):
+		return true
+	case startsWithListMarker(line):
+		return endsShort || isFinished || isItem && line.left < item.lines[start].left+minIndentEms*line.fontSize
+	case item.kind == ParagraphFootnote && footnoteStartPattern.MatchString(line.text) && (isFinished || endsShort):
+		return true
+	case startsInLowerCase(line.text) && !isCode(line) && !isCode(previous), endsWithHyphen(previous.text):
+		return endsShort && isFinished
+	case endsShort:
+		return isFinished || !isCentered || previous.isBold() != line.isBold()
+	case previous.isBold() != line.isBold() && (index-start == 1 && previous.isBold() || isFinished):
+		return true
+	case !isFinished:
+		return false
+	case line.left-previous.left > minIndentEms*line.fontSize:
+		return index-start > 1 || !isItem && !hasHangingIndent(item, index)
+	default:
+		return index-start > 1 && previous.left-line.left > minIndentEms*line.fontSize && isWithin(line.left, item.lines[start].left, minIndentEms*line.fontSize)
+	}
+}
+
+// hasHangingIndent reports whether the line after item.lines[index] keeps its indent.
+func hasHangingIndent(item *block, index int) bool {
+	line := item.lines[index]
+	return index+1 < len(item.lines) && isWithin(item.lines[index+1].left, line.left, minIndentEms*line.fontSize)
+}
+
+func isCode(line *textLine) bool { return line.isMonospace() || codeLinePattern.MatchString(line.text) }
+
+// isTypewritten reports whether item is running text in a monospaced font.
+func isTypewritten(item *block) bool {
+	return isProse(item.lines) && endsSentence(getLast(item.lines).text) &&
+		!slices.ContainsFunc(item.lines, func(l *textLine) bool { return codeLinePattern.MatchString(l.text) })
+}
+
+// classifyParagraph returns the kind of a paragraph of the body, which is part of parent.
+func (a *analysis) classifyParagraph(paragraph, parent *block) ParagraphKind {
+	first, last := paragraph.lines[0], getLast(paragraph.lines)
+	isProminent := a.isLargePrint(paragraph.fontSize) || first.isBold() && last.isBold()
+	standsAlone := len(paragraph.lines) == 1 && first == parent.lines[0] && len(first.words) <= maxHeadingWordCount &&
+		!endsSentence(first.text) && !startsInLowerCase(first.text) && hasLetter(first.text) && !a.isSmallPrint(first.fontSize)
+	switch {
+	case len(paragraph.lines) == 1 && isCode(first):
+		return ParagraphCode
+	case isProminent && len(paragraph.lines) <= maxHeadingLineCount && !bulletPattern.MatchString(first.words[0].Text):
+		return ParagraphHeading
+	case startsWithListMarker(first):
+		return ParagraphListItem
+	case standsAlone:
+		return ParagraphHeading
+	default:
+		return ParagraphBody
+	}
+}

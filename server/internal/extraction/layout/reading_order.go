@@ -1,0 +1,130 @@
+package layout
+
+import "slices"
+
+const (
+	// bandToleranceEms is how far the blocks of two successive bands may overlap.
+	bandToleranceEms = 0.25
+	// minInsetOverlapShare of a block's area lies within the boxes of the text that wraps around it.
+	minInsetOverlapShare = 0.3
+)
+
+// orderBlocks returns blocks in reading order by cutting the page recursively: into columns where
+// a gutter runs through the whole region, otherwise into sections one above the other.
+func (a *analysis) orderBlocks(blocks []*block) []*block {
+	if len(blocks) <= 1 {
+		return blocks
+	}
+	sections := groupIntoSections(groupIntoBands(blocks, bandToleranceEms*a.bodySize))
+	if len(sections) > 1 {
+		var ordered []*block
+		for _, section := range sections {
+			ordered = append(ordered, a.orderBlocks(section)...)
+		}
+		return ordered
+	}
+	if columns := groupIntoColumns(blocks); len(columns) > 1 {
+		return a.orderColumns(columns)
+	}
+	return a.orderOverlappingBlocks(blocks)
+}
+
+// groupIntoSections merges successive bands that share a gutter: a gap that happens to fall at the
+// same height in every column does not end the columns.
+func groupIntoSections(bands [][]*block) [][]*block {
+	var sections [][]*block
+	for start := 0; start < len(bands); {
+		end := findSectionEnd(bands, start)
+		sections = append(sections, slices.Concat(bands[start:end]...))
+		start = end
+	}
+	return sections
+}
+
+func findSectionEnd(bands [][]*block, start int) int {
+	end, hasColumns := start+1, false
+	for index := start; index < len(bands); index++ {
+		isDivided := len(groupIntoColumns(bands[index])) > 1
+		columns := groupIntoColumns(slices.Concat(bands[start : index+1]...))
+		switch {
+		case len(columns) == 1 && (hasColumns || isDivided):
+			return end
+		case hasColumns && index > start && changesColumns(slices.Concat(bands[start:index]...), bands[index]):
+			return end
+		case isDivided && index > start && !hasColumns && changesColumns(bands[index], slices.Concat(bands[start:index]...)):
+			return end
+		case isDivided:
+			end, hasColumns = index+1, true
+		case hasColumns && !introducesNextBand(bands, index):
+			end = index + 1
+		}
+	}
+	return end
+}
+
+// changesColumns reports whether added stands in a gutter of blocks, as a centred heading does, or
+// spans columns of a table in blocks.
+func changesColumns(blocks, added []*block) bool {
+	columns := groupIntoColumns(blocks)
+	if len(groupIntoColumns(added)) > 1 {
+		return false
+	}
+	bounds := uniteBounds(added)
+	overlapped := filter(columns, func(column []*block) bool { return uniteBounds(column).getOverlapX(bounds) > 0 })
+	if len(overlapped) == 0 {
+		return uniteBounds(blocks).getOverlapX(bounds) > 0
+	}
+	hasProse := slices.ContainsFunc(columns, func(column []*block) bool { return isProse(collectLines(column)) })
+	return !hasProse && (len(overlapped) > 1 || added[0].kind == ParagraphCaption)
+}
+
+// introducesNextBand reports whether bands[index] is one line that is closer to the next band than
+// to the previous one, as a heading under the columns is.
+func introducesNextBand(bands [][]*block, index int) bool {
+	if index+1 == len(bands) || len(collectLines(bands[index])) > 1 {
+		return false
+	}
+	bounds := uniteBounds(bands[index])
+	return uniteBounds(bands[index+1]).top-bounds.bottom < bounds.top-uniteBounds(bands[index-1]).bottom
+}
+
+// orderOverlappingBlocks orders blocks that no straight cut parts. It takes out the smallest, which
+// is usually a caption or a pull quote that the text wraps around, and orders the rest.
+func (a *analysis) orderOverlappingBlocks(blocks []*block) []*block {
+	sorted := sortBy(blocks, (*block).getArea)
+	index := max(0, slices.IndexFunc(sorted, func(b *block) bool { return isInset(b, blocks) || bridgesColumns(b, blocks) }))
+	inset := sorted[index]
+	if isInset(inset, blocks) && len(inset.lines) > 1 && inset.kind == ParagraphBody {
+		inset.kind, inset.isFloating = ParagraphSidebar, true
+	}
+	return insertBeside(a.orderBlocks(slices.Delete(sorted, index, index+1)), inset)
+}
+
+func isInset(item *block, blocks []*block) bool {
+	overlapArea := 0.0
+	for _, other := range blocks {
+		if other.getArea() > item.getArea() {
+			overlapArea += max(0, item.getOverlapX(other.rectangle)) * max(0, item.getOverlapY(other.rectangle))
+		}
+	}
+	return overlapArea >= minInsetOverlapShare*item.getArea()
+}
+
+func bridgesColumns(item *block, blocks []*block) bool {
+	return len(groupIntoColumns(filter(blocks, func(b *block) bool { return b != item }))) > 1
+}
+
+// insertBeside inserts item after the block nearest to it, or before that block if it is above it.
+func insertBeside(ordered []*block, item *block) []*block {
+	anchor := rectangle{item.left, item.top, item.right, item.lines[0].bottom}
+	nearestIndex := 0
+	for index, other := range ordered {
+		if other.getGap(anchor) < ordered[nearestIndex].getGap(anchor) {
+			nearestIndex = index
+		}
+	}
+	if anchor.bottom > ordered[nearestIndex].top {
+		nearestIndex++
+	}
+	return slices.Insert(ordered, nearestIndex, item)
+}

@@ -1,0 +1,156 @@
+package layout
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
+
+const (
+	// pageMarginShare of the page's height, at the top and the bottom, lies outside the usual margins.
+	pageMarginShare = 0.08
+	// runningZoneShare of the height holds the running lines of a book with generous margins.
+	runningZoneShare = 0.13
+	// minRunningPitchRatio times the line pitch parts a running line from the text.
+	minRunningPitchRatio = 1.3
+	// maxRunningRowCount allows for a page number under a footer, or a two-line notice.
+	maxRunningRowCount = 3
+	// detachedNumberEms parts a page number from a title by more than a section number is.
+	detachedNumberEms = 2.5
+)
+
+// divisionPattern matches the label of a chapter opening, which looks like a running header.
+var divisionPattern = regexp.MustCompile(`^(?i:chapter|part|unit|lesson|section|appendix|lecture|module) ?\w{1,8}\.?$`)
+
+// edgeRow is a row of lines at the top or the bottom of the page.
+type edgeRow struct {
+	*textLine
+	parts []*textLine
+	kind  LeftOutKind
+	// inner is the next row towards the middle of the page.
+	inner *textLine
+	// edgeShare is the row's distance from the image border, as a share of the image height.
+	edgeShare float64
+}
+
+// removeRunningLines leaves out the header and the footer, and records the page number in them.
+func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
+	rows := groupIntoBands(lines, a.bodySize/4)
+	var best pageNumber
+	for _, kind := range []LeftOutKind{LeftOutFooter, LeftOutHeader} {
+		slices.Reverse(rows)
+		runningCount := 0
+		for index := 0; index < min(maxRunningRowCount, len(rows)-1); index++ {
+			row := a.newEdgeRow(rows[index], rows[index+1], kind)
+			number := findPageNumber(row.parts)
+			isRunning := a.isRunningRow(row, number, index)
+			if !isRunning && row.edgeShare > pageMarginShare {
+				break
+			}
+			if isRunning {
+				runningCount = index + 1
+				if number.evidence > best.evidence {
+					best = number
+				}
+			}
+		}
+		a.leaveOut(kind, slices.Concat(rows[:runningCount]...)...)
+		rows = rows[runningCount:]
+	}
+	if a.result.PageLabel == "" {
+		a.result.PageLabel = best.text
+	}
+	return sortBy(slices.Concat(rows...), getCenterY)
+}
+
+func (a *analysis) newEdgeRow(parts, innerParts []*textLine, kind LeftOutKind) edgeRow {
+	parts = sortBy(parts, getLeft)
+	row := edgeRow{textLine: joinLines(parts...), parts: parts, kind: kind, inner: joinLines(sortBy(innerParts, getLeft)...)}
+	row.edgeShare = row.getImageBox().getBounds().getCenterY() / a.page.Height
+	if kind == LeftOutFooter {
+		row.edgeShare = 1 - row.edgeShare
+	}
+	return row
+}
+
+// isRunningRow reports whether row, with outerRowCount rows between it and the edge, is a header
+// or a footer.
+func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount int) bool {
+	isDetached := row.fontSize-row.getOverlapY(row.inner.rectangle) >= minRunningPitchRatio*a.linePitchEms*min(row.fontSize, a.bodySize)
+	isProminent := a.isLargePrint(row.fontSize) || row.isBold() && !a.isSmallPrint(row.fontSize)
+	isSentence := endsSentence(row.text) && !isUpperCase(row.text)
+	isInMargin := row.edgeShare <= pageMarginShare
+	switch {
+	case row.getHeight() < uniteBounds(row.parts).getHeight()/3, a.isTableRow(row):
+		return false
+	case number.evidence == numberAlone && len(row.parts) == 1:
+		// A large number above the text opens a chapter.
+		return row.kind == LeftOutFooter && (isDetached || outerRowCount == 0) || row.fontSize < minDropCapitalRatio*a.bodySize && outerRowCount <= 1
+	case captionStartPattern.MatchString(row.text), row.kind == LeftOutFooter && isFootnoteRow(row, number):
+		return false
+	case outerRowCount > 0 && !isInMargin:
+		return false
+	case number.evidence >= numberDetached:
+		return isDetached || isUpperCase(row.text) || a.isSmallPrint(row.fontSize) && !isSentence
+	case number.evidence == numberAttached && !isProminent && !isSentence && (isDetached || isUpperCase(row.text)):
+		return row.edgeShare <= runningZoneShare || !a.page.IsTextLayer
+	case !isDetached:
+		return false
+	case row.kind == LeftOutFooter:
+		return !isProminent && (isInMargin && (!isSentence || isNotice(row.text)) ||
+			row.edgeShare <= runningZoneShare && a.isSmallPrint(row.fontSize) && (isNotice(row.text) || len(row.parts) > 1))
+	default:
+		return a.isUnnumberedHeader(row, isProminent, isSentence)
+	}
+}
+
+func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool) bool {
+	// A heading never stands above the second half of a sentence.
+	interruptsSentence := startsInLowerCase(row.inner.text) && row.inner.getWidthInEms() >= minProseLineEms
+	switch {
+	case isSentence:
+		return false
+	case interruptsSentence && row.fontSize < minDropCapitalRatio*a.bodySize:
+		return true
+	case len(row.parts) > 1 && !a.isLargePrint(row.fontSize):
+		return row.edgeShare <= runningZoneShare || a.isSmallPrint(row.fontSize)
+	case isProminent:
+		return false
+	case row.edgeShare <= pageMarginShare && a.page.IsTextLayer:
+		return true
+	default:
+		return row.edgeShare <= runningZoneShare && !divisionPattern.MatchString(row.text) &&
+			(a.isSmallPrint(row.fontSize) || isUpperCase(row.text) && !a.page.IsTextLayer)
+	}
+}
+
+// isTableRow reports whether row is the first or last row of a table: the next row is close, and
+// each of its parts stands over or under words of it, with the same gaps between them.
+func (a *analysis) isTableRow(row edgeRow) bool {
+	if len(row.parts) < 2 || -row.getOverlapY(row.inner.rectangle) > 2*row.fontSize {
+		return false
+	}
+	columns := groupIntoColumns(slices.Concat(row.words, row.inner.words))
+	wideGapCount := 0
+	for index := 1; index < len(columns); index++ {
+		if uniteBounds(columns[index]).left-uniteBounds(columns[index-1]).right >= wideGutterEms*row.fontSize {
+			wideGapCount++
+		}
+	}
+	return wideGapCount == len(row.parts)-1 && row.edgeShare > pageMarginShare && !slices.ContainsFunc(row.parts, func(part *textLine) bool {
+		return !slices.ContainsFunc(row.inner.words, func(w *word) bool { return w.getOverlapX(part.rectangle) > 0 })
+	})
+}
+
+// isFootnoteRow tells "49 See Smith, 17." from "220 Arthur Smith".
+func isFootnoteRow(row edgeRow, number pageNumber) bool {
+	if !footnoteStartPattern.MatchString(row.text) || isUpperCase(row.text) || number.evidence == numberAlone {
+		return false
+	}
+	return number.evidence == numberMissing || endsSentence(row.text) || strings.Contains(row.text, "://") ||
+		footnoteStartPattern.MatchString(row.inner.text)
+}
+
+var noticePattern = regexp.MustCompile(`(?i)©|copyright|rights reserved|www\.|https?:|doi|licen[cs]e|downloaded`)
+
+func isNotice(text string) bool { return noticePattern.MatchString(text) }

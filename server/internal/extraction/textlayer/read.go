@@ -1,0 +1,35 @@
+// Package textlayer turns the characters of a PDF page into the lines that package layout orders,
+// and decides whether they can stand in for OCR.
+package textlayer
+
+import (
+	"dogear/server/internal/extraction/layout"
+	"dogear/server/internal/pdfdocument"
+)
+
+// Read returns the lines of page. isUsable is false when the page must go to OCR instead: it has
+// no text, it is a scan, or its fonts map to the wrong characters.
+func Read(page *pdfdocument.Page, lexicon layout.Lexicon) (result layout.Page, isUsable bool) {
+	glyphs := readGlyphs(page)
+	if isScan(page, glyphs) {
+		return layout.Page{}, false
+	}
+	size := page.Image.Rect.Size()
+	result = layout.Page{Width: float64(size.X), Height: float64(size.Y), Image: page.Image, IsTextLayer: true}
+	textsByFont := map[string][]string{}
+	for _, line := range groupIntoLines(glyphs) {
+		var words []layout.Word
+		for _, wordGlyphs := range splitIntoWords(line) {
+			word := buildWord(wordGlyphs, line)
+			fontName := wordGlyphs[len(wordGlyphs)/2].FontName
+			textsByFont[fontName] = append(textsByFont[fontName], word.Text)
+			word.Text = restoreLigature(word.Text, lexicon)
+			words = append(words, word)
+		}
+		result.Lines = append(result.Lines, layout.Line{Words: words})
+	}
+	if hasBrokenEncoding(textsByFont, lexicon) {
+		return layout.Page{}, false
+	}
+	return result, true
+}

@@ -40,6 +40,11 @@ type Tombstone struct {
 	ChangeSequence *int64
 }
 
+// ToAPI returns the tombstone's API representation.
+func (t Tombstone) ToAPI() api.Deletion {
+	return api.Deletion{ID: t.RecordID, RecordType: t.RecordType}
+}
+
 // OmitZero returns nil for the zero value, so that an optional API field is absent.
 func OmitZero[T comparable](value T) *T {
 	var zero T

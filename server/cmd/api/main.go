@@ -1,0 +1,54 @@
+// Command api serves the HTTP API and the live-update WebSocket.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"dogear/server/internal/application"
+	"dogear/server/internal/command"
+	"dogear/server/internal/config"
+	"dogear/server/internal/httpserver"
+)
+
+// shutdownTimeout is below the 30 s after which orchestrators commonly send SIGKILL.
+const shutdownTimeout = 25 * time.Second
+
+type settings struct {
+	Backends config.Backends
+	API      config.API
+}
+
+func main() {
+	command.Run(serveAPI)
+}
+
+func serveAPI(ctx context.Context, settings settings) error {
+	backends, err := application.OpenBackends(ctx, settings.Backends)
+	if err != nil {
+		return err
+	}
+	defer backends.Close()
+
+	api, err := application.NewAPI(ctx, backends, application.APIOptions{
+		Settings:        settings.API,
+		GoogleTransport: http.DefaultTransport,
+		RequestLogger:   slog.Default(),
+		Now:             time.Now,
+	})
+	if err != nil {
+		return err
+	}
+	defer api.Close()
+
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", fmt.Sprintf(":%d", settings.API.HTTP.Port))
+	if err != nil {
+		return err
+	}
+	slog.InfoContext(ctx, "listening", "address", listener.Addr().String())
+	return httpserver.Serve(ctx, listener, api.Router, shutdownTimeout)
+}

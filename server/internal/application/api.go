@@ -1,0 +1,91 @@
+package application
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"dogear/server/internal/account"
+	"dogear/server/internal/changefeed"
+	"dogear/server/internal/config"
+	"dogear/server/internal/googleauth"
+	"dogear/server/internal/health"
+	"dogear/server/internal/httpserver"
+	"dogear/server/internal/library"
+	"dogear/server/internal/liveupdate"
+	"dogear/server/internal/mail"
+)
+
+// APIOptions holds what the API needs besides its Backends.
+type APIOptions struct {
+	Settings config.API
+	// GoogleTransport fetches Google's public keys.
+	GoogleTransport http.RoundTripper
+	RequestLogger   *slog.Logger
+	Now             func() time.Time
+}
+
+// API is the HTTP handler of every feature.
+type API struct {
+	Router *gin.Engine
+	hub    *liveupdate.Hub
+}
+
+// NewAPI builds the API. It does not listen.
+func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, error) {
+	accounts, err := newAccountService(ctx, backends, options)
+	if err != nil {
+		return nil, err
+	}
+	handlers := httpserver.Handlers{
+		HealthHandler: health.NewHandler(
+			health.Check{Name: "PostgreSQL", Ping: backends.DB.Ping},
+			health.Check{Name: "Redis", Ping: backends.pingRedis},
+			health.Check{Name: "the object store", Ping: backends.Objects.Ping},
+		),
+		AccountHandler:    account.NewHandler(accounts),
+		ChangeFeedHandler: changefeed.NewHandler(changefeed.NewService(backends.DB)),
+		LibraryHandler:    library.NewHandler(library.NewService(backends.DB, backends.Objects)),
+	}
+
+	hub := liveupdate.StartHub(ctx, backends.Redis)
+	router, err := httpserver.NewRouter(httpserver.Options{
+		Settings:      options.Settings.HTTP,
+		Logger:        options.RequestLogger,
+		Authenticator: accounts,
+		Handlers:      handlers,
+		LiveUpdates:   liveupdate.NewSocketHandler(hub, accounts),
+	})
+	if err != nil {
+		return nil, errors.Join(err, hub.Close())
+	}
+	return &API{Router: router, hub: hub}, nil
+}
+
+// Close ends the WebSockets, which an HTTP server's shutdown leaves open.
+func (a *API) Close() error {
+	return a.hub.Close()
+}
+
+func newAccountService(ctx context.Context, backends *Backends, options APIOptions) (*account.Service, error) {
+	mailSender, err := mail.NewSender(options.Settings.Mail)
+	if err != nil {
+		return nil, err
+	}
+	googleVerifier, err := googleauth.NewVerifier(ctx, options.Settings.Google.ClientIDs, options.GoogleTransport)
+	if err != nil {
+		return nil, err
+	}
+	return account.NewService(account.Dependencies{
+		DB:      backends.DB,
+		Limiter: backends.Limiter,
+		Mail:    mailSender,
+		Google:  googleVerifier,
+		Secret:  options.Settings.SessionSecret,
+		Now:     options.Now,
+	}), nil
+}

@@ -1,0 +1,60 @@
+// Package changefeed lists a user's changed records, in the order of their change sequences.
+package changefeed
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"dogear/server/internal/api"
+	"dogear/server/internal/database"
+)
+
+// MaxChangeCount keeps a response of typical pages, at 3 kB of text each, under 1 MB.
+const MaxChangeCount = 250
+
+// Service reads the change feed.
+type Service struct {
+	store store
+}
+
+// NewService returns a Service on db.
+func NewService(db *database.DB) *Service {
+	return &Service{store: store{db: db}}
+}
+
+// ListChanges returns up to MaxChangeCount records that changed after cursor.
+//
+// It needs no snapshot. Every sequence up to the user's latest is committed, and a record that
+// changes during the call moves past that bound, into a later response.
+func (s *Service) ListChanges(ctx context.Context, userID uuid.UUID, cursor int64) (api.ChangeSet, error) {
+	latestSequence, err := s.store.getLatestSequence(ctx, userID)
+	if err != nil {
+		return api.ChangeSet{}, err
+	}
+	set := api.ChangeSet{Cursor: latestSequence}
+	if cursor >= latestSequence {
+		return set, nil
+	}
+
+	changes, err := s.store.listFirstChanges(ctx, sequenceRange{userID, cursor, latestSequence}, MaxChangeCount+1)
+	if err != nil {
+		return api.ChangeSet{}, err
+	}
+	if len(changes) > MaxChangeCount {
+		changes = changes[:MaxChangeCount]
+		set.Cursor = changes[MaxChangeCount-1].ChangeSequence
+		set.HasMore = true
+	}
+
+	for index, source := range sources {
+		if !slices.ContainsFunc(changes, func(c change) bool { return c.SourceIndex == index }) {
+			continue
+		}
+		if err := source.fillList(s.store.selectRange(ctx, source, sequenceRange{userID, cursor, set.Cursor}), &set); err != nil {
+			return api.ChangeSet{}, err
+		}
+	}
+	return set, nil
+}

@@ -1,0 +1,14 @@
+package changefeed
+
+import (
+	"dogear/server/internal/api"
+	"dogear/server/internal/model"
+)
+
+// sources has one line for each list of api.ChangeSet.
+var sources = []source{
+	newSource(model.Tombstone.ToAPI, func(set *api.ChangeSet, list *[]api.Deletion) { set.Deletions = list }),
+	newSource(model.Book.ToAPI, func(set *api.ChangeSet, list *[]api.Book) { set.Books = list }),
+	newSource(model.Chapter.ToAPI, func(set *api.ChangeSet, list *[]api.Chapter) { set.Chapters = list }),
+	newSource(model.WordCorrection.ToAPI, func(set *api.ChangeSet, list *[]api.WordCorrection) { set.WordCorrections = list }),
+}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
+import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -11,6 +12,7 @@ const renderTabBar = (props: BottomTabBarProps) => <FloatingTabBar {...props} />
 
 export const BottomTabs = () => (
   <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Screen name="Library" component={LibraryScreen} />
     <Tabs.Screen name="Review" component={ReviewScreen} />
     <Tabs.Screen name="Progress" component={ProgressScreen} />
   </Tabs.Navigator>

@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { BookScreen } from '../screens/book/BookScreen';
+import { ChapterScreen } from '../screens/chapter/ChapterScreen';
+import { ReorderPagesScreen } from '../screens/chapter/ReorderPagesScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { BottomTabs } from './BottomTabs';
 import type { SignedInParamList } from './routes';
 
@@ -8,5 +13,10 @@ const Stack = createNativeStackNavigator<SignedInParamList>();
 export const SignedInNavigator = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Tabs" component={BottomTabs} />
+    <Stack.Screen name="Book" component={BookScreen} />
+    <Stack.Screen name="Chapter" component={ChapterScreen} />
+    <Stack.Screen name="ReorderPages" component={ReorderPagesScreen} />
+    <Stack.Screen name="Search" component={SearchScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
   </Stack.Navigator>
 );

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ChapterTabName } from '../screens/chapter/chapterTabs';
+
 export type SignedOutParamList = {
   Welcome: undefined;
   EmailAddress: undefined;
@@ -20,8 +22,10 @@ export type SignedInParamList = {
   Search: undefined;
   Settings: undefined;
   Book: { bookId: string };
-  Chapter: { chapterId: string };
-  Import: { bookId?: string; chapterId?: string; source?: ImportSource } | undefined;
+  Chapter: { chapterId: string; tab?: ChapterTabName };
+  ReorderPages: { chapterId: string };
+  Import:
+    { bookId?: string; chapterId?: string; source?: ImportSource; uploadId?: string } | undefined;
   /** `matchStart` and `matchEnd` are UTF-16 offsets into the page's text. */
   PageReview: { pageId: string; matchStart?: number; matchEnd?: number };
 };

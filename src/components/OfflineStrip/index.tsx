@@ -1,8 +1,8 @@
-import { useNetInfo } from '@react-native-community/netinfo';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -10,7 +10,7 @@ export const OfflineStrip = () => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const isOnline = useNetInfo().isConnected !== false;
+  const isOnline = useIsOnline();
 
   if (isOnline) {
     return null;

@@ -12,7 +12,7 @@ interface ScreenProps {
   background?: 'wash' | 'flat';
   header?: ReactNode;
   showsOfflineStrip?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /**

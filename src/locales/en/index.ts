@@ -1,14 +1,26 @@
+import auth from './auth.json';
+import book from './book.json';
+import chapter from './chapter.json';
 import common from './common.json';
 import errors from './errors.json';
+import library from './library.json';
 import progress from './progress.json';
 import review from './review.json';
+import search from './search.json';
+import settings from './settings.json';
 import tabs from './tabs.json';
 
 /** One entry per area; a key reads `area.name`, as in `t('common.cancel')`. */
 export const en = {
+  auth,
+  book,
+  chapter,
   common,
   errors,
+  library,
   progress,
   review,
+  search,
+  settings,
   tabs,
 };

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PageCounts } from '../../domain/pages/pageCounts';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Pill } from '../Pill';
+import { ProgressBar } from '../ProgressBar';
+
+export const useApprovalLabel = ({ pageCount, approvedCount }: PageCounts): string => {
+  const { t } = useTranslation();
+  if (pageCount === 0) {
+    return t('library.noPages');
+  }
+  return approvedCount === pageCount
+    ? t('library.allApproved', { count: pageCount })
+    : t('library.someApproved', { count: pageCount, approvedCount });
+};
+
+/** How many pages of a book or chapter are approved, and how many wait to be checked. */
+export const ApprovalProgress = ({ counts }: { counts: PageCounts }) => {
+  const { t } = useTranslation();
+  const label = useApprovalLabel(counts);
+
+  return (
+    <View style={styles.progress}>
+      {counts.pageCount > 0 && (
+        <View aria-hidden>
+          <ProgressBar label={label} fraction={counts.approvedCount / counts.pageCount} />
+        </View>
+      )}
+      <View style={styles.row}>
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        {counts.needsReviewCount > 0 && (
+          <Pill tone="warning" label={t('library.toCheck', { count: counts.needsReviewCount })} />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,125 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import DraggableFlatList, { ScaleDecorator } from 'react-native-draggable-flatlist';
+
+import { moveItem } from '../../domain/library/moveItem';
+import { sizes, spacing, useTheme } from '../../theme';
+
+export interface MoveAction {
+  name: 'moveUp' | 'moveDown';
+  label: string;
+  icon: typeof ArrowUp;
+
+  onPress: () => void;
+}
+
+export interface ReorderableRow<Item> {
+  item: Item;
+  /** A spacer in a list of one. */
+  dragHandle: ReactNode;
+  /** The alternative to dragging, to be offered as buttons or in a menu. */
+  moveActions: MoveAction[];
+}
+
+interface ReorderableListProps<Item> {
+  items: Item[];
+  getId: (item: Item) => string;
+  getTitle: (item: Item) => string;
+  renderRow: (row: ReorderableRow<Item>) => ReactNode;
+  onReorder: (orderedIds: string[]) => void;
+  header?: ReactElement;
+}
+
+/** Leaves the edge swipe that goes back to the navigator. */
+const DRAG_ACTIVATION_DISTANCE = 8;
+
+export const ReorderableList = <Item,>({
+  items,
+  getId,
+  getTitle,
+  renderRow,
+  onReorder,
+  header,
+}: ReorderableListProps<Item>) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const ids = items.map(getId);
+
+  const getMoveActions = (index: number): MoveAction[] => {
+    const moveTo = (toIndex: number) => () => onReorder(moveItem(ids, index, toIndex));
+    const moveUp: MoveAction = {
+      name: 'moveUp',
+      label: t('common.moveUp'),
+      icon: ArrowUp,
+      onPress: moveTo(index - 1),
+    };
+    const moveDown: MoveAction = {
+      name: 'moveDown',
+      label: t('common.moveDown'),
+      icon: ArrowDown,
+      onPress: moveTo(index + 1),
+    };
+    return [...(index > 0 ? [moveUp] : []), ...(index < ids.length - 1 ? [moveDown] : [])];
+  };
+
+  return (
+    <DraggableFlatList
+      data={items}
+      extraData={ids.join()}
+      keyExtractor={getId}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragEnd={({ data, from, to }) => {
+        if (from !== to) {
+          onReorder(data.map(getId));
+        }
+      }}
+      ListHeaderComponent={header}
+      containerStyle={styles.list}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      renderItem={({ item, drag }) => {
+        const moveActions = getMoveActions(ids.indexOf(getId(item)));
+        const dragHandle =
+          items.length === 1 ? (
+            <View style={styles.handleSpacer} />
+          ) : (
+            <Pressable
+              role="button"
+              aria-label={t('common.reorder', { title: getTitle(item) })}
+              accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
+              onAccessibilityAction={event =>
+                moveActions.find(action => action.name === event.nativeEvent.actionName)?.onPress()
+              }
+              onPressIn={drag}
+              style={styles.handle}
+            >
+              <GripVertical size={20} color={colors.textSecondary} />
+            </Pressable>
+          );
+        return (
+          <ScaleDecorator activeScale={1.03}>
+            <View style={styles.row}>{renderRow({ item, dragHandle, moveActions })}</View>
+          </ScaleDecorator>
+        );
+      }}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingBottom: spacing.lg },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 5 },
+  handleSpacer: { width: spacing.lg },
+  handle: {
+    width: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,28 @@
+import { listActiveImports } from './importProgress';
+
+it('counts an uploaded page that is not read yet as half done', () => {
+  const imports = listActiveImports([
+    { importId: 'a', status: 'needs_review' },
+    { importId: 'a', status: 'extracting' },
+    { importId: 'a', status: 'uploading' },
+  ]);
+
+  expect(imports).toEqual([
+    { importId: 'a', pageCount: 3, uploadingCount: 1, unreadCount: 2, fraction: 0.5 },
+  ]);
+});
+
+it('leaves out an import whose pages are all read or failed', () => {
+  const imports = listActiveImports([
+    { importId: 'a', status: 'approved' },
+    { importId: 'a', status: 'failed' },
+  ]);
+
+  expect(imports).toEqual([]);
+});
+
+it('does not treat a second reading of a page as an import', () => {
+  expect(
+    listActiveImports([{ importId: 'a', status: 'extracting', extractionId: 'first' }]),
+  ).toEqual([]);
+});

@@ -1,0 +1,44 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { IconButton } from '../../components/IconButton';
+import { useUserServices } from '../../services/appServices';
+
+interface CancelImportButtonProps {
+  importId: string;
+  /** Says what cancelling removes. */
+  message: string;
+}
+
+export const CancelImportButton = ({ importId, message }: CancelImportButtonProps) => {
+  const { t } = useTranslation();
+  const { pages } = useUserServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon={X}
+        iconSize={18}
+        fill="surfaceSubtle"
+        label={t('chapter.cancelImport')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        isDestructive
+        title={t('chapter.cancelImportTitle')}
+        message={message}
+        confirmLabel={t('chapter.cancelImport')}
+        cancelLabel={t('chapter.keepImporting')}
+        onConfirm={() => {
+          setIsConfirming(false);
+          pages.cancelImport(importId);
+        }}
+      />
+    </>
+  );
+};

@@ -1,0 +1,113 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
+import { findDuplicatePages } from '../../domain/pages/duplicatePages';
+import type { Vocabulary } from '../../domain/proofreading';
+import { useUserServices } from '../../services/appServices';
+import type { ChapterPage } from '../../store/chapterPages';
+import { spacing } from '../../theme';
+import { ChapterPageThumbnail } from './ChapterPageThumbnail';
+import { DeletePageDialog } from './DeletePageDialog';
+import { getStatusPill } from './pagePresentation';
+import { useKeptDuplicates } from './useKeptDuplicates';
+
+interface DuplicateNoticeProps {
+  chapterId: string;
+  pages: ChapterPage[];
+  vocabulary: Vocabulary;
+}
+
+/** Says that a page is in the chapter twice, and shows both copies so that one can be removed. */
+export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNoticeProps) => {
+  const { t } = useTranslation();
+  const services = useUserServices();
+  const { keptKeys, keepPair } = useKeptDuplicates(chapterId);
+  const [comparedKey, setComparedKey] = useState<string>();
+  const [pageToDelete, setPageToDelete] = useState<ChapterPage | null>(null);
+
+  const pairs = findDuplicatePages(pages).filter(({ key }) => keptKeys && !keptKeys.includes(key));
+  const [pair] = pairs;
+  const description = pair && t(`chapter.${pair.reason}`, { label: pair.pages[0].displayLabel });
+  // A PDF imported twice gives up to 50 pairs, too many to settle one at a time.
+  const uncheckedCopies = pairs
+    .filter(({ reason }) => reason === 'sameFile')
+    .map(({ pages: [, copy] }) => copy)
+    .filter(copy => !copy.wasApproved);
+
+  const closeSheet = () => setComparedKey(undefined);
+
+  const removePage = (page: ChapterPage) => {
+    closeSheet();
+    if (page.wasApproved) {
+      setPageToDelete(page);
+    } else {
+      services.pages.deletePage(page.id);
+    }
+  };
+
+  return (
+    <>
+      {pair && description && (
+        <Notice
+          tone="warning"
+          icon={Copy}
+          message={
+            pairs.length > 1 ? t('chapter.manyDuplicates', { count: pairs.length }) : description
+          }
+          action={{ label: t('chapter.compare'), onPress: () => setComparedKey(pair.key) }}
+        />
+      )}
+      <BottomSheet
+        isVisible={pair !== undefined && pair.key === comparedKey}
+        onClose={closeSheet}
+        title={t('chapter.duplicateTitle')}
+        subtitle={description}
+      >
+        <View style={styles.copies}>
+          {pair?.pages.map((page, index) => (
+            <View key={page.id} style={styles.copy}>
+              <ChapterPageThumbnail page={page} aspectRatio={0.75} />
+              <Pill {...getStatusPill(t, page, vocabulary)} />
+              <Button
+                size="compact"
+                variant="destructive"
+                icon={Trash2}
+                label={t('common.remove')}
+                accessibilityLabel={t(
+                  index === 0 ? 'chapter.removeFirstCopy' : 'chapter.removeSecondCopy',
+                )}
+                onPress={() => removePage(page)}
+              />
+            </View>
+          ))}
+        </View>
+        {uncheckedCopies.length > 1 && (
+          <Button
+            label={t('chapter.removeAllCopies', { count: uncheckedCopies.length })}
+            onPress={() => uncheckedCopies.forEach(removePage)}
+          />
+        )}
+        {pair && (
+          <Button
+            variant="secondary"
+            label={t('chapter.keepBoth')}
+            onPress={() => keepPair(pair.key)}
+          />
+        )}
+      </BottomSheet>
+      <DeletePageDialog page={pageToDelete} onClose={() => setPageToDelete(null)} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  copies: { flexDirection: 'row', gap: spacing.md },
+  copy: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,31 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components/Notice';
+import type { ChapterPage } from '../../store/chapterPages';
+import { getFailureCause } from './pagePresentation';
+import { useRetryPages } from './useRetryPages';
+
+export const FailureNotice = ({ pages }: { pages: ChapterPage[] }) => {
+  const { t } = useTranslation();
+  const retry = useRetryPages();
+  const failedPages = pages.filter(page => page.status === 'failed');
+
+  if (failedPages.length === 0) {
+    return null;
+  }
+  const cause = [...new Set(failedPages.map(getFailureCause))].join(' ');
+  const retryAction = {
+    label: t('common.retry'),
+    onPress: () => retry.mutate(failedPages.map(page => page.id)),
+  };
+
+  return (
+    <Notice
+      tone="error"
+      icon={TriangleAlert}
+      message={t('chapter.failedPages', { count: failedPages.length, cause })}
+      action={retry.isPending ? undefined : retryAction}
+    />
+  );
+};

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { getPageLabels } from '../../domain/pages/pageLabels';
+import { useBookVocabulary } from '../../hooks/useBookVocabulary';
+import { useChapterOutline } from '../../hooks/useOutline';
+import { useUploads } from '../../hooks/useUploads';
+import { spacing } from '../../theme';
+import { ChapterProgressCard } from './ChapterProgressCard';
+import { DuplicateNotice } from './DuplicateNotice';
+import { FailureNotice } from './FailureNotice';
+import { PageMenu } from './PageMenu';
+import { PageTile } from './PageTile';
+import { PdfUploadCard } from './PdfUploadCard';
+
+/** Fits the longest status on one line, with the gap to the next tile. */
+const MIN_COLUMN_WIDTH = 116;
+const GRID_PADDING = spacing.lg - 5;
+
+export const PagesTab = ({ chapterId }: { chapterId: string }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const outline = useChapterOutline(chapterId);
+  const vocabulary = useBookVocabulary(outline?.chapter.bookId ?? '');
+  const pdfUploads = useUploads()
+    .filter(upload => upload.kind === 'pdf')
+    .filter(upload => upload.chapterId === chapterId);
+  const [menuPageId, setMenuPageId] = useState<string>();
+
+  const pages = outline?.pages ?? [];
+  const labels = getPageLabels(pages);
+  const pagesToCheck = pages.filter(page => page.status === 'needs_review');
+  const [firstPageToCheck] = pagesToCheck;
+  const columnCount = Math.max(
+    2,
+    Math.floor((width - 2 * GRID_PADDING) / (MIN_COLUMN_WIDTH * fontScale)),
+  );
+  const openImport = () => navigation.navigate('Import', { chapterId });
+  const openPage = (pageId: string) => navigation.navigate('PageReview', { pageId });
+
+  if (pages.length === 0 && pdfUploads.length === 0) {
+    return (
+      <EmptyState icon={Camera} title={t('chapter.emptyTitle')} message={t('chapter.emptyMessage')}>
+        <Button icon={ScanText} label={t('chapter.importPages')} onPress={openImport} />
+      </EmptyState>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {pages.length > 0 && <ChapterProgressCard chapterId={chapterId} pages={pages} />}
+      {pdfUploads.map(upload => (
+        <PdfUploadCard key={upload.id} upload={upload} />
+      ))}
+      <FailureNotice pages={pages} />
+      <DuplicateNotice chapterId={chapterId} pages={pages} vocabulary={vocabulary} />
+    </View>
+  );
+
+  return (
+    <>
+      <FlatList
+        key={columnCount}
+        data={pages}
+        numColumns={columnCount}
+        initialNumToRender={4}
+        keyExtractor={page => page.id}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.grid}
+        renderItem={({ item: page }) => (
+          <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            <PageTile
+              page={page}
+              fileName={labels.get(page.id)?.fileName}
+              vocabulary={vocabulary}
+              onOpen={() => openPage(page.id)}
+              onOpenMenu={() => setMenuPageId(page.id)}
+            />
+          </View>
+        )}
+      />
+      <ActionBar>
+        {firstPageToCheck ? (
+          <>
+            <Button
+              variant="secondary"
+              icon={Plus}
+              label={t('common.import')}
+              onPress={openImport}
+            />
+            <Button
+              label={t('chapter.checkPages', { count: pagesToCheck.length })}
+              onPress={() => openPage(firstPageToCheck.id)}
+              style={styles.mainButton}
+            />
+          </>
+        ) : (
+          <Button
+            icon={Plus}
+            label={t('chapter.importPages')}
+            onPress={openImport}
+            style={styles.mainButton}
+          />
+        )}
+      </ActionBar>
+      <PageMenu
+        page={pages.find(page => page.id === menuPageId)}
+        onClose={() => setMenuPageId(undefined)}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: GRID_PADDING, paddingBottom: spacing.sm },
+  header: { gap: spacing.sm, paddingHorizontal: 5, paddingTop: spacing.xs, paddingBottom: 14 },
+  cell: { paddingHorizontal: 5, paddingBottom: spacing.lg },
+  mainButton: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+
+import { PagesTab } from './PagesTab';
+
+interface ChapterTab {
+  labelKey: ParseKeys;
+  /** Fills the screen below the tabs, and may end with an `ActionBar`. */
+  Content: ComponentType<{ chapterId: string }>;
+}
+
+/** In display order. */
+export const chapterTabs = {
+  pages: { labelKey: 'chapter.pagesTab', Content: PagesTab },
+} as const satisfies Record<string, ChapterTab>;
+
+export type ChapterTabName = keyof typeof chapterTabs;

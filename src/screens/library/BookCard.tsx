@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Touchable } from '../../components/Touchable';
+import { BookMenu } from './BookMenu';
+import { BookSummary } from './BookSummary';
+import type { BookOutline } from '../../store/libraryOutline';
+
+export const BookCard = ({ outline }: { outline: BookOutline }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  return (
+    <>
+      <Touchable
+        onPress={() => navigation.navigate('Book', { bookId: outline.book.id })}
+        onLongPress={() => setIsMenuVisible(true)}
+        accessibilityActions={[
+          { name: 'longpress', label: t('library.optionsFor', { title: outline.book.title }) },
+        ]}
+        onAccessibilityAction={() => setIsMenuVisible(true)}
+      >
+        <Card style={styles.card}>
+          <BookSummary outline={outline} />
+        </Card>
+      </Touchable>
+      <BookMenu
+        outline={outline}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { padding: 14 },
+});

@@ -1,0 +1,76 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useTabBarInset } from '../../navigation/FloatingTabBar';
+import type { BookOutline } from '../../store/libraryOutline';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { BookCard } from './BookCard';
+import { ContinueCheckingCard } from './ContinueCheckingCard';
+import { SyncFailureNotice } from './SyncFailureNotice';
+
+interface BookListProps {
+  outlines: BookOutline[];
+  onAddBook: () => void;
+}
+
+export const BookList = ({ outlines, onAddBook }: BookListProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const importButtonBottom = useTabBarInset() + spacing.md;
+  const listRef = useRef<FlatList<BookOutline>>(null);
+  useScrollToTop(listRef);
+
+  const header = (
+    <View style={styles.header}>
+      <SyncFailureNotice />
+      <ContinueCheckingCard outlines={outlines} />
+      <SectionHeader title={t('library.yourBooks')}>
+        <Chip icon={Plus} label={t('library.addBook')} onPress={onAddBook} />
+      </SectionHeader>
+    </View>
+  );
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        data={outlines}
+        keyExtractor={outline => outline.book.id}
+        renderItem={({ item }) => <BookCard outline={item} />}
+        ListHeaderComponent={header}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: importButtonBottom + sizes.button + spacing.md },
+        ]}
+      />
+      <Button
+        variant="accent"
+        icon={ScanText}
+        label={t('common.import')}
+        onPress={() => navigation.navigate('Import')}
+        style={[styles.importButton, { bottom: importButtonBottom }]}
+      />
+    </>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  header: { gap: spacing.md },
+  importButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    paddingHorizontal: 20,
+    borderRadius: radii.round,
+    boxShadow: `0 6px 16px ${colors.shadowStrong}`,
+  },
+}));

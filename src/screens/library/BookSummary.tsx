@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ApprovalProgress } from '../../components/ApprovalProgress';
+import { BookCover } from '../../components/BookCover';
+import { countPages } from '../../domain/pages/pageCounts';
+import { useMediaUri } from '../../hooks/queries/useMediaUri';
+import { spacing } from '../../theme';
+import type { BookOutline } from '../../store/libraryOutline';
+
+interface BookSummaryProps {
+  outline: BookOutline;
+  size?: 'regular' | 'large';
+}
+
+export const BookSummary = ({
+  outline: { book, chapters, pages },
+  size = 'regular',
+}: BookSummaryProps) => {
+  const { t } = useTranslation();
+  const coverUri = useMediaUri(book.coverUrl).data;
+  const isLarge = size === 'large';
+  const details = [book.author, t('library.chapterCount', { count: chapters.length })];
+
+  return (
+    <View style={styles.summary}>
+      <BookCover title={book.title} uri={coverUri} width={isLarge ? 84 : 62} />
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <AppText
+            role={isLarge ? 'heading' : undefined}
+            variant={isLarge ? 'heading' : 'subheading'}
+            numberOfLines={isLarge ? 4 : 2}
+          >
+            {book.title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+        {chapters.length > 0 && <ApprovalProgress counts={countPages(pages)} />}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  texts: { flex: 1, gap: spacing.sm },
+  titles: { gap: 2 },
+});

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components/Notice';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+
+/** Says that a change was refused by the server or could not be stored on the device. */
+export const SyncFailureNotice = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { refusedChanges, hasStorageFailure } = useSyncStatus();
+
+  if (hasStorageFailure) {
+    return <Notice tone="error" icon={TriangleAlert} message={t('settings.storageFailure')} />;
+  }
+  if (refusedChanges.length === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="error"
+      icon={TriangleAlert}
+      message={t('library.refusedChanges', { count: refusedChanges.length })}
+      action={{
+        label: t('library.showRefusedChanges'),
+        onPress: () => navigation.navigate('Settings'),
+      }}
+    />
+  );
+};

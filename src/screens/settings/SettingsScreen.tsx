@@ -1,0 +1,87 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Notice } from '../../components/Notice';
+import { Row, RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TitleBar } from '../../components/TitleBar';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useAppServices } from '../../services/appServices';
+import { setAppearanceMode, spacing, useAppearanceStore } from '../../theme';
+import { AccountCard } from './AccountCard';
+import { RefusedChangesSection } from './RefusedChangesSection';
+import { SyncSection } from './SyncSection';
+
+const APPEARANCE_MODES = ['system', 'light', 'dark'] as const;
+
+export const SettingsScreen = () => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { session } = useAppServices();
+  const appearanceMode = useAppearanceStore(state => state.mode);
+  const { unsentChangeCount, pendingUploadCount, refusedChanges, hasStorageFailure } =
+    useSyncStatus();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const unsentCount = unsentChangeCount + pendingUploadCount;
+  const hasUnsentChanges = unsentCount > 0;
+
+  return (
+    <Screen header={<TitleBar title={t('settings.title')} />}>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+      >
+        <AccountCard />
+        {hasStorageFailure && (
+          <Notice tone="error" icon={TriangleAlert} message={t('settings.storageFailure')} />
+        )}
+        <RefusedChangesSection entries={refusedChanges} />
+        <RowGroup title={t('settings.appearance')}>
+          <View style={styles.appearance}>
+            <SegmentedControl
+              label={t('settings.appearance')}
+              options={APPEARANCE_MODES.map(mode => ({
+                value: mode,
+                label: t(`settings.appearanceModes.${mode}`),
+              }))}
+              value={appearanceMode}
+              onChange={setAppearanceMode}
+            />
+          </View>
+        </RowGroup>
+        <SyncSection unsentCount={unsentCount} />
+        <RowGroup title={t('settings.account')}>
+          <Row
+            icon={LogOut}
+            label={t('settings.signOut')}
+            onPress={() => setIsConfirmingSignOut(true)}
+          />
+        </RowGroup>
+      </ScrollView>
+      <ConfirmDialog
+        isVisible={isConfirmingSignOut}
+        onClose={() => setIsConfirmingSignOut(false)}
+        isDestructive={hasUnsentChanges}
+        icon={hasUnsentChanges ? TriangleAlert : LogOut}
+        title={t('settings.signOutTitle')}
+        message={
+          hasUnsentChanges
+            ? t('settings.signOutUnsent', { count: unsentCount })
+            : t('settings.signOutMessage')
+        }
+        confirmLabel={t(hasUnsentChanges ? 'settings.signOutAnyway' : 'settings.signOut')}
+        onConfirm={() => session.signOut()}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: 20, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  appearance: { paddingVertical: spacing.sm },
+});

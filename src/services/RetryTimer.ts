@@ -1,5 +1,5 @@
-const firstRetryDelayMs = 1000;
-const maxRetryDelayMs = 30_000;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Calls back after a delay that doubles with each consecutive failure. */
 export class RetryTimer {
@@ -12,7 +12,10 @@ export class RetryTimer {
   }
 
   scheduleRetry(): void {
-    const retryDelayMs = Math.min(maxRetryDelayMs, firstRetryDelayMs * 2 ** this.failureCount);
+    const retryDelayMs = Math.min(
+      MAX_RETRY_DELAY_MS,
+      FIRST_RETRY_DELAY_MS * 2 ** this.failureCount,
+    );
     this.failureCount += 1;
     clearTimeout(this.timer);
     this.timer = setTimeout(this.callback, retryDelayMs);

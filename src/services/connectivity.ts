@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 
-const noContentStatus = 204;
+const NO_CONTENT_STATUS = 204;
 
 /** Feeds TanStack's `onlineManager`, the app's one source of whether the API is reachable. */
 export const watchConnectivity = (apiUrl: string): void => {
@@ -9,7 +9,7 @@ export const watchConnectivity = (apiUrl: string): void => {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health/live`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.status === noContentStatus,
+    reachabilityTest: async response => response.status === NO_CONTENT_STATUS,
     useNativeReachability: false,
   });
   onlineManager.setEventListener(setOnline =>

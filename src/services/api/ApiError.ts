@@ -1,6 +1,6 @@
 import type { AppErrorCode, Schemas } from './types';
 
-const payloadTooLargeStatus = 413;
+const PAYLOAD_TOO_LARGE_STATUS = 413;
 
 export class ApiError extends Error {
   readonly code: AppErrorCode;
@@ -29,7 +29,8 @@ const parseErrorBody = (body: string): Partial<Schemas['Error']> | null => {
 /** A response without a `code` comes from a proxy or a captive portal, not from the API. */
 export const createResponseError = (status: number, body: string): ApiError => {
   const error = parseErrorBody(body);
-  const proxyCode = status === payloadTooLargeStatus ? 'request_too_large' : 'service_unavailable';
+  const proxyCode =
+    status === PAYLOAD_TOO_LARGE_STATUS ? 'request_too_large' : 'service_unavailable';
   const message = `request failed: status=${status} message=${error?.message ?? ''}`;
   return new ApiError(error?.code ?? proxyCode, message, status);
 };
@@ -62,4 +63,4 @@ export const classifyFailure = (error: unknown): FailureKind => {
 };
 
 /** After this many `serverError` failures, a queued request waits for the learner's Retry. */
-export const maxServerErrorCount = 5;
+export const MAX_SERVER_ERROR_COUNT = 5;

@@ -2,7 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 import { ApiError, createResponseError } from './ApiError';
 import type { paths } from './schema';
 
-const requestTimeoutMs = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export type ApiClient = Client<paths>;
 
@@ -28,7 +28,7 @@ export const throwResponseError = (
 const fetchWithTimeout = async (request: Request): Promise<Response> => {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const timer = setTimeout(abortRequest, requestTimeoutMs);
+  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
   request.signal?.addEventListener('abort', abortRequest);
   try {
     return await fetch(request, { signal: controller.signal });

@@ -1,4 +1,4 @@
-export { ApiError, classifyFailure, getErrorCode, maxServerErrorCount } from './ApiError';
+export { ApiError, classifyFailure, getErrorCode, MAX_SERVER_ERROR_COUNT } from './ApiError';
 export {
   createApiClient,
   readData,

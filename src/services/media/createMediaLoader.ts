@@ -1,7 +1,7 @@
 import { ApiError, type ApiConnection } from '../api';
 import { MediaStatusError, type MediaAdapter } from '../device';
 
-const notFoundStatus = 404;
+const NOT_FOUND_STATUS = 404;
 
 export type MediaLoader = ReturnType<typeof createMediaLoader>;
 
@@ -10,7 +10,7 @@ export const getMediaPath = (mediaKey: string) => `/media/${mediaKey}`;
 const convertToApiError = (path: string, error: unknown) => {
   const message = `GET ${path}: ${String(error)}`;
   if (error instanceof MediaStatusError) {
-    const code = error.status === notFoundStatus ? 'not_found' : 'service_unavailable';
+    const code = error.status === NOT_FOUND_STATUS ? 'not_found' : 'service_unavailable';
     return new ApiError(code, message, error.status);
   }
   return new ApiError('network_unavailable', message);

@@ -5,8 +5,8 @@ import type { DeviceAdapters } from '../device';
 import { clearUserStorage, JsonStorage, openUserStorage, type OpenDatabase } from '../storage';
 import { startUserServices, type UserServices } from '../userServices';
 
-const sessionKey = 'session';
-const ageConfirmedKey = 'ageConfirmed';
+const SESSION_KEY = 'session';
+const AGE_CONFIRMED_KEY = 'ageConfirmed';
 
 interface SessionManagerOptions {
   apiUrl: string;
@@ -41,8 +41,8 @@ export class SessionManager {
   /** Reopens the stored session, without the network. */
   async restoreSession(): Promise<void> {
     const [session, isAgeConfirmed = false] = await Promise.all([
-      this.storage.readValue<Schemas['Session']>(sessionKey),
-      this.storage.readValue<boolean>(ageConfirmedKey),
+      this.storage.readValue<Schemas['Session']>(SESSION_KEY),
+      this.storage.readValue<boolean>(AGE_CONFIRMED_KEY),
     ]);
     this.state.setState({ isAgeConfirmed });
     try {
@@ -58,7 +58,7 @@ export class SessionManager {
 
   async confirmAge(): Promise<void> {
     this.state.setState({ isAgeConfirmed: true });
-    await this.storage.writeValue(ageConfirmedKey, true);
+    await this.storage.writeValue(AGE_CONFIRMED_KEY, true);
   }
 
   async requestEmailCode(email: string): Promise<void> {
@@ -81,7 +81,7 @@ export class SessionManager {
 
   async startSession(session: Schemas['Session']): Promise<void> {
     await this.previousSessionEnd;
-    await this.storage.writeValue(sessionKey, session);
+    await this.storage.writeValue(SESSION_KEY, session);
     await this.openSession(session);
   }
 
@@ -135,7 +135,7 @@ export class SessionManager {
   private async closeUserServices(services: UserServices, shouldKeepData: boolean): Promise<void> {
     const { device, queryClient } = this.options;
     await services.stop();
-    await this.storage.writeValue(sessionKey, undefined);
+    await this.storage.writeValue(SESSION_KEY, undefined);
     queryClient.clear();
     if (!shouldKeepData) {
       await Promise.all([

@@ -1,7 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
 /** Raise this only with a migration that rewrites the keys of every earlier version. */
-const storageFormatVersion = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const parseJson = (text: string | null | undefined): unknown => {
   try {
@@ -18,7 +18,7 @@ export class JsonStorage {
 
   constructor(storage: AsyncStorage, ownerId: string) {
     this.storage = storage;
-    this.keyPrefix = `v${storageFormatVersion}:${ownerId}:`;
+    this.keyPrefix = `v${STORAGE_FORMAT_VERSION}:${ownerId}:`;
   }
 
   async listKeys(): Promise<string[]> {

@@ -14,7 +14,7 @@ import { SerialTask } from '../SerialTask';
 import { pushOutbox } from './pushOutbox';
 
 /** Keystrokes within this delay share one request. */
-const pushDelayMs = 300;
+const PUSH_DELAY_MS = 300;
 
 export interface SyncState {
   isSyncing: boolean;
@@ -100,7 +100,7 @@ export class SyncEngine {
 
   private schedulePush(): void {
     clearTimeout(this.pushTimer);
-    this.pushTimer = setTimeout(() => this.requestSync(), pushDelayMs);
+    this.pushTimer = setTimeout(() => this.requestSync(), PUSH_DELAY_MS);
   }
 
   private async runCycle(): Promise<void> {

@@ -8,7 +8,7 @@ import {
 } from '../../store/records/outbox';
 import { removeServerRecords, storeServerRecords } from '../../store/records/serverRecords';
 import type { Fields } from '../../store/records/types';
-import { classifyFailure, getErrorCode, maxServerErrorCount, type ApiConnection } from '../api';
+import { classifyFailure, getErrorCode, MAX_SERVER_ERROR_COUNT, type ApiConnection } from '../api';
 import { sendOutboxEntry } from './sendOutboxEntry';
 
 const acknowledgeEntry = (records: RecordStore, entry: OutboxEntry, stored?: Fields) =>
@@ -35,7 +35,7 @@ const handleFailure = (records: RecordStore, entry: OutboxEntry, error: unknown)
     records.update(({ outbox }) => ({ outbox: refuseEntry(outbox, entry, failureCode) }));
   } else {
     const serverErrorCount = entry.serverErrorCount + 1;
-    const isSuspended = serverErrorCount >= maxServerErrorCount;
+    const isSuspended = serverErrorCount >= MAX_SERVER_ERROR_COUNT;
     const fields = { serverErrorCount, failureCode: isSuspended ? failureCode : undefined };
     records.update(({ outbox }) => ({ outbox: replaceEntry(outbox, entry.id, fields) }));
     if (!isSuspended) {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecordStore } from '../../store/records';
-import { classifyFailure, getErrorCode, maxServerErrorCount } from '../api';
+import { classifyFailure, getErrorCode, MAX_SERVER_ERROR_COUNT } from '../api';
 import type { FilesAdapter } from '../device';
 import { RetryTimer } from '../RetryTimer';
 import { SerialTask } from '../SerialTask';
@@ -8,7 +8,7 @@ import type { JsonStorage } from '../storage';
 import type { SyncEngine } from '../sync';
 import type { Upload, UploadState } from './types';
 
-const uploadsKey = 'uploads';
+const UPLOADS_KEY = 'uploads';
 
 export interface Transfer {
   signal: AbortSignal;
@@ -34,7 +34,7 @@ export class UploadQueue {
   private readonly options: UploadQueueOptions;
   private readonly sendTask = new SerialTask(() => this.sendUploads());
   private readonly saveTask = new SerialTask(() =>
-    this.options.storage.writeValue(uploadsKey, this.getUploads()),
+    this.options.storage.writeValue(UPLOADS_KEY, this.getUploads()),
   );
   private readonly retryTimer = new RetryTimer(() => this.resume());
   private readonly unsubscribe: () => void;
@@ -42,7 +42,7 @@ export class UploadQueue {
   private isStopped = false;
 
   static async open(options: UploadQueueOptions): Promise<UploadQueue> {
-    return new UploadQueue(options, (await options.storage.readValue<Upload[]>(uploadsKey)) ?? []);
+    return new UploadQueue(options, (await options.storage.readValue<Upload[]>(UPLOADS_KEY)) ?? []);
   }
 
   private constructor(options: UploadQueueOptions, uploads: Upload[]) {
@@ -163,7 +163,7 @@ export class UploadQueue {
       return false;
     }
     const serverErrorCount = upload.serverErrorCount + 1;
-    const isSuspended = failureKind !== 'serverError' || serverErrorCount >= maxServerErrorCount;
+    const isSuspended = failureKind !== 'serverError' || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
     const failureCode = isSuspended ? getErrorCode(error) : undefined;
     this.updateUpload(upload.id, { serverErrorCount, failureCode });
     return isSuspended;

@@ -13,9 +13,9 @@ export type PersistedState = Pick<
   'serverTables' | 'serverDetails' | 'outbox' | 'cursor'
 >;
 
-const cursorKey = 'cursor';
+const CURSOR_KEY = 'cursor';
 // An entry has a key of its own, so that a keystroke writes one page's text and no other.
-const outboxKeyPrefix = 'outbox:';
+const OUTBOX_KEY_PREFIX = 'outbox:';
 
 const getBucketKey = (recordType: RecordType, record: Fields): string => {
   const bucket = getDefinition(recordType).getBucket?.(record) ?? getParentId(recordType, record);
@@ -32,20 +32,20 @@ export const readPersistedState = async (storage: UserStorage): Promise<Persiste
     const records = (selectValues(`${recordType}:`) as Fields[][]).flat();
     return new Map(records.map(record => [record.id as string, record]));
   });
-  const entries = selectValues(outboxKeyPrefix) as OutboxEntry[];
+  const entries = selectValues(OUTBOX_KEY_PREFIX) as OutboxEntry[];
   const unreadableKeys = keys.filter(key => !values.has(key));
   if (unreadableKeys.length > 0) {
     // A full pull restores whatever the unreadable keys held.
-    values.delete(cursorKey);
+    values.delete(CURSOR_KEY);
     await storage.summaries.writeValues(
-      new Map([cursorKey, ...unreadableKeys].map(key => [key, undefined])),
+      new Map([CURSOR_KEY, ...unreadableKeys].map(key => [key, undefined])),
     );
   }
   return {
     serverTables,
     serverDetails: new Map(),
     outbox: entries.sort((first, second) => first.position - second.position),
-    cursor: Number(values.get(cursorKey) ?? 0),
+    cursor: Number(values.get(CURSOR_KEY) ?? 0),
   };
 };
 
@@ -99,12 +99,12 @@ const fillBuckets = (
 const collectOutboxWrites = (previous: Outbox, next: Outbox) => {
   const writes = new Map<string, OutboxEntry | undefined>();
   const previousEntries = new Set(previous);
-  previous.forEach(entry => writes.set(outboxKeyPrefix + entry.id, undefined));
+  previous.forEach(entry => writes.set(OUTBOX_KEY_PREFIX + entry.id, undefined));
   for (const entry of next) {
     if (previousEntries.has(entry)) {
-      writes.delete(outboxKeyPrefix + entry.id);
+      writes.delete(OUTBOX_KEY_PREFIX + entry.id);
     } else {
-      writes.set(outboxKeyPrefix + entry.id, entry);
+      writes.set(OUTBOX_KEY_PREFIX + entry.id, entry);
     }
   }
   return writes;
@@ -124,6 +124,6 @@ export const writeStateChanges = async (
   await storage.summaries.writeValues(buckets);
   await storage.summaries.writeValues(collectOutboxWrites(previous.outbox, next.outbox));
   if (next.cursor !== previous.cursor) {
-    await storage.summaries.writeValue(cursorKey, next.cursor);
+    await storage.summaries.writeValue(CURSOR_KEY, next.cursor);
   }
 };

@@ -32,7 +32,9 @@ type Character struct {
 	Angle float64
 	// FontSize is the em size in pixels.
 	FontSize float64
-	FontName string
+	// InkHeight is the height of the glyph's outline in pixels.
+	InkHeight float64
+	FontName  string
 	// FontWeight is about 400 for regular and 700 for bold, or 0 if the font states none.
 	FontWeight int
 	// IsGenerated marks white space that PDFium inferred from the positions of the glyphs.
@@ -106,12 +108,15 @@ func (d *Document) readGeometry(textPage references.FPDF_TEXTPAGE, index int, to
 	origin, originErr := d.instance.FPDFText_GetCharOrigin(&requests.FPDFText_GetCharOrigin{TextPage: textPage, Index: index})
 	matrix, matrixErr := d.instance.FPDFText_GetMatrix(&requests.FPDFText_GetMatrix{TextPage: textPage, Index: index})
 	size, sizeErr := d.instance.FPDFText_GetFontSize(&requests.FPDFText_GetFontSize{TextPage: textPage, Index: index})
-	if err := errors.Join(boxErr, originErr, matrixErr, sizeErr); err != nil {
+	ink, inkErr := d.instance.FPDFText_GetCharBox(&requests.FPDFText_GetCharBox{TextPage: textPage, Index: index})
+	if err := errors.Join(boxErr, inkErr, originErr, matrixErr, sizeErr); err != nil {
 		return err
 	}
 	forward := toPixels.mapVector(float64(matrix.Matrix.A), float64(matrix.Matrix.B))
 	upward := toPixels.mapVector(float64(matrix.Matrix.C), float64(matrix.Matrix.D))
 	character.Box = toPixels.mapBox(float64(box.Rect.Left), float64(box.Rect.Top), float64(box.Rect.Right), float64(box.Rect.Bottom))
+	inkBox := toPixels.mapBox(ink.Left, ink.Top, ink.Right, ink.Bottom)
+	character.InkHeight = inkBox.Bottom - inkBox.Top
 	character.Origin = toPixels.mapPoint(origin.X, origin.Y)
 	character.Angle = math.Atan2(forward.Y, forward.X)
 	character.FontSize = math.Abs(size.FontSize) * math.Hypot(upward.X, upward.Y)

@@ -17,6 +17,8 @@ type Page struct {
 	Characters []Character
 	// ImageBoxes are the bounds of the bitmaps that the page draws.
 	ImageBoxes []Box
+	// ForegroundImageBoxes are those of ImageBoxes that are drawn after most of the text, and so over it.
+	ForegroundImageBoxes []Box
 }
 
 // Point is a position in pixels.
@@ -50,11 +52,11 @@ func (d *Document) ReadPage(pageIndex int) (*Page, error) {
 	if err != nil {
 		return nil, fmt.Errorf("read PDF characters: pageIndex=%d: %w", pageIndex, err)
 	}
-	imageBoxes, err := d.findImageBoxes(page, toPixels)
+	imageBoxes, foregroundBoxes, err := d.findImageBoxes(page, toPixels)
 	if err != nil {
 		return nil, fmt.Errorf("find PDF images: pageIndex=%d: %w", pageIndex, err)
 	}
-	return &Page{Image: rendered, Characters: characters, ImageBoxes: imageBoxes}, nil
+	return &Page{Image: rendered, Characters: characters, ImageBoxes: imageBoxes, ForegroundImageBoxes: foregroundBoxes}, nil
 }
 
 // transform is the affine map (x, y) -> origin + x·xAxis + y·yAxis.
@@ -99,49 +101,59 @@ func (d *Document) measureTransform(page requests.Page, size image.Point) (trans
 	}, nil
 }
 
-func (d *Document) findImageBoxes(page requests.Page, toPixels transform) ([]Box, error) {
+func (d *Document) findImageBoxes(page requests.Page, toPixels transform) (boxes, foregroundBoxes []Box, err error) {
 	counted, err := d.instance.FPDFPage_CountObjects(&requests.FPDFPage_CountObjects{Page: page})
 	if err != nil {
-		return nil, err
+		return nil, nil, err
 	}
-	var boxes []Box
+	textCount := 0
+	var precedingTextCounts []int
 	for index := range counted.Count {
 		object, err := d.instance.FPDFPage_GetObject(&requests.FPDFPage_GetObject{Page: page, Index: index})
 		if err != nil {
-			return nil, err
+			return nil, nil, err
 		}
-		isImage, err := d.isImage(object.PageObject)
+		contentType, err := d.getContentType(object.PageObject)
 		if err != nil {
-			return nil, err
+			return nil, nil, err
 		}
-		if !isImage {
+		if contentType == enums.FPDF_PAGEOBJ_TEXT {
+			textCount++
+		}
+		if contentType != enums.FPDF_PAGEOBJ_IMAGE {
 			continue
 		}
 		bounds, err := d.instance.FPDFPageObj_GetBounds(&requests.FPDFPageObj_GetBounds{PageObject: object.PageObject})
 		if err != nil {
-			return nil, err
+			return nil, nil, err
 		}
 		boxes = append(boxes, toPixels.mapBox(float64(bounds.Left), float64(bounds.Top), float64(bounds.Right), float64(bounds.Bottom)))
+		precedingTextCounts = append(precedingTextCounts, textCount)
 	}
-	return boxes, nil
+	for index, box := range boxes {
+		if 2*precedingTextCounts[index] > textCount {
+			foregroundBoxes = append(foregroundBoxes, box)
+		}
+	}
+	return boxes, foregroundBoxes, nil
 }
 
-// isImage reports whether object is a bitmap, or a form whose only content is a bitmap.
-func (d *Document) isImage(object references.FPDF_PAGEOBJECT) (bool, error) {
+// getContentType returns the type of object, or of its content if it is a form that holds one object.
+func (d *Document) getContentType(object references.FPDF_PAGEOBJECT) (enums.FPDF_PAGEOBJ, error) {
 	typed, err := d.instance.FPDFPageObj_GetType(&requests.FPDFPageObj_GetType{PageObject: object})
 	if err != nil {
-		return false, err
+		return enums.FPDF_PAGEOBJ_UNKNOWN, err
 	}
 	if typed.Type != enums.FPDF_PAGEOBJ_FORM {
-		return typed.Type == enums.FPDF_PAGEOBJ_IMAGE, nil
+		return typed.Type, nil
 	}
 	counted, err := d.instance.FPDFFormObj_CountObjects(&requests.FPDFFormObj_CountObjects{PageObject: object})
 	if err != nil || counted.Count != 1 {
-		return false, err
+		return typed.Type, err
 	}
 	child, err := d.instance.FPDFFormObj_GetObject(&requests.FPDFFormObj_GetObject{PageObject: object})
 	if err != nil {
-		return false, err
+		return typed.Type, err
 	}
-	return d.isImage(child.PageObject)
+	return d.getContentType(child.PageObject)
 }

@@ -6,6 +6,7 @@ type analysis struct {
 	lexicon   Lexicon
 	pageWords map[string]bool
 	ink       *inkMap
+	paper     backgroundColor
 	// bodySize is the font size of the running text in pixels, and linePitchEms its line spacing.
 	bodySize     float64
 	linePitchEms float64
@@ -24,9 +25,12 @@ func Analyze(page Page, lexicon Lexicon) Result {
 	}
 	a := &analysis{page: page, lexicon: lexicon, pageWords: collectPageWords(lines), ink: newInkMap(page.Image, lines)}
 	if !page.IsTextLayer {
-		lines = a.removeCutOffPage(lines)
+		lines = a.removeSpecks(a.removeCutOffPage(lines))
 	}
-	lines = flattenLines(a.removeRotatedLines(lines), page.IsTextLayer)
+	if lines = a.removeRotatedLines(lines); len(lines) == 0 {
+		return a.result
+	}
+	lines = flattenLines(lines, page.IsTextLayer)
 	lines = splitAtGutters(joinCollinearLines(a.attachDropCapitals(lines)))
 
 	var paragraphs []*block
@@ -42,10 +46,16 @@ func Analyze(page Page, lexicon Lexicon) Result {
 // findParagraphs returns the paragraphs of one printed page, whose lines are sorted from top to bottom.
 func (a *analysis) findParagraphs(lines []*textLine) []*block {
 	a.bodySize, a.linePitchEms = findBodySize(lines), measureLinePitch(lines)
+	a.paper, _ = measureBackground(a.page.Image, lines)
 	blocks := a.removeFigureLabels(a.buildBlocks(a.removeRunningLines(lines)))
 	a.markFootnotes(blocks)
-	footnotes, text := partition(blocks, func(b *block) bool { return b.kind == ParagraphFootnote })
+	footnotes, blocks := partition(blocks, func(b *block) bool { return b.kind == ParagraphFootnote })
+	insets, text := partition(blocks, func(b *block) bool { return isInset(b, blocks) })
+
 	paragraphs := a.orderBlocks(a.splitIntoParagraphs(text))
+	for _, inset := range a.splitIntoParagraphs(sortBy(insets, getTop)) {
+		paragraphs = a.insertInset(paragraphs, inset)
+	}
 	for _, column := range groupIntoColumns(footnotes) {
 		paragraphs = append(paragraphs, a.splitIntoParagraphs(sortBy(column, getTop))...)
 	}

@@ -21,9 +21,10 @@ func (a *analysis) orderColumns(columns [][]*block) []*block {
 	if a.isTable(columns) {
 		return a.buildTableRows(columns)
 	}
+	isOnPanel := func(column []*block) bool { return a.isOnPanel(collectLines(column)) }
 	textWidth := 0.0
 	for _, column := range columns {
-		if isProse(collectLines(column)) {
+		if isProse(collectLines(column)) && !isOnPanel(column) {
 			textWidth = max(textWidth, uniteBounds(column).getWidth())
 		}
 	}
@@ -39,7 +40,7 @@ func (a *analysis) orderColumns(columns [][]*block) []*block {
 		switch {
 		case len(group) > 1 && a.isTable(group):
 			ordered = append(ordered, a.buildTableRows(group)...)
-		case isNarrow(group[0]) && !a.isBodyText(slices.Concat(group...)):
+		case isNarrow(group[0]) && !a.isBodyText(slices.Concat(group...)), textWidth > 0 && isOnPanel(group[0]):
 			margins = append(margins, group...)
 		default:
 			for _, column := range group {
@@ -71,7 +72,7 @@ func (a *analysis) insertMargin(ordered, margin []*block) []*block {
 		})
 	}
 	areHeadings := !isSmall && !isProse(lines) && getShare(margin, func(b *block) bool { return findAlignedIndex(b) >= 0 }) >= minAlignedShare
-	areNotes := (isSmall || len(lines) <= minProseLineCount*len(margin) && len(margin) <= 2) &&
+	areNotes := (isSmall || len(lines) <= minProseLineCount*len(margin) && len(margin) <= 2) && !a.isOnPanel(lines) &&
 		!slices.ContainsFunc(margin, func(b *block) bool {
 			return b.kind == ParagraphBody && len(collectWords(b.lines)) > maxMarginNoteWordCount
 		})

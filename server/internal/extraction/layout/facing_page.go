@@ -3,6 +3,7 @@ package layout
 import (
 	"math"
 	"slices"
+	"strings"
 )
 
 const (
@@ -17,6 +18,8 @@ const (
 	maxCutWidthRatio = 0.8
 	// fullLineRatio of the typical line's width makes a line one that marks the text's extent.
 	fullLineRatio = 0.8
+	// minSpeckHeightRatio of the usual line height is below that of any print on the page.
+	minSpeckHeightRatio = 0.4
 	// minSpineGapEms is wider than a gutter between columns: it holds two inner margins.
 	minSpineGapEms = 3
 	// maxSpreadWidthRatio is how much perspective can widen one page of a spread against the other.
@@ -25,8 +28,9 @@ const (
 
 // removeCutOffPage leaves out the lines of a facing page that the image border cuts.
 func (a *analysis) removeCutOffPage(lines []*textLine) []*textLine {
-	touchesLeft := func(l *textLine) bool { return l.left < borderToleranceEms*l.fontSize }
-	touchesRight := func(l *textLine) bool { return l.right > a.page.Width-borderToleranceEms*l.fontSize }
+	tolerance := borderToleranceEms * getMedianFontSize(lines)
+	touchesLeft := func(l *textLine) bool { return l.left < tolerance }
+	touchesRight := func(l *textLine) bool { return l.right > a.page.Width-tolerance }
 	getWidth := (*textLine).getWidth
 
 	typicalWidth := getWeightedMedian(lines, getWidth, getWidth)
@@ -58,6 +62,17 @@ func (a *analysis) removeRotatedLines(lines []*textLine) []*textLine {
 	})
 	a.leaveOut(LeftOutFragment, rotated...)
 	return upright
+}
+
+// removeSpecks leaves out the dust and creases that OCR read as tiny characters or lone punctuation.
+func (a *analysis) removeSpecks(lines []*textLine) []*textLine {
+	getHeight := func(l *textLine) float64 { return l.getImageBox().getHeight() }
+	minHeight := minSpeckHeightRatio * getWeightedMedian(lines, getHeight, (*textLine).countCharacters)
+	specks, text := partition(lines, func(l *textLine) bool {
+		return len(l.words) == 1 && (getHeight(l) < minHeight && !numberPattern.MatchString(l.text) || strings.Trim(l.text, ".,:;'\"`()|") == "")
+	})
+	a.leaveOut(LeftOutFragment, specks...)
+	return text
 }
 
 func getMedianAngle(lines []*textLine) float64 {

@@ -22,6 +22,12 @@ const (
 	edgeToleranceEms = 0.3
 	// adjacentLineEms is the distance within which a line is directly above or below another.
 	adjacentLineEms = 1.8
+	// narrowSpaceRatio and wideSpaceRatio times the line's usual space are needed as well: justified
+	// lines have wide spaces, and so have the tight word boxes of OCR.
+	narrowSpaceRatio = 1.2
+	wideSpaceRatio   = 1.7
+	// maxSpaceEms bounds the usual space, which in a table row is the gutter itself.
+	maxSpaceEms = 0.75
 	// sideBySideSizeRatio is a change of font size at a gap that shows two separate texts.
 	sideBySideSizeRatio = 1.2
 )
@@ -31,9 +37,9 @@ func splitAtGutters(lines []*textLine) []*textLine {
 	pageWords := sortBy(collectWords(lines), getCenterY)
 	var parts []*textLine
 	for _, line := range lines {
-		start := 0
+		start, spaceEms := 0, measureSpace(line)
 		for index := 1; index <= len(line.words); index++ {
-			if index == len(line.words) || isGutter(line.words[start:index], line.words[index:], pageWords) {
+			if index == len(line.words) || isGutter(line.words[start:index], line.words[index:], spaceEms, pageWords) {
 				parts = append(parts, newTextLine(slices.Clone(line.words[start:index])))
 				start = index
 			}
@@ -42,15 +48,30 @@ func splitAtGutters(lines []*textLine) []*textLine {
 	return parts
 }
 
+// measureSpace returns the usual space between the words of line, in ems.
+func measureSpace(line *textLine) float64 {
+	var gaps []float64
+	for index, item := range line.words[1:] {
+		if gapEms := (item.left - line.words[index].right) / line.fontSize; gapEms < openGapEms {
+			gaps = append(gaps, gapEms)
+		}
+	}
+	if len(gaps) < minProseLineCount {
+		return 0
+	}
+	return min(getMedian(gaps, func(gapEms float64) float64 { return gapEms }), maxSpaceEms)
+}
+
 // isGutter reports whether the gap between leftWords and rightWords parts two texts. pageWords
 // is sorted from top to bottom.
-func isGutter(leftWords, rightWords, pageWords []*word) bool {
+func isGutter(leftWords, rightWords []*word, spaceEms float64, pageWords []*word) bool {
 	left, right := getLast(leftWords), rightWords[0]
 	fontSize := min(left.fontSize, right.fontSize)
 	gap := rectangle{left.right, right.top, right.left, right.bottom}
 	gapEms := gap.getWidth() / fontSize
+	isSeparateInput := left.sources[0].Line != right.sources[0].Line
 	switch {
-	case gapEms < narrowGutterEms:
+	case gapEms < narrowGutterEms, gapEms < narrowSpaceRatio*spaceEms && !isSeparateInput:
 		return false
 	case gap.getWidth() > maxWordGapEms*max(left.fontSize, right.fontSize):
 		return true
@@ -58,14 +79,13 @@ func isGutter(leftWords, rightWords, pageWords []*word) bool {
 		return false
 	}
 
-	if gapEms >= wideGutterEms {
+	if gapEms >= wideGutterEms && (gapEms >= wideSpaceRatio*spaceEms || isSeparateInput) {
 		strip := traceStrip(gap, wideGutterEms*fontSize, pageWords)
 		if strip.countSupport(gap, pageWords) >= minWideGutterSupport || gapEms >= openGapEms && isOpenGap(gap, pageWords) {
 			return true
 		}
 	}
 	strip := traceStrip(gap, narrowGutterEms*fontSize/2, pageWords)
-	isSeparateInput := left.sources[0].Line != right.sources[0].Line
 	if isSeparateInput && getRatio(left.fontSize, right.fontSize) >= sideBySideSizeRatio && len(leftWords) > 1 && len(rightWords) > 1 {
 		return true
 	}

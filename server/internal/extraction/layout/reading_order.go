@@ -62,20 +62,31 @@ func findSectionEnd(bands [][]*block, start int) int {
 	return end
 }
 
-// changesColumns reports whether added stands in a gutter of blocks, as a centred heading does, or
-// spans columns of a table in blocks.
+// changesColumns reports whether added does not belong to the columns of blocks: it is a table
+// under columns of text or the reverse, it stands in their gutter as a centred heading does, or it
+// spans columns of a table.
 func changesColumns(blocks, added []*block) bool {
-	columns := groupIntoColumns(blocks)
 	if len(groupIntoColumns(added)) > 1 {
-		return false
+		return isTableAcross(added, blocks) || isTableAcross(blocks, added)
 	}
+	columns := groupIntoColumns(blocks)
 	bounds := uniteBounds(added)
 	overlapped := filter(columns, func(column []*block) bool { return uniteBounds(column).getOverlapX(bounds) > 0 })
 	if len(overlapped) == 0 {
 		return uniteBounds(blocks).getOverlapX(bounds) > 0
 	}
-	hasProse := slices.ContainsFunc(columns, func(column []*block) bool { return isProse(collectLines(column)) })
-	return !hasProse && (len(overlapped) > 1 || added[0].kind == ParagraphCaption)
+	return !slices.ContainsFunc(columns, hasProse) && (len(overlapped) > 1 || added[0].kind == ParagraphCaption)
+}
+
+// isTableAcross reports whether cells are a table whose columns subdivide two or more columns of text.
+func isTableAcross(cells, text []*block) bool {
+	cellColumns, textColumns := groupIntoColumns(cells), filter(groupIntoColumns(text), hasProse)
+	coveredColumns := filter(textColumns, func(column []*block) bool { return uniteBounds(column).getOverlapX(uniteBounds(cells)) > 0 })
+	return len(coveredColumns) > 1 && len(cellColumns) > len(coveredColumns) && !slices.ContainsFunc(cellColumns, hasProse)
+}
+
+func hasProse(blocks []*block) bool {
+	return slices.ContainsFunc(blocks, func(b *block) bool { return isProse(b.lines) })
 }
 
 // introducesNextBand reports whether bands[index] is one line that is closer to the next band than
@@ -88,18 +99,25 @@ func introducesNextBand(bands [][]*block, index int) bool {
 	return uniteBounds(bands[index+1]).top-bounds.bottom < bounds.top-uniteBounds(bands[index-1]).bottom
 }
 
-// orderOverlappingBlocks orders blocks that no straight cut parts. It takes out the smallest, which
-// is usually a caption or a pull quote that the text wraps around, and orders the rest.
+// orderOverlappingBlocks orders blocks that no straight cut parts. It takes out the one that stands
+// across the gutter, or else the smallest, and orders the rest.
 func (a *analysis) orderOverlappingBlocks(blocks []*block) []*block {
 	sorted := sortBy(blocks, (*block).getArea)
-	index := max(0, slices.IndexFunc(sorted, func(b *block) bool { return isInset(b, blocks) || bridgesColumns(b, blocks) }))
-	inset := sorted[index]
-	if isInset(inset, blocks) && len(inset.lines) > 1 && inset.kind == ParagraphBody {
-		inset.kind, inset.isFloating = ParagraphSidebar, true
-	}
-	return insertBeside(a.orderBlocks(slices.Delete(sorted, index, index+1)), inset)
+	index := max(0, slices.IndexFunc(sorted, func(b *block) bool { return bridgesColumns(b, blocks) }))
+	item := sorted[index]
+	return a.insertInset(a.orderBlocks(slices.Delete(sorted, index, index+1)), item)
 }
 
+// insertInset adds a block that the text wraps around. In a font size of its own it is a pull
+// quote or a box, which is read after the text.
+func (a *analysis) insertInset(ordered []*block, item *block) []*block {
+	if item.kind != ParagraphCaption && len(item.lines) > 1 && getRatio(item.fontSize, a.bodySize) > bodySizeTolerance {
+		item.kind = ParagraphSidebar
+	}
+	return insertBeside(ordered, item)
+}
+
+// isInset reports whether item lies within the boxes of larger blocks.
 func isInset(item *block, blocks []*block) bool {
 	overlapArea := 0.0
 	for _, other := range blocks {

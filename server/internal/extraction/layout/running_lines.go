@@ -11,6 +11,8 @@ const (
 	pageMarginShare = 0.08
 	// runningZoneShare of the height holds the running lines of a book with generous margins.
 	runningZoneShare = 0.13
+	// photoZoneShare replaces it in a photo, where the page does not fill the image.
+	photoZoneShare = 0.3
 	// minRunningPitchRatio times the line pitch parts a running line from the text.
 	minRunningPitchRatio = 1.3
 	// maxRunningRowCount allows for a page number under a footer, or a two-line notice.
@@ -31,11 +33,12 @@ type edgeRow struct {
 	inner *textLine
 	// edgeShare is the row's distance from the image border, as a share of the image height.
 	edgeShare float64
+	isInZone  bool
 }
 
 // removeRunningLines leaves out the header and the footer, and records the page number in them.
 func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
-	rows := groupIntoBands(lines, a.bodySize/4)
+	rows := a.attachLoneNumbers(groupIntoBands(lines, a.bodySize/4))
 	var best pageNumber
 	for _, kind := range []LeftOutKind{LeftOutFooter, LeftOutHeader} {
 		slices.Reverse(rows)
@@ -63,6 +66,22 @@ func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
 	return sortBy(slices.Concat(rows...), getCenterY)
 }
 
+// attachLoneNumbers merges the two outermost rows at each end if one is a number that stands
+// beside the other, half a line off: the slope of a curved page is uncertain between the two.
+func (a *analysis) attachLoneNumbers(rows [][]*textLine) [][]*textLine {
+	isLoneNumber := func(row []*textLine) bool { return len(row) == 1 && numberPattern.MatchString(row[0].text) }
+	for range 2 {
+		if len(rows) > 2 && (isLoneNumber(rows[0]) || isLoneNumber(rows[1])) {
+			outer, inner := uniteBounds(rows[0]), uniteBounds(rows[1])
+			if outer.getOverlapX(inner) < -detachedNumberEms*a.bodySize && -outer.getOverlapY(inner) < a.bodySize && !a.page.IsTextLayer {
+				rows = slices.Replace(rows, 0, 2, slices.Concat(rows[0], rows[1]))
+			}
+		}
+		slices.Reverse(rows)
+	}
+	return rows
+}
+
 func (a *analysis) newEdgeRow(parts, innerParts []*textLine, kind LeftOutKind) edgeRow {
 	parts = sortBy(parts, getLeft)
 	row := edgeRow{textLine: joinLines(parts...), parts: parts, kind: kind, inner: joinLines(sortBy(innerParts, getLeft)...)}
@@ -70,6 +89,7 @@ func (a *analysis) newEdgeRow(parts, innerParts []*textLine, kind LeftOutKind) e
 	if kind == LeftOutFooter {
 		row.edgeShare = 1 - row.edgeShare
 	}
+	row.isInZone = row.edgeShare <= runningZoneShare || !a.page.IsTextLayer && row.edgeShare <= photoZoneShare
 	return row
 }
 
@@ -93,12 +113,12 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 	case number.evidence >= numberDetached:
 		return isDetached || isUpperCase(row.text) || a.isSmallPrint(row.fontSize) && !isSentence
 	case number.evidence == numberAttached && !isProminent && !isSentence && (isDetached || isUpperCase(row.text)):
-		return row.edgeShare <= runningZoneShare || !a.page.IsTextLayer
+		return row.isInZone || !a.page.IsTextLayer
 	case !isDetached:
 		return false
 	case row.kind == LeftOutFooter:
 		return !isProminent && (isInMargin && (!isSentence || isNotice(row.text)) ||
-			row.edgeShare <= runningZoneShare && a.isSmallPrint(row.fontSize) && (isNotice(row.text) || len(row.parts) > 1))
+			row.isInZone && a.isSmallPrint(row.fontSize) && (isNotice(row.text) || len(row.parts) > 1))
 	default:
 		return a.isUnnumberedHeader(row, isProminent, isSentence)
 	}
@@ -110,17 +130,17 @@ func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool)
 	switch {
 	case isSentence:
 		return false
-	case interruptsSentence && row.fontSize < minDropCapitalRatio*a.bodySize:
+	case (interruptsSentence || startsInLowerCase(row.text) && len(row.words) <= 2 && !row.isMonospace()) && row.fontSize < minDropCapitalRatio*a.bodySize:
 		return true
 	case len(row.parts) > 1 && !a.isLargePrint(row.fontSize):
-		return row.edgeShare <= runningZoneShare || a.isSmallPrint(row.fontSize)
+		return row.isInZone || a.isSmallPrint(row.fontSize)
 	case isProminent:
 		return false
 	case row.edgeShare <= pageMarginShare && a.page.IsTextLayer:
 		return true
 	default:
-		return row.edgeShare <= runningZoneShare && !divisionPattern.MatchString(row.text) &&
-			(a.isSmallPrint(row.fontSize) || isUpperCase(row.text) && !a.page.IsTextLayer)
+		return row.isInZone && !divisionPattern.MatchString(row.text) &&
+			(a.isSmallPrint(row.fontSize) || isNotice(row.text) || isUpperCase(row.text) && !a.page.IsTextLayer)
 	}
 }
 

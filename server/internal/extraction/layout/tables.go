@@ -33,7 +33,7 @@ func (a *analysis) isTable(columns [][]*block) bool {
 		return false
 	case slices.ContainsFunc(blocks, func(b *block) bool { return b.kind == ParagraphCaption }):
 		return false
-	case slices.ContainsFunc(blocks, func(b *block) bool { return isProse(b.lines) }):
+	case hasProse(blocks):
 		return a.hasAlignedCells(columns) || hasColumnOfValues(columnLines, len(textRows))
 	default:
 		return getShare(textRows, func(row []*textLine) bool { return len(row) > 1 }) >= minSharedLineShare

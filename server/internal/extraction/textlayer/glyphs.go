@@ -12,7 +12,7 @@ import (
 
 const (
 	// maxBaselineShiftEms allows for raised and lowered characters, and is less than a line.
-	maxBaselineShiftEms = 0.6
+	maxBaselineShiftEms = 0.75
 	// maxGlyphGapEms and maxGlyphOverlapEms bound the step to the next glyph of a line. An accent
 	// is drawn back over its letter.
 	maxGlyphGapEms     = 1.5

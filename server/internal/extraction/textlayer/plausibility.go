@@ -2,6 +2,7 @@ package textlayer
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -15,6 +16,8 @@ import (
 const (
 	// minScanCoverage of the page lies under one bitmap when the page is, or holds, a scan.
 	minScanCoverage = 0.5
+	// minCoveredShare of the glyphs lie under the bitmap when they are its hidden layer.
+	minCoveredShare = 0.8
 	// stampMarginShare of the height, at the top and the bottom, is where a library stamps its scans.
 	stampMarginShare = 0.1
 	// minBodyGlyphCount glyphs between those margins are more than a watermark.
@@ -33,7 +36,7 @@ const (
 	maxMalformedShare = 0.4
 )
 
-var malformedWordPattern = regexp.MustCompile(`\x{FFFD}|[!"#$%&*+<=>?@\\^|~]\S*[!"#$%&*+<=>?@\\^|~]|\p{Ll}\p{Lu}.*\p{Ll}\p{Lu}`)
+var malformedWordPattern = regexp.MustCompile(`[\x{FFFD}\p{Cc}\p{Co}]|[!"#$%&*+<=>?@\\^|~]\S*[!"#$%&*+<=>?@\\^|~]|\p{Ll}\p{Lu}.*\p{Ll}\p{Lu}`)
 
 // isScan reports whether the text that the page shows is a picture. The hidden layer of a scan is
 // another engine's OCR, whose errors could not be flagged.
@@ -44,13 +47,22 @@ func isScan(page *pdfdocument.Page, glyphs []glyph) bool {
 			hiddenCount++
 		}
 	}
+	coveredCount := 0
+	for _, item := range glyphs {
+		if slices.ContainsFunc(page.ForegroundImageBoxes, func(box pdfdocument.Box) bool {
+			return box.Left <= item.Origin.X && item.Origin.X <= box.Right && box.Top <= item.Origin.Y && item.Origin.Y <= box.Bottom
+		}) {
+			coveredCount++
+		}
+	}
+	isCovered := page.ImageCoverage() >= minScanCoverage && float64(coveredCount) >= minCoveredShare*float64(len(glyphs))
 	height := float64(page.Image.Rect.Dy())
 	for _, item := range glyphs {
 		if item.Origin.Y > stampMarginShare*height && item.Origin.Y < (1-stampMarginShare)*height {
 			bodyCount++
 		}
 	}
-	return len(glyphs) == 0 || hiddenCount > len(glyphs) || page.ImageCoverage() >= minScanCoverage && bodyCount < minBodyGlyphCount
+	return len(glyphs) == 0 || hiddenCount > len(glyphs) || isCovered || page.ImageCoverage() >= minScanCoverage && bodyCount < minBodyGlyphCount
 }
 
 // hasBrokenEncoding reports whether much of the text is in fonts whose characters are not the

@@ -4,7 +4,6 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -98,7 +97,7 @@ func buildText(glyphs []glyph, line textLine) string {
 		text.WriteString(string(run))
 	}
 	word := text.String()
-	if word == string(unicode.ReplacementChar) && glyphs[0].start == line.glyphs[0].start {
+	if len(glyphs) == 1 && isUnknown(glyphs[0].Rune) && glyphs[0].start == line.glyphs[0].start {
 		return "•" // Symbol fonts give their bullets private codes.
 	}
 	// A soft hyphen is printed only at the end of a line.
@@ -119,15 +118,13 @@ func mapAllRunes(run []rune, forms map[rune]rune) []rune {
 	return mapped
 }
 
-// expandRune returns the text of one character. One without a meaning becomes U+FFFD.
+// expandRune returns the text of one character.
 func expandRune(character rune) string {
 	switch {
 	case character == pdfdocument.LineFinalHyphen:
 		return "-"
 	case isLigature(character):
 		return norm.NFKC.String(string(character))
-	case unicode.In(character, unicode.Cc, unicode.Co, unicode.Cs), character == '\ufffe', character == '\uffff':
-		return string(unicode.ReplacementChar)
 	default:
 		return string(character)
 	}
@@ -159,22 +156,4 @@ func attachAccents(glyphs []glyph) []glyph {
 		}
 	}
 	return glyphs
-}
-
-// restoreLigature replaces a glyph without a Unicode value by the ligature that makes a known word.
-func restoreLigature(text string, lexicon layout.Lexicon) string {
-	const unknown = string(unicode.ReplacementChar)
-	if strings.Count(text, unknown) != 1 || !strings.ContainsFunc(text, unicode.IsLetter) {
-		return text
-	}
-	for _, ligature := range []string{"fi", "fl", "ff", "ffi", "ffl", "ti", "tt", "ft", "Th"} {
-		if restored := strings.Replace(text, unknown, ligature, 1); lexicon.Contains(trimToLetters(restored)) {
-			return restored
-		}
-	}
-	return text
-}
-
-func trimToLetters(text string) string {
-	return strings.TrimFunc(text, func(character rune) bool { return !unicode.IsLetter(character) })
 }

@@ -426,6 +426,133 @@ paths:
         '204': { description: The pages are in the change feed. }
         default: { $ref: '#/components/responses/Error' }
 
+  /practice-items/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: createPracticeItem
+      tags: [practice]
+      description: |
+        Stores an item that the device made. The server drafts its own when a page is approved.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewPracticeItem' }
+      responses:
+        '200': { $ref: '#/components/responses/PracticeItem' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updatePracticeItem
+      tags: [practice]
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PracticeItemUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/PracticeItem' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deletePracticeItem
+      tags: [practice]
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Error' }
+  /attempts:
+    post:
+      operationId: createAttempt
+      tags: [practice]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewAttempt' }
+      responses:
+        '200': { $ref: '#/components/responses/Attempt' }
+        default: { $ref: '#/components/responses/Error' }
+  /attempts/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    patch:
+      operationId: updateAttempt
+      tags: [practice]
+      description: |
+        Records the learner's own grade.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AttemptUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/Attempt' }
+        default: { $ref: '#/components/responses/Error' }
+  /grade:
+    post:
+      operationId: gradeAttempt
+      tags: [practice]
+      description: |
+        Fills the score of an attempt that has none, and returns a graded attempt unchanged.
+        Refuses with `page_not_approved` unless every source page of the item is approved.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GradeRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/Attempt' }
+        default: { $ref: '#/components/responses/Error' }
+  /error-entries/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: createErrorEntry
+      tags: [practice]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewErrorEntry' }
+      responses:
+        '200': { $ref: '#/components/responses/ErrorEntry' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateErrorEntry
+      tags: [practice]
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ErrorEntryUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/ErrorEntry' }
+        default: { $ref: '#/components/responses/Error' }
+  /review-states/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: createReviewState
+      tags: [practice]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewReviewState' }
+      responses:
+        '200': { $ref: '#/components/responses/ReviewState' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateReviewState
+      tags: [practice]
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReviewStateUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/ReviewState' }
+        default: { $ref: '#/components/responses/Error' }
+
   /media/{key}:
     get:
       operationId: getMedia
@@ -474,6 +601,26 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Session' }
+    PracticeItem:
+      description: The stored item.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/PracticeItem' }
+    Attempt:
+      description: The stored attempt.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Attempt' }
+    ErrorEntry:
+      description: The stored error entry.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorEntry' }
+    ReviewState:
+      description: The stored review state.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ReviewState' }
     Book:
       description: The stored book.
       content:
@@ -567,6 +714,10 @@ components:
         - books
         - chapters
         - wordCorrections
+        - practiceItems
+        - attempts
+        - errorEntries
+        - reviewStates
         - pages
     Deletion:
       type: object
@@ -585,6 +736,10 @@ components:
         deletions: { type: array, items: { $ref: '#/components/schemas/Deletion' } }
         books: { type: array, items: { $ref: '#/components/schemas/Book' } }
         chapters: { type: array, items: { $ref: '#/components/schemas/Chapter' } }
+        practiceItems: { type: array, items: { $ref: '#/components/schemas/PracticeItem' } }
+        attempts: { type: array, items: { $ref: '#/components/schemas/Attempt' } }
+        errorEntries: { type: array, items: { $ref: '#/components/schemas/ErrorEntry' } }
+        reviewStates: { type: array, items: { $ref: '#/components/schemas/ReviewState' } }
         wordCorrections: { type: array, items: { $ref: '#/components/schemas/WordCorrection' } }
         pages: { type: array, items: { $ref: '#/components/schemas/Page' } }
 
@@ -820,6 +975,213 @@ components:
         ocrText: { type: string, description: A blank line separates paragraphs. }
         words: { type: array, items: { $ref: '#/components/schemas/ExtractedWord' } }
         leftOutLines: { type: array, items: { $ref: '#/components/schemas/LeftOutLine' } }
+
+    PracticeMode:
+      type: string
+      description: An open question is a `typing` item, which `speaking` and `writing` attempts also answer.
+      enum: [typing, speaking, writing, drawing, teaching, quiz, apply, exact]
+    PracticeText: { type: string, maxLength: 10000 }
+    QuizChoices:
+      type: array
+      description: For a multiple-choice quiz item; exactly one equals `answerKey`. Empty for a short answer.
+      maxItems: 6
+      items: { $ref: '#/components/schemas/PracticeText' }
+    NewPracticeItem:
+      type: object
+      required: [chapterId, mode, prompt, sourcePageIds, passageText, createdAt]
+      properties:
+        chapterId: { $ref: '#/components/schemas/Id' }
+        mode: { $ref: '#/components/schemas/PracticeMode' }
+        prompt: { $ref: '#/components/schemas/PracticeText' }
+        sourcePageIds: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/Id' } }
+        passageText: { type: string, maxLength: 50000 }
+        passageStart: { type: integer, minimum: 0 }
+        passageEnd: { type: integer, minimum: 0 }
+        choices: { $ref: '#/components/schemas/QuizChoices' }
+        answerKey: { $ref: '#/components/schemas/PracticeText' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    PracticeItemUpdate:
+      type: object
+      properties:
+        prompt: { $ref: '#/components/schemas/PracticeText' }
+        choices: { $ref: '#/components/schemas/QuizChoices' }
+        answerKey: { $ref: '#/components/schemas/PracticeText' }
+    PracticeItem:
+      type: object
+      required:
+        [
+          id,
+          chapterId,
+          mode,
+          prompt,
+          sourcePageIds,
+          passageText,
+          isSourceChanged,
+          createdAt,
+          changeSequence,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        chapterId: { $ref: '#/components/schemas/Id' }
+        mode: { $ref: '#/components/schemas/PracticeMode' }
+        prompt: { $ref: '#/components/schemas/PracticeText' }
+        sourcePageIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
+        passageText:
+          type: string
+          description: The words of the first source page that the item tests. Empty when it has no passage.
+        passageStart:
+          { type: integer, description: Where the passage stood when the item was made. }
+        passageEnd: { type: integer }
+        choices: { $ref: '#/components/schemas/QuizChoices' }
+        answerKey:
+          type: string
+          description: The expected answer. When absent, answers are graded against `passageText`.
+        isSourceChanged:
+          type: boolean
+          description: The source page has since been approved without `passageText`.
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+
+    Score: { type: integer, minimum: 0, maximum: 100 }
+    OptionalScore:
+      type: integer
+      nullable: true
+      minimum: 0
+      maximum: 100
+      description: Null until the attempt is graded.
+    Grader:
+      type: string
+      description: '`device` grades exact recall and quizzes.'
+      enum: [device, built_in, language_model, learner]
+    LocalDate: { type: string, pattern: '^[0-9]{4}-[0-9]{2}-[0-9]{2}$' }
+    UtcOffsetMinutes: { type: integer, minimum: -1440, maximum: 1440 }
+    DiffToken:
+      type: object
+      description: "`token` is the passage's word, or the learner's when `extra`."
+      required: [token, kind]
+      properties:
+        token: { type: string }
+        kind: { type: string, enum: [ok, missing, extra, changed] }
+        answerToken: { type: string, description: The learner's word in place of a `changed` one. }
+    KeyPoint:
+      type: object
+      required: [text, isCovered]
+      properties:
+        text: { type: string }
+        isCovered: { type: boolean }
+    NewAttempt:
+      type: object
+      required:
+        [id, itemId, mode, rawInput, confirmedText, score, localDate, utcOffsetMinutes, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        itemId: { $ref: '#/components/schemas/Id' }
+        mode: { $ref: '#/components/schemas/PracticeMode' }
+        rawInput: { $ref: '#/components/schemas/PracticeText' }
+        confirmedText: { $ref: '#/components/schemas/PracticeText' }
+        drawingKey: { $ref: '#/components/schemas/MediaKey' }
+        score: { $ref: '#/components/schemas/OptionalScore' }
+        gradedBy: { $ref: '#/components/schemas/Grader' }
+        diff: { type: array, items: { $ref: '#/components/schemas/DiffToken' } }
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        utcOffsetMinutes: { $ref: '#/components/schemas/UtcOffsetMinutes' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    AttemptUpdate:
+      type: object
+      required: [score]
+      properties:
+        score: { $ref: '#/components/schemas/Score' }
+    Attempt:
+      type: object
+      required:
+        [
+          id,
+          itemId,
+          chapterId,
+          mode,
+          rawInput,
+          confirmedText,
+          score,
+          feedback,
+          localDate,
+          utcOffsetMinutes,
+          createdAt,
+          changeSequence,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        itemId: { $ref: '#/components/schemas/Id' }
+        chapterId: { $ref: '#/components/schemas/Id' }
+        mode: { $ref: '#/components/schemas/PracticeMode' }
+        rawInput:
+          { type: string, description: 'The answer as typed or recognised, before Confirm.' }
+        confirmedText: { type: string }
+        drawingKey: { $ref: '#/components/schemas/MediaKey' }
+        score: { $ref: '#/components/schemas/OptionalScore' }
+        gradedBy: { $ref: '#/components/schemas/Grader' }
+        feedback: { type: string }
+        keyPoints: { type: array, items: { $ref: '#/components/schemas/KeyPoint' } }
+        diff: { type: array, items: { $ref: '#/components/schemas/DiffToken' } }
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        utcOffsetMinutes: { $ref: '#/components/schemas/UtcOffsetMinutes' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+    GradeRequest:
+      type: object
+      required: [attemptId]
+      properties:
+        attemptId: { $ref: '#/components/schemas/Id' }
+
+    NewErrorEntry:
+      type: object
+      required: [attemptId, createdAt]
+      properties:
+        attemptId: { $ref: '#/components/schemas/Id' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    ErrorEntryUpdate:
+      type: object
+      properties:
+        note: { $ref: '#/components/schemas/PracticeText' }
+        resolved: { type: boolean }
+        isDismissed: { type: boolean }
+    ErrorEntry:
+      type: object
+      description: Its id derives from `attemptId`, so two devices create the same entry.
+      required: [id, attemptId, itemId, note, resolved, isDismissed, createdAt, changeSequence]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        attemptId: { $ref: '#/components/schemas/Id' }
+        itemId: { $ref: '#/components/schemas/Id' }
+        note: { type: string }
+        resolved: { type: boolean }
+        isDismissed: { type: boolean, description: The learner switched it out of the notebook. }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+
+    ReviewStateUpdate:
+      type: object
+      required: [ease, intervalDays, repetitions, dueAt]
+      properties:
+        ease: { type: number, format: double, minimum: 1.3 }
+        intervalDays: { type: integer, minimum: 1, maximum: 36500 }
+        repetitions: { type: integer, minimum: 0, maximum: 36500 }
+        dueAt: { $ref: '#/components/schemas/LocalDate' }
+    NewReviewState:
+      allOf:
+        - $ref: '#/components/schemas/ReviewStateUpdate'
+        - type: object
+          required: [itemId]
+          properties:
+            itemId: { $ref: '#/components/schemas/Id' }
+    ReviewState:
+      description: A copy of what devices derive by replaying the item's attempts. Its id derives from `itemId`.
+      allOf:
+        - $ref: '#/components/schemas/NewReviewState'
+        - type: object
+          required: [id, changeSequence]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
 
     PdfPassword: { type: string, maxLength: 256, description: Never stored or logged. }
     PdfOutline:

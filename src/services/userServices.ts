@@ -2,9 +2,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { createLibraryActions } from '../store/actions/createLibraryActions';
 import { createPageActions } from '../store/actions/createPageActions';
+import { createPracticeActions } from '../store/actions/createPracticeActions';
 import { RecordStore } from '../store/records';
 import { createApiClient, type ApiConnection, type ApiError, type Schemas } from './api';
 import type { DeviceAdapters } from './device';
+import { GradingQueue } from './grading/GradingQueue';
 import { createMediaLoader, PageCache } from './media';
 import type { UserStorage } from './storage';
 import { LiveConnection, SyncEngine } from './sync';
@@ -38,6 +40,8 @@ export const startUserServices = async (options: UserServiceOptions) => {
     records,
     sync,
   });
+  const practice = createPracticeActions({ api, records, sync });
+  const grading = new GradingQueue(records, practice);
   const live = new LiveConnection({
     apiUrl,
     token: session.token,
@@ -54,9 +58,15 @@ export const startUserServices = async (options: UserServiceOptions) => {
     'change',
     appState => appState === 'active' && resumeWork(),
   );
-  const unsubscribeFromSync = sync.state.subscribe(
-    ({ isSyncing }) => isSyncing || pageCache.prefetch(),
-  );
+  const unsubscribeFromSync = sync.state.subscribe(({ isSyncing, errorCode }) => {
+    if (!isSyncing && !errorCode) {
+      grading.resume();
+    }
+    if (!isSyncing) {
+      // Also offline, to find the pages that are already on the device.
+      pageCache.prefetch();
+    }
+  });
   resumeWork();
 
   return {
@@ -69,6 +79,8 @@ export const startUserServices = async (options: UserServiceOptions) => {
     media,
     pageCache,
     uploads,
+    practice,
+    grading,
     library: createLibraryActions(records),
     pages: createPageActions({ api, records, sync, uploads }),
 
@@ -80,6 +92,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
       live.disconnect();
       sync.stop();
       pageCache.stop();
+      grading.stop();
       await Promise.all([uploads.queue.stop(), records.close()]);
     },
   };

@@ -6,6 +6,7 @@ import { createAccountRoutes } from './routes/createAccountRoutes';
 import { createLibraryRoutes } from './routes/createLibraryRoutes';
 import { createPageRoutes } from './routes/createPageRoutes';
 import { createPdfRoutes, type PdfContents } from './routes/createPdfRoutes';
+import { createPracticeRoutes, type Grade } from './routes/createPracticeRoutes';
 import { matchRoute, RouteError, type Routes } from './routing';
 import { ServerPages } from './ServerPages';
 import { ServerRecords } from './ServerRecords';
@@ -31,6 +32,7 @@ export class InMemoryServer {
     createdAt: new Date().toISOString(),
   };
   pdf: PdfContents = { pageCount: 3 };
+  grade: Grade = { score: 90, feedback: 'You covered the key points.' };
   readonly catalog: Schemas['CatalogEntry'][] = [];
   readonly records = new ServerRecords(() => this.notifySockets());
   readonly pages = new ServerPages(this.records);
@@ -41,6 +43,7 @@ export class InMemoryServer {
     ...createLibraryRoutes(this.records, this.catalog),
     ...createPageRoutes(this.records, this.pages),
     ...createPdfRoutes(this.pages, () => this.pdf),
+    ...createPracticeRoutes(this.records, () => this.grade),
     'GET /changes': ({ query }) => this.records.listChanges(Number(query.get('cursor'))),
   };
   private readonly faults = new Map<string, Fault[]>();
@@ -103,6 +106,21 @@ export class InMemoryServer {
     this.pages.completeExtraction(id, reading);
     return this.records.update('pages', id, {
       wasApproved: fields.status === 'approved',
+      ...fields,
+    });
+  }
+
+  /** Adds an open question about the whole page, unless `fields` says otherwise. */
+  addItem(page: Schemas['Page'], fields: Partial<Schemas['PracticeItem']> = {}) {
+    return this.records.create('practiceItems', {
+      id: createUuid(),
+      chapterId: page.chapterId,
+      mode: 'typing',
+      prompt: 'What is osmosis?',
+      sourcePageIds: [page.id],
+      passageText: page.editedText,
+      isSourceChanged: false,
+      createdAt: new Date().toISOString(),
       ...fields,
     });
   }

@@ -9,13 +9,21 @@ const routes = {
   delete: { method: 'DELETE', pathSuffix: '' },
 } as const satisfies Record<OutboxEntry['operation'], object>;
 
+const getRoute = ({ recordType, recordId, operation }: OutboxEntry) => {
+  const { path, createPath } = getDefinition(recordType);
+  if (operation === 'create' && createPath) {
+    return { method: 'POST', path: createPath };
+  }
+  const { method, pathSuffix } = routes[operation];
+  return { method, path: path.replace('{id}', recordId) + pathSuffix };
+};
+
 /** Resolves to the stored record, or to `undefined` for a deletion. */
 export const sendOutboxEntry = async (
   connection: ApiConnection,
   entry: OutboxEntry,
 ): Promise<Fields | undefined> => {
-  const { method, pathSuffix } = routes[entry.operation];
-  const path = getDefinition(entry.recordType).path.replace('{id}', entry.recordId) + pathSuffix;
+  const { method, path } = getRoute(entry);
   const isDeletion = entry.operation === 'delete';
   const request = new Request(connection.apiUrl + path, {
     method,

@@ -13,12 +13,17 @@ export interface TextDefinition<Item> {
 export interface RecordDefinition<Item> {
   /** Takes PUT to create, PATCH to update and DELETE; `/text` under it takes text writes. */
   path: keyof paths;
+  /** Takes POST to create, with the id in the body, in place of PUT. */
+  createPath?: keyof paths;
   parent?: { recordType: RecordType; field: keyof Item & string };
   detailFields?: readonly (keyof Item & string)[];
   /** Records of a bucket share a storage key. The default bucket is the parent's id. */
   getBucket?(record: Item): string;
   text?: TextDefinition<Item>;
 }
+
+/** Spreads records whose parents have few children each over 16 storage keys. */
+const getIdBucket = (id: string) => id.charAt(0);
 
 /** Every synced record type, each after its parent. */
 export const recordDefinitions = {
@@ -46,5 +51,28 @@ export const recordDefinitions = {
       },
       getContent: page => page.editedText,
     },
+  },
+  practiceItems: {
+    path: '/practice-items/{id}',
+    parent: { recordType: 'chapters', field: 'chapterId' },
+    detailFields: ['prompt', 'passageText', 'passageStart', 'passageEnd', 'choices', 'answerKey'],
+  },
+  attempts: {
+    path: '/attempts/{id}',
+    createPath: '/attempts',
+    parent: { recordType: 'practiceItems', field: 'itemId' },
+    detailFields: ['rawInput', 'confirmedText', 'drawingKey', 'feedback', 'keyPoints', 'diff'],
+    getBucket: attempt => `${attempt.chapterId}:${attempt.localDate.slice(0, 'YYYY-MM'.length)}`,
+  },
+  errorEntries: {
+    path: '/error-entries/{id}',
+    parent: { recordType: 'attempts', field: 'attemptId' },
+    detailFields: ['note'],
+    getBucket: entry => getIdBucket(entry.id),
+  },
+  reviewStates: {
+    path: '/review-states/{id}',
+    parent: { recordType: 'practiceItems', field: 'itemId' },
+    getBucket: state => getIdBucket(state.id),
   },
 } as const satisfies { [Type in RecordType]: RecordDefinition<FullRecord<Type>> };

@@ -31,7 +31,10 @@ type RequestBody<Path, Method extends string> = Path extends keyof paths
     : never
   : never;
 
-export type CreateBody<Type extends RecordType> = RequestBody<Definition<Type>['path'], 'put'>;
+export type CreateBody<Type extends RecordType> =
+  Definition<Type> extends { createPath: infer Path }
+    ? RequestBody<Path, 'post'>
+    : RequestBody<Definition<Type>['path'], 'put'>;
 
 export type UpdateBody<Type extends RecordType> = RequestBody<Definition<Type>['path'], 'patch'>;
 

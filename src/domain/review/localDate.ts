@@ -1,0 +1,33 @@
+import moment from 'moment';
+
+const MS_PER_MINUTE = 60_000;
+const MS_PER_DAY = 86_400_000;
+
+/** A calendar day as `YYYY-MM-DD`. Such strings sort by date. */
+export type LocalDate = string;
+
+/** An instant, with the calendar day and time zone in which the learner saw it. */
+export interface LocalTime {
+  localDate: LocalDate;
+  utcOffsetMinutes: number;
+  createdAt: string;
+}
+
+export const getLocalTime = (now: Date): LocalTime => ({
+  localDate: moment(now).format('YYYY-MM-DD'),
+  utcOffsetMinutes: moment(now).utcOffset(),
+  createdAt: now.toISOString(),
+});
+
+// Replaying a long history adds days tens of thousands of times, which is too slow with moment.
+const formatUtcDate = (timeMs: number): LocalDate =>
+  new Date(timeMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
+
+export const addDays = (date: LocalDate, dayCount: number): LocalDate =>
+  formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
+
+export const countDaysBetween = (start: LocalDate, end: LocalDate): number =>
+  Math.round((Date.parse(end) - Date.parse(start)) / MS_PER_DAY);
+
+export const getDateAtOffset = (instant: string, utcOffsetMinutes: number): LocalDate =>
+  formatUtcDate(Date.parse(instant) + utcOffsetMinutes * MS_PER_MINUTE);

@@ -8,12 +8,12 @@ import { PhoneFrame } from './preview/PhoneFrame';
 import { SimulatedSafeArea } from './preview/SimulatedSafeArea';
 import { signInFromUrl } from './preview/signInFromUrl';
 
-const maxPhoneWidth = 500;
+const MAX_PHONE_WIDTH = 500;
 
 const renderPreview = async (container: HTMLElement) => {
   const root = createRoot(container);
   const isFullscreen = new URLSearchParams(location.search).has('fullscreen');
-  if (window.innerWidth > maxPhoneWidth && !isFullscreen) {
+  if (window.innerWidth > MAX_PHONE_WIDTH && !isFullscreen) {
     await loadFonts();
     root.render(<PhoneFrame />);
     return;

@@ -8,9 +8,9 @@ const webFirstExtensions = [...extensions.map(extension => `.web${extension}`), 
 // React Native packages publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
-const workletLibraryPattern =
+const WORKLET_LIBRARY_PATTERN =
   /node_modules\/react-native-(reanimated|worklets|gesture-handler|draggable-flatlist|keyboard-controller)\//;
-const workletSourcePattern = /worklet|react-native-reanimated|react-native-gesture-handler/;
+const WORKLET_SOURCE_PATTERN = /worklet|react-native-reanimated|react-native-gesture-handler/;
 
 /** Without Babel's worklets plugin, animated styles never update, and no error is raised. */
 const createWorkletsPlugin = (): Plugin => ({
@@ -20,8 +20,8 @@ const createWorkletsPlugin = (): Plugin => ({
     filter: { id: /\.[jt]sx?$/ },
     async handler(code, id) {
       const hasWorklets = id.includes('node_modules')
-        ? workletLibraryPattern.test(id) && /worklet|useAnimated|useDerived|Gesture\./.test(code)
-        : workletSourcePattern.test(code);
+        ? WORKLET_LIBRARY_PATTERN.test(id) && /worklet|useAnimated|useDerived|Gesture\./.test(code)
+        : WORKLET_SOURCE_PATTERN.test(code);
       if (!hasWorklets) {
         return null;
       }

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useDevRoute } from './useDevRoute';
 
-const testEmail = 'learner@example.test';
+const TEST_EMAIL = 'learner@example.test';
 
 export const PhoneFrame = () => {
   const frameRef = useRef<HTMLIFrameElement>(null);
@@ -9,7 +9,7 @@ export const PhoneFrame = () => {
   const book = useDevRoute<{ isbn: string; title: string }[]>('catalog')?.[0];
 
   const signIn = () =>
-    frameRef.current?.contentWindow?.location.replace(`/?fullscreen&login=${testEmail}`);
+    frameRef.current?.contentWindow?.location.replace(`/?fullscreen&login=${TEST_EMAIL}`);
 
   return (
     <main className="workbench">
@@ -22,7 +22,7 @@ export const PhoneFrame = () => {
           <>
             <section>
               <h2>Test login</h2>
-              <button onClick={signIn}>Sign in as {testEmail}</button>
+              <button onClick={signIn}>Sign in as {TEST_EMAIL}</button>
             </section>
             <section>
               <h2>Last emailed code</h2>

@@ -12,7 +12,7 @@ interface ReactNativeConfig {
 
 const platforms: PhonePlatform[] = ['android', 'ios'];
 const outputDirectory = path.join(dataDirectory, 'phone-build');
-const forbiddenSourcePattern = /^(dev|test|node_modules\/(react-native-web|react-dom))\//;
+const FORBIDDEN_SOURCE_PATTERN = /^(dev|test|node_modules\/(react-native-web|react-dom))\//;
 const hermescDirectories: Record<string, string> = {
   darwin: 'osx-bin',
   linux: 'linux64-bin',
@@ -64,7 +64,7 @@ const checkBundleSources = (bundlePath: string) => {
   if (!relativePaths.includes('App.tsx')) {
     exitWithMessage(`the source map of ${bundlePath} does not list App.tsx`);
   }
-  const forbiddenPaths = relativePaths.filter(source => forbiddenSourcePattern.test(source));
+  const forbiddenPaths = relativePaths.filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
   if (forbiddenPaths.length > 0) {
     exitWithMessage(`${bundlePath} holds development code: ${forbiddenPaths.join(', ')}`);
   }

@@ -14,8 +14,8 @@ import {
 } from './environment.mts';
 import { buildGoCommand } from './goCommands.mts';
 
-const loopbackAddress = '127.0.0.1';
-const readinessPollIntervalMs = 100;
+const LOOPBACK_ADDRESS = '127.0.0.1';
+const READINESS_POLL_INTERVAL_MS = 100;
 
 const parseOptions = () => {
   try {
@@ -26,11 +26,11 @@ const parseOptions = () => {
 };
 
 const options = parseOptions();
-const apiHost = options.host ?? loopbackAddress;
+const apiHost = options.host ?? LOOPBACK_ADDRESS;
 const apiPort = Number(process.env.API_PORT ?? 8080);
 const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
 const apiUrl = `http://${apiHost}:${apiPort}`;
-const previewUrl = `http://${loopbackAddress}:${previewPort}`;
+const previewUrl = `http://${LOOPBACK_ADDRESS}:${previewPort}`;
 
 const checkPortIsFree = async (host: string, port: number, settingName: string) => {
   try {
@@ -68,7 +68,7 @@ const startApiServer = (executablePath: string) => {
 
 const waitUntilApiIsReady = async () => {
   while (!(await fetch(`${apiUrl}/health/ready`).catch(() => null))?.ok) {
-    await delay(readinessPollIntervalMs);
+    await delay(READINESS_POLL_INTERVAL_MS);
   }
 };
 
@@ -91,7 +91,7 @@ const startPreview = async () => {
 };
 
 await checkPortIsFree(apiHost, apiPort, 'API_PORT');
-await checkPortIsFree(loopbackAddress, previewPort, 'PREVIEW_PORT');
+await checkPortIsFree(LOOPBACK_ADDRESS, previewPort, 'PREVIEW_PORT');
 console.log('Compiling the server. The first build takes a few minutes.');
 startApiServer(buildGoCommand('./dev'));
 await waitUntilApiIsReady();

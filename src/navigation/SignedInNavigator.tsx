@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { BookScreen } from '../screens/book/BookScreen';
 import { ChapterScreen } from '../screens/chapter/ChapterScreen';
 import { ReorderPagesScreen } from '../screens/chapter/ReorderPagesScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { BottomTabs } from './BottomTabs';
@@ -16,6 +17,7 @@ export const SignedInNavigator = () => (
     <Stack.Screen name="Book" component={BookScreen} />
     <Stack.Screen name="Chapter" component={ChapterScreen} />
     <Stack.Screen name="ReorderPages" component={ReorderPagesScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
   </Stack.Navigator>

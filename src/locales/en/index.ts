@@ -3,7 +3,9 @@ import book from './book.json';
 import chapter from './chapter.json';
 import common from './common.json';
 import errors from './errors.json';
+import importing from './import.json';
 import library from './library.json';
+import permissions from './permissions.json';
 import progress from './progress.json';
 import review from './review.json';
 import search from './search.json';
@@ -17,7 +19,9 @@ export const en = {
   chapter,
   common,
   errors,
+  import: importing,
   library,
+  permissions,
   progress,
   review,
   search,

@@ -1,4 +1,4 @@
-import { sendMultipart, uploadIdleTimeoutMs } from './sendMultipart';
+import { sendMultipart, UPLOAD_IDLE_TIMEOUT_MS } from './sendMultipart';
 
 let request;
 
@@ -47,7 +47,7 @@ test('rejects when the signal aborts', async () => {
 test('rejects a stalled upload', async () => {
   const upload = startUpload();
 
-  jest.advanceTimersByTime(uploadIdleTimeoutMs);
+  jest.advanceTimersByTime(UPLOAD_IDLE_TIMEOUT_MS);
 
   await expect(upload).rejects.toThrow('timeout');
 });
@@ -55,9 +55,9 @@ test('rejects a stalled upload', async () => {
 test('keeps a slow upload that still makes progress', () => {
   startUpload();
 
-  jest.advanceTimersByTime(uploadIdleTimeoutMs - 1);
+  jest.advanceTimersByTime(UPLOAD_IDLE_TIMEOUT_MS - 1);
   request.upload.onprogress({ loaded: 1, total: 4 });
-  jest.advanceTimersByTime(uploadIdleTimeoutMs - 1);
+  jest.advanceTimersByTime(UPLOAD_IDLE_TIMEOUT_MS - 1);
 
   expect(request.abort).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import type { UploadRequest, UploadResponse } from './types';
 
 /** Android's HTTP client has no timeout, and a total one would cut off a large PDF. */
-export const uploadIdleTimeoutMs = 60_000;
+export const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 
 /**
  * Uses XMLHttpRequest because `fetch` reports no upload progress. `appendFile` adds the last part,
@@ -24,13 +24,13 @@ export const sendMultipart = (
 
     const request = new XMLHttpRequest();
     const abortRequest = () => request.abort();
-    let idleTimer = setTimeout(abortRequest, uploadIdleTimeoutMs);
+    let idleTimer = setTimeout(abortRequest, UPLOAD_IDLE_TIMEOUT_MS);
 
     request.open('POST', url);
     Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
     request.upload.onprogress = event => {
       clearTimeout(idleTimer);
-      idleTimer = setTimeout(abortRequest, uploadIdleTimeoutMs);
+      idleTimer = setTimeout(abortRequest, UPLOAD_IDLE_TIMEOUT_MS);
       onProgress?.(event.total > 0 ? event.loaded / event.total : 0);
     };
     request.onload = () => resolve({ status: request.status, body: request.responseText });

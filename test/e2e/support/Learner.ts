@@ -7,7 +7,7 @@ import { apiUrl, getSamplePath } from './settings';
 
 type Schemas = components['schemas'];
 
-export const extractionTimeoutMs = 120_000;
+export const EXTRACTION_TIMEOUT_MS = 120_000;
 
 const readJson = async <Body>(response: Response): Promise<Body> => {
   const text = await response.text();
@@ -88,7 +88,7 @@ export class Learner {
     const countReadPages = async () =>
       (await this.listPages(chapterId)).filter(page => page.status !== 'extracting').length;
     await expect
-      .poll(countReadPages, { timeout: extractionTimeoutMs, intervals: [250] })
+      .poll(countReadPages, { timeout: EXTRACTION_TIMEOUT_MS, intervals: [250] })
       .toBe(pageCount);
     return this.listPages(chapterId);
   }

@@ -2,7 +2,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import path from 'node:path';
 import { Learner } from './Learner';
 
-export { extractionTimeoutMs, Learner } from './Learner';
+export { EXTRACTION_TIMEOUT_MS, Learner } from './Learner';
 export { apiUrl, getSamplePath } from './settings';
 export { expect };
 

@@ -5,7 +5,7 @@ import { MediaStatusError } from '../errors';
 import type { MediaAdapter, MediaRequest } from '../types';
 import { convertPathToUri, createDirectory, fs, removePath } from './fileSystem';
 
-const downloadTimeoutMs = 60_000;
+const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 // Not the caches directory: the system purges that, and offline review depends on these files.
 const getMediaDirectory = () => `${fs.dirs.DocumentDir}/media`;
@@ -17,7 +17,10 @@ const getMediaPath = (cacheKey: string) =>
 const downloadToCache = async ({ url, headers, cacheKey }: MediaRequest): Promise<string> => {
   const temporaryPath = `${fs.dirs.CacheDir}/${createUuid()}`;
   try {
-    const client = ReactNativeBlobUtil.config({ path: temporaryPath, timeout: downloadTimeoutMs });
+    const client = ReactNativeBlobUtil.config({
+      path: temporaryPath,
+      timeout: DOWNLOAD_TIMEOUT_MS,
+    });
     const { status } = (await client.fetch('GET', url, headers)).info();
     if (status !== 200) {
       throw new MediaStatusError(cacheKey, status);

@@ -2,15 +2,15 @@ import { authorize, type AppAuthError } from 'react-native-app-auth';
 import type { OAuthAdapter } from '../types';
 
 // The scheme is also declared in android/app/build.gradle and ios/Dogear/Info.plist.
-const redirectUrl = 'app.dogear:/oauth2redirect';
+const REDIRECT_URL = 'app.dogear:/oauth2redirect';
 
 // The library has no code for a closed browser. Android names it; iOS gives AppAuth's general
 // error -3 inside a localised sentence.
-const cancellationPattern =
+const CANCELLATION_PATTERN =
   /User cancelled flow|Data intent is null|org\.openid\.appauth\.general\D+3\b/;
 
 const isCancellation = ({ code, message }: AppAuthError) =>
-  code === 'access_denied' || cancellationPattern.test(message);
+  code === 'access_denied' || CANCELLATION_PATTERN.test(message);
 
 export const createOAuthAdapter = (googleClientId: string | undefined): OAuthAdapter => ({
   async requestGoogleIdToken() {
@@ -23,7 +23,7 @@ export const createOAuthAdapter = (googleClientId: string | undefined): OAuthAda
       const { idToken } = await authorize({
         issuer: 'https://accounts.google.com',
         clientId: googleClientId,
-        redirectUrl,
+        redirectUrl: REDIRECT_URL,
         scopes: ['openid', 'email', 'profile'],
         additionalParameters: { prompt: 'select_account' },
       });

@@ -1,0 +1,42 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PermissionPrompt } from '../../hooks/usePermission';
+import { ConfirmDialog } from '../ConfirmDialog';
+
+const icons = { camera: Camera, photos: Images };
+
+const confirmLabelKeys = {
+  undetermined: 'common.continue',
+  denied: 'common.openSettings',
+  unavailable: 'common.done',
+} as const;
+
+/** Answers only once hidden, because iOS presents no picker while a modal is closing. */
+const PromptDialog = ({ name, status, onAnswer }: PermissionPrompt) => {
+  const { t } = useTranslation();
+  const [isAccepted, setIsAccepted] = useState<boolean | null>(null);
+  return (
+    <ConfirmDialog
+      isVisible={isAccepted === null}
+      icon={icons[name]}
+      title={t(`permissions.${name}.${status}.title`)}
+      message={t(`permissions.${name}.${status}.message`)}
+      confirmLabel={t(confirmLabelKeys[status])}
+      cancelLabel={t('permissions.notNow')}
+      onConfirm={() => setIsAccepted(true)}
+      onClose={() => setIsAccepted(false)}
+      onHidden={() => onAnswer(isAccepted === true)}
+    />
+  );
+};
+
+interface PermissionDialogProps {
+  /** From `usePermission`. */
+  prompt: PermissionPrompt | null;
+}
+
+export const PermissionDialog = ({ prompt }: PermissionDialogProps) =>
+  prompt && <PromptDialog key={prompt.status} {...prompt} />;

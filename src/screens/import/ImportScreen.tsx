@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/Screen';
+import { SkeletonList } from '../../components/Skeleton';
+import { TitleBar } from '../../components/TitleBar';
+import { showToast } from '../../components/Toast';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { SignedInScreenProps } from '../../navigation/routes';
+import { DraftEditor } from './draft/DraftEditor';
+import { useImportDraft } from './draft/useImportDraft';
+import { PdfUploadSteps } from './pdf/PdfUploadSteps';
+
+export const ImportScreen = ({ navigation, route }: SignedInScreenProps<'Import'>) => {
+  const { t } = useTranslation();
+  const draft = useImportDraft();
+  const isOnline = useIsOnline();
+  const { chapterId, uploadId } = route.params ?? {};
+
+  // An import can finish after the learner has gone back, and must not move them then.
+  const showChapter = (targetChapterId: string) => {
+    if (navigation.isFocused()) {
+      navigation.popTo('Chapter', { chapterId: targetChapterId });
+    }
+  };
+
+  const finishImport = (targetChapterId: string) => {
+    if (!isOnline) {
+      showToast({ message: t('import.savedOffline') });
+    }
+    showChapter(targetChapterId);
+  };
+
+  const followPdfUpload = (targetChapterId: string, newUploadId: string) =>
+    isOnline
+      ? navigation.setParams({ chapterId: targetChapterId, uploadId: newUploadId })
+      : finishImport(targetChapterId);
+
+  if (chapterId && uploadId) {
+    return (
+      <PdfUploadSteps
+        uploadId={uploadId}
+        onLeave={() => showChapter(chapterId)}
+        onCancel={() => navigation.setParams({ uploadId: undefined, source: 'pdf' })}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<TitleBar title={t('import.title')} />}>
+      {draft ? (
+        <DraftEditor
+          draft={draft}
+          origin={route.params ?? {}}
+          onPhotosImported={finishImport}
+          onPdfEnqueued={followPdfUpload}
+        />
+      ) : (
+        <SkeletonList />
+      )}
+    </Screen>
+  );
+};

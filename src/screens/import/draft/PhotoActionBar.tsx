@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { hideToast, showToast } from '../../../components/Toast';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import { importLimits } from '../../../services/upload';
+import { layoutStyles } from '../layoutStyles';
+import type { ImportDraft } from './ImportDraft';
+
+export const IMPORT_MUTATION_KEY = ['importFiles'];
+
+interface PhotoActionBarProps {
+  draft: ImportDraft;
+  photoCount: number;
+  chapterId: string;
+  onImported: () => void;
+}
+
+export const PhotoActionBar = ({
+  draft,
+  photoCount,
+  chapterId,
+  onImported,
+}: PhotoActionBarProps) => {
+  const { t } = useTranslation();
+  const limit = importLimits.maxImageCount;
+  const postponedCount = photoCount - limit;
+
+  const importing = useMutation({
+    mutationKey: IMPORT_MUTATION_KEY,
+    mutationFn: () => draft.importPhotos(chapterId),
+    onMutate: hideToast,
+    onSuccess: count => {
+      if (draft.state.getState().photos.length > 0) {
+        showToast({ message: t('import.photos.submitted', { count }) });
+      } else {
+        onImported();
+      }
+    },
+  });
+
+  return (
+    <ActionBar
+      accessory={
+        <>
+          {postponedCount > 0 && (
+            <Notice
+              tone="warning"
+              message={t('import.photos.overLimit', { count: postponedCount, limit })}
+            />
+          )}
+          {importing.isError && <Notice tone="error" message={getErrorMessage(importing.error)} />}
+        </>
+      }
+    >
+      <Button
+        label={
+          postponedCount > 0
+            ? t('import.photos.submitAndContinue')
+            : t('import.photos.submit', { count: photoCount })
+        }
+        isLoading={importing.isPending}
+        onPress={importing.mutate}
+        style={layoutStyles.fill}
+      />
+    </ActionBar>
+  );
+};

@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { usePermission } from '../../../hooks/usePermission';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { ImportSource } from '../../../navigation/routes';
+import { useUserServices } from '../../../services/appServices';
+import { useDevice } from '../../../services/device';
+import { importLimits } from '../../../services/upload';
+import type { ImportDraft } from './ImportDraft';
+
+/** Opens the system's camera or picker, and adds what the learner chooses to `draft`. */
+export const useFilePicker = (draft: ImportDraft) => {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const userId = useUserServices().user.id;
+  const { ensurePermission, permissionPrompt } = usePermission();
+
+  /** Resolves to the reason when the file is refused. */
+  const addPdf = async (): Promise<string | null> => {
+    const pdf = await device.pdfPicker.pickPdf(userId);
+    if (pdf && pdf.byteCount > importLimits.maxPdfByteCount) {
+      await device.files.removeFile(pdf.fileName);
+      return getErrorMessage('pdf_too_large');
+    }
+    if (pdf) {
+      draft.setPdf(pdf);
+    }
+    return null;
+  };
+
+  const addPhotos = async (source: 'camera' | 'photos'): Promise<null> => {
+    if (await ensurePermission(source)) {
+      const files =
+        source === 'camera'
+          ? [await device.camera.capturePhoto(userId)]
+          : await device.photos.pickPhotos(userId);
+      draft.addPhotos(files.filter(file => file !== null));
+    }
+    return null;
+  };
+
+  const picking = useMutation({
+    mutationFn: (source: ImportSource) => (source === 'pdf' ? addPdf() : addPhotos(source)),
+  });
+
+  return {
+    openPicker: (source: ImportSource) => {
+      if (!picking.isPending) {
+        picking.mutate(source);
+      }
+    },
+    isPicking: picking.isPending,
+    pickError: picking.isError ? t('import.pickFailed') : picking.data,
+    permissionPrompt,
+  };
+};

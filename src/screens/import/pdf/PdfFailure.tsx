@@ -1,0 +1,40 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { AppErrorCode } from '../../../services/api';
+import { useUserServices } from '../../../services/appServices';
+
+/** Sending the same file again would fail in the same way. */
+const FILE_FAULT_CODES: AppErrorCode[] = [
+  'file_missing',
+  'pdf_corrupt',
+  'pdf_too_large',
+  'pdf_type_unsupported',
+];
+
+interface PdfFailureProps {
+  uploadId: string;
+  failureCode: AppErrorCode;
+  onDiscard: () => void;
+}
+
+export const PdfFailure = ({ uploadId, failureCode, onDiscard }: PdfFailureProps) => {
+  const { t } = useTranslation();
+  const { uploads } = useUserServices();
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title={t('import.pdf.failed')}
+      message={getErrorMessage(failureCode)}
+    >
+      {FILE_FAULT_CODES.includes(failureCode) ? (
+        <Button label={t('import.pdf.chooseAnother')} onPress={onDiscard} />
+      ) : (
+        <Button label={t('common.retry')} onPress={() => uploads.retryUpload(uploadId)} />
+      )}
+    </EmptyState>
+  );
+};

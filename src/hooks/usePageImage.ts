@@ -39,14 +39,16 @@ export const usePageImage = ({ extractionId, imageKey, rotation, upload }: PageI
     (): PageImage | null => (uri && width && height ? { uri, width, height, rotation } : null),
     [uri, width, height, rotation],
   );
-  const failedQueries = [extractionQuery, mediaQuery, sizeQuery].filter(query => query.isError);
+  const queries = [extractionQuery, mediaQuery, sizeQuery];
+  const failedQueries = queries.filter(query => query.isError);
 
   return {
     image,
     extraction,
     isExtractionLoading,
+    isLoading: queries.some(query => query.isLoading),
     error: failedQueries[0]?.error ?? null,
-    retry: () => failedQueries.forEach(query => void query.refetch()),
+    retry: () => failedQueries.forEach(query => query.refetch()),
   };
 };
 

@@ -4,6 +4,7 @@ import { BookScreen } from '../screens/book/BookScreen';
 import { ChapterScreen } from '../screens/chapter/ChapterScreen';
 import { ReorderPagesScreen } from '../screens/chapter/ReorderPagesScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { PageReviewScreen } from '../screens/pageReview/PageReviewScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { BottomTabs } from './BottomTabs';
@@ -20,5 +21,6 @@ export const SignedInNavigator = () => (
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="PageReview" component={PageReviewScreen} />
   </Stack.Navigator>
 );

@@ -24,7 +24,7 @@ const NO_BOXES: readonly Quadrilateral[] = [];
 const WHOLE_IMAGE: readonly Quadrilateral[] = [[0, 0, 1, 0, 1, 1, 0, 1]];
 const ORIGIN = { x: 0, y: 0 };
 
-interface PageViewerProps {
+export interface PageViewerProps {
   /** Memoise it, and each list of boxes. */
   image: PageImage;
   accessibilityLabel: string;

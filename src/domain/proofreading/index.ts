@@ -1,7 +1,9 @@
 export { alignToWords, alignWords } from './alignWords';
 export * from './candidateChanges';
 export * from './editHistory';
+export * from './excerpts';
 export * from './leftOutLines';
+export * from './reviewQueue';
 export * from './suggestions';
 export * from './textSpans';
 export * from './types';

@@ -4,8 +4,14 @@ import { findRestorableLines, restoreLine } from './leftOutLines';
 
 const header = { text: 'Chapter 4', kind: 'header', box: buildBox(0.1, 0.02, 0.2, 0.03) };
 const footer = { text: '84', kind: 'footer', box: buildBox(0.1, 0.95, 0.1, 0.03) };
-const text = 'a b c d e f g h\n\ni j';
-const extraction = buildExtraction(text, { leftOutLines: [header, footer] });
+const text = 'first\n\nlast';
+const extraction = buildExtraction(text, {
+  leftOutLines: [header, footer],
+  wordFields: {
+    first: { boxes: [buildBox(0.1, 0.2, 0.1, 0.03)] },
+    last: { boxes: [buildBox(0.1, 0.8, 0.1, 0.03)] },
+  },
+});
 const restore = (line, into = text) =>
   restoreLine(into, line, alignWords(into, extraction), extraction);
 

@@ -91,3 +91,9 @@ export const splitPunctuation = (word: string): WordParts => {
     suffix: characters.slice(end).join(''),
   };
 };
+
+/** The API's limit on a page's text, in characters. */
+const MAX_PAGE_TEXT_LENGTH = 50_000;
+
+export const isTextTooLong = (text: string): boolean =>
+  text.length > MAX_PAGE_TEXT_LENGTH && Array.from(text).length > MAX_PAGE_TEXT_LENGTH;

@@ -6,11 +6,7 @@ const extraction = buildExtraction('the ce11 wall');
 const editedText = 'Note: the cell wall';
 
 test('finds the edited word under a point of the image', () => {
-  const word = findWordAtPoint(
-    { x: 0.25, y: 0.11 },
-    alignWords(editedText, extraction),
-    extraction,
-  );
+  const word = findWordAtPoint({ x: 0.2, y: 0.01 }, alignWords(editedText, extraction), extraction);
   expect(word.text).toBe('cell');
 });
 

@@ -1,0 +1,65 @@
+import { diffArrays } from 'diff';
+import { splitWords } from './textSpans';
+import type { Range } from './types';
+
+const CONTEXT_WORD_COUNT = 4;
+const MAX_EDIT_LENGTH = 4000;
+
+export interface Excerpt {
+  before: string;
+  text: string;
+  after: string;
+}
+
+/** Returns `range` of `text` with a few words of its line on each side. */
+export const getExcerpt = (text: string, { start, end }: Range): Excerpt => {
+  const lineBefore = text.slice(0, start).split('\n').at(-1) ?? '';
+  const lineAfter = text.slice(end).split('\n')[0] ?? '';
+  const lastHidden = splitWords(lineBefore).at(-CONTEXT_WORD_COUNT - 1);
+  const firstHidden = splitWords(lineAfter)[CONTEXT_WORD_COUNT];
+  return {
+    before: lastHidden ? `…${lineBefore.slice(lastHidden.end)}` : lineBefore,
+    text: text.slice(start, end),
+    after: firstHidden ? `${lineAfter.slice(0, firstHidden.start)}…` : lineAfter,
+  };
+};
+
+export interface Difference {
+  first: Range;
+  second: Range;
+}
+
+/** Lists where two texts differ, in words or in line breaks, as a range of each. */
+export const findDifferences = (firstText: string, secondText: string): Difference[] => {
+  const tokenize = (text: string) => text.match(/\S+ *|\s+/g) ?? [];
+  const changes = diffArrays(tokenize(firstText), tokenize(secondText), {
+    maxEditLength: MAX_EDIT_LENGTH,
+  });
+  if (!changes) {
+    return [
+      { first: { start: 0, end: firstText.length }, second: { start: 0, end: secondText.length } },
+    ];
+  }
+  const differences: Difference[] = [];
+  let firstOffset = 0;
+  let secondOffset = 0;
+  let wasEqual = true;
+  for (const { added, removed, value } of changes) {
+    const isEqual = !added && !removed;
+    if (wasEqual && !isEqual) {
+      differences.push({
+        first: { start: firstOffset, end: firstOffset },
+        second: { start: secondOffset, end: secondOffset },
+      });
+    }
+    firstOffset += added ? 0 : value.join('').length;
+    secondOffset += removed ? 0 : value.join('').length;
+    const current = differences.at(-1);
+    if (current && !isEqual) {
+      current.first.end = firstOffset;
+      current.second.end = secondOffset;
+    }
+    wasEqual = isEqual;
+  }
+  return differences;
+};

@@ -1,0 +1,39 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Rows2 from 'lucide-react-native/icons/rows-2';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { TitleBar } from '../../components/TitleBar';
+import type { ChapterPage } from '../../store/chapterPages';
+import { getPageTitle } from '../chapter/pagePresentation';
+import { usePaneArrangement } from './panes/paneLayoutStore';
+
+interface PageHeaderProps {
+  page: ChapterPage;
+  subtitle: string;
+  onOpenMenu?: () => void;
+}
+
+export const PageHeader = ({ page, subtitle, onOpenMenu }: PageHeaderProps) => {
+  const { t } = useTranslation();
+  const { isSideBySide, toggleArrangement } = usePaneArrangement();
+  return (
+    <TitleBar
+      title={getPageTitle(t, page)}
+      subtitle={subtitle}
+      actions={
+        <>
+          <IconButton
+            icon={isSideBySide ? Rows2 : Columns2}
+            label={t(isSideBySide ? 'pageReview.showStacked' : 'pageReview.showSideBySide')}
+            onPress={toggleArrangement}
+          />
+          {onOpenMenu && (
+            <IconButton icon={Ellipsis} label={t('pageReview.options')} onPress={onOpenMenu} />
+          )}
+        </>
+      }
+    />
+  );
+};

@@ -1,0 +1,68 @@
+import Files from 'lucide-react-native/icons/files';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Languages from 'lucide-react-native/icons/languages';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components/Notice';
+import { isCleanPdfPage, type Vocabulary } from '../../domain/proofreading';
+import type { ChapterPage } from '../../store/chapterPages';
+
+interface PageNoticesProps {
+  page: ChapterPage;
+  chapterPages: readonly ChapterPage[];
+  vocabulary: Vocabulary;
+  onRetake: () => void;
+  onOpenCleanPages: () => void;
+}
+
+/** What to know before reading the page. It scrolls away with the text. */
+export const PageNotices = ({ page, chapterPages, vocabulary, ...props }: PageNoticesProps) => {
+  const { t } = useTranslation();
+  const { status, hasText, notices } = page;
+
+  if (status === 'approved' && !hasText) {
+    return <Notice icon={ImageIcon} message={t('pageReview.notices.keptAsPicture')} />;
+  }
+  if (status !== 'needs_review') {
+    return null;
+  }
+  if (!hasText) {
+    const cause = (['blurred', 'blank', 'picture'] as const).find(name => notices.includes(name));
+    const isPoorPhoto = cause === 'blurred' || cause === 'blank';
+    return (
+      <Notice
+        tone={isPoorPhoto ? 'warning' : 'neutral'}
+        icon={isPoorPhoto ? TriangleAlert : ImageIcon}
+        message={t(`pageReview.notices.${cause ?? 'empty'}`)}
+      />
+    );
+  }
+
+  const cleanPageCount = isCleanPdfPage(page, vocabulary)
+    ? chapterPages.filter(other => isCleanPdfPage(other, vocabulary)).length
+    : 0;
+  return (
+    <>
+      {notices.includes('blurred') && (
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          message={t('pageReview.notices.blurred')}
+          action={{ label: t('pageReview.actions.retake'), onPress: props.onRetake }}
+        />
+      )}
+      {notices.includes('not_english') && (
+        <Notice tone="info" icon={Languages} message={t('pageReview.notices.not_english')} />
+      )}
+      {cleanPageCount > 1 && (
+        <Notice
+          tone="success"
+          icon={Files}
+          message={t('pageReview.notices.cleanPages', { count: cleanPageCount })}
+          action={{ label: t('pageReview.notices.readTogether'), onPress: props.onOpenCleanPages }}
+        />
+      )}
+    </>
+  );
+};

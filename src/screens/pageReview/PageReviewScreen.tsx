@@ -1,0 +1,115 @@
+import { usePreventRemove } from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { TitleBar } from '../../components/TitleBar';
+import { findNextPageToReview } from '../../domain/proofreading';
+import { useChapterPages } from '../../hooks/useLibrary';
+import { useRecord } from '../../hooks/useRecords';
+import { useUploads } from '../../hooks/useUploads';
+import type { SignedInScreenProps } from '../../navigation/routes';
+import { CleanPagesView } from './CleanPagesView';
+import { PageView } from './PageView';
+import { ReviewSummary } from './ReviewSummary';
+import { useApproval, type SeenPage } from './useApproval';
+
+type ViewName = 'page' | 'cleanPages' | 'summary';
+
+/** Takes the learner through a chapter's pages that need review, starting at `pageId`. */
+export const PageReviewScreen = ({ route, navigation }: SignedInScreenProps<'PageReview'>) => {
+  const { t } = useTranslation();
+  const { pageId, matchStart, matchEnd } = route.params;
+  const storedPage = useRecord('pages', pageId);
+  const upload = useUploads().find(({ id }) => id === pageId);
+  const chapter = useRecord('chapters', (storedPage ?? upload)?.chapterId);
+  const chapterPages = useChapterPages(chapter?.id ?? '');
+  const page = chapterPages.find(({ id }) => id === pageId);
+
+  const [viewName, setViewName] = useState<ViewName>('page');
+  usePreventRemove(viewName === 'cleanPages' && page !== undefined, () => setViewName('page'));
+
+  const openPage = (id: string) => {
+    setViewName('page');
+    navigation.setParams({ pageId: id, matchStart: undefined, matchEnd: undefined });
+  };
+
+  const { approvePages, approvedCount, isApprovalLocked } = useApproval(id => {
+    if (navigation.isFocused()) {
+      openPage(id);
+    }
+  });
+
+  if (!page || !chapter) {
+    return (
+      <Screen background="flat" header={<TitleBar />}>
+        <EmptyState
+          icon={FileX}
+          title={t('pageReview.deleted.title')}
+          message={t('pageReview.deleted.message')}
+        >
+          <Button label={t('common.back')} onPress={navigation.goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const approveAndContinue = (seenPages: SeenPage[], message: string) => {
+    approvePages(seenPages, message);
+    const remainingPages = chapterPages.map(other =>
+      seenPages.some(seen => seen.page.id === other.id)
+        ? { ...other, status: 'approved' as const }
+        : other,
+    );
+    const nextPage =
+      findNextPageToReview(remainingPages, pageId) ??
+      remainingPages.find(other => other.status === 'needs_review');
+    if (nextPage) {
+      openPage(nextPage.id);
+    } else {
+      setViewName('summary');
+    }
+  };
+
+  if (viewName === 'summary') {
+    return <ReviewSummary chapter={chapter} chapterPages={chapterPages} onOpenPage={openPage} />;
+  }
+  if (viewName === 'cleanPages') {
+    return (
+      <CleanPagesView
+        bookId={chapter.bookId}
+        chapterPages={chapterPages}
+        onOpenPage={openPage}
+        onApprove={approveAndContinue}
+      />
+    );
+  }
+
+  const pagesToReview = chapterPages.filter(({ status }) => status === 'needs_review');
+  const subtitle =
+    page.status === 'needs_review'
+      ? t('pageReview.position', {
+          position: approvedCount + pagesToReview.indexOf(page) + 1,
+          total: approvedCount + pagesToReview.length,
+        })
+      : chapter.title;
+  const hasMatch = matchStart !== undefined && matchEnd !== undefined;
+
+  return (
+    <PageView
+      key={pageId}
+      page={page}
+      bookId={chapter.bookId}
+      chapterPages={chapterPages}
+      subtitle={subtitle}
+      initialSelection={hasMatch ? { start: matchStart, end: matchEnd } : null}
+      isApprovalLocked={isApprovalLocked}
+      onApprove={approveAndContinue}
+      onOpenPage={openPage}
+      onOpenCleanPages={() => setViewName('cleanPages')}
+    />
+  );
+};

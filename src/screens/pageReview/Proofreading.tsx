@@ -1,0 +1,222 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/Screen';
+import {
+  findNextPageToReview,
+  findWordAtPoint,
+  type AlignedWord,
+  type Edit,
+  type Point,
+  type Quadrilateral,
+  type Range,
+} from '../../domain/proofreading';
+import type { PageImageState } from '../../hooks/usePageImage';
+import type { PageText } from '../../hooks/usePageText';
+import { useUserServices } from '../../services/appServices';
+import type { ChapterPage } from '../../store/chapterPages';
+import { CorrectWordButton } from './CorrectWordButton';
+import { EditorBar } from './editor/EditorBar';
+import { EditorPane } from './editor/EditorPane';
+import { useTextEditor } from './editor/useTextEditor';
+import { HistoryButtons } from './HistoryButtons';
+import { PageHeader } from './PageHeader';
+import { PageNotices } from './PageNotices';
+import { ImagePane } from './panes/ImagePane';
+import { LeftOutLines } from './panes/LeftOutLines';
+import { SplitPanes } from './panes/SplitPanes';
+import { TextPane } from './panes/TextPane';
+import { useImageMarks } from './panes/useImageMarks';
+import { ReviewBar } from './ReviewBar';
+import { findSelectedWords, selectOffset, type Selection } from './selection';
+import { CandidateSheet } from './sheets/CandidateSheet';
+import { ConflictSheet } from './sheets/ConflictSheet';
+import { PageOptions } from './sheets/PageOptions';
+import { StatusNotice } from './StatusNotice';
+import type { SeenPage } from './useApproval';
+import { useNewReading } from './useNewReading';
+import { useProofreader } from './useProofreader';
+import { useWordCheck } from './wordCheck/useWordCheck';
+import { WordCheckSheet } from './wordCheck/WordCheckSheet';
+
+export interface PageViewProps {
+  page: ChapterPage;
+  bookId: string;
+  chapterPages: readonly ChapterPage[];
+  subtitle: string;
+  initialSelection: Range | null;
+  isApprovalLocked: boolean;
+  onApprove: (seenPages: SeenPage[], message: string) => void;
+  onOpenPage: (pageId: string) => void;
+  onOpenCleanPages: () => void;
+}
+
+interface ProofreadingProps extends PageViewProps {
+  text: string;
+  textStatus: Omit<PageText, 'text'>;
+  pageImage: PageImageState;
+}
+
+/** The linked image and text of one page, with the tools that correct and approve it. */
+export const Proofreading = (props: ProofreadingProps) => {
+  const { page, bookId, chapterPages, text, textStatus, pageImage } = props;
+  const { extraction } = pageImage;
+  const { t } = useTranslation();
+  const { pages } = useUserServices();
+  const proofreader = useProofreader({ page, bookId, text, extraction });
+  const { words, flaggedWords } = proofreader;
+  const newReading = useNewReading(page, proofreader);
+  const wordCheck = useWordCheck(proofreader);
+  const [openSheet, setOpenSheet] = useState<'options' | 'conflict' | null>(null);
+
+  const [tappedSelection, setTappedSelection] = useState<Selection | null>(props.initialSelection);
+  const [lineBox, setLineBox] = useState<Quadrilateral | null>(null);
+  const select = (newSelection: Selection | null) => {
+    setTappedSelection(newSelection);
+    setLineBox(null);
+  };
+  const checkedOffset = wordCheck.current?.word.start;
+  const selection = useMemo(
+    () => (checkedOffset === undefined ? tappedSelection : selectOffset(checkedOffset)),
+    [checkedOffset, tappedSelection],
+  );
+  const [selectedWord] = findSelectedWords(words, tappedSelection);
+  const imageMarks = useImageMarks(proofreader, selection, lineBox);
+
+  const editor = useTextEditor({
+    proofreader,
+    caretOffset: tappedSelection?.start ?? 0,
+    onCaretChange: offset => select(selectOffset(offset)),
+  });
+
+  const openWord = (word: AlignedWord) => {
+    select(null);
+    wordCheck.openWord(word);
+  };
+
+  const pressWordInText = (word: AlignedWord) =>
+    word === selectedWord || flaggedWords.includes(word)
+      ? openWord(word)
+      : select(selectOffset(word.start, 'text'));
+
+  const pressPointInImage = (point: Point) => {
+    const word = extraction && findWordAtPoint(point, words, extraction);
+    if (word && editor.isEditing) {
+      editor.moveCaret(word.end);
+    }
+    if (word || !editor.isEditing) {
+      select(word ? selectOffset(word.start, 'image') : null);
+    }
+  };
+
+  const showEdit = ({ offset }: Edit) =>
+    editor.isEditing ? editor.moveCaret(offset) : select(selectOffset(offset));
+  const historyButtons = <HistoryButtons proofreader={proofreader} onChanged={showEdit} />;
+
+  const approvePage = () => {
+    const count = flaggedWords.length;
+    const textKey = count > 0 ? 'unchecked' : 'page';
+    const message = t(`pageReview.approval.${words.length > 0 ? textKey : 'picture'}`, {
+      label: page.displayLabel,
+      count,
+    });
+    props.onApprove([{ page, text }], message);
+  };
+
+  const resolveConflict = (choice: 'local' | 'server') => {
+    proofreader.acknowledgeText(textStatus.conflict?.[`${choice}Text`] ?? text);
+    pages.resolveTextConflict(page.id, choice);
+    setOpenSheet(null);
+  };
+
+  const nextPage = findNextPageToReview(chapterPages, page.id);
+
+  return (
+    <Screen
+      background="flat"
+      showsOfflineStrip={!editor.isEditing}
+      header={
+        <PageHeader
+          page={page}
+          subtitle={props.subtitle}
+          onOpenMenu={editor.isEditing ? undefined : () => setOpenSheet('options')}
+        />
+      }
+    >
+      <SplitPanes
+        imagePane={
+          <ImagePane pageImage={pageImage} onPressPoint={pressPointInImage} {...imageMarks} />
+        }
+      >
+        <StatusNotice
+          page={page}
+          proofreader={proofreader}
+          textStatus={textStatus}
+          newReading={newReading}
+        />
+        {editor.isEditing ? (
+          <EditorPane editor={editor} />
+        ) : (
+          <TextPane
+            proofreader={proofreader}
+            selection={selection}
+            onPressWord={pressWordInText}
+            header={
+              <PageNotices
+                page={page}
+                chapterPages={chapterPages}
+                vocabulary={proofreader.vocabulary}
+                onRetake={newReading.retakePhoto}
+                onOpenCleanPages={props.onOpenCleanPages}
+              />
+            }
+            footer={
+              <LeftOutLines proofreader={proofreader} onShowLine={line => setLineBox(line.box)} />
+            }
+          />
+        )}
+        {selectedWord && !editor.isEditing && (
+          <CorrectWordButton word={selectedWord.text} onPress={() => openWord(selectedWord)} />
+        )}
+      </SplitPanes>
+      {editor.isEditing ? (
+        <EditorBar editor={editor} historyButtons={historyButtons} />
+      ) : (
+        <ReviewBar
+          page={page}
+          proofreader={proofreader}
+          hasConflict={textStatus.conflict !== undefined}
+          isApprovalLocked={props.isApprovalLocked}
+          historyButtons={historyButtons}
+          onApprove={approvePage}
+          onCheckWords={() => {
+            select(null);
+            wordCheck.openFlaggedWords();
+          }}
+          onEdit={() => editor.startEditing(selectedWord?.end ?? 0)}
+          onRetake={newReading.retakePhoto}
+          onCompareTexts={() => setOpenSheet('conflict')}
+          onNextPage={nextPage && (() => props.onOpenPage(nextPage.id))}
+        />
+      )}
+      <WordCheckSheet check={wordCheck.current} proofreader={proofreader} image={pageImage.image} />
+      <PageOptions
+        isVisible={openSheet === 'options'}
+        page={page}
+        newReading={newReading}
+        onClose={() => setOpenSheet(null)}
+      />
+      <ConflictSheet
+        conflict={openSheet === 'conflict' ? textStatus.conflict : undefined}
+        onChoose={resolveConflict}
+        onClose={() => setOpenSheet(null)}
+      />
+      <CandidateSheet
+        pageId={page.id}
+        candidateId={newReading.isComparing ? newReading.candidateId : undefined}
+        proofreader={proofreader}
+        onClose={() => newReading.setIsComparing(false)}
+      />
+    </Screen>
+  );
+};

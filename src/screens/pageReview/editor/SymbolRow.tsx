@@ -1,0 +1,74 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
+
+const SYMBOL_GROUPS = {
+  common: { sample: '±', symbols: '²⁺⁻₂₃Δ°±−×→⇌μ“”‘’–—½¼¾⅓⅔≤≥≈≠√∞·÷' },
+  superscripts: { sample: 'x²', symbols: '⁺⁻¹²³⁴⁵⁶⁷⁸⁹⁰ⁿ⁽⁾' },
+  subscripts: { sample: 'x₂', symbols: '₁₂₃₄₅₆₇₈₉₀₊₋ₙₓ₍₎' },
+  greek: { sample: 'αβ', symbols: 'αβγδΔεζηθκλμνξπρσΣτφχψωΩΓΘΛΠΦΨ' },
+};
+
+type GroupName = keyof typeof SYMBOL_GROUPS;
+
+const NEXT_GROUP_NAMES: Record<GroupName, GroupName> = {
+  common: 'superscripts',
+  superscripts: 'subscripts',
+  subscripts: 'greek',
+  greek: 'common',
+};
+
+/** Characters that phone keyboards lack. The first key switches to the next group of them. */
+export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => void }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [groupName, setGroupName] = useState<GroupName>('common');
+  const nextGroupName = NEXT_GROUP_NAMES[groupName];
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={t('pageReview.symbols.switchTo', {
+          group: t(`pageReview.symbols.${nextGroupName}`),
+        })}
+        onPress={() => setGroupName(nextGroupName)}
+        style={[styles.key, styles.switchKey]}
+      >
+        <AppText variant="reading">{SYMBOL_GROUPS[nextGroupName].sample}</AppText>
+      </Touchable>
+      <ScrollView
+        key={groupName}
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
+        {Array.from(SYMBOL_GROUPS[groupName].symbols, symbol => (
+          <Touchable key={symbol} onPress={() => onInsert(symbol)} style={styles.key}>
+            <AppText variant="reading" style={styles.symbol}>
+              {symbol}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  key: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.medium,
+    backgroundColor: colors.surfaceSubtle,
+  },
+  switchKey: { backgroundColor: colors.highlight },
+  symbol: { fontSize: 21 },
+}));

@@ -1,0 +1,70 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { TextInput, TextInputSelectionChangeEvent } from 'react-native';
+
+import { findChangedRange, replaceRange, type Range } from '../../../domain/proofreading';
+
+interface CaretOptions {
+  value: string;
+  onChangeText: (text: string) => void;
+  onCaretChange?: (offset: number) => void;
+}
+
+/** Tracks a text field's caret, and moves it or inserts text at it on request. */
+export const useCaret = ({ value, onChangeText, onCaretChange }: CaretOptions) => {
+  const input = useRef<TextInput>(null);
+  const caret = useRef<Range>({
+    start: value.length,
+    end: value.length,
+  });
+  // A `selection` prop that is always set fights Android's keyboard, so it is set only on request.
+  const [requestedCaret, setRequestedCaret] = useState<Range>();
+
+  useEffect(() => {
+    if (requestedCaret) {
+      input.current?.focus();
+      setRequestedCaret(undefined);
+    }
+  }, [requestedCaret]);
+
+  const recordCaret = (range: Range) => {
+    caret.current = range;
+    onCaretChange?.(range.start);
+  };
+
+  const moveCaret = (offset: number) => {
+    recordCaret({ start: offset, end: offset });
+    setRequestedCaret(caret.current);
+  };
+
+  const insertAtCaret = (text: string) => {
+    onChangeText(replaceRange(value, caret.current, text));
+    moveCaret(caret.current.start + text.length);
+  };
+
+  // A stable callback spares the symbol row a render on every keystroke.
+  const latestInsert = useRef(insertAtCaret);
+  useEffect(() => {
+    latestInsert.current = insertAtCaret;
+  });
+  const insertText = useCallback((text: string) => latestInsert.current(text), []);
+
+  const inputProps = {
+    ref: input,
+    value,
+    selection: requestedCaret,
+    // The learner copies what is printed, so the keyboard must not improve on it.
+    autoCorrect: false,
+    autoCapitalize: 'none',
+    spellCheck: false,
+    smartInsertDelete: false,
+    onChangeText: (text: string) => {
+      const { end } = findChangedRange(value, text);
+      onChangeText(text);
+      onCaretChange?.(end);
+    },
+    onSelectionChange: ({ nativeEvent }: TextInputSelectionChangeEvent) =>
+      recordCaret(nativeEvent.selection),
+  } as const;
+
+  return { inputProps, moveCaret, insertText };
+};

@@ -1,0 +1,27 @@
+import { findSpanAtOffset, type AlignedWord, type Range } from '../../domain/proofreading';
+
+/** A range of the page's text. An empty range selects the word at its offset. */
+export interface Selection extends Range {
+  /** The pane that was tapped, which stays still; any other pane brings the selection into view. */
+  origin?: 'image' | 'text';
+}
+
+export const selectOffset = (offset: number, origin?: Selection['origin']): Selection => ({
+  start: offset,
+  end: offset,
+  origin,
+});
+
+export const findSelectedWords = (
+  words: readonly AlignedWord[],
+  selection: Range | null,
+): AlignedWord[] => {
+  if (!selection) {
+    return [];
+  }
+  if (selection.end > selection.start) {
+    return words.filter(word => word.start < selection.end && word.end > selection.start);
+  }
+  const word = findSpanAtOffset(words, selection.start);
+  return word ? [word] : [];
+};

@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { findDifferences, getExcerpt } from '../../../domain/proofreading';
+import type { PageText } from '../../../hooks/usePageText';
+import { createThemedStyles, radii, spacing } from '../../../theme';
+import { ExcerptText } from './ExcerptText';
+
+type Conflict = NonNullable<PageText['conflict']>;
+
+const DifferenceList = ({ localText, serverText }: Conflict) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const differences = useMemo(
+    () => findDifferences(localText, serverText),
+    [localText, serverText],
+  );
+  return differences.map(({ first, second }) => (
+    <View key={first.start} style={styles.difference}>
+      <View>
+        <AppText variant="badge" color="textSecondary">
+          {t('pageReview.conflict.local')}
+        </AppText>
+        <ExcerptText excerpt={getExcerpt(localText, first)} />
+      </View>
+      <View>
+        <AppText variant="badge" color="textSecondary">
+          {t('pageReview.conflict.server')}
+        </AppText>
+        <ExcerptText excerpt={getExcerpt(serverText, second)} />
+      </View>
+    </View>
+  ));
+};
+
+interface ConflictSheetProps {
+  /** The sheet is hidden without one. */
+  conflict: Conflict | undefined;
+  onChoose: (choice: 'local' | 'server') => void;
+  onClose: () => void;
+}
+
+export const ConflictSheet = ({ conflict, onChoose, onClose }: ConflictSheetProps) => {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      isVisible={conflict !== undefined}
+      onClose={onClose}
+      title={t('pageReview.conflict.title')}
+      subtitle={t('pageReview.conflict.subtitle')}
+      footer={
+        <>
+          <Button label={t('pageReview.conflict.keepLocal')} onPress={() => onChoose('local')} />
+          <Button
+            label={t('pageReview.conflict.keepServer')}
+            variant="secondary"
+            onPress={() => onChoose('server')}
+          />
+        </>
+      }
+    >
+      {conflict && <DifferenceList {...conflict} />}
+    </BottomSheet>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  difference: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.surfaceSubtle,
+  },
+}));

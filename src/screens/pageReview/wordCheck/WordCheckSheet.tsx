@@ -1,0 +1,190 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { PageCrop, type PageImage } from '../../../components/PageViewer';
+import { TextField } from '../../../components/TextField';
+import { getWordBoxes, rankSuggestions, type WordSuggestions } from '../../../domain/proofreading';
+import { fonts, radii, spacing } from '../../../theme';
+import { SymbolRow } from '../editor/SymbolRow';
+import { useCaret } from '../editor/useCaret';
+import type { Proofreader } from '../useProofreader';
+import type { WordCheck } from './useWordCheck';
+
+const StepButtons = ({ check }: { check: WordCheck }) => {
+  const { t } = useTranslation();
+  const { progress, previousWord, nextWord } = check;
+  return (
+    <>
+      <IconButton
+        icon={Undo2}
+        label={t('common.undo')}
+        disabled={!check.canUndo}
+        onPress={check.undo}
+      />
+      {progress && (
+        <>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('pageReview.check.previous')}
+            disabled={!previousWord}
+            onPress={() => previousWord && check.stepToWord(previousWord)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t('pageReview.check.next')}
+            disabled={!nextWord}
+            onPress={() => nextWord && check.stepToWord(nextWord)}
+          />
+        </>
+      )}
+    </>
+  );
+};
+
+/** The field, with suggestions under it until the learner starts typing, and symbols after. */
+const WordField = ({ check, suggestions, likeliest }: WordSuggestions & { check: WordCheck }) => {
+  const { t } = useTranslation();
+  const [wasFocused, setWasFocused] = useState(false);
+  const { inputProps, insertText } = useCaret({
+    value: check.draft,
+    onChangeText: check.typeDraft,
+  });
+
+  return (
+    <>
+      <TextField
+        {...inputProps}
+        label={t('pageReview.check.field')}
+        isLabelHidden
+        returnKeyType="done"
+        onFocus={() => setWasFocused(true)}
+        onSubmitEditing={() => check.settleWord(check.draft)}
+        style={styles.field}
+      />
+      {suggestions.length === 0 || wasFocused ? (
+        <SymbolRow onInsert={insertText} />
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.row}
+        >
+          {suggestions.map(suggestion => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              accessibilityLabel={t('pageReview.check.suggestion', { word: suggestion })}
+              textVariant={suggestion === likeliest ? 'readingBold' : 'reading'}
+              isSelected={suggestion === likeliest}
+              onPress={() => check.settleWord(suggestion)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </>
+  );
+};
+
+const PrimaryButton = ({ check, likeliest }: { check: WordCheck; likeliest: string }) => {
+  const { t } = useTranslation();
+  const { word, draft, hasTyped } = check;
+  const replacement = hasTyped ? draft.trim() : likeliest;
+  const action = replacement === word.text ? 'keep' : 'use';
+  return (
+    <Button
+      label={
+        replacement === ''
+          ? t('pageReview.check.remove', { word: word.text })
+          : t(`pageReview.check.${action}`, { word: replacement })
+      }
+      onPress={() => check.settleWord(replacement)}
+    />
+  );
+};
+
+interface WordCheckSheetProps {
+  check: WordCheck | null;
+  proofreader: Proofreader;
+  image: PageImage | null;
+}
+
+export const WordCheckSheet = ({ check, proofreader, image }: WordCheckSheetProps) => {
+  const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const { extraction, vocabulary } = proofreader;
+  const word = check?.word;
+  const ranking = useMemo(
+    () => word && rankSuggestions(word, extraction, vocabulary),
+    [word, extraction, vocabulary],
+  );
+  const isOpen = check !== null && ranking !== undefined;
+
+  return (
+    <BottomSheet
+      isVisible={isOpen}
+      onClose={() => check?.close()}
+      title={
+        check?.progress
+          ? t('pageReview.check.position', check.progress)
+          : t('pageReview.check.single')
+      }
+      actions={isOpen && <StepButtons check={check} />}
+      footer={isOpen && <PrimaryButton check={check} likeliest={ranking.likeliest} />}
+    >
+      {isOpen && (
+        <>
+          <View style={styles.row}>
+            {image &&
+              getWordBoxes(check.word, extraction).map((box, index) => (
+                <PageCrop
+                  key={index}
+                  image={image}
+                  box={box}
+                  accessibilityLabel={t('pageReview.check.cropLabel')}
+                  style={[styles.crop, isKeyboardVisible && styles.shortCrop]}
+                />
+              ))}
+          </View>
+          <WordField key={`${check.word.start} ${check.word.text}`} check={check} {...ranking} />
+          {!isKeyboardVisible && (
+            <View style={styles.row}>
+              <Button
+                label={t('common.remove')}
+                icon={Trash2}
+                variant="secondary"
+                size="compact"
+                onPress={() => check.settleWord('')}
+                style={styles.fill}
+              />
+              <Button
+                label={t('pageReview.check.keepAsIs')}
+                variant="secondary"
+                size="compact"
+                onPress={() => check.settleWord(check.word.text)}
+                style={styles.fill}
+              />
+            </View>
+          )}
+        </>
+      )}
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+  crop: { flex: 1, height: 116, borderRadius: radii.button },
+  shortCrop: { height: 60 },
+  field: { fontFamily: fonts.reading, fontSize: 19 },
+});

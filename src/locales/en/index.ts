@@ -5,11 +5,8 @@ import common from './common.json';
 import errors from './errors.json';
 import importing from './import.json';
 import library from './library.json';
-<<<<<<< HEAD
 import permissions from './permissions.json';
-=======
 import pageReview from './pageReview.json';
->>>>>>> 72ee6c9 (Add the Page review screen)
 import progress from './progress.json';
 import review from './review.json';
 import search from './search.json';
@@ -25,11 +22,8 @@ export const en = {
   errors,
   import: importing,
   library,
-<<<<<<< HEAD
   permissions,
-=======
   pageReview,
->>>>>>> 72ee6c9 (Add the Page review screen)
   progress,
   review,
   search,

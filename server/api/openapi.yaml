@@ -648,6 +648,7 @@ components:
     MediaKey:
       type: string
       maxLength: 80
+      pattern: '^[A-Za-z0-9._-]+$'
       description: One path segment. The file behind a key never changes.
 
     Error:

@@ -20,8 +20,10 @@ import (
 	"dogear/server/internal/application"
 	"dogear/server/internal/config"
 	"dogear/server/internal/database"
+	"dogear/server/internal/extraction"
 	"dogear/server/internal/httpserver"
 	"dogear/server/internal/logging"
+	"dogear/server/internal/pdfdocument"
 	"dogear/server/migrations"
 )
 
@@ -33,6 +35,8 @@ const (
 type devSettings struct {
 	Log           config.Log
 	HTTP          config.HTTP
+	Worker        config.Worker
+	PDF           config.PDF
 	DatabaseURL   string `env:"DATABASE_URL" envDefault:"postgres://127.0.0.1:5432/dogear_dev?sslmode=disable"`
 	DataDirectory string `env:"DEV_DATA_DIRECTORY" envDefault:".dev-data"`
 	// Host exposes the API to a phone. It turns the /dev routes off, since they sign anyone in.
@@ -85,6 +89,19 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 
+	pdfs, err := pdfdocument.NewEngine(settings.PDF.CacheDirectory)
+	if err != nil {
+		return err
+	}
+	defer pdfs.Close()
+	environment.apiOptions.PDFs = pdfs
+	engine, err := loadExtractionEngine()
+	if err != nil {
+		return err
+	}
+	defer engine.Close()
+	workerOptions := application.WorkerOptions{Settings: settings.Worker, Extraction: engine, PDFs: pdfs}
+
 	api, err := application.NewAPI(ctx, backends, environment.apiOptions)
 	if err != nil {
 		return err
@@ -99,6 +116,14 @@ func runServer(ctx context.Context) error {
 	slog.InfoContext(ctx, "listening", "address", address)
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return httpserver.Serve(ctx, listener, api.Router, shutdownTimeout) })
-	group.Go(func() error { return application.RunWorker(ctx, backends) })
+	group.Go(func() error { return application.RunWorker(ctx, backends, workerOptions) })
 	return group.Wait()
+}
+
+func loadExtractionEngine() (*extraction.Engine, error) {
+	paths, err := extraction.FindNodeModulesConfig()
+	if err != nil {
+		return nil, err
+	}
+	return extraction.NewEngine(paths)
 }

@@ -13,6 +13,7 @@ import (
 	"dogear/server/internal/command"
 	"dogear/server/internal/config"
 	"dogear/server/internal/httpserver"
+	"dogear/server/internal/pdfdocument"
 )
 
 // shutdownTimeout is below the 30 s after which orchestrators commonly send SIGKILL.
@@ -21,6 +22,7 @@ const shutdownTimeout = 25 * time.Second
 type settings struct {
 	Backends config.Backends
 	API      config.API
+	PDF      config.PDF
 }
 
 func main() {
@@ -34,9 +36,16 @@ func serveAPI(ctx context.Context, settings settings) error {
 	}
 	defer backends.Close()
 
+	pdfs, err := pdfdocument.NewEngine(settings.PDF.CacheDirectory)
+	if err != nil {
+		return err
+	}
+	defer pdfs.Close()
+
 	api, err := application.NewAPI(ctx, backends, application.APIOptions{
 		Settings:        settings.API,
 		GoogleTransport: http.DefaultTransport,
+		PDFs:            pdfs,
 		RequestLogger:   slog.Default(),
 		Now:             time.Now,
 	})

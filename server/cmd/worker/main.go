@@ -7,10 +7,15 @@ import (
 	"dogear/server/internal/application"
 	"dogear/server/internal/command"
 	"dogear/server/internal/config"
+	"dogear/server/internal/extraction"
+	"dogear/server/internal/pdfdocument"
 )
 
 type settings struct {
-	Backends config.Backends
+	Backends   config.Backends
+	Worker     config.Worker
+	PDF        config.PDF
+	Extraction extraction.Config
 }
 
 func main() {
@@ -23,5 +28,18 @@ func runWorker(ctx context.Context, settings settings) error {
 		return err
 	}
 	defer backends.Close()
-	return application.RunWorker(ctx, backends)
+
+	pdfs, err := pdfdocument.NewEngine(settings.PDF.CacheDirectory)
+	if err != nil {
+		return err
+	}
+	defer pdfs.Close()
+
+	engine, err := extraction.NewEngine(settings.Extraction)
+	if err != nil {
+		return err
+	}
+	defer engine.Close()
+
+	return application.RunWorker(ctx, backends, application.WorkerOptions{Settings: settings.Worker, Extraction: engine, PDFs: pdfs})
 }

@@ -10,4 +10,4 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
-  exclude-tags: [page, pdfimport, media, practice]
+  exclude-tags: [practice]

@@ -21,6 +21,7 @@ import (
 	"dogear/server/internal/config"
 	"dogear/server/internal/database/databasetest"
 	"dogear/server/internal/logging"
+	"dogear/server/internal/pdfdocument/pdftest"
 )
 
 // maxConnectionCount is low because every running test has a pool.
@@ -65,6 +66,7 @@ func Start(t testing.TB, overrides ...func(*application.APIOptions)) *Server {
 			SessionSecret: config.SessionSecret("a session secret for tests, and no other use"),
 		},
 		GoogleTransport: server.Google,
+		PDFs:            pdftest.Opener{},
 		RequestLogger:   logging.NewLogger(slog.NewTextHandler(t.Output(), nil)),
 		Now:             func() time.Time { return time.Now().Add(time.Duration(server.clockOffset.Load())) },
 	}

@@ -18,6 +18,10 @@ import (
 	"dogear/server/internal/library"
 	"dogear/server/internal/liveupdate"
 	"dogear/server/internal/mail"
+	"dogear/server/internal/media"
+	"dogear/server/internal/page"
+	"dogear/server/internal/pdfdocument"
+	"dogear/server/internal/pdfimport"
 )
 
 // APIOptions holds what the API needs besides its Backends.
@@ -25,6 +29,7 @@ type APIOptions struct {
 	Settings config.API
 	// GoogleTransport fetches Google's public keys.
 	GoogleTransport http.RoundTripper
+	PDFs            pdfdocument.Opener
 	RequestLogger   *slog.Logger
 	Now             func() time.Time
 }
@@ -41,6 +46,7 @@ func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, 
 	if err != nil {
 		return nil, err
 	}
+	pages := newPageService(backends)
 	handlers := httpserver.Handlers{
 		HealthHandler: health.NewHandler(
 			health.Check{Name: "PostgreSQL", Ping: backends.DB.Ping},
@@ -50,6 +56,9 @@ func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, 
 		AccountHandler:    account.NewHandler(accounts),
 		ChangeFeedHandler: changefeed.NewHandler(changefeed.NewService(backends.DB)),
 		LibraryHandler:    library.NewHandler(library.NewService(backends.DB, backends.Objects)),
+		PageHandler:       page.NewHandler(pages),
+		PDFImportHandler:  pdfimport.NewHandler(pdfimport.NewService(backends.DB, backends.Media, pages, options.PDFs)),
+		MediaHandler:      media.NewHandler(backends.Media),
 	}
 
 	hub := liveupdate.StartHub(ctx, backends.Redis)

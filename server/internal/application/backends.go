@@ -11,7 +11,9 @@ import (
 
 	"dogear/server/internal/config"
 	"dogear/server/internal/database"
+	"dogear/server/internal/jobqueue"
 	"dogear/server/internal/liveupdate"
+	"dogear/server/internal/media"
 	"dogear/server/internal/objectstore"
 	"dogear/server/internal/ratelimit"
 )
@@ -23,6 +25,8 @@ type Backends struct {
 	Redis   *redis.Client
 	Objects *objectstore.Store
 	Limiter *ratelimit.Limiter
+	Jobs    *jobqueue.Client
+	Media   *media.Service
 }
 
 // OpenBackends connects to PostgreSQL. Redis and the object store connect on first use.
@@ -39,11 +43,14 @@ func OpenBackends(ctx context.Context, settings config.Backends) (*Backends, err
 		return nil, fmt.Errorf("DATABASE_URL: %w", err)
 	}
 	redisClient := redis.NewClient(redisOptions)
+	objects := objectstore.New(settings.ObjectStore)
 	return &Backends{
 		DB:      db.WithNotifier(liveupdate.NewPublisher(redisClient)),
 		Redis:   redisClient,
-		Objects: objectstore.New(settings.ObjectStore),
+		Objects: objects,
 		Limiter: ratelimit.NewLimiter(redisClient),
+		Jobs:    jobqueue.NewClient(redisClient),
+		Media:   media.NewService(db, objects),
 	}, nil
 }
 

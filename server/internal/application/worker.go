@@ -2,13 +2,58 @@ package application
 
 import (
 	"context"
+	"errors"
+	"time"
+
+	"golang.org/x/sync/errgroup"
+
+	"dogear/server/internal/config"
+	"dogear/server/internal/jobqueue"
+	"dogear/server/internal/page"
+	"dogear/server/internal/pdfdocument"
+	"dogear/server/internal/pdfimport"
 )
 
-// RunWorker runs the background jobs until ctx ends.
-func RunWorker(ctx context.Context, backends *Backends) error {
+// reconciliationInterval bounds how long a lost job or a due file deletion waits.
+const reconciliationInterval = 15 * time.Second
+
+// WorkerOptions holds what the worker needs besides its Backends.
+type WorkerOptions struct {
+	Settings   config.Worker
+	Extraction page.Engine
+	PDFs       pdfdocument.Opener
+}
+
+// RunWorker runs the background jobs until ctx ends. Each kind of job has a pool of its own.
+func RunWorker(ctx context.Context, backends *Backends, options WorkerOptions) error {
 	if err := backends.pingRedis(ctx); err != nil {
 		return err
 	}
-	<-ctx.Done()
-	return nil
+	pools := []jobqueue.Pool{
+		page.NewExtractor(backends.DB, backends.Media, options.Extraction, options.PDFs).NewPool(options.Settings.ExtractionConcurrency),
+	}
+	group, ctx := errgroup.WithContext(ctx)
+	for _, pool := range pools {
+		group.Go(func() error { return pool.Run(ctx, backends.Redis) })
+	}
+	group.Go(func() error {
+		jobqueue.RunPeriodically(ctx, "reconciliation", reconciliationInterval, func(ctx context.Context) error {
+			return Reconcile(ctx, backends, time.Now())
+		})
+		return nil
+	})
+	return group.Wait()
+}
+
+// Reconcile brings Redis and the object store in line with PostgreSQL. Several workers may run it at once.
+func Reconcile(ctx context.Context, backends *Backends, now time.Time) error {
+	return errors.Join(
+		newPageService(backends).EnqueuePendingExtractions(ctx),
+		pdfimport.DeleteUnusedPDFs(ctx, backends.DB, now),
+		backends.Media.DeleteDueFiles(ctx),
+	)
+}
+
+func newPageService(backends *Backends) *page.Service {
+	return page.NewService(backends.DB, backends.Media, backends.Limiter, backends.Jobs)
 }

@@ -11,4 +11,5 @@ var sources = []source{
 	newSource(model.Book.ToAPI, func(set *api.ChangeSet, list *[]api.Book) { set.Books = list }),
 	newSource(model.Chapter.ToAPI, func(set *api.ChangeSet, list *[]api.Chapter) { set.Chapters = list }),
 	newSource(model.WordCorrection.ToAPI, func(set *api.ChangeSet, list *[]api.WordCorrection) { set.WordCorrections = list }),
+	newSource(model.Page.ToAPI, func(set *api.ChangeSet, list *[]api.Page) { set.Pages = list }),
 }

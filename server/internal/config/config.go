@@ -86,6 +86,17 @@ type API struct {
 	SessionSecret SessionSecret `env:"SESSION_SECRET,notEmpty"`
 }
 
+// PDF configures PDFium, which the API and the worker both run.
+type PDF struct {
+	// CacheDirectory keeps the compiled module between starts. Empty selects the user's cache directory.
+	CacheDirectory string `env:"PDF_CACHE_DIRECTORY"`
+}
+
+// Worker holds the settings that only the worker needs.
+type Worker struct {
+	ExtractionConcurrency int `env:"EXTRACTION_CONCURRENCY" envDefault:"2"`
+}
+
 // Load reads T from the process environment. Its error names every missing or invalid variable.
 func Load[T any]() (T, error) {
 	settings, err := env.ParseAs[T]()

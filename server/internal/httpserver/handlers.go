@@ -5,6 +5,9 @@ import (
 	"dogear/server/internal/changefeed"
 	"dogear/server/internal/health"
 	"dogear/server/internal/library"
+	"dogear/server/internal/media"
+	"dogear/server/internal/page"
+	"dogear/server/internal/pdfimport"
 )
 
 // Handlers joins the features' handlers into the generated server interface.
@@ -13,4 +16,7 @@ type Handlers struct {
 	*account.AccountHandler
 	*changefeed.ChangeFeedHandler
 	*library.LibraryHandler
+	*page.PageHandler
+	*pdfimport.PDFImportHandler
+	*media.MediaHandler
 }

@@ -28,6 +28,7 @@ var (
 // Document is an open PDF. It is not safe for concurrent use. Page indexes start at 0.
 type Document struct {
 	instance  pdfium.Pdfium
+	source    *sourceReader
 	reference references.FPDF_DOCUMENT
 	pageCount int
 	cancel    context.CancelFunc
@@ -52,19 +53,20 @@ func (e *Engine) Open(ctx context.Context, source io.ReadSeeker, password string
 	ctx, cancel := context.WithTimeout(ctx, documentTimeout)
 	document := &Document{
 		instance: instance,
+		source:   &sourceReader{ReadSeeker: source},
 		cancel:   cancel,
 		stopKill: context.AfterFunc(ctx, func() { _ = instance.Kill() }),
 	}
-	if err := document.load(source, byteCount, password); err != nil {
+	if err := document.source.explain(document.load(byteCount, password)); err != nil {
 		document.Close()
 		return nil, err
 	}
 	return document, nil
 }
 
-func (d *Document) load(source io.ReadSeeker, byteCount int64, password string) error {
+func (d *Document) load(byteCount int64, password string) error {
 	opened, err := d.instance.OpenDocument(&requests.OpenDocument{
-		FileReader: source, FileReaderSize: byteCount, Password: &password,
+		FileReader: d.source, FileReaderSize: byteCount, Password: &password,
 	})
 	switch {
 	case errors.Is(err, pdfiumerrors.ErrPassword):
@@ -107,13 +109,25 @@ func (d *Document) PageLabel(pageIndex int) string {
 	return response.Label
 }
 
+// PageLabels returns PageLabel for pageCount pages from firstPageIndex on.
+func (d *Document) PageLabels(firstPageIndex, pageCount int) ([]string, error) {
+	labels := make([]string, pageCount)
+	for offset := range labels {
+		labels[offset] = d.PageLabel(firstPageIndex + offset)
+	}
+	return labels, d.source.explain(nil)
+}
+
 // RenderPage draws a page on white, as a viewer shows it, with a long edge of longEdge pixels up to MaxLongEdge.
 func (d *Document) RenderPage(pageIndex, longEdge int) (*image.RGBA, error) {
 	longEdge = min(longEdge, MaxLongEdge)
 	response, err := d.instance.RenderPageInPixels(&requests.RenderPageInPixels{
 		Page: d.selectPage(pageIndex), Width: longEdge, Height: longEdge, RenderFlags: enums.FPDF_RENDER_FLAG_ANNOT,
 	})
-	if err != nil {
+	if errors.Is(err, pdfiumerrors.ErrPage) {
+		err = fmt.Errorf("%w: %w", ErrDamaged, err)
+	}
+	if err := d.source.explain(err); err != nil {
 		return nil, fmt.Errorf("render PDF page: pageIndex=%d: %w", pageIndex, err)
 	}
 	defer response.Cleanup()
@@ -138,6 +152,10 @@ func compositeOnWhite(rendered *image.RGBA) {
 
 // WriteUnlockedCopy writes pageCount pages, from firstPageIndex on, as a PDF with no password and no page labels.
 func (d *Document) WriteUnlockedCopy(output io.Writer, firstPageIndex, pageCount int) error {
+	return d.source.explain(d.copyPages(output, firstPageIndex, pageCount))
+}
+
+func (d *Document) copyPages(output io.Writer, firstPageIndex, pageCount int) error {
 	created, err := d.instance.FPDF_CreateNewDocument(&requests.FPDF_CreateNewDocument{})
 	if err != nil {
 		return fmt.Errorf("create PDF: %w", err)

@@ -27,6 +27,11 @@ const (
 	documentTimeout = time.Minute
 )
 
+// Opener is the part of Engine that features use.
+type Opener interface {
+	Open(ctx context.Context, source io.ReadSeeker, password string) (*Document, error)
+}
+
 // Engine opens documents. It is safe for concurrent use.
 type Engine struct {
 	pool  pdfium.Pool

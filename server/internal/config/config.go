@@ -5,6 +5,7 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -50,6 +51,18 @@ type Mail struct {
 // Google lists the OAuth client ids, one per platform, whose ID tokens are accepted.
 type Google struct {
 	ClientIDs []string `env:"GOOGLE_CLIENT_IDS,notEmpty"`
+}
+
+// LanguageModel locates an optional OpenAI-compatible endpoint. Without BaseURL the built-in study
+// engine answers.
+type LanguageModel struct {
+	BaseURL string `env:"LLM_BASE_URL"`
+	Model   string `env:"LLM_MODEL"`
+	APIKey  string `env:"LLM_API_KEY"`
+	// ContextTokenCount is the endpoint's context window, which prompt and output share.
+	ContextTokenCount int `env:"LLM_CONTEXT_TOKENS" envDefault:"4096"`
+	// IdleTimeout bounds the wait for the first token and between tokens.
+	IdleTimeout time.Duration `env:"LLM_IDLE_TIMEOUT" envDefault:"60s"`
 }
 
 // HTTP configures the API's listener.

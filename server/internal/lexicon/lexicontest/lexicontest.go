@@ -2,23 +2,15 @@
 package lexicontest
 
 import (
-	"path/filepath"
 	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"dogear/server/internal/lexicon"
-	"dogear/server/internal/nodemodules"
 )
 
-var loadOnce = sync.OnceValues(func() (*lexicon.Lexicon, error) {
-	directory, err := nodemodules.FindDirectory()
-	if err != nil {
-		return nil, err
-	}
-	return lexicon.Load(filepath.Join(directory, lexicon.PackageName))
-})
+var loadOnce = sync.OnceValues(lexicon.LoadFromNodeModules)
 
 // Load returns the lexicon in node_modules. It is read once per test binary.
 func Load(tb testing.TB) *lexicon.Lexicon {

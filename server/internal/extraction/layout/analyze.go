@@ -49,6 +49,7 @@ func (a *analysis) findParagraphs(lines []*textLine) []*block {
 	a.paper, _ = measureBackground(a.page.Image, lines)
 	blocks := a.removeFigureLabels(a.buildBlocks(a.removeRunningLines(lines)))
 	a.markFootnotes(blocks)
+	a.markPullQuotes(blocks)
 	footnotes, blocks := partition(blocks, func(b *block) bool { return b.kind == ParagraphFootnote })
 	insets, text := partition(blocks, func(b *block) bool { return isInset(b, blocks) })
 

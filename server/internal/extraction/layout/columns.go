@@ -6,6 +6,10 @@ const (
 	// maxMarginWidthRatio of the text column's width is the widest margin column. Columns of one text
 	// are equally wide.
 	maxMarginWidthRatio = 0.62
+	// maxBoxWidthRatio replaces it for a column that is also in another font size.
+	maxBoxWidthRatio = 0.85
+	// maxBoxGapEms is the widest space between two paragraphs of one sidebar.
+	maxBoxGapEms = 1.2
 	// maxMarginNoteWordCount parts a margin note, which belongs to a paragraph, from a sidebar.
 	maxMarginNoteWordCount = 45
 	// topToleranceEms is how far apart the tops of two blocks in one row may be.
@@ -24,11 +28,17 @@ func (a *analysis) orderColumns(columns [][]*block) []*block {
 	isOnPanel := func(column []*block) bool { return a.isOnPanel(collectLines(column)) }
 	textWidth := 0.0
 	for _, column := range columns {
-		if isProse(collectLines(column)) && !isOnPanel(column) {
+		if isProse(collectLines(column)) && !isOnPanel(column) && !isCaption(column) {
 			textWidth = max(textWidth, uniteBounds(column).getWidth())
 		}
 	}
-	isNarrow := func(column []*block) bool { return uniteBounds(column).getWidth() < maxMarginWidthRatio*textWidth }
+	isNarrow := func(column []*block) bool {
+		widthRatio := maxMarginWidthRatio
+		if !a.isBodySize(collectLines(column)) {
+			widthRatio = maxBoxWidthRatio
+		}
+		return uniteBounds(column).getWidth() < widthRatio*textWidth
+	}
 
 	var ordered []*block
 	var margins [][]*block
@@ -40,7 +50,7 @@ func (a *analysis) orderColumns(columns [][]*block) []*block {
 		switch {
 		case len(group) > 1 && a.isTable(group):
 			ordered = append(ordered, a.buildTableRows(group)...)
-		case isNarrow(group[0]) && !a.isBodyText(slices.Concat(group...)), textWidth > 0 && isOnPanel(group[0]):
+		case isNarrow(group[0]) && !a.isBodyText(slices.Concat(group...)), textWidth > 0 && (isOnPanel(group[0]) || isCaption(group[0])):
 			margins = append(margins, group...)
 		default:
 			for _, column := range group {
@@ -54,17 +64,26 @@ func (a *analysis) orderColumns(columns [][]*block) []*block {
 	return ordered
 }
 
+func isCaption(column []*block) bool {
+	return !slices.ContainsFunc(column, func(b *block) bool { return b.kind != ParagraphCaption })
+}
+
 // isBodyText reports whether a narrow column is part of the text all the same: it is prose in the
 // body's size that starts or ends in mid-sentence.
 func (a *analysis) isBodyText(column []*block) bool {
 	lines := sortBy(collectLines(column), getTop)
-	return isProse(lines) && getRatio(getMedianFontSize(lines), a.bodySize) <= bodySizeTolerance &&
+	return isProse(lines) && a.isBodySize(lines) &&
 		(startsInLowerCase(lines[0].text) || !endsSentence(getLast(lines).text))
 }
 
 // insertMargin adds the blocks of a margin column to the ordered blocks of the text beside it.
 func (a *analysis) insertMargin(ordered, margin []*block) []*block {
 	lines := collectLines(margin)
+	areLineNumbers := getShare(lines, func(l *textLine) bool { return lineNumberPattern.MatchString(l.text) }) == 1
+	if areLineNumbers && len(lines) >= minProseLineCount && !slices.ContainsFunc(margin, func(b *block) bool { return b.fontSize > a.bodySize }) {
+		a.leaveOut(LeftOutFragment, lines...)
+		return ordered
+	}
 	isSmall := a.isSmallPrint(getMedianFontSize(lines))
 	findAlignedIndex := func(item *block) int {
 		return slices.IndexFunc(ordered, func(b *block) bool {
@@ -73,9 +92,7 @@ func (a *analysis) insertMargin(ordered, margin []*block) []*block {
 	}
 	areHeadings := !isSmall && !isProse(lines) && getShare(margin, func(b *block) bool { return findAlignedIndex(b) >= 0 }) >= minAlignedShare
 	areNotes := (isSmall || len(lines) <= minProseLineCount*len(margin) && len(margin) <= 2) && !a.isOnPanel(lines) &&
-		!slices.ContainsFunc(margin, func(b *block) bool {
-			return b.kind == ParagraphBody && len(collectWords(b.lines)) > maxMarginNoteWordCount
-		})
+		!hasBox(margin)
 
 	followsCaption := false
 	for _, item := range margin {
@@ -95,4 +112,20 @@ func (a *analysis) insertMargin(ordered, margin []*block) []*block {
 		}
 	}
 	return ordered
+}
+
+// hasBox reports whether margin holds a text of its own: one that is long, or that has a heading.
+func hasBox(margin []*block) bool {
+	wordCount := 0
+	for index, item := range margin {
+		continuesPrevious := index > 0 && item.top-margin[index-1].bottom <= maxBoxGapEms*item.fontSize
+		if !continuesPrevious {
+			wordCount = 0
+		}
+		wordCount += len(collectWords(item.lines))
+		if item.kind != ParagraphCaption && (wordCount > maxMarginNoteWordCount || continuesPrevious && margin[index-1].kind == ParagraphHeading) {
+			return true
+		}
+	}
+	return false
 }

@@ -68,7 +68,8 @@ func (a *analysis) isAttachedToText(item *block, text []*block) bool {
 			return item.top > other.top && item.top-other.bottom < a.bodySize && a.isSameSize(item.fontSize, other.fontSize) ||
 				item.left > other.left && isWithin(item.top, other.top, topToleranceEms*item.fontSize)
 		}
-		isAligned := isWithin(item.left, other.left, 2*a.bodySize) || isWithin(item.getCenterX(), other.getCenterX(), a.bodySize) && item.top < other.top
+		isTableHeading := other.getOverlapX(item.rectangle) > 0 && item.getWidth() > other.getWidth() && isGridCell(other, text)
+		isAligned := isTableHeading || isWithin(item.left, other.left, 2*a.bodySize) || isWithin(item.getCenterX(), other.getCenterX(), a.bodySize) && item.top < other.top
 		return isAligned && item.fontSize >= smallPrintRatio*smallPrintRatio*other.fontSize && countCharacters(item.lines) > maxFragmentLength
 	})
 }

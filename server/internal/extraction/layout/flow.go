@@ -42,8 +42,8 @@ func (a *analysis) findContinuation(paragraph *block, following []*block) int {
 		switch {
 		case isSameText && startsInLowerCase(first.text) && (fillsLine || index == 0 && next.top > last.top && paragraph.kind != ParagraphHeading):
 			return index
-		case isSameText && fillsLine && next.kind == ParagraphBody && paragraph.kind == ParagraphBody && (index > 0 || first.top < last.top) &&
-			isProse(paragraph.lines) && first.left < next.left+minIndentEms*first.fontSize:
+		case isSameText && fillsLine && next.kind == ParagraphBody && paragraph.kind == ParagraphBody && (index > 0 || first.top < last.bottom+last.fontSize/2) &&
+			isProse(paragraph.lines) && (first.left < next.left+minIndentEms*first.fontSize || !endsSentence(first.text) && first.top > last.top):
 			return index
 		case !fillsLine || paragraph.isFloating || !a.canInterrupt(next, paragraph):
 			return -1

@@ -12,6 +12,8 @@ const (
 	advanceHalfWeightCount = 12
 	// bodySizeTolerance is the ratio within which two lines count towards the same font size.
 	bodySizeTolerance = 1.06
+	// exactBodySizeTolerance replaces it in a text layer, whose sizes are only rounded.
+	exactBodySizeTolerance = 1.03
 	// minBodyShare of a page's characters are in the body's size, even where footnotes outweigh it.
 	minBodyShare = 0.3
 	// smallPrintRatio and largePrintRatio bound the body's size: notes are set at least one point
@@ -86,3 +88,12 @@ func countCharacters(lines []*textLine) float64 {
 
 func (a *analysis) isSmallPrint(fontSize float64) bool { return fontSize < smallPrintRatio*a.bodySize }
 func (a *analysis) isLargePrint(fontSize float64) bool { return fontSize > largePrintRatio*a.bodySize }
+
+// isBodySize reports whether most of lines are in the size of the running text.
+func (a *analysis) isBodySize(lines []*textLine) bool {
+	tolerance := bodySizeTolerance
+	if a.page.IsTextLayer {
+		tolerance = exactBodySizeTolerance
+	}
+	return getRatio(getMedianFontSize(lines), a.bodySize) <= tolerance
+}

@@ -60,7 +60,7 @@ func findPageNumber(parts []*textLine) pageNumber {
 
 // readEndNumber reads the word at one end of a row, beside neighbor.
 func readEndNumber(end, neighbor *word) pageNumber {
-	text := strings.Trim(end.Text, "|•·[]")
+	text := strings.Trim(end.Text, "|•·")
 	switch {
 	case text == "" || text == "I" || !numberPattern.MatchString(text):
 		return pageNumber{}

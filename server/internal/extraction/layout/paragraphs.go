@@ -1,6 +1,9 @@
 package layout
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 const (
 	// minIndentEms is the smallest first-line indent.
@@ -55,7 +58,8 @@ func startsParagraph(item *block, start, index int) bool {
 	case isCode(previous) && isCode(line) && !isTypewritten(item):
 		return true
 	case startsWithListMarker(line):
-		return endsShort || isFinished || isItem && line.left < item.lines[start].left+minIndentEms*line.fontSize
+		isBullet := !enumeratorPattern.MatchString(line.words[0].Text) && !strings.ContainsAny(line.words[0].Text, "-–—→")
+		return isBullet || endsShort || isFinished || isItem && line.left < item.lines[start].left+minIndentEms*line.fontSize
 	case item.kind == ParagraphFootnote && footnoteStartPattern.MatchString(line.text) && (isFinished || endsShort):
 		return true
 	case startsInLowerCase(line.text) && !isCode(line) && !isCode(previous), endsWithHyphen(previous.text):

@@ -5,6 +5,8 @@ import "slices"
 const (
 	// bandToleranceEms is how far the blocks of two successive bands may overlap.
 	bandToleranceEms = 0.25
+	// minTextLineEms is wider than most cells of a table, and as wide as one of three columns.
+	minTextLineEms = 14
 	// minInsetOverlapShare of a block's area lies within the boxes of the text that wraps around it.
 	minInsetOverlapShare = 0.3
 )
@@ -34,7 +36,7 @@ func (a *analysis) orderBlocks(blocks []*block) []*block {
 func groupIntoSections(bands [][]*block) [][]*block {
 	var sections [][]*block
 	for start := 0; start < len(bands); {
-		end := findSectionEnd(bands, start)
+		end := moveEndToWidestGap(bands, start, findSectionEnd(bands, start))
 		sections = append(sections, slices.Concat(bands[start:end]...))
 		start = end
 	}
@@ -62,6 +64,26 @@ func findSectionEnd(bands [][]*block, start int) int {
 	return end
 }
 
+// moveEndToWidestGap gives the last bands of a section to the next one, where they fit the columns
+// of both and a wider gap parts them from their own.
+func moveEndToWidestGap(bands [][]*block, start, end int) int {
+	if end == len(bands) || len(groupIntoColumns(bands[end])) == 1 {
+		return end
+	}
+	getGapAbove := func(index int) float64 { return uniteBounds(bands[index]).top - uniteBounds(bands[index-1]).bottom }
+	bestEnd := end
+	for index := end - 1; index > start; index-- {
+		moved := slices.Concat(bands[index:end]...)
+		if len(groupIntoColumns(slices.Concat(moved, bands[end]))) == 1 || changesColumns(moved, bands[end]) {
+			break
+		}
+		if getGapAbove(index) > getGapAbove(bestEnd) {
+			bestEnd = index
+		}
+	}
+	return bestEnd
+}
+
 // changesColumns reports whether added does not belong to the columns of blocks: it is a table
 // under columns of text or the reverse, it stands in their gutter as a centred heading does, or it
 // spans columns of a table.
@@ -80,9 +102,13 @@ func changesColumns(blocks, added []*block) bool {
 
 // isTableAcross reports whether cells are a table whose columns subdivide two or more columns of text.
 func isTableAcross(cells, text []*block) bool {
-	cellColumns, textColumns := groupIntoColumns(cells), filter(groupIntoColumns(text), hasProse)
+	cellColumns, textColumns := groupIntoColumns(cells), filter(groupIntoColumns(text), hasTextLine)
 	coveredColumns := filter(textColumns, func(column []*block) bool { return uniteBounds(column).getOverlapX(uniteBounds(cells)) > 0 })
-	return len(coveredColumns) > 1 && len(cellColumns) > len(coveredColumns) && !slices.ContainsFunc(cellColumns, hasProse)
+	return len(coveredColumns) > 1 && len(cellColumns) > len(coveredColumns) && !slices.ContainsFunc(cellColumns, hasTextLine)
+}
+
+func hasTextLine(blocks []*block) bool {
+	return hasProse(blocks) || slices.ContainsFunc(collectLines(blocks), func(l *textLine) bool { return l.getWidthInEms() >= minTextLineEms })
 }
 
 func hasProse(blocks []*block) bool {
@@ -111,7 +137,7 @@ func (a *analysis) orderOverlappingBlocks(blocks []*block) []*block {
 // insertInset adds a block that the text wraps around. In a font size of its own it is a pull
 // quote or a box, which is read after the text.
 func (a *analysis) insertInset(ordered []*block, item *block) []*block {
-	if item.kind != ParagraphCaption && len(item.lines) > 1 && getRatio(item.fontSize, a.bodySize) > bodySizeTolerance {
+	if item.kind != ParagraphCaption && !a.isBodySize(item.lines) && (len(item.lines) > 1 || item.lines[0].isBold()) {
 		item.kind = ParagraphSidebar
 	}
 	return insertBeside(ordered, item)
@@ -132,17 +158,25 @@ func bridgesColumns(item *block, blocks []*block) bool {
 	return len(groupIntoColumns(filter(blocks, func(b *block) bool { return b != item }))) > 1
 }
 
-// insertBeside inserts item after the block nearest to it, or before that block if it is above it.
+// insertBeside inserts item after the paragraph beside its first line, and after that paragraph's
+// earlier notes. If there is none, it goes before or after the nearest paragraph.
 func insertBeside(ordered []*block, item *block) []*block {
-	anchor := rectangle{item.left, item.top, item.right, item.lines[0].bottom}
-	nearestIndex := 0
-	for index, other := range ordered {
-		if other.getGap(anchor) < ordered[nearestIndex].getGap(anchor) {
-			nearestIndex = index
+	// A vertical gap counts for more, because the paragraph beside item may have short lines.
+	const verticalWeight = 20
+	anchor := item.lines[0].rectangle
+	getDistanceTo := func(other *block) float64 {
+		return max(0, -other.getOverlapX(anchor)) + verticalWeight*max(0, other.top-anchor.getCenterY(), anchor.getCenterY()-other.bottom)
+	}
+	text := filter(ordered, func(b *block) bool { return b.kind != ParagraphSidebar && !b.isFloating })
+	if len(text) == 0 {
+		return append(ordered, item)
+	}
+	nearest := sortBy(text, getDistanceTo)[0]
+	index := slices.Index(ordered, nearest)
+	if anchor.bottom > nearest.top {
+		for index++; index < len(ordered) && !slices.Contains(text, ordered[index]); {
+			index++
 		}
 	}
-	if anchor.bottom > ordered[nearestIndex].top {
-		nearestIndex++
-	}
-	return slices.Insert(ordered, nearestIndex, item)
+	return slices.Insert(ordered, index, item)
 }

@@ -17,6 +17,8 @@ const (
 	minRunningPitchRatio = 1.3
 	// maxRunningRowCount allows for a page number under a footer, or a two-line notice.
 	maxRunningRowCount = 3
+	// maxRunningPartCount allows for a left, a middle and a right part, and a number.
+	maxRunningPartCount = 4
 	// detachedNumberEms parts a page number from a title by more than a section number is.
 	detachedNumberEms = 2.5
 )
@@ -30,7 +32,8 @@ type edgeRow struct {
 	parts []*textLine
 	kind  LeftOutKind
 	// inner is the next row towards the middle of the page.
-	inner *textLine
+	inner      *textLine
+	innerParts []*textLine
 	// edgeShare is the row's distance from the image border, as a share of the image height.
 	edgeShare float64
 	isInZone  bool
@@ -47,7 +50,7 @@ func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
 			row := a.newEdgeRow(rows[index], rows[index+1], kind)
 			number := findPageNumber(row.parts)
 			isRunning := a.isRunningRow(row, number, index)
-			if !isRunning && row.edgeShare > pageMarginShare {
+			if !isRunning && (row.edgeShare > pageMarginShare || a.isLargePrint(row.fontSize)) {
 				break
 			}
 			if isRunning {
@@ -84,7 +87,7 @@ func (a *analysis) attachLoneNumbers(rows [][]*textLine) [][]*textLine {
 
 func (a *analysis) newEdgeRow(parts, innerParts []*textLine, kind LeftOutKind) edgeRow {
 	parts = sortBy(parts, getLeft)
-	row := edgeRow{textLine: joinLines(parts...), parts: parts, kind: kind, inner: joinLines(sortBy(innerParts, getLeft)...)}
+	row := edgeRow{textLine: joinLines(parts...), parts: parts, kind: kind, innerParts: innerParts, inner: joinLines(sortBy(innerParts, getLeft)...)}
 	row.edgeShare = row.getImageBox().getBounds().getCenterY() / a.page.Height
 	if kind == LeftOutFooter {
 		row.edgeShare = 1 - row.edgeShare
@@ -101,7 +104,7 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 	isSentence := endsSentence(row.text) && !isUpperCase(row.text)
 	isInMargin := row.edgeShare <= pageMarginShare
 	switch {
-	case row.getHeight() < uniteBounds(row.parts).getHeight()/3, a.isTableRow(row):
+	case row.getHeight() < uniteBounds(row.parts).getHeight()/3, len(row.parts) > maxRunningPartCount, a.isTableRow(row):
 		return false
 	case number.evidence == numberAlone && len(row.parts) == 1:
 		// A large number above the text opens a chapter.
@@ -109,6 +112,8 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 	case captionStartPattern.MatchString(row.text), row.kind == LeftOutFooter && isFootnoteRow(row, number):
 		return false
 	case outerRowCount > 0 && !isInMargin:
+		return false
+	case number.evidence >= numberDetached && row.kind == LeftOutHeader && a.isLargePrint(row.fontSize/largePrintRatio):
 		return false
 	case number.evidence >= numberDetached:
 		return isDetached || isUpperCase(row.text) || a.isSmallPrint(row.fontSize) && !isSentence
@@ -126,11 +131,14 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 
 func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool) bool {
 	// A heading never stands above the second half of a sentence.
-	interruptsSentence := startsInLowerCase(row.inner.text) && row.inner.getWidthInEms() >= minProseLineEms
+	interruptsSentence := startsInLowerCase(row.inner.text) && row.inner.getWidthInEms() >= minProseLineEms &&
+		!startsWithListMarker(row.inner) && !isCode(row.inner) && a.isSameSize(row.inner.fontSize, a.bodySize)
 	switch {
+	case len(row.parts) > 1 && !a.isLargePrint(row.fontSize) && row.edgeShare <= runningZoneShare && a.isSmallPrint(row.fontSize):
+		return true
 	case isSentence:
 		return false
-	case (interruptsSentence || startsInLowerCase(row.text) && len(row.words) <= 2 && !row.isMonospace()) && row.fontSize < minDropCapitalRatio*a.bodySize:
+	case (interruptsSentence || startsInLowerCase(row.text) && len(row.words) <= 2 && !row.isMonospace()) && !a.isLargePrint(row.fontSize/bodySizeTolerance):
 		return true
 	case len(row.parts) > 1 && !a.isLargePrint(row.fontSize):
 		return row.isInZone || a.isSmallPrint(row.fontSize)
@@ -145,21 +153,13 @@ func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool)
 }
 
 // isTableRow reports whether row is the first or last row of a table: the next row is close, and
-// each of its parts stands over or under words of it, with the same gaps between them.
+// each part of row stands over or under a part of it that is as short.
 func (a *analysis) isTableRow(row edgeRow) bool {
-	if len(row.parts) < 2 || -row.getOverlapY(row.inner.rectangle) > 2*row.fontSize {
+	if len(row.parts) < 2 || row.edgeShare <= pageMarginShare || -row.getOverlapY(row.inner.rectangle) > 2*row.fontSize {
 		return false
 	}
-	columns := groupIntoColumns(slices.Concat(row.words, row.inner.words))
-	wideGapCount := 0
-	for index := 1; index < len(columns); index++ {
-		if uniteBounds(columns[index]).left-uniteBounds(columns[index-1]).right >= wideGutterEms*row.fontSize {
-			wideGapCount++
-		}
-	}
-	return wideGapCount == len(row.parts)-1 && row.edgeShare > pageMarginShare && !slices.ContainsFunc(row.parts, func(part *textLine) bool {
-		return !slices.ContainsFunc(row.inner.words, func(w *word) bool { return w.getOverlapX(part.rectangle) > 0 })
-	})
+	return slices.ContainsFunc(row.innerParts, func(l *textLine) bool { return l.getWidthInEms() < minProseLineEms }) &&
+		len(groupIntoColumns(slices.Concat(row.parts, row.innerParts))) == len(row.parts) && len(row.innerParts) == len(row.parts)
 }
 
 // isFootnoteRow tells "49 See Smith, 17." from "220 Arthur Smith".

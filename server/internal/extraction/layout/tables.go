@@ -26,6 +26,7 @@ func (a *analysis) isTable(columns [][]*block) bool {
 		columnLines[index] = collectLines(column)
 	}
 	isList := func(lines []*textLine) bool { return len(filter(lines, startsWithListMarker)) >= 2 }
+	isHeading := func(b *block) bool { return b.kind == ParagraphHeading }
 	switch {
 	case len(textRows) == 1:
 		return true
@@ -33,10 +34,12 @@ func (a *analysis) isTable(columns [][]*block) bool {
 		return false
 	case slices.ContainsFunc(blocks, func(b *block) bool { return b.kind == ParagraphCaption }):
 		return false
+	case len(columns) == 2 && getShare(columns[0], isHeading) == 1 && hasProse(columns[1]) && columns[0][0].lines[0].isBold():
+		return false
 	case hasProse(blocks):
 		return a.hasAlignedCells(columns) || hasColumnOfValues(columnLines, len(textRows))
 	default:
-		return getShare(textRows, func(row []*textLine) bool { return len(row) > 1 }) >= minSharedLineShare
+		return getShare(textRows, func(row []*textLine) bool { return len(row) > 1 }) >= minSharedLineShare || a.hasAlignedCells(columns)
 	}
 }
 
@@ -103,7 +106,8 @@ func (a *analysis) buildTableRows(columns [][]*block) []*block {
 
 	rows := [][]*textLine{textRows[0]}
 	for index, textRow := range textRows[1:] {
-		if isWide(gaps[index]) || !isSpaced && startsTableRow(sortBy(textRow, getLeft), getLast(rows), columnIndexes) {
+		if isWide(gaps[index]) || repeatsValue(textRow, getLast(rows)) ||
+			!isSpaced && startsTableRow(sortBy(textRow, getLeft), getLast(rows), columnIndexes) {
 			rows = append(rows, nil)
 		}
 		rows[len(rows)-1] = append(getLast(rows), textRow...)
@@ -114,6 +118,14 @@ func (a *analysis) buildTableRows(columns [][]*block) []*block {
 		blocks[index] = newBlock(orderCellLines(cells, columnIndexes), ParagraphTableRow)
 	}
 	return blocks
+}
+
+// repeatsValue reports whether textRow has a number under a number of previousRow: a cell holds one.
+func repeatsValue(textRow, previousRow []*textLine) bool {
+	isValue := func(l *textLine) bool { return !hasLetter(l.text) }
+	return len(textRow) > 1 && slices.ContainsFunc(filter(textRow, isValue), func(value *textLine) bool {
+		return slices.ContainsFunc(filter(previousRow, isValue), func(l *textLine) bool { return l.getOverlapX(value.rectangle) > 0 })
+	})
 }
 
 // startsTableRow reports whether the lines of textRow start a row of a table without space between

@@ -12,8 +12,9 @@ var (
 	enumeratorPattern = regexp.MustCompile(`^(\(?(\d{1,3}|[a-zA-Z]|[ivx]{1,4}|[IVX]{1,4})[.)]|\[\w{1,8}\])$`)
 	// sectionNumberPattern matches "7" and "15.3.1".
 	sectionNumberPattern = regexp.MustCompile(`^\d{1,3}(\.\d{1,2})*\.?$`)
+	lineNumberPattern    = regexp.MustCompile(`^\d{1,4}$`)
 	// footnoteStartPattern matches "12 See", "¹The" and "* So".
-	footnoteStartPattern = regexp.MustCompile(`^([*†‡§¶⁰¹²³⁴-⁹]|\[?\d{1,3}[.)\]]?( |\p{Lu}|$))`)
+	footnoteStartPattern = regexp.MustCompile(`^([*∗⋆†‡§¶⁰¹²³⁴-⁹]|\[?\d{1,3}[.)\]]?( |\p{Lu}|$))`)
 	// captionStartPattern matches "Fig. 8." and "Table 2: Costs", but not "Figure 8.16 shows".
 	captionStartPattern = regexp.MustCompile(
 		`^(?i:fig(ure|ura)?|table|tab|plate|chart|diagram|exhibit|graph|map|photo|illustration|abb(ildung)?)[.,]? ?` +

@@ -69,10 +69,12 @@ func isScan(page *pdfdocument.Page, glyphs []glyph) bool {
 // ones that they draw. It holds for any language: the lexicon can only clear a font.
 func hasBrokenEncoding(textsByFont map[string][]string, lexicon layout.Lexicon) bool {
 	length, brokenLength := 0, 0
-	for _, texts := range textsByFont {
+	for fontName, texts := range textsByFont {
 		fontLength := utf8.RuneCountInString(strings.Join(texts, ""))
 		length += fontLength
-		if fontLength >= minJudgedLength && !hasKnownWords(texts, lexicon) && (hasMalformedWords(texts) || hasImplausibleLetters(texts)) {
+		// Program code looks like a broken encoding by every test.
+		isJudged := fontLength >= minJudgedLength && !monospaceFontPattern.MatchString(fontName)
+		if isJudged && !hasKnownWords(texts, lexicon) && (hasMalformedWords(texts) || hasImplausibleLetters(texts)) {
 			brokenLength += fontLength
 		}
 	}

@@ -1,6 +1,12 @@
 package layout
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
+
+// minPullQuoteWordCount is longer than most headings.
+const minPullQuoteWordCount = 8
 
 // markFootnotes marks the small print at the foot of each column, from its first note mark down.
 // A note continued from the previous page has no mark: it counts if a marked note follows it or the
@@ -13,7 +19,8 @@ func (a *analysis) markFootnotes(blocks []*block) {
 		}
 		sameColumn := sortBy(filter(blocks, func(b *block) bool { return b != item && b.getOverlapX(item.rectangle) > 0 }), getTop)
 		above, below := partition(sameColumn, func(b *block) bool { return b.top < item.top })
-		if !slices.ContainsFunc(above, isBody) || slices.ContainsFunc(below, isBody) || isGridCell(item, blocks) {
+		if !slices.ContainsFunc(above, isBody) || slices.ContainsFunc(below, isBody) ||
+			item.lines[0].getWidthInEms() < minProseLineEms && isGridCell(item, blocks) {
 			continue
 		}
 		previous := getLast(above)
@@ -27,4 +34,20 @@ func (a *analysis) markFootnotes(blocks []*block) {
 
 func hasNoteMark(item *block) bool {
 	return len(item.lines[0].words) > 1 && footnoteStartPattern.MatchString(item.lines[0].text)
+}
+
+// markPullQuotes marks as a sidebar each sentence in large print that has running text above it.
+// A lead paragraph has none, and a heading has no full stop.
+func (a *analysis) markPullQuotes(blocks []*block) {
+	for _, item := range blocks {
+		lastText := getLast(item.lines).text
+		isSentence := len(collectWords(item.lines)) >= minPullQuoteWordCount &&
+			(endsSentence(lastText) && !strings.HasSuffix(lastText, "?") && !strings.HasSuffix(lastText, ":") || strings.HasSuffix(lastText, "”"))
+		if item.kind != ParagraphBody || !a.isLargePrint(item.fontSize/bodySizeTolerance) || len(item.lines) < 2 || !isSentence {
+			continue
+		}
+		if slices.ContainsFunc(blocks, func(b *block) bool { return b.top < item.top && isProse(b.lines) && a.isBodySize(b.lines) }) {
+			item.kind = ParagraphSidebar
+		}
+	}
 }

@@ -33,7 +33,11 @@ func StartHub(ctx context.Context, client redis.UniversalClient) *Hub {
 		closed:           make(chan struct{}),
 		channelsByUserID: map[string]map[signalChannel]bool{},
 	}
-	go hub.forwardMessages()
+	go func() {
+		for message := range hub.subscription.ChannelWithSubscriptions() {
+			hub.forwardMessage(message)
+		}
+	}()
 	return hub
 }
 
@@ -43,19 +47,17 @@ func (h *Hub) Close() error {
 	return h.subscription.Close()
 }
 
-func (h *Hub) forwardMessages() {
-	for message := range h.subscription.ChannelWithSubscriptions() {
-		h.mutex.Lock()
-		switch message := message.(type) {
-		case *redis.Message:
-			h.signalUser(message.Payload)
-		case *redis.Subscription:
-			// Announcements made while unsubscribed are lost, so every device pulls.
-			for userID := range h.channelsByUserID {
-				h.signalUser(userID)
-			}
+func (h *Hub) forwardMessage(message any) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	switch message := message.(type) {
+	case *redis.Message:
+		h.signalUser(message.Payload)
+	case *redis.Subscription:
+		// Announcements made while unsubscribed are lost, so every device pulls.
+		for userID := range h.channelsByUserID {
+			h.signalUser(userID)
 		}
-		h.mutex.Unlock()
 	}
 }
 

@@ -1,0 +1,11 @@
+package liveupdate_test
+
+import (
+	"testing"
+
+	"dogear/server/internal/database/databasetest"
+)
+
+func TestMain(m *testing.M) {
+	databasetest.Main(m)
+}

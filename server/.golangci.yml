@@ -34,6 +34,11 @@ linters:
       require-specific: true
   exclusions:
     presets: [comments, std-error-handling]
+    rules:
+      # httpserver embeds every feature's handler in one struct, so their names must differ.
+      - linters: [revive]
+        path: handler\.go
+        text: 'Handler by other packages, and that stutters'
 
 formatters:
   enable: [gofmt, goimports]

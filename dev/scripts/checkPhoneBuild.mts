@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { dataDirectory, exitWithMessage, projectDirectory } from './environment.mts';
@@ -19,12 +19,20 @@ const hermescDirectories: Record<string, string> = {
   win32: 'win64-bin',
 };
 
-const runReactNativeCli = (args: string[]): string =>
-  execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {
-    cwd: projectDirectory,
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+const runReactNativeCli = (args: string[]): string => {
+  const { status, stdout } = spawnSync(
+    process.execPath,
+    ['node_modules/react-native/cli.js', ...args],
+    {
+      cwd: projectDirectory,
+      encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  return status === 0
+    ? stdout
+    : exitWithMessage(`${stdout}react-native ${args[0]}: status=${status}`);
+};
 
 const checkAutolinking = () => {
   const { project, dependencies }: ReactNativeConfig = JSON.parse(runReactNativeCli(['config']));
@@ -71,12 +79,17 @@ const checkBundleSources = (bundlePath: string) => {
 };
 
 const compileBytecode = (bundlePath: string) => {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(`Not compiled to bytecode: hermesc has no Linux build for ${process.arch}.`);
+    return;
+  }
   const hermescPath = path.join(
     projectDirectory,
     `node_modules/hermes-compiler/hermesc/${hermescDirectories[process.platform]}/hermesc`,
   );
   const args = ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath];
   execFileSync(hermescPath, args, { stdio: 'inherit' });
+  console.log(`${path.basename(bundlePath)} compiles to Hermes bytecode.`);
 };
 
 mkdirSync(outputDirectory, { recursive: true });
@@ -84,6 +97,6 @@ checkAutolinking();
 for (const platform of platforms) {
   const bundlePath = createBundle(platform);
   checkBundleSources(bundlePath);
+  console.log(`${path.basename(bundlePath)} holds no development code.`);
   compileBytecode(bundlePath);
-  console.log(`The ${platform} bundle compiles and holds no development code.`);
 }

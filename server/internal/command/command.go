@@ -3,10 +3,13 @@ package command
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
+
+	"github.com/redis/go-redis/v9"
 
 	"dogear/server/internal/config"
 	"dogear/server/internal/logging"
@@ -27,6 +30,7 @@ func loadAndRun[Settings any](run func(ctx context.Context, settings Settings) e
 		return err
 	}
 	slog.SetDefault(logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: logSettings.Level})))
+	redis.SetLogger(redisLogger{})
 
 	settings, err := config.Load[Settings]()
 	if err != nil {
@@ -35,4 +39,11 @@ func loadAndRun[Settings any](run func(ctx context.Context, settings Settings) e
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	return run(ctx, settings)
+}
+
+// redisLogger keeps the Redis client's own messages, which are plain text by default, in the JSON log.
+type redisLogger struct{}
+
+func (redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	slog.WarnContext(ctx, "redis", "detail", fmt.Sprintf(format, arguments...))
 }

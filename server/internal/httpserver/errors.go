@@ -12,9 +12,6 @@ import (
 	"dogear/server/internal/apperror"
 )
 
-// statusClientClosedRequest keeps requests that the client abandoned apart from failures in the log.
-const statusClientClosedRequest = 499
-
 // writeError is the only function that turns an error into a response. It records err for the log.
 func writeError(c *gin.Context, err error) {
 	_ = c.Error(err)
@@ -22,8 +19,12 @@ func writeError(c *gin.Context, err error) {
 	if c.Writer.Written() {
 		return
 	}
+	// A file response sets these before its first read, which can fail.
+	c.Writer.Header().Del("Content-Length")
+	c.Writer.Header().Del("Content-Type")
 	if c.Request.Context().Err() != nil {
-		c.Status(statusClientClosedRequest)
+		// The client left, or its body exceeded the read timeout. One that is still there retries on 408.
+		c.Status(http.StatusRequestTimeout)
 		return
 	}
 

@@ -115,10 +115,6 @@ func (o operation) validateRequest(c *gin.Context) error {
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return o.bodyLimit.buildError()
 	}
-	if _, isReadFailure := errors.AsType[*openapi3filter.SecurityRequirementsError](err); isReadFailure {
-		// Authentication is a no-op here, so this step fails only when it cannot read the body.
-		return apperror.Wrap(err, api.ErrorCodeServiceUnavailable, "the body was not received")
-	}
 	return apperror.New(api.ErrorCodeInvalidRequest, "%s", describeValidationError(err))
 }
 

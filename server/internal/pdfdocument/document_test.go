@@ -146,3 +146,32 @@ func TestWriteUnlockedCopy_KeepsRangeWithoutPassword(t *testing.T) {
 	assert.Equal(t, 1, copied.PageCount())
 	assert.Equal(t, "Second locked page", joinCharacters(page))
 }
+
+// failingSource fails every read once err is set.
+type failingSource struct {
+	io.ReadSeeker
+	err error
+}
+
+func (s *failingSource) Read(buffer []byte) (int, error) {
+	if s.err != nil {
+		return 0, s.err
+	}
+	return s.ReadSeeker.Read(buffer)
+}
+
+func TestOpen_TellsFailedReadFromDamage(t *testing.T) {
+	_, err := tryOpen(t.Context(), t, &failingSource{ReadSeeker: bytes.NewReader(pdftest.OwnerLocked), err: io.ErrClosedPipe}, "")
+	assert.ErrorIs(t, err, io.ErrClosedPipe)
+	assert.NotErrorIs(t, err, pdfdocument.ErrDamaged)
+}
+
+func TestReadPage_ReportsFailedReadInsteadOfBlankPage(t *testing.T) {
+	longPage := pdftest.NewTextPage(strings.Repeat("cell ", 1000))
+	source := &failingSource{ReadSeeker: bytes.NewReader(pdftest.Build(longPage, longPage, longPage))}
+	document, err := tryOpen(t.Context(), t, source, "")
+	require.NoError(t, err)
+	source.err = io.ErrClosedPipe
+	_, err = document.ReadPage(1)
+	assert.ErrorIs(t, err, io.ErrClosedPipe)
+}

@@ -1,0 +1,62 @@
+package jobqueue_test
+
+import (
+	"context"
+	"errors"
+	"testing"
+
+	"github.com/alicebob/miniredis/v2"
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dogear/server/internal/jobqueue"
+)
+
+const queue = "test"
+
+func enqueueJob(t *testing.T) (*redis.Client, jobqueue.Job) {
+	t.Helper()
+	connection := redis.NewClient(&redis.Options{Addr: miniredis.RunT(t).Addr()})
+	t.Cleanup(func() { assert.NoError(t, connection.Close()) })
+	job := jobqueue.Job{ID: uuid.New(), UserID: uuid.New()}
+	require.NoError(t, jobqueue.NewClient(connection).Enqueue(t.Context(), queue, job))
+	return connection, job
+}
+
+func countPendingTasks(t *testing.T, connection *redis.Client) int {
+	t.Helper()
+	tasks, err := asynq.NewInspectorFromRedisClient(connection).ListPendingTasks(queue)
+	require.NoError(t, err)
+	return len(tasks)
+}
+
+func TestEnqueue_IgnoresWaitingJob(t *testing.T) {
+	connection, job := enqueueJob(t)
+	require.NoError(t, jobqueue.NewClient(connection).Enqueue(t.Context(), queue, job))
+	assert.Equal(t, 1, countPendingTasks(t, connection))
+}
+
+func TestEnqueue_RestoresArchivedJob(t *testing.T) {
+	connection, job := enqueueJob(t)
+	require.NoError(t, asynq.NewInspectorFromRedisClient(connection).ArchiveTask(queue, job.ID.String()))
+	require.NoError(t, jobqueue.NewClient(connection).Enqueue(t.Context(), queue, job))
+	assert.Equal(t, 1, countPendingTasks(t, connection))
+}
+
+func TestPool_RetriesFailedJob(t *testing.T) {
+	connection, job := enqueueJob(t)
+	ctx, stop := context.WithCancel(t.Context())
+	var handledJobs []jobqueue.Job
+	pool := jobqueue.Pool{Queues: []jobqueue.Queue{queue}, Concurrency: 1, Handle: func(_ context.Context, job jobqueue.Job) error {
+		if handledJobs = append(handledJobs, job); len(handledJobs) == 1 {
+			return errors.New("first attempt fails")
+		}
+		stop()
+		return nil
+	}}
+	require.NoError(t, pool.Run(ctx, connection))
+	assert.Equal(t, []jobqueue.Job{job, job}, handledJobs)
+}

@@ -1,0 +1,11 @@
+package media_test
+
+import (
+	"testing"
+
+	"dogear/server/internal/database/databasetest"
+)
+
+func TestMain(m *testing.M) {
+	databasetest.Main(m)
+}

@@ -30,7 +30,7 @@ func Analyze(page Page, lexicon Lexicon) Result {
 	if lines = a.removeRotatedLines(lines); len(lines) == 0 {
 		return a.result
 	}
-	lines = flattenLines(lines, page.IsTextLayer)
+	lines = mirrorRightToLeftPage(flattenLines(lines, page.IsTextLayer))
 	lines = splitAtGutters(joinCollinearLines(a.attachDropCapitals(lines)))
 
 	var paragraphs []*block
@@ -47,7 +47,11 @@ func Analyze(page Page, lexicon Lexicon) Result {
 func (a *analysis) findParagraphs(lines []*textLine) []*block {
 	a.bodySize, a.linePitchEms = findBodySize(lines), measureLinePitch(lines)
 	a.paper, _ = measureBackground(a.page.Image, lines)
-	blocks := a.removeFigureLabels(a.buildBlocks(a.removeRunningLines(lines)))
+	blocks := a.buildBlocks(a.removeRunningLines(lines))
+	if !a.page.IsTextLayer {
+		blocks = mendBrokenLines(blocks)
+	}
+	blocks = a.removeFigureLabels(blocks)
 	a.markFootnotes(blocks)
 	a.markPullQuotes(blocks)
 	footnotes, blocks := partition(blocks, func(b *block) bool { return b.kind == ParagraphFootnote })

@@ -13,6 +13,8 @@ const (
 	// size, in a text layer and in OCR.
 	exactSizeRatio     = 1.06
 	estimatedSizeRatio = 1.25
+	// minCodeLineShare of the lines of a recognised block look like code when it is a listing.
+	minCodeLineShare = 0.4
 	// minProseLineEms is the narrowest newspaper column, about four words.
 	minProseLineEms = 9
 	// minProseLineCount lines, of which minFullLineShare fill the column, make running text.
@@ -113,6 +115,8 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 		item := newBlock(chain, ParagraphBody)
 		if captionStartPattern.MatchString(line.text) {
 			item.kind, item.isFloating = ParagraphCaption, true
+		} else if len(chain) > 1 && !a.page.IsTextLayer && getShare(chain, hasCodeSyntax) >= minCodeLineShare {
+			item.kind = ParagraphCode
 		}
 		blocks = append(blocks, item)
 	}

@@ -123,7 +123,9 @@ func hasBox(margin []*block) bool {
 			wordCount = 0
 		}
 		wordCount += len(collectWords(item.lines))
-		if item.kind != ParagraphCaption && (wordCount > maxMarginNoteWordCount || continuesPrevious && margin[index-1].kind == ParagraphHeading) {
+		hasHeading := continuesPrevious &&
+			(margin[index-1].kind == ParagraphHeading || len(margin[index-1].lines) == 1 && isProse(item.lines))
+		if item.kind != ParagraphCaption && (wordCount > maxMarginNoteWordCount || hasHeading) {
 			return true
 		}
 	}

@@ -58,7 +58,7 @@ func (a *analysis) removeRotatedLines(lines []*textLine) []*textLine {
 	rotated, upright := partition(lines, func(l *textLine) bool {
 		// OCR cannot tell the direction of one or two characters.
 		hasDirection := a.page.IsTextLayer || l.countCharacters() > 2
-		return hasDirection && math.Abs(math.Remainder(l.getImageBox().getAngle()-textAngle, 2*math.Pi)) > maxLineAngle
+		return hasDirection && math.Abs(math.Remainder(l.getAngle()-textAngle, 2*math.Pi)) > maxLineAngle
 	})
 	a.leaveOut(LeftOutFragment, rotated...)
 	return upright
@@ -76,7 +76,7 @@ func (a *analysis) removeSpecks(lines []*textLine) []*textLine {
 }
 
 func getMedianAngle(lines []*textLine) float64 {
-	return getWeightedMedian(lines, func(l *textLine) float64 { return l.getImageBox().getAngle() }, (*textLine).countCharacters)
+	return getWeightedMedian(lines, func(l *textLine) float64 { return l.getAngle() }, (*textLine).countCharacters)
 }
 
 // splitSpread returns the lines of the left and the right page if the image shows two whole

@@ -1,6 +1,9 @@
 package layout
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 // maxInterruptionCount paragraphs and table rows may stand between the two parts of a sentence.
 const maxInterruptionCount = 40
@@ -33,29 +36,43 @@ func (a *analysis) findContinuation(paragraph *block, following []*block) int {
 	if endsSentence(last.text) || paragraph.kind == ParagraphTableRow || paragraph.kind == ParagraphCode {
 		return -1
 	}
-	fillsLine := len(paragraph.lines) > 1 && last.getWidth() >= fullLineRatio*paragraph.lines[len(paragraph.lines)-2].getWidth() ||
-		len(paragraph.lines) == 1 && last.getWidthInEms() >= minProseLineEms && paragraph.kind != ParagraphHeading
+	isFull := fillsLastLine(paragraph)
+	isRunningText := isFull || isProse(paragraph.lines)
 	for index, next := range following[:min(len(following), maxInterruptionCount)] {
 		first := next.lines[0]
 		isSameText := a.isSameSize(paragraph.fontSize, next.fontSize) && next.isFloating == paragraph.isFloating &&
 			(next.kind == paragraph.kind || next.kind == ParagraphBody) && !startsWithListMarker(first)
+		isNextLine := index == 0 && next.top > last.top && next.top < last.bottom+last.fontSize
+		// A capital continues a sentence only where the layout broke it: at a column's end or a figure.
+		isUnindented := first.left < next.left+minIndentEms*first.fontSize
+		continuesProse := isFull && isProse(paragraph.lines) && next.kind == ParagraphBody &&
+			(isUnindented && (index > 0 || first.top < last.top) || isNextLine && first.top < last.bottom+last.fontSize/2)
 		switch {
-		case isSameText && startsInLowerCase(first.text) && (fillsLine || index == 0 && next.top > last.top && paragraph.kind != ParagraphHeading):
+		case isSameText && startsInLowerCase(first.text) && (isRunningText || isNextLine && paragraph.kind != ParagraphHeading):
 			return index
-		case isSameText && fillsLine && next.kind == ParagraphBody && paragraph.kind == ParagraphBody && (index > 0 || first.top < last.bottom+last.fontSize/2) &&
-			isProse(paragraph.lines) && (first.left < next.left+minIndentEms*first.fontSize || !endsSentence(first.text) && first.top > last.top):
+		case isSameText && continuesProse && paragraph.kind == ParagraphBody:
 			return index
-		case !fillsLine || paragraph.isFloating || !a.canInterrupt(next, paragraph):
+		case paragraph.isFloating || !isRunningText || !next.isFloating && (!isFull || !canInterrupt(next, paragraph)):
 			return -1
 		}
 	}
 	return -1
 }
 
-// canInterrupt reports whether item is of a kind that is printed in the middle of paragraph.
-func (a *analysis) canInterrupt(item, paragraph *block) bool {
+func fillsLastLine(paragraph *block) bool {
+	last := getLast(paragraph.lines)
+	if len(paragraph.lines) == 1 {
+		return last.getWidthInEms() >= minTextLineEms && paragraph.kind != ParagraphHeading
+	}
+	return last.getWidth() >= fullLineRatio*paragraph.lines[len(paragraph.lines)-2].getWidth()
+}
+
+// canInterrupt reports whether item is a table, a box or a quotation that is printed in the middle
+// of paragraph. A formula is part of the sentence.
+func canInterrupt(item, paragraph *block) bool {
 	isPullQuote := item.fontSize > paragraph.fontSize && len(item.lines) > 1
 	isOtherSize := getRatio(item.fontSize, paragraph.fontSize) > 1/smallPrintRatio
-	return item.isFloating || item.kind == ParagraphTableRow && len(item.lines) > 2 ||
-		isOtherSize && item.kind != ParagraphCode && (item.kind != ParagraphHeading || isPullQuote)
+	isFormula := slices.ContainsFunc(item.lines, func(l *textLine) bool { return strings.ContainsAny(l.text, "=≈≤≥→") })
+	isTableRow := item.kind == ParagraphTableRow && len(item.lines) > 1
+	return !isFormula && (isTableRow || isOtherSize && item.kind != ParagraphCode && (item.kind != ParagraphHeading || isPullQuote))
 }

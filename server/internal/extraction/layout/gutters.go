@@ -28,6 +28,8 @@ const (
 	wideSpaceRatio   = 1.7
 	// maxSpaceEms bounds the usual space, which in a table row is the gutter itself.
 	maxSpaceEms = 0.75
+	// maxSupportSizeRatio keeps the gutter under a large heading from splitting it at a space.
+	maxSupportSizeRatio = 1.45
 	// sideBySideSizeRatio is a change of font size at a gap that shows two separate texts.
 	sideBySideSizeRatio = 1.2
 )
@@ -81,7 +83,7 @@ func isGutter(leftWords, rightWords []*word, spaceEms float64, pageWords []*word
 
 	if gapEms >= wideGutterEms && (gapEms >= wideSpaceRatio*spaceEms || isSeparateInput) {
 		strip := traceStrip(gap, wideGutterEms*fontSize, pageWords)
-		if strip.countSupport(gap, pageWords) >= minWideGutterSupport || gapEms >= openGapEms && isOpenGap(gap, pageWords) {
+		if strip.countSupport(gap, pageWords) >= minWideGutterSupport || gapEms >= openGapEms && strip.passesAdjacentLines(gap) {
 			return true
 		}
 	}
@@ -89,7 +91,7 @@ func isGutter(leftWords, rightWords []*word, spaceEms float64, pageWords []*word
 	if isSeparateInput && getRatio(left.fontSize, right.fontSize) >= sideBySideSizeRatio && len(leftWords) > 1 && len(rightWords) > 1 {
 		return true
 	}
-	return isOpenGap(gap, pageWords) && strip.countSupport(gap, pageWords) >= minNarrowGutterSupport &&
+	return strip.passesAdjacentLines(gap) && strip.countSupport(gap, pageWords) >= minNarrowGutterSupport &&
 		(isSeparateInput || strip.countDividedLines(gap, pageWords) > 0)
 }
 
@@ -97,14 +99,6 @@ func isGutter(leftWords, rightWords []*word, spaceEms float64, pageWords []*word
 func isMarkerOf(marker, next *word) bool {
 	isNumber := sectionNumberPattern.MatchString(marker.Text) || footnoteStartPattern.MatchString(marker.Text) && !hasLetter(marker.Text)
 	return isListMarker(marker.Text) || isNumber && hasLetter(next.Text)
-}
-
-// isOpenGap reports whether no word directly above or below covers the middle of gap.
-func isOpenGap(gap rectangle, pageWords []*word) bool {
-	reach := adjacentLineEms * gap.getHeight()
-	return !slices.ContainsFunc(findWordsBetween(pageWords, gap.getCenterY()-reach, gap.getCenterY()+reach), func(w *word) bool {
-		return w.left < gap.getCenterX() && w.right > gap.getCenterX()
-	})
 }
 
 // blankStrip is a vertical strip of the page without words.
@@ -139,6 +133,12 @@ func traceStrip(gap rectangle, minWidth float64, pageWords []*word) blankStrip {
 	return blankStrip{strip}
 }
 
+// passesAdjacentLines reports whether the strip runs past the lines directly above and below gap.
+func (s blankStrip) passesAdjacentLines(gap rectangle) bool {
+	reach := adjacentLineEms * gap.getHeight()
+	return s.top < gap.top-reach+gap.getHeight() && s.bottom > gap.bottom+reach-gap.getHeight()
+}
+
 // countSupport returns the number of other lines along the strip that start or end where gap does.
 func (s blankStrip) countSupport(gap rectangle, pageWords []*word) int {
 	tolerance := edgeToleranceEms * gap.getHeight()
@@ -163,7 +163,8 @@ func (s blankStrip) countDividedLines(gap rectangle, pageWords []*word) int {
 }
 
 func (s blankStrip) findOtherWords(gap rectangle, pageWords []*word) []*word {
-	return slices.Concat(findWordsBetween(pageWords, s.top, gap.top), findWordsBetween(pageWords, gap.bottom, s.bottom))
+	words := slices.Concat(findWordsBetween(pageWords, s.top, gap.top), findWordsBetween(pageWords, gap.bottom, s.bottom))
+	return filter(words, func(w *word) bool { return w.fontSize*maxSupportSizeRatio >= gap.getHeight() })
 }
 
 // findWordsBetween returns the words whose centres lie between top and bottom.

@@ -2,7 +2,6 @@ package layout
 
 import (
 	"regexp"
-	"slices"
 	"strings"
 )
 
@@ -27,9 +26,11 @@ const numberExpression = `([1-9]\d{0,2}|0\d|1[0-8]\d\d|l?x{0,3}(?:ix|iv|v?i{0,3}
 var (
 	loneNumberPattern = regexp.MustCompile(
 		`^[^\pL\d]*(?i:page ?|p\. ?|seite )?` + numberExpression + `(?: ?(?:of|/) ?\d+)?(?: ?\| ?P ?a ?g ?e)?[^\pL\d]*$`)
-	namedNumberPattern = regexp.MustCompile(`\b(?i:page) (\d{1,4})\b`)
-	numberPattern      = regexp.MustCompile(`^` + numberExpression + `$`)
-	separatorPattern   = regexp.MustCompile(`^[|•·■◆/–—]$`)
+	namedNumberPattern   = regexp.MustCompile(`\b(?i:page) (\d{1,4})\b`)
+	numberPattern        = regexp.MustCompile(`^` + numberExpression + `$`)
+	gluedLeadingPattern  = regexp.MustCompile(`^(\d+)(?:[|•·]|\p{Lu}\pL\pL)`)
+	gluedTrailingPattern = regexp.MustCompile(`[|•·](\d+)$`)
+	separatorPattern     = regexp.MustCompile(`^[|•·■◆/–—]$`)
 	// countedNounPattern matches a word whose number is not the page's.
 	countedNounPattern = regexp.MustCompile(
 		`^(?i:chapter|part|unit|lesson|section|appendix|lecture|module|book|vol(ume)?|no|issue|figure|table|week|step|version)[.,]?$`)
@@ -46,25 +47,27 @@ func findPageNumber(parts []*textLine) pageNumber {
 	if match := namedNumberPattern.FindStringSubmatch(row.text); match != nil && !endsSentence(row.text) {
 		return pageNumber{match[1], numberDetached}
 	}
-	if len(row.words) < 2 {
-		return pageNumber{}
-	}
-	reversed := slices.Clone(row.words)
-	slices.Reverse(reversed)
-	leading, trailing := readEndNumber(row.words[0], row.words[1]), readEndNumber(reversed[0], reversed[1])
-	if trailing.evidence == numberAttached && countedNounPattern.MatchString(reversed[1].Text) || leading.evidence >= trailing.evidence {
+	second, penultimate := row.words[min(1, len(row.words)-1)], row.words[max(0, len(row.words)-2)]
+	leading := readEndNumber(row.words[0], second, gluedLeadingPattern)
+	trailing := readEndNumber(getLast(row.words), penultimate, gluedTrailingPattern)
+	if trailing.evidence == numberAttached && countedNounPattern.MatchString(penultimate.Text) || leading.evidence >= trailing.evidence {
 		return leading
 	}
 	return trailing
 }
 
-// readEndNumber reads the word at one end of a row, beside neighbor.
-func readEndNumber(end, neighbor *word) pageNumber {
+// readEndNumber reads the word at one end of a row, beside neighbor. gluedPattern finds a number
+// whose space OCR missed.
+func readEndNumber(end, neighbor *word, gluedPattern *regexp.Regexp) pageNumber {
 	text := strings.Trim(end.Text, "|•·")
+	if match := gluedPattern.FindStringSubmatch(end.Text); match != nil {
+		text = match[1]
+	}
 	switch {
 	case text == "" || text == "I" || !numberPattern.MatchString(text):
 		return pageNumber{}
-	case separatorPattern.MatchString(neighbor.Text) || -end.getOverlapX(neighbor.rectangle) >= detachedNumberEms*neighbor.fontSize:
+	case separatorPattern.MatchString(neighbor.Text) || strings.ContainsAny(end.Text, "|•·") ||
+		-end.getOverlapX(neighbor.rectangle) >= detachedNumberEms*neighbor.fontSize:
 		return pageNumber{text, numberDetached}
 	default:
 		return pageNumber{text, numberAttached}

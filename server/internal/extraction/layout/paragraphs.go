@@ -50,12 +50,16 @@ func startsParagraph(item *block, start, index int) bool {
 	if !isCentered {
 		freeWidth = neighbors.right - previous.right
 	}
-	endsShort := freeWidth > line.words[0].getWidth()+raggedSlackEms*line.fontSize
-	isItem := startsWithListMarker(item.lines[start]) || item.kind == ParagraphFootnote
 	isFinished := endsSentence(previous.text)
+	slackEms := raggedSlackEms
+	if isFinished {
+		slackEms = minIndentEms
+	}
+	endsShort := freeWidth > line.words[0].getWidth()+slackEms*line.fontSize
+	isItem := startsWithListMarker(item.lines[start]) || item.kind == ParagraphFootnote
 
 	switch {
-	case isCode(previous) && isCode(line) && !isTypewritten(item):
+	case item.kind == ParagraphCode, isCode(previous) && isCode(line) && !isTypewritten(item):
 		return true
 	case startsWithListMarker(line):
 		isBullet := !enumeratorPattern.MatchString(line.words[0].Text) && !strings.ContainsAny(line.words[0].Text, "-–—→")
@@ -83,12 +87,12 @@ func hasHangingIndent(item *block, index int) bool {
 	return index+1 < len(item.lines) && isWithin(item.lines[index+1].left, line.left, minIndentEms*line.fontSize)
 }
 
-func isCode(line *textLine) bool { return line.isMonospace() || codeLinePattern.MatchString(line.text) }
+func isCode(line *textLine) bool { return line.isMonospace() || hasCodeSyntax(line) }
 
 // isTypewritten reports whether item is running text in a monospaced font.
 func isTypewritten(item *block) bool {
 	return isProse(item.lines) && endsSentence(getLast(item.lines).text) &&
-		!slices.ContainsFunc(item.lines, func(l *textLine) bool { return codeLinePattern.MatchString(l.text) })
+		!slices.ContainsFunc(item.lines, hasCodeSyntax)
 }
 
 // classifyParagraph returns the kind of a paragraph of the body, which is part of parent.

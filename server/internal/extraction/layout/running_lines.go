@@ -15,6 +15,8 @@ const (
 	photoZoneShare = 0.3
 	// minRunningPitchRatio times the line pitch parts a running line from the text.
 	minRunningPitchRatio = 1.3
+	// minUnmarkedPitchRatio is needed by a header in the style of the text: a heading stands closer.
+	minUnmarkedPitchRatio = 1.9
 	// maxRunningRowCount allows for a page number under a footer, or a two-line notice.
 	maxRunningRowCount = 3
 	// maxRunningPartCount allows for a left, a middle and a right part, and a number.
@@ -41,7 +43,7 @@ type edgeRow struct {
 
 // removeRunningLines leaves out the header and the footer, and records the page number in them.
 func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
-	rows := a.attachLoneNumbers(groupIntoBands(lines, a.bodySize/4))
+	rows := a.attachLoneNumbers(a.removeStamps(groupIntoBands(lines, a.bodySize/4)))
 	var best pageNumber
 	for _, kind := range []LeftOutKind{LeftOutFooter, LeftOutHeader} {
 		slices.Reverse(rows)
@@ -67,6 +69,24 @@ func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
 		a.result.PageLabel = best.text
 	}
 	return sortBy(slices.Concat(rows...), getCenterY)
+}
+
+// removeStamps leaves out the outermost rows that hold only a few recognised letters of a stamp,
+// a logo or the page's edge, which would hide the header or footer behind them.
+func (a *analysis) removeStamps(rows [][]*textLine) [][]*textLine {
+	const maxStampLength = 3
+	isText := func(l *textLine) bool {
+		share := l.getImageBox().getBounds().getCenterY() / a.page.Height
+		return l.countCharacters() > maxStampLength || loneNumberPattern.MatchString(l.text) || min(share, 1-share) > pageMarginShare
+	}
+	for range 2 {
+		for !a.page.IsTextLayer && len(rows) > 1 && !slices.ContainsFunc(rows[0], isText) {
+			a.leaveOut(LeftOutFragment, rows[0]...)
+			rows = rows[1:]
+		}
+		slices.Reverse(rows)
+	}
+	return rows
 }
 
 // attachLoneNumbers merges the two outermost rows at each end if one is a number that stands
@@ -133,13 +153,16 @@ func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool)
 	// A heading never stands above the second half of a sentence.
 	interruptsSentence := startsInLowerCase(row.inner.text) && row.inner.getWidthInEms() >= minProseLineEms &&
 		!startsWithListMarker(row.inner) && !isCode(row.inner) && a.isSameSize(row.inner.fontSize, a.bodySize)
+	pitchRatio := (row.inner.getCenterY() - row.getCenterY()) / (a.linePitchEms * a.bodySize)
 	switch {
-	case len(row.parts) > 1 && !a.isLargePrint(row.fontSize) && row.edgeShare <= runningZoneShare && a.isSmallPrint(row.fontSize):
+	case len(row.parts) > 1 && row.edgeShare <= runningZoneShare && a.isSmallPrint(row.fontSize):
 		return true
 	case isSentence:
 		return false
-	case (interruptsSentence || startsInLowerCase(row.text) && len(row.words) <= 2 && !row.isMonospace()) && !a.isLargePrint(row.fontSize/bodySizeTolerance):
+	case interruptsSentence && !a.isLargePrint(row.fontSize/bodySizeTolerance):
 		return true
+	case startsInLowerCase(row.text) && row.isInZone && pitchRatio >= minUnmarkedPitchRatio && !isCode(row.textLine):
+		return row.fontSize < minDropCapitalRatio*a.bodySize
 	case len(row.parts) > 1 && !a.isLargePrint(row.fontSize):
 		return row.isInZone || a.isSmallPrint(row.fontSize)
 	case isProminent:
@@ -148,7 +171,7 @@ func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool)
 		return true
 	default:
 		return row.isInZone && !divisionPattern.MatchString(row.text) &&
-			(a.isSmallPrint(row.fontSize) || isNotice(row.text) || isUpperCase(row.text) && !a.page.IsTextLayer)
+			(a.isSmallPrint(row.fontSize) || isNotice(row.text) || !a.page.IsTextLayer && (isUpperCase(row.text) || pitchRatio >= minUnmarkedPitchRatio))
 	}
 }
 

@@ -9,6 +9,8 @@ const (
 	minProseTableRowCount = 3
 	// minSharedLineShare of the lines of a table of short cells have words in two or more columns.
 	minSharedLineShare = 0.4
+	// maxCellSizeRatio tells a column of cells from margin notes, which are in smaller print.
+	maxCellSizeRatio = 1.1
 	// minIndexLineCount lines in equally wide columns of text are an index or a list, not a table.
 	minIndexLineCount = 18
 	// rowPitchRatio times the pitch of the lines within a cell parts two rows.
@@ -37,13 +39,18 @@ func (a *analysis) isTable(columns [][]*block) bool {
 	case len(columns) == 2 && getShare(columns[0], isHeading) == 1 && hasProse(columns[1]) && columns[0][0].lines[0].isBold():
 		return false
 	case hasProse(blocks):
-		return a.hasAlignedCells(columns) || hasColumnOfValues(columnLines, len(textRows))
+		return hasOneFontSize(columnLines) && a.hasAlignedCells(columns) || hasColumnOfValues(columnLines, len(textRows))
 	default:
 		return getShare(textRows, func(row []*textLine) bool { return len(row) > 1 }) >= minSharedLineShare || a.hasAlignedCells(columns)
 	}
 }
 
-// hasAlignedCells reports whether the blocks of columns start in rows, in one font size.
+func hasOneFontSize(columns [][]*textLine) bool {
+	fontSize := getMedianFontSize(slices.Concat(columns...))
+	return !slices.ContainsFunc(columns, func(lines []*textLine) bool { return getRatio(getMedianFontSize(lines), fontSize) > maxCellSizeRatio })
+}
+
+// hasAlignedCells reports whether the blocks of columns start in rows.
 func (a *analysis) hasAlignedCells(columns [][]*block) bool {
 	blocks := slices.Concat(columns...)
 	rowCount, cellCount := 0, 0
@@ -52,7 +59,7 @@ func (a *analysis) hasAlignedCells(columns [][]*block) bool {
 		bounds, tolerance := uniteBounds(band), topToleranceEms*a.bodySize
 		isAligned := func(cell []*block) bool {
 			cellBounds := uniteBounds(cell)
-			return a.isSameSize(cell[0].fontSize, band[0].fontSize) && len(cell) <= 2 &&
+			return len(cell) <= 2 &&
 				(isWithin(cellBounds.top, bounds.top, tolerance) || isWithin(cellBounds.getCenterY(), bounds.getCenterY(), tolerance))
 		}
 		if len(cells) > 1 && getShare(cells, isAligned) == 1 {
@@ -89,10 +96,28 @@ func (a *analysis) buildTableRows(columns [][]*block) []*block {
 			columnIndexes[line] = index
 		}
 	}
-	lines := collectLines(slices.Concat(columns...))
+	cells := slices.Concat(columns...)
+	var rows [][]*textLine
+	if hasProse(cells) && a.hasAlignedCells(columns) {
+		for _, band := range groupIntoBands(cells, bandToleranceEms*a.bodySize) {
+			rows = append(rows, collectLines(band))
+		}
+	} else {
+		rows = a.groupLinesIntoRows(collectLines(cells), columnIndexes)
+	}
+	blocks := make([]*block, len(rows))
+	for index, row := range rows {
+		lines := sortBy(sortBy(row, getTop), func(l *textLine) float64 { return float64(columnIndexes[l]) })
+		blocks[index] = newBlock(orderCellLines(lines, columnIndexes), ParagraphTableRow)
+	}
+	return blocks
+}
+
+// groupLinesIntoRows finds the rows of a table of short cells, by the space between them if there
+// is any, and otherwise by what the cells hold.
+func (a *analysis) groupLinesIntoRows(lines []*textLine, columnIndexes map[*textLine]int) [][]*textLine {
 	fontSize := getMedianFontSize(lines)
 	textRows := groupIntoBands(lines, fontSize/2)
-
 	gaps := make([]float64, len(textRows)-1)
 	for index := range gaps {
 		gaps[index] = uniteBounds(textRows[index+1]).top - uniteBounds(textRows[index]).bottom
@@ -112,12 +137,7 @@ func (a *analysis) buildTableRows(columns [][]*block) []*block {
 		}
 		rows[len(rows)-1] = append(getLast(rows), textRow...)
 	}
-	blocks := make([]*block, len(rows))
-	for index, row := range rows {
-		cells := sortBy(sortBy(row, getTop), func(l *textLine) float64 { return float64(columnIndexes[l]) })
-		blocks[index] = newBlock(orderCellLines(cells, columnIndexes), ParagraphTableRow)
-	}
-	return blocks
+	return rows
 }
 
 // repeatsValue reports whether textRow has a number under a number of previousRow: a cell holds one.

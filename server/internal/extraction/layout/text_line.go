@@ -88,6 +88,11 @@ func (l *textLine) getImageBox() Quadrilateral {
 	return Quadrilateral{first[0], last[1], last[2], first[3]}
 }
 
+// getAngle returns the direction of the line in the image, in radians.
+func (l *textLine) getAngle() float64 {
+	return getWeightedMedian(l.words, func(w *word) float64 { return w.Box.getAngle() }, (*word).countCharacters)
+}
+
 // getMedianFontSize returns the font size of the median character of lines.
 func getMedianFontSize(lines []*textLine) float64 {
 	return getWeightedMedian(lines, func(l *textLine) float64 { return l.fontSize }, (*textLine).countCharacters)

@@ -20,7 +20,7 @@ var (
 		`^(?i:fig(ure|ura)?|table|tab|plate|chart|diagram|exhibit|graph|map|photo|illustration|abb(ildung)?)[.,]? ?` +
 			`(\d+|[A-Z]\.?\d+|[IVX]+\b)([.–-]\d+)*[a-z]?([:|]|\.?$|\.? [^\p{Ll}]|\.\p{Lu}|\.? ?[–—])`)
 	sentenceEndPattern = regexp.MustCompile(`[.!?:…。！？]["'”’»)\]]*[\d⁰¹²³⁴-⁹*†‡,]{0,5}$`)
-	codeLinePattern    = regexp.MustCompile(`[{}]$|^[{}]|\w\(.*\)[;:]$|^\w[\w.\[\]]* ?[:+-]?= ?\S+.*[;)]$|^(//|#include|>>>|\$ )`)
+	codeLinePattern    = regexp.MustCompile(`[{}]$|^[{}]|\w\(.*\)[;:]$|^[a-z_][\w.\[\]]* ?[:+*-]?= ?\S+( \S+){0,6}$|^(//|#include|>>>|\$ )`)
 )
 
 func isListMarker(text string) bool {
@@ -56,3 +56,5 @@ func isAlphanumeric(character rune) bool {
 func trimPunctuation(text string) string {
 	return strings.TrimFunc(text, func(character rune) bool { return !isAlphanumeric(character) })
 }
+
+func hasCodeSyntax(line *textLine) bool { return codeLinePattern.MatchString(line.text) }

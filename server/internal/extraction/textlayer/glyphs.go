@@ -100,14 +100,11 @@ func groupIntoLines(glyphs []glyph) []textLine {
 func continuesLine(previous, next glyph) bool {
 	fontSize := max(previous.FontSize, next.FontSize)
 	isDropCapital := previous.FontSize > maxLineSizeRatio*next.FontSize && unicode.IsUpper(previous.Rune) && unicode.IsLetter(next.Rune)
+	// The characters of a line in mixed directions jump back and forth.
+	isRightToLeft := layout.IsRightToLeft(previous.Rune) || layout.IsRightToLeft(next.Rune)
 	return math.Abs(next.Angle-previous.Angle) <= maxAngleDifference && !isDropCapital &&
 		math.Abs(next.baseline-previous.baseline) <= maxBaselineShiftEms*fontSize &&
-		getGap(previous, next) <= maxGlyphGapEms*fontSize &&
-		(previous.start-next.end <= maxGlyphOverlapEms*fontSize || isRightToLeft(previous.Rune) || isRightToLeft(next.Rune))
-}
-
-func isRightToLeft(character rune) bool {
-	return unicode.In(character, unicode.Arabic, unicode.Hebrew)
+		(isRightToLeft || getGap(previous, next) <= maxGlyphGapEms*fontSize && previous.start-next.end <= maxGlyphOverlapEms*fontSize)
 }
 
 func newTextLine(glyphs []glyph) textLine {
@@ -136,8 +133,9 @@ func splitIntoWords(line textLine) [][]glyph {
 	start, previous := 0, line.glyphs[0]
 	for index, next := range line.glyphs[1:] {
 		gap := getGap(previous, next)
-		if gap >= minGap || next.followsSpace && next.start-previous.start > minStatedSpaceEms*line.fontSize && !isLigature(previous.Rune) ||
-			next.followsSpace && gap > minStatedSpaceEms*line.fontSize || endsNoteMark(line, index+1) {
+		// An italic "f" overhangs the space after it, so a stated space needs no gap, except after a ligature.
+		isStatedSpace := next.followsSpace && (gap > minStatedSpaceEms*line.fontSize || !isLigature(previous.Rune))
+		if gap >= minGap || isStatedSpace || endsNoteMark(line, index+1) {
 			words, start = append(words, line.glyphs[start:index+1]), index+1
 		}
 		// An accent is narrower than its letter, so the gap after it is measured from the letter.

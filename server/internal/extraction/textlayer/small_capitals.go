@@ -2,6 +2,7 @@ package textlayer
 
 import (
 	"slices"
+	"strings"
 	"unicode"
 )
 
@@ -36,7 +37,10 @@ func restoreSmallCapitals(glyphs []glyph) {
 			return false
 		}
 		height, usualHeight := item.InkHeight/item.FontSize, values[len(values)/2]
-		return max(height, usualHeight) > minHeightRatio*min(height, usualHeight)
+		if strings.ContainsRune("acemnorsuvwxz", item.Rune) {
+			return height > minHeightRatio*usualHeight
+		}
+		return usualHeight > minHeightRatio*height
 	}
 
 	for start, end := 0, 0; start < len(glyphs); start = max(end, start+1) {

@@ -1,0 +1,93 @@
+package typesettest
+
+import "dogear/server/internal/extraction/layout"
+
+// NewColumnsSample has two or three columns under a title, and a sentence that runs from the first
+// into the second.
+func NewColumnsSample(columnCount int) Sample {
+	sample := newSample(pageWidth, pageHeight)
+	title := newTextFrame()
+	sample.addSpacedText(title, titleStyle, "How Rivers Shape the Land They Cross")
+	width := (textWidth - gutterWidth*float64(columnCount-1)) / float64(columnCount)
+	columns := make([]*Frame, columnCount)
+	for index := range columns {
+		columns[index] = &Frame{Left: textLeft + float64(index)*(width+gutterWidth), Top: title.Top, Width: width}
+	}
+	sample.addText(columns[0], bodyStyle, sourceText)
+	sample.AddParagraph(columns[0], bodyStyle, brokenStart+"\n")
+	sample.AddParagraph(columns[1], flushStyle, brokenEnd)
+	sample.expect(brokenText)
+	sample.addText(columns[1], bodyStyle, erosionText)
+	sample.addText(columns[columnCount-1], bodyStyle, bendText, floodText)
+	return sample
+}
+
+// NewRunningHeaderSample has a numbered header, and a heading within the text.
+func NewRunningHeaderSample() Sample {
+	sample := newSample(pageWidth, pageHeight)
+	sample.addLeftOutLine(textLeft, 110, layout.LeftOutHeader, "142")
+	sample.addLeftOutLine(760, 110, layout.LeftOutHeader, "Water and Landscape")
+	sample.PageLabel = "142"
+	frame := newTextFrame()
+	sample.addText(frame, bodyStyle, sourceText, erosionText)
+	sample.addSpacedText(frame, headingStyle, "The Lower Course")
+	sample.addText(frame, bodyStyle, bendText, floodText)
+	return sample
+}
+
+// NewRunningFooterSample has a Roman page number in its footer, and a numbered heading at the top.
+func NewRunningFooterSample() Sample {
+	sample := newSample(pageWidth, pageHeight)
+	frame := newTextFrame()
+	sample.addSpacedText(frame, headingStyle, "2 Reading This Book")
+	sample.addText(frame, bodyStyle, sourceText, erosionText)
+	sample.addLeftOutLine(830, 1280, layout.LeftOutFooter, "Preface | xix")
+	sample.PageLabel = "xix"
+	return sample
+}
+
+// NewSpreadSample shows two whole pages, each with its header.
+func NewSpreadSample() Sample {
+	const width, rightPageLeft = 620, 920
+	sample := newSample(1660, 1000)
+	sample.addLeftOutLine(textLeft, 110, layout.LeftOutHeader, "58")
+	sample.addLeftOutLine(rightPageLeft+width-22, 110, layout.LeftOutHeader, "59")
+	sample.PageLabel = "58"
+	left, right := &Frame{textLeft, textTop, width}, &Frame{rightPageLeft, textTop, width}
+	sample.addText(left, bodyStyle, sourceText, erosionText)
+	sample.AddParagraph(left, bodyStyle, brokenStart+"\n")
+	sample.AddParagraph(right, flushStyle, brokenEnd)
+	sample.expect(brokenText)
+	sample.addText(right, bodyStyle, bendText, floodText)
+	return sample
+}
+
+// NewCutOffPageSample shows the first words of the facing page's lines at the right border.
+func NewCutOffPageSample() Sample {
+	sample := newSample(pageWidth, pageHeight)
+	sample.addText(&Frame{Left: textLeft, Top: 480, Width: 740}, bodyStyle, sourceText, erosionText, bendText)
+	facing := &Frame{Left: pageWidth - 200, Top: 490, Width: 200}
+	for _, text := range []string{"the lake ne", "was dry in", "and so the", "when the r", "for a long t", "of the valle"} {
+		sample.AddParagraph(facing, Style{FontSize: 24, Alignment: AlignRight}, text)
+		sample.LeftOutKinds[text] = layout.LeftOutFacingPage
+	}
+	return sample
+}
+
+// NewSlideSample has a title over two bulleted lists.
+func NewSlideSample() Sample {
+	sample := newSample(1400, 800)
+	sample.addText(&Frame{Left: 100, Top: 80, Width: 1200}, Style{FontSize: 60, IsBold: true}, "Dams: Gains and Losses")
+	for index, items := range [][]string{
+		{"• Water for dry months", "• Power without smoke", "• Fewer sudden floods"},
+		{"• Beaches lose their sand", "• Fish cannot swim upstream", "• Valleys are drowned"},
+	} {
+		frame := &Frame{Left: 100 + 620*float64(index), Top: 230, Width: 560}
+		for _, item := range items {
+			sample.addSpacedText(frame, Style{FontSize: 36}, item)
+		}
+	}
+	sample.addLeftOutLine(1270, 735, layout.LeftOutFooter, "12")
+	sample.PageLabel = "12"
+	return sample
+}

@@ -426,6 +426,65 @@ paths:
         '204': { description: The pages are in the change feed. }
         default: { $ref: '#/components/responses/Error' }
 
+  /tutor/turn:
+    post:
+      operationId: streamTutorTurn
+      tags: [tutor]
+      description: |
+        Starts a turn, and its session if that is new, then streams the answer. A `turnId` that is
+        already stored resumes that turn at `offset` and ignores the other fields. The turn goes on
+        when the client disconnects. Only the `done` event ends a stream; any other end is a drop.
+        Refuses with `page_not_approved` when no chosen page has approved text.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TutorTurnRequest' }
+      responses:
+        '200':
+          description: Server-sent events, each with one TutorEvent as its JSON data.
+          content:
+            text/event-stream:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /tutor/turn/{id}/stop:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: stopTutorTurn
+      tags: [tutor]
+      description: Ends generation and keeps the text as `partial`. An ended turn is unchanged.
+      responses:
+        '200':
+          description: The turn's answer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TutorMessage' }
+        default: { $ref: '#/components/responses/Error' }
+  /tutor/suggestions:
+    post:
+      operationId: suggestTutorQuestions
+      tags: [tutor]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TutorSuggestionRequest' }
+      responses:
+        '200':
+          description: First questions that the chosen pages answer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TutorSuggestions' }
+        default: { $ref: '#/components/responses/Error' }
+  /tutor/sessions/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    delete:
+      operationId: deleteTutorSession
+      tags: [tutor]
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Error' }
+
   /practice-items/{id}:
     parameters: [{ $ref: '#/components/parameters/RecordId' }]
     put:
@@ -692,6 +751,8 @@ components:
         - pdf_password_incorrect
         - pdf_range_invalid
         - extraction_failed
+        - page_not_approved
+        - tutor_failed
 
     User:
       type: object
@@ -715,6 +776,8 @@ components:
         - books
         - chapters
         - wordCorrections
+        - tutorSessions
+        - tutorMessages
         - practiceItems
         - attempts
         - errorEntries
@@ -743,6 +806,8 @@ components:
         reviewStates: { type: array, items: { $ref: '#/components/schemas/ReviewState' } }
         wordCorrections: { type: array, items: { $ref: '#/components/schemas/WordCorrection' } }
         pages: { type: array, items: { $ref: '#/components/schemas/Page' } }
+        tutorSessions: { type: array, items: { $ref: '#/components/schemas/TutorSession' } }
+        tutorMessages: { type: array, items: { $ref: '#/components/schemas/TutorMessage' } }
 
     BookTitle: { type: string, minLength: 1, maxLength: 200 }
     BookAuthor: { type: string, maxLength: 200 }
@@ -976,6 +1041,123 @@ components:
         ocrText: { type: string, description: A blank line separates paragraphs. }
         words: { type: array, items: { $ref: '#/components/schemas/ExtractedWord' } }
         leftOutLines: { type: array, items: { $ref: '#/components/schemas/LeftOutLine' } }
+
+    StudyEngine:
+      type: string
+      enum: [built_in, language_model]
+    TutorDepth:
+      type: string
+      enum: [brief, standard, detailed]
+    TutorPageIds:
+      type: array
+      description: The chosen pages. Empty means every approved page; any other page is ignored.
+      maxItems: 5000
+      items: { $ref: '#/components/schemas/Id' }
+    TutorRole:
+      type: string
+      enum: [user, assistant]
+    TutorMessageStatus:
+      type: string
+      description: An answer is `partial` while it is generated, and `failed` if it ends with no text.
+      enum: [complete, partial, failed]
+    Citation:
+      type: object
+      required: [number, pageId, quote]
+      properties:
+        number: { type: integer, description: 'The number in the marker `[^1]` in the text.' }
+        pageId: { $ref: '#/components/schemas/Id' }
+        quote: { type: string, description: Occurred in the page's approved text when cited. }
+        heading: { type: string, description: The heading above the quote. }
+    TutorSession:
+      type: object
+      required: [id, chapterId, title, pageIds, depth, createdAt, updatedAt, changeSequence]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        chapterId: { $ref: '#/components/schemas/Id' }
+        title: { type: string, description: The start of the first question. }
+        pageIds: { $ref: '#/components/schemas/TutorPageIds' }
+        depth: { $ref: '#/components/schemas/TutorDepth' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+        changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+    TutorMessage:
+      type: object
+      description: A turn is one `user` message and one `assistant` message, whose id is `turnId`.
+      required:
+        - id
+        - sessionId
+        - turnId
+        - turnIndex
+        - role
+        - text
+        - citations
+        - status
+        - isGenerating
+        - searchedPageCount
+        - uncheckedPageCount
+        - changeSequence
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        sessionId: { $ref: '#/components/schemas/Id' }
+        turnId: { $ref: '#/components/schemas/Id' }
+        turnIndex: { type: integer, description: Orders the turns of a session. }
+        role: { $ref: '#/components/schemas/TutorRole' }
+        text:
+          type: string
+          description: |
+            A question is plain text. An answer has `#` and `##` headings, `-` and `1.` list items,
+            `**bold**`, backslash escapes, and citation markers.
+        citations:
+          type: array
+          description: Best first. A marker without a citation is not shown.
+          items: { $ref: '#/components/schemas/Citation' }
+        status: { $ref: '#/components/schemas/TutorMessageStatus' }
+        isGenerating: { type: boolean }
+        engine: { $ref: '#/components/schemas/StudyEngine' }
+        searchedPageCount: { type: integer }
+        uncheckedPageCount: { type: integer, description: The chapter's unapproved pages. }
+        failureCode: { $ref: '#/components/schemas/ErrorCode' }
+        replacedTurnId: { $ref: '#/components/schemas/Id' }
+        changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+    TutorTurnRequest:
+      type: object
+      description: |
+        `replacedTurnId` regenerates: that turn is deleted once the new one ends with text.
+      required: [turnId, sessionId, chapterId, pageIds, depth, question]
+      properties:
+        turnId: { $ref: '#/components/schemas/Id' }
+        sessionId: { $ref: '#/components/schemas/Id' }
+        chapterId: { $ref: '#/components/schemas/Id' }
+        pageIds: { $ref: '#/components/schemas/TutorPageIds' }
+        depth: { $ref: '#/components/schemas/TutorDepth' }
+        question: { type: string, minLength: 1, maxLength: 10000 }
+        replacedTurnId: { $ref: '#/components/schemas/Id' }
+        offset: { type: integer, minimum: 0, description: The length of the text received. }
+    TutorEvent:
+      type: object
+      description: |
+        `start` has `session`, `question` and `engine`. `token` has `text` and the `offset` at which
+        it begins. `ping` has nothing. `done` has `answer`, with its citations.
+      required: [type]
+      properties:
+        type: { type: string, enum: [start, token, ping, done] }
+        session: { $ref: '#/components/schemas/TutorSession' }
+        question: { $ref: '#/components/schemas/TutorMessage' }
+        engine: { $ref: '#/components/schemas/StudyEngine' }
+        text: { type: string }
+        offset: { type: integer }
+        answer: { $ref: '#/components/schemas/TutorMessage' }
+    TutorSuggestionRequest:
+      type: object
+      required: [chapterId, pageIds]
+      properties:
+        chapterId: { $ref: '#/components/schemas/Id' }
+        pageIds: { $ref: '#/components/schemas/TutorPageIds' }
+    TutorSuggestions:
+      type: object
+      required: [questions]
+      properties:
+        questions: { type: array, items: { type: string } }
 
     PracticeMode:
       type: string

@@ -37,6 +37,7 @@ type devSettings struct {
 	HTTP          config.HTTP
 	Worker        config.Worker
 	PDF           config.PDF
+	LanguageModel config.LanguageModel
 	DatabaseURL   string `env:"DATABASE_URL" envDefault:"postgres://127.0.0.1:5432/dogear_dev?sslmode=disable"`
 	DataDirectory string `env:"DEV_DATA_DIRECTORY" envDefault:".dev-data"`
 	// Host exposes the API to a phone. It turns the /dev routes off, since they sign anyone in.
@@ -100,6 +101,10 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer engine.Close()
+	environment.apiOptions.StudyEngines, err = application.NewStudyEngines(settings.LanguageModel, engine.GetLexicon())
+	if err != nil {
+		return err
+	}
 	workerOptions := application.WorkerOptions{Settings: settings.Worker, Extraction: engine, PDFs: pdfs}
 
 	api, err := application.NewAPI(ctx, backends, environment.apiOptions)

@@ -13,6 +13,7 @@ import (
 	"dogear/server/internal/command"
 	"dogear/server/internal/config"
 	"dogear/server/internal/httpserver"
+	"dogear/server/internal/lexicon"
 	"dogear/server/internal/pdfdocument"
 )
 
@@ -20,9 +21,10 @@ import (
 const shutdownTimeout = 25 * time.Second
 
 type settings struct {
-	Backends config.Backends
-	API      config.API
-	PDF      config.PDF
+	Backends    config.Backends
+	API         config.API
+	PDF         config.PDF
+	StudyEngine config.StudyEngine
 }
 
 func main() {
@@ -42,10 +44,20 @@ func serveAPI(ctx context.Context, settings settings) error {
 	}
 	defer pdfs.Close()
 
+	dictionary, err := lexicon.Load(settings.StudyEngine.LexiconDirectory)
+	if err != nil {
+		return err
+	}
+	studyEngines, err := application.NewStudyEngines(settings.StudyEngine.LanguageModel, dictionary)
+	if err != nil {
+		return err
+	}
+
 	api, err := application.NewAPI(ctx, backends, application.APIOptions{
 		Settings:        settings.API,
 		GoogleTransport: http.DefaultTransport,
 		PDFs:            pdfs,
+		StudyEngines:    studyEngines,
 		RequestLogger:   slog.Default(),
 		Now:             time.Now,
 	})

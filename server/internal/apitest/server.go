@@ -20,6 +20,7 @@ import (
 	"dogear/server/internal/application"
 	"dogear/server/internal/config"
 	"dogear/server/internal/database/databasetest"
+	"dogear/server/internal/lexicon/lexicontest"
 	"dogear/server/internal/logging"
 	"dogear/server/internal/pdfdocument/pdftest"
 )
@@ -59,6 +60,8 @@ func Start(t testing.TB, overrides ...func(*application.APIOptions)) *Server {
 	t.Cleanup(func() { assert.NoError(t, backends.Close()) })
 	server.Backends = backends
 
+	studyEngines, err := application.NewStudyEngines(config.LanguageModel{}, lexicontest.Load(t))
+	require.NoError(t, err)
 	options := application.APIOptions{
 		Settings: config.API{
 			Mail:          server.Mail.Settings,
@@ -67,6 +70,7 @@ func Start(t testing.TB, overrides ...func(*application.APIOptions)) *Server {
 		},
 		GoogleTransport: server.Google,
 		PDFs:            pdftest.Opener{},
+		StudyEngines:    studyEngines,
 		RequestLogger:   logging.NewLogger(slog.NewTextHandler(t.Output(), nil)),
 		Now:             func() time.Time { return time.Now().Add(time.Duration(server.clockOffset.Load())) },
 	}

@@ -43,6 +43,9 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodePdfPasswordIncorrect:    http.StatusUnprocessableEntity,
 	api.ErrorCodePdfRangeInvalid:         http.StatusUnprocessableEntity,
 	api.ErrorCodeExtractionFailed:        http.StatusUnprocessableEntity,
+
+	api.ErrorCodePageNotApproved: http.StatusConflict,
+	api.ErrorCodeTutorFailed:     http.StatusBadGateway,
 }
 
 // GetHTTPStatus returns the response status for code.

@@ -22,6 +22,7 @@ import (
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfdocument"
 	"dogear/server/internal/pdfimport"
+	"dogear/server/internal/tutor"
 )
 
 // APIOptions holds what the API needs besides its Backends.
@@ -30,6 +31,7 @@ type APIOptions struct {
 	// GoogleTransport fetches Google's public keys.
 	GoogleTransport http.RoundTripper
 	PDFs            pdfdocument.Opener
+	StudyEngines    StudyEngines
 	RequestLogger   *slog.Logger
 	Now             func() time.Time
 }
@@ -38,6 +40,7 @@ type APIOptions struct {
 type API struct {
 	Router *gin.Engine
 	hub    *liveupdate.Hub
+	tutor  *tutor.Service
 }
 
 // NewAPI builds the API. It does not listen.
@@ -47,6 +50,12 @@ func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, 
 		return nil, err
 	}
 	pages := newPageService(backends)
+	tutorService := tutor.NewService(tutor.Dependencies{
+		DB:        backends.DB,
+		Limiter:   backends.Limiter,
+		Engine:    options.StudyEngines.Tutor,
+		Suggester: options.StudyEngines.BuiltInTutor,
+	})
 	handlers := httpserver.Handlers{
 		HealthHandler: health.NewHandler(
 			health.Check{Name: "PostgreSQL", Ping: backends.DB.Ping},
@@ -58,6 +67,7 @@ func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, 
 		LibraryHandler:    library.NewHandler(library.NewService(backends.DB, backends.Objects)),
 		PageHandler:       page.NewHandler(pages),
 		PDFImportHandler:  pdfimport.NewHandler(pdfimport.NewService(backends.DB, backends.Media, pages, options.PDFs)),
+		TutorHandler:      tutor.NewHandler(tutorService),
 		MediaHandler:      media.NewHandler(backends.Media),
 	}
 
@@ -72,11 +82,12 @@ func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, 
 	if err != nil {
 		return nil, errors.Join(err, hub.Close())
 	}
-	return &API{Router: router, hub: hub}, nil
+	return &API{Router: router, hub: hub, tutor: tutorService}, nil
 }
 
-// Close ends the WebSockets, which an HTTP server's shutdown leaves open.
+// Close ends the WebSockets and the tutor's turns, which outlive an HTTP server's shutdown.
 func (a *API) Close() error {
+	a.tutor.Close()
 	return a.hub.Close()
 }
 

@@ -12,4 +12,6 @@ var sources = []source{
 	newSource(model.Chapter.ToAPI, func(set *api.ChangeSet, list *[]api.Chapter) { set.Chapters = list }),
 	newSource(model.WordCorrection.ToAPI, func(set *api.ChangeSet, list *[]api.WordCorrection) { set.WordCorrections = list }),
 	newSource(model.Page.ToAPI, func(set *api.ChangeSet, list *[]api.Page) { set.Pages = list }),
+	newSource(model.TutorSession.ToAPI, func(set *api.ChangeSet, list *[]api.TutorSession) { set.TutorSessions = list }),
+	newSource(model.TutorMessage.ToAPI, func(set *api.ChangeSet, list *[]api.TutorMessage) { set.TutorMessages = list }),
 }

@@ -8,6 +8,7 @@ import (
 	"dogear/server/internal/media"
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfimport"
+	"dogear/server/internal/tutor"
 )
 
 // Handlers joins the features' handlers into the generated server interface.
@@ -16,6 +17,7 @@ type Handlers struct {
 	*account.AccountHandler
 	*changefeed.ChangeFeedHandler
 	*library.LibraryHandler
+	*tutor.TutorHandler
 	*page.PageHandler
 	*pdfimport.PDFImportHandler
 	*media.MediaHandler

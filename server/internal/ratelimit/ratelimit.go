@@ -21,6 +21,9 @@ type Limit struct {
 	ErrorCode api.ErrorCode
 }
 
+// StudyEngineCalls limits a user's tutor turns, gradings and drafts together.
+var StudyEngineCalls = Limit{Name: "study_engine_calls", Count: 120, Period: time.Minute, ErrorCode: api.ErrorCodeRateLimited}
+
 // Limiter counts events per limit and subject.
 type Limiter struct {
 	limiter *redis_rate.Limiter

@@ -70,6 +70,17 @@ export const recordDefinitions = {
     detailFields: ['note'],
     getBucket: entry => getIdBucket(entry.id),
   },
+  tutorSessions: {
+    path: '/tutor/sessions/{id}',
+    parent: { recordType: 'chapters', field: 'chapterId' },
+  },
+  tutorMessages: {
+    // Only the server writes messages.
+    path: '/tutor/turn',
+    parent: { recordType: 'tutorSessions', field: 'sessionId' },
+    detailFields: ['text', 'citations'],
+    getBucket: message => getIdBucket(message.sessionId),
+  },
   reviewStates: {
     path: '/review-states/{id}',
     parent: { recordType: 'practiceItems', field: 'itemId' },

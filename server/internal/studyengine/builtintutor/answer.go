@@ -137,10 +137,10 @@ func (f answerFormatter) formatSection(formatted section) []string {
 	var blocks []string
 	for _, passage := range f.groupIntoPassages(formatted) {
 		text, markers := f.joinSentences(passage)
-		switch {
-		case formatted.layout == layoutProse:
+		switch formatted.layout {
+		case layoutProse:
 			blocks = append(blocks, f.emphasizeWords(text)+markers)
-		case formatted.layout == layoutList:
+		case layoutList:
 			blocks = append(blocks, "- "+f.emphasizeWords(text)+markers)
 		default:
 			blocks = append(blocks, f.formatClauses(splitClauses(text))+markers)

@@ -3,6 +3,7 @@ package builtintutor
 import (
 	"cmp"
 	"maps"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -14,7 +15,7 @@ import (
 const (
 	// minAnswerability is below one half because a wrong refusal hides the answer, while a wrong
 	// answer is a quote that the learner can judge.
-	minAnswerability = 0.35
+	minAnswerability = 0.4
 	// fullCoverage allows for rounding in a sum of weights.
 	fullCoverage = 0.999
 	// minSupportProbability admits a further sentence that might be the answer instead.
@@ -99,7 +100,19 @@ func (c *composer) rankSentences(found finding, asked intent) []int {
 			ranked = append(ranked, match.SentenceIndex)
 		}
 	}
+	if asked == intentWhy && len(found.query.Terms) <= maxTopicTermCount {
+		// A short question matches many sentences about equally; one that gives a reason should lead.
+		if index := slices.IndexFunc(takeFirst(ranked, matchCounts.standard), c.givesReason); index > 0 {
+			return moveToFront(ranked, ranked[index:index+1])
+		}
+	}
 	return ranked
+}
+
+var reasonPattern = regexp.MustCompile(`(?i)\b(?:because|due to|so that|, since|the reason|caused by|this is why)\b`)
+
+func (c *composer) givesReason(sentenceIndex int) bool {
+	return reasonPattern.MatchString(c.document.Sentences[sentenceIndex].Text)
 }
 
 // Scores of a sentence as the description of a topic.

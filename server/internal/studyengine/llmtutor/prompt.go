@@ -114,13 +114,16 @@ func formatSource(document *textanalysis.Document, label, sentenceIndex int) str
 	return fmt.Sprintf("[S%d] page %q: %q\n", label, document.Pages[sentence.PageIndex].Label, sentence.Text)
 }
 
-// selectHistory returns the latest whole turns that fit budget, oldest first.
+// selectHistory returns the latest answered turns that fit budget, oldest first.
 func selectHistory(history []studyengine.Turn, budget int) []llm.Message {
 	var messages []llm.Message
 	for _, turn := range slices.Backward(history) {
+		if turn.Answer == "" {
+			continue
+		}
 		answer := truncateToTokenCount(studyengine.RemoveCitationMarkers(turn.Answer), budget/2)
 		pair := []llm.Message{{Role: llm.RoleUser, Content: turn.Question}, {Role: llm.RoleAssistant, Content: answer}}
-		if budget -= llm.EstimatePromptTokenCount(pair); budget < 0 || answer == "" {
+		if budget -= llm.EstimatePromptTokenCount(pair); budget < 0 {
 			break
 		}
 		messages = append(pair, messages...)

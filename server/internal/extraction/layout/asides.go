@@ -12,9 +12,9 @@ const minPullQuoteWordCount = 8
 // A note continued from the previous page has no mark: it counts if a marked note follows it or the
 // text above it breaks off in mid-sentence.
 func (a *analysis) markFootnotes(blocks []*block) {
-	isBody := func(b *block) bool { return b.kind == ParagraphBody && !a.isSmallPrint(b.fontSize) }
+	isBody := func(b *block) bool { return b.kind == ParagraphBody && !a.isNotePrint(b) }
 	for _, item := range sortBy(blocks, getTop) {
-		if item.kind != ParagraphBody || !a.isSmallPrint(item.fontSize) {
+		if item.kind != ParagraphBody || !a.isNotePrint(item) {
 			continue
 		}
 		sameColumn := sortBy(filter(blocks, func(b *block) bool { return b != item && b.getOverlapX(item.rectangle) > 0 }), getTop)
@@ -30,6 +30,11 @@ func (a *analysis) markFootnotes(blocks []*block) {
 			item.kind = ParagraphFootnote
 		}
 	}
+}
+
+// isNotePrint reports whether item is in small print, or opens with a raised number.
+func (a *analysis) isNotePrint(item *block) bool {
+	return a.isSmallPrint(item.fontSize) || strings.Trim(item.lines[0].words[0].Text, "⁰¹²³⁴⁵⁶⁷⁸⁹") == ""
 }
 
 func hasNoteMark(item *block) bool {

@@ -113,7 +113,7 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 			chain, isChained[below[0]] = append(chain, below[0]), true
 		}
 		item := newBlock(chain, ParagraphBody)
-		if captionStartPattern.MatchString(line.text) {
+		if startsCaption(line) {
 			item.kind, item.isFloating = ParagraphCaption, true
 		} else if len(chain) > 1 && !a.page.IsTextLayer && getShare(chain, hasCodeSyntax) >= minCodeLineShare {
 			item.kind = ParagraphCode

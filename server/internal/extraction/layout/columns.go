@@ -124,7 +124,7 @@ func hasBox(margin []*block) bool {
 		}
 		wordCount += len(collectWords(item.lines))
 		hasHeading := continuesPrevious &&
-			(margin[index-1].kind == ParagraphHeading || len(margin[index-1].lines) == 1 && isProse(item.lines))
+			(margin[index-1].kind == ParagraphHeading || len(margin[index-1].lines) == 1 && len(item.lines) >= minProseLineCount)
 		if item.kind != ParagraphCaption && (wordCount > maxMarginNoteWordCount || hasHeading) {
 			return true
 		}

@@ -11,6 +11,8 @@ const (
 	maxLabelWordCount = 6
 	// maxAttachedGapEms is the widest space between a heading or a short line and the text it belongs to.
 	maxAttachedGapEms = 2.2
+	// maxLeadingEms is the widest space between two lines of one text.
+	maxLeadingEms = 0.8
 	// labelClusterEms is the distance within which a label makes its neighbours labels too.
 	labelClusterEms = 4
 	// maxFigureHeightEms is how far above its caption a figure reaches.
@@ -58,43 +60,63 @@ func (a *analysis) isShort(item *block) bool {
 		})
 }
 
-// isAttachedToText reports whether item is a heading, a short line or a note of one of the blocks of text.
+// isAttachedToText reports whether item is a heading, a short line, a note or a neighbouring cell
+// of one of the blocks of text.
 func (a *analysis) isAttachedToText(item *block, text []*block) bool {
 	return slices.ContainsFunc(text, func(other *block) bool {
-		if item.getGap(other.rectangle) > maxAttachedGapEms*a.bodySize || !hasLetter(item.lines[0].text) {
+		isNear := item.getGap(other.rectangle) <= maxAttachedGapEms*a.bodySize
+		isSameSize := a.isSameSize(item.fontSize, other.fontSize)
+		switch {
+		case other.kind == ParagraphCaption:
+			return isNear && hasLetter(item.lines[0].text) &&
+				(isSameSize && item.top > other.top && item.top-other.bottom < a.bodySize || item.left > other.left && isLevel(item, other))
+		case isLevel(item, other):
+			return isNear && hasLetter(item.lines[0].text) || isSameSize && item.getGap(other.rectangle) <= minTextLineEms*a.bodySize
+		case !isNear || countCharacters(item.lines) <= maxFragmentLength:
 			return false
+		case isSameSize && item.getOverlapX(other.rectangle) > 0 && -item.getOverlapY(other.rectangle) < maxLeadingEms*a.bodySize:
+			return true
+		default:
+			isAligned := isWithin(item.left, other.left, 2*a.bodySize) ||
+				isWithin(item.getCenterX(), other.getCenterX(), a.bodySize) && item.top < other.top
+			return isAligned && hasLetter(item.lines[0].text) && item.fontSize >= smallPrintRatio*smallPrintRatio*other.fontSize
 		}
-		if other.kind == ParagraphCaption {
-			return item.top > other.top && item.top-other.bottom < a.bodySize && a.isSameSize(item.fontSize, other.fontSize) ||
-				item.left > other.left && isWithin(item.top, other.top, topToleranceEms*item.fontSize)
-		}
-		isTableHeading := other.getOverlapX(item.rectangle) > 0 && item.getWidth() > other.getWidth() && isGridCell(other, text)
-		isAligned := isTableHeading || isWithin(item.left, other.left, 2*a.bodySize) || isWithin(item.getCenterX(), other.getCenterX(), a.bodySize) && item.top < other.top
-		return isAligned && item.fontSize >= smallPrintRatio*smallPrintRatio*other.fontSize && countCharacters(item.lines) > maxFragmentLength
 	})
 }
 
-// isGridCell reports whether item is in a table: it has a neighbour in its row, and both have a
-// neighbour in the next or the previous row. The tick labels of a chart form no such grid.
+// isLevel reports whether two blocks stand side by side with their tops or their middles level.
+func isLevel(first, second *block) bool {
+	tolerance := edgeToleranceEms * first.fontSize
+	return first.getOverlapX(second.rectangle) < 0 &&
+		(isWithin(first.top, second.top, tolerance) || isWithin(first.getCenterY(), second.getCenterY(), tolerance))
+}
+
+// isGridCell reports whether item is in a table: it has a neighbour in its row, and both are
+// aligned with neighbours in the next or the previous row. The ticks and the legend of a chart
+// form no such grid.
 func isGridCell(item *block, blocks []*block) bool {
 	lines := collectLines(blocks)
-	line := item.lines[0]
 	findRowMates := func(cell *textLine) []*textLine {
 		return filter(lines, func(l *textLine) bool {
 			return l != cell && l.getOverlapY(cell.rectangle) > 0 && getRatio(l.fontSize, cell.fontSize) <= estimatedSizeRatio &&
-				(l.getWidthInEms() < 2*minProseLineEms || cell.getWidthInEms() < minProseLineEms && isWithin(l.top, cell.top, cell.fontSize/10))
+				l.getWidthInEms() < minTextLineEms
 		})
 	}
-	rowMates := findRowMates(line)
-	return len(rowMates) > 0 && slices.ContainsFunc(lines, func(columnMate *textLine) bool {
-		gap := -columnMate.getOverlapY(line.rectangle)
-		if columnMate == line || columnMate.getOverlapX(line.rectangle) <= 0 || gap > maxRowGapEms*line.fontSize {
-			return false
-		}
-		return slices.ContainsFunc(findRowMates(columnMate), func(diagonal *textLine) bool {
-			return slices.ContainsFunc(rowMates, func(l *textLine) bool { return l != diagonal && l.getOverlapX(diagonal.rectangle) > 0 })
+	return slices.ContainsFunc(item.lines, func(line *textLine) bool {
+		rowMates := findRowMates(line)
+		return len(rowMates) > 0 && slices.ContainsFunc(lines, func(columnMate *textLine) bool {
+			return isInSameColumn(line, columnMate) && slices.ContainsFunc(findRowMates(columnMate), func(diagonal *textLine) bool {
+				return slices.ContainsFunc(rowMates, func(l *textLine) bool { return isInSameColumn(l, diagonal) })
+			})
 		})
 	})
+}
+
+// isInSameColumn reports whether two lines of successive rows share an edge or their centre.
+func isInSameColumn(first, second *textLine) bool {
+	gap, tolerance := -first.getOverlapY(second.rectangle), marginToleranceEms*first.fontSize
+	return first != second && gap <= maxRowGapEms*first.fontSize && (isWithin(first.left, second.left, tolerance) ||
+		isWithin(first.right, second.right, tolerance) || isWithin(first.getCenterX(), second.getCenterX(), tolerance))
 }
 
 // isAboveFigureCaption reports whether the first block of text under item is the caption of a figure.

@@ -129,7 +129,7 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 	case number.evidence == numberAlone && len(row.parts) == 1:
 		// A large number above the text opens a chapter.
 		return row.kind == LeftOutFooter && (isDetached || outerRowCount == 0) || row.fontSize < minDropCapitalRatio*a.bodySize && outerRowCount <= 1
-	case captionStartPattern.MatchString(row.text), row.kind == LeftOutFooter && isFootnoteRow(row, number):
+	case slices.ContainsFunc(row.parts, startsCaption), row.kind == LeftOutFooter && isFootnoteRow(row, number):
 		return false
 	case outerRowCount > 0 && !isInMargin:
 		return false

@@ -9,7 +9,9 @@ import (
 	"image"
 
 	"dogear/server/internal/extraction/detection"
+	"dogear/server/internal/extraction/layout"
 	"dogear/server/internal/extraction/recognition"
+	"dogear/server/internal/extraction/textlayer"
 	"dogear/server/internal/lexicon"
 	"dogear/server/internal/onnxmodel"
 	"dogear/server/internal/pdfdocument"
@@ -56,19 +58,30 @@ func (e *Engine) GetLexicon() *lexicon.Lexicon {
 // ExtractImage reads source by OCR. bookTerms are single words of the book's approved pages, which
 // extend the lexicon. A page without text gives a Result with a notice, not an error.
 func (e *Engine) ExtractImage(ctx context.Context, source image.Image, bookTerms []string) (*Result, error) {
-	page, err := e.detectUprightPage(source)
+	detected, err := e.detectUprightPage(source)
 	if err != nil {
 		return nil, err
 	}
-	words := e.lexicon.WithTerms(bookTerms)
-	lines, err := e.recognizeLines(ctx, page, words)
+	recognized, err := e.recognizePage(ctx, detected, bookTerms)
 	if err != nil {
 		return nil, err
 	}
-	return assembleResult(page.image, lines, words), nil
+	page := createLayoutPage(detected.image, recognized.lines)
+	result := assembleResult(page, layout.Analyze(page, e.lexicon.WithTerms(bookTerms)), recognized.assessWord)
+	result.Notices = recognized.findNotices(detected.gray, len(result.Words) > 0)
+	return result, nil
 }
 
-// ExtractPDFPage reads a rendered PDF page.
-func (e *Engine) ExtractPDFPage(ctx context.Context, page *pdfdocument.Page, bookTerms []string) (*Result, error) {
-	return e.ExtractImage(ctx, page.Image, bookTerms)
+// ExtractPDFPage reads the page's text layer if it is born-digital and plausible, and else its image.
+func (e *Engine) ExtractPDFPage(ctx context.Context, pdfPage *pdfdocument.Page, bookTerms []string) (*Result, error) {
+	words := e.lexicon.WithTerms(bookTerms)
+	page, isUsable := textlayer.Read(pdfPage, words)
+	if !isUsable {
+		return e.ExtractImage(ctx, pdfPage.Image, bookTerms)
+	}
+	result := assembleResult(page, layout.Analyze(page, words), assessTextLayerWord)
+	if len(result.Words) == 0 {
+		result.Notices = []Notice{diagnoseTextlessImage(convertToGray(pdfPage.Image))}
+	}
+	return result, nil
 }

@@ -66,9 +66,7 @@ func selectMainDirection(lines []detection.TextLine) (mainLines []detection.Text
 }
 
 func (e *Engine) isFlipped(gray *image.Gray, lines []detection.TextLine) (bool, error) {
-	longestFirst := slices.SortedFunc(slices.Values(lines), func(a, b detection.TextLine) int {
-		return cmp.Compare(computeAspectRatio(b), computeAspectRatio(a))
-	})
+	longestFirst := sortLongestFirst(lines)
 	stripSize := image.Pt(recognition.FlipStripWidth, recognition.StripHeight)
 	uprightScore := 0.0
 	for _, line := range longestFirst[:min(len(lines), flipSampleCount)] {
@@ -86,4 +84,10 @@ func (e *Engine) isFlipped(gray *image.Gray, lines []detection.TextLine) (bool, 
 // computeAspectRatio is proportional to the number of characters in line.
 func computeAspectRatio(line detection.TextLine) float64 {
 	return line.ComputeLength() / line.Height
+}
+
+func sortLongestFirst(lines []detection.TextLine) []detection.TextLine {
+	return slices.SortedFunc(slices.Values(lines), func(a, b detection.TextLine) int {
+		return cmp.Compare(computeAspectRatio(b), computeAspectRatio(a))
+	})
 }

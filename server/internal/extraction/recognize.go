@@ -4,60 +4,123 @@ import (
 	"context"
 	"image"
 	"runtime"
+	"slices"
 
 	"golang.org/x/sync/errgroup"
 
 	"dogear/server/internal/extraction/detection"
-	"dogear/server/internal/extraction/layout"
 	"dogear/server/internal/extraction/recognition"
-	"dogear/server/internal/lexicon"
 )
 
-// wordHeightRatio is the share of a line's band that its letters fill.
-const wordHeightRatio = 0.8
+const (
+	// linePitch is the width in strip pixels that a character gets. Time is linear in it, and near
+	// two steps a character the model starts to omit letters and commas.
+	linePitch = 19.5
+	// minLinePitch is the pitch below which a line in narrower type than the rest is recognised again.
+	minLinePitch = 16.0
+	// The pitchSampleCount longest lines are recognised first, at sampleStretch, to measure the page's pitch.
+	pitchSampleCount = 2
+	sampleStretch    = 0.9
+	// endPaddingRatio extends each line, in line heights: detection often stops short of a hyphen
+	// or a quotation mark.
+	endPaddingRatio = 0.2
+)
 
-// recognizedWord is a word before layout analysis.
-type recognizedWord struct {
-	readings []recognition.Reading
-	box      layout.Quadrilateral
+// recognizedPage is a page's legible lines before layout analysis.
+type recognizedPage struct {
+	lines     []*recognizedLine
+	lengths   textLengths
+	isEnglish bool
+	decoder   recognition.Decoder
 }
 
-type recognizedLine []recognizedWord
+// recognizedLine is a text line with its words.
+type recognizedLine struct {
+	detection.TextLine
+	window stripWindow
+	words  []recognition.Word
+	// naturalPitch is the character pitch in a strip that is not stretched.
+	naturalPitch        float64
+	characterLikelihood float64
+	isForeignScript     bool
+}
 
-func (e *Engine) recognizeLines(ctx context.Context, page detectedPage, words *lexicon.Lexicon) ([]recognizedLine, error) {
-	lines := make([]recognizedLine, len(page.lines))
+func (e *Engine) recognizePage(ctx context.Context, detected detectedPage, bookTerms []string) (recognizedPage, error) {
+	words := e.lexicon.WithTerms(bookTerms)
+	lines, err := e.recognizeLines(ctx, detected, recognition.Decoder{Lexicon: words})
+	if err != nil {
+		return recognizedPage{}, err
+	}
+	var page recognizedPage
+	page.lines, page.lengths = selectLegibleLines(lines)
+	if page.isEnglish = isEnglish(page.lines, words); !page.isEnglish {
+		page.removeLexiconCorrections()
+		return page, nil
+	}
+	page.decoder.Lexicon = e.lexicon.WithTerms(slices.Concat(bookTerms, findPageTerms(page.lines, words)))
+	return page, processLines(ctx, page.lines, func(line *recognizedLine) error {
+		return e.rereadDoubtfulWords(detected.gray, line, page.decoder)
+	})
+}
+
+func (p recognizedPage) removeLexiconCorrections() {
+	for _, line := range p.lines {
+		for index, word := range line.words {
+			line.words[index] = recognition.Decoder{}.Revise(word)
+		}
+	}
+}
+
+func (e *Engine) recognizeLines(ctx context.Context, page detectedPage, decoder recognition.Decoder) ([]*recognizedLine, error) {
+	// With the longest lines first, the cores finish together.
+	lines := make([]*recognizedLine, len(page.lines))
+	for index, line := range sortLongestFirst(page.lines) {
+		lines[index] = &recognizedLine{TextLine: line}
+	}
+	recognizeBatch := func(batch []*recognizedLine, stretch float64) error {
+		return processLines(ctx, batch, func(line *recognizedLine) error { return e.recognizeLine(page.gray, line, stretch, decoder) })
+	}
+	sample := lines[:min(pitchSampleCount, len(lines))]
+	if err := recognizeBatch(sample, sampleStretch); err != nil {
+		return nil, err
+	}
+	meanPitch := 0.0
+	for _, line := range sample {
+		meanPitch += line.naturalPitch / float64(len(sample))
+	}
+	return lines, recognizeBatch(lines[len(sample):], computeStretch(meanPitch, linePitch))
+}
+
+func (e *Engine) recognizeLine(gray *image.Gray, line *recognizedLine, stretch float64, decoder recognition.Decoder) error {
+	padding := endPaddingRatio * line.Height
+	line.window = newStripWindow(line.TextLine, -padding, line.ComputeLength()+padding, stretch)
+	strip := line.window.sampleStrip(gray, line.TextLine)
+	lattice, err := e.recognizer.Recognize(strip)
+	if err != nil {
+		return err
+	}
+	pitch := lattice.MeasurePitch()
+	line.naturalPitch = pitch / stretch
+	if widerStretch := computeStretch(line.naturalPitch, linePitch); pitch < minLinePitch && widerStretch > stretch {
+		return e.recognizeLine(gray, line, widerStretch, decoder)
+	}
+	line.characterLikelihood = lattice.MeasureCharacterLikelihood()
+	line.isForeignScript = lattice.IsForeignScript()
+	line.words = decoder.Decode(lattice, strip)
+	return nil
+}
+
+// processLines calls process for every line, on all cores.
+func processLines(ctx context.Context, lines []*recognizedLine, process func(*recognizedLine) error) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.SetLimit(runtime.GOMAXPROCS(0))
-	for index, line := range page.lines {
-		group.Go(func() (err error) {
+	for _, line := range lines {
+		group.Go(func() error {
 			if err := ctx.Err(); err != nil {
 				return err
 			}
-			lines[index], err = e.recognizeLine(page.gray, line, words)
-			return err
+			return process(line)
 		})
 	}
-	return lines, group.Wait()
-}
-
-func (e *Engine) recognizeLine(gray *image.Gray, line detection.TextLine, words *lexicon.Lexicon) (recognizedLine, error) {
-	width := int(computeAspectRatio(line)*recognition.StripHeight) + 1
-	lattice, err := e.recognizer.Recognize(line.SampleStrip(gray, 0, line.ComputeLength(), image.Pt(width, recognition.StripHeight)))
-	if err != nil {
-		return nil, err
-	}
-	scale := line.ComputeLength() / float64(width)
-	var recognized recognizedLine
-	for _, word := range (recognition.Decoder{Lexicon: words}).Decode(lattice) {
-		recognized = append(recognized, recognizedWord{readings: word.Readings, box: mapBox(line, word.StartX*scale, word.EndX*scale)})
-	}
-	return recognized, nil
-}
-
-func mapBox(line detection.TextLine, start, end float64) layout.Quadrilateral {
-	halfHeight := line.Height * wordHeightRatio / 2
-	return layout.Quadrilateral{
-		layout.Point(line.MapPoint(start, -halfHeight)), layout.Point(line.MapPoint(end, -halfHeight)),
-		layout.Point(line.MapPoint(end, halfHeight)), layout.Point(line.MapPoint(start, halfHeight)),
-	}
+	return group.Wait()
 }

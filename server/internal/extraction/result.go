@@ -8,7 +8,8 @@ import (
 
 // Result is the text of one page.
 type Result struct {
-	// Image is the page turned upright. All boxes refer to it.
+	// Image is the page turned upright. All boxes refer to it. An image that needed no turn is the
+	// same value that was passed in.
 	Image image.Image
 	// Text is in NFC, with a blank line between paragraphs.
 	Text         string

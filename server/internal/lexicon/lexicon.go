@@ -100,6 +100,12 @@ func (l *Lexicon) HasPrefix(prefix string) bool {
 	return l.dictionary.hasPrefix(prefix) || l.terms.hasPrefix(prefix)
 }
 
+// HasSuffix reports whether any word ends with suffix.
+func (l *Lexicon) HasSuffix(suffix string) bool {
+	suffix = normalizeWord(suffix)
+	return l.dictionary.hasSuffix(suffix) || l.terms.hasSuffix(suffix)
+}
+
 // FindNeighbors returns the lower-case words that are one insertion, deletion or substitution
 // of a letter away from word, in alphabetical order.
 func (l *Lexicon) FindNeighbors(word string) []string {

@@ -35,6 +35,12 @@ func TestHasPrefix_MatchesOnlyWordBeginnings(t *testing.T) {
 	assert.False(t, words.HasPrefix("brane"))
 }
 
+func TestHasSuffix_MatchesOnlyWordEndings(t *testing.T) {
+	words := lexicon.New([]string{"membrane"})
+	assert.True(t, words.HasSuffix("brane"))
+	assert.False(t, words.HasSuffix("memb"))
+}
+
 func TestFindNeighbors_ReturnsWordsOneEditAway(t *testing.T) {
 	words := lexicon.New([]string{"four", "flour", "our", "foul", "floor"})
 	assert.Equal(t, []string{"flour", "foul", "our"}, words.FindNeighbors("four"))

@@ -14,6 +14,8 @@ const (
 	smoothingThicknessRatio = 2.0
 	// marginRatio times area over perimeter restores the margin that the model learned to remove.
 	marginRatio = 1.6
+	// ascenderRatio raises the band, in heights: the model centres it below the letters' middle.
+	ascenderRatio = 0.04
 	// centerlineSpacing is the approximate distance in pixels between centreline points.
 	centerlineSpacing = 2.0
 )
@@ -97,6 +99,7 @@ func fitLine(current blob, axis Point, cellEdge float64) TextLine {
 		if current.elongation >= 2*minDirectedElongation {
 			offset = estimateOffset(sections, position, smoothingThicknessRatio*thickness)
 		}
+		offset -= ascenderRatio * (thickness + 2*margin) * cellEdge
 		points[index] = current.centroid.addScaled(axis, firstPosition+position*cellEdge).addScaled(axis.getNormal(), offset)
 	}
 	return TextLine{Centerline: resampleEvenly(points), Height: (thickness + 2*margin) * cellEdge}

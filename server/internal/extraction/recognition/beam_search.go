@@ -2,16 +2,15 @@ package recognition
 
 import (
 	"cmp"
-	"maps"
 	"slices"
 	"strings"
 	"unicode/utf8"
 )
 
 const (
-	beamWidth = 24
-	// minExtensionProbability skips characters too unlikely for any prior to promote.
-	minExtensionProbability = 3e-4
+	beamWidth = 16
+	// minRelativeProbability drops spellings too unlikely for any prior to promote.
+	minRelativeProbability = 3e-4
 )
 
 // prefixProbability splits the probability of a prefix by the kind of its last step.
@@ -39,7 +38,7 @@ func (b beam) advance(step Step) beam {
 		lastCharacter, _ := utf8.DecodeLastRuneInString(prefix)
 		next.add(prefix, probability.getTotal()*step.getGapProbability(), 0)
 		for _, candidate := range step {
-			if !isPrintable(candidate.Character) || candidate.Probability < minExtensionProbability {
+			if !isPrintable(candidate.Character) || candidate.Probability < minRelativeProbability {
 				continue
 			}
 			extending := probability.getTotal()
@@ -60,7 +59,17 @@ func (b beam) add(prefix string, endingInGap, endingInCharacter float64) {
 }
 
 func (b beam) selectBest() []string {
-	prefixes := slices.SortedFunc(maps.Keys(b), func(first, second string) int {
+	bestTotal := 0.0
+	for _, probability := range b {
+		bestTotal = max(bestTotal, probability.getTotal())
+	}
+	var prefixes []string
+	for prefix, probability := range b {
+		if probability.getTotal() >= bestTotal*minRelativeProbability {
+			prefixes = append(prefixes, prefix)
+		}
+	}
+	slices.SortFunc(prefixes, func(first, second string) int {
 		return cmp.Or(cmp.Compare(b[second].getTotal(), b[first].getTotal()), strings.Compare(first, second))
 	})
 	return prefixes[:min(len(prefixes), beamWidth)]

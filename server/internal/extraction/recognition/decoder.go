@@ -2,62 +2,152 @@ package recognition
 
 import (
 	"cmp"
+	"image"
 	"math"
 	"slices"
+	"strings"
+	"unicode/utf8"
 
 	"dogear/server/internal/lexicon"
 )
 
+const (
+	// unlistedReadingCost prices the chance that the right spelling is none of the candidates, so
+	// that an implausible word is doubtful even when it has no rival.
+	unlistedReadingCost = 7.0
+	// characterBonus offsets, per character, the model's tendency to omit a faint one.
+	characterBonus  = 0.7
+	maxReadingCount = 8
+	// minCorrectionShare is the share of an unknown word's probability from which a known word is
+	// the better guess.
+	minCorrectionShare = 0.1
+)
+
 // Reading is one way to spell a word.
 type Reading struct {
-	Text        string
+	Text string
+	// Probability is the posterior probability that Text is what is printed.
 	Probability float64
+	// Likelihood is the evidence of the image alone.
+	Likelihood float64
 }
 
 // Word is a run of characters between spaces.
 type Word struct {
 	// Readings has at least one element, likeliest first.
 	Readings []Reading
-	// StartX and EndX bound the word in strip pixels.
+	// StartX and EndX bound the word's ink in strip pixels.
 	StartX, EndX float64
+	// SpanStartX and SpanEndX also take in half of the space on each side.
+	SpanStartX, SpanEndX float64
+
+	position wordPosition
+	// lattices holds the word's steps from each time that it was recognised.
+	lattices []Lattice
+}
+
+// GetLiteralReading returns the reading that the image alone favours.
+func (w Word) GetLiteralReading() Reading {
+	return findLiteralReading(w.Readings)
 }
 
 // Decoder turns lattices into words.
 type Decoder struct {
+	// Lexicon may be nil, for text that is not English.
 	Lexicon *lexicon.Lexicon
 }
 
-// Decode returns the words of lattice from left to right.
-func (d Decoder) Decode(lattice Lattice) []Word {
+// Decode returns the words of one line from left to right. lattice is the recognition of strip,
+// which has dark text on white.
+func (d Decoder) Decode(lattice Lattice, strip *image.Gray) []Word {
 	glyphs := lattice.findGlyphs()
-	var words []Word
-	first, firstStep := 0, 0
-	for index, current := range glyphs {
-		endStep := len(lattice)
-		if index+1 < len(glyphs) {
-			sum := 0.0
-			for _, step := range lattice[current.lastStep:glyphs[index+1].firstStep] {
-				sum += step.getProbability(space)
-			}
-			if sum < 0.08 {
-				continue
-			}
-			endStep = (current.lastStep + glyphs[index+1].firstStep + 1) / 2
-		}
-		span := lattice[firstStep:endStep]
-		var readings []Reading
-		for _, text := range span.searchSpellings() {
-			if text != "" {
-				readings = append(readings, Reading{Text: text, Probability: span.ComputeLikelihood(text)})
-			}
-		}
-		slices.SortStableFunc(readings, func(a, b Reading) int { return cmp.Compare(b.Probability, a.Probability) })
-		words = append(words, Word{
-			Readings: readings,
-			StartX:   math.Max(0, float64(glyphs[first].firstStep)-0.5) * StepWidth,
-			EndX:     (float64(current.lastStep) + 1.5) * StepWidth,
-		})
-		first, firstStep = index+1, endStep
+	if len(glyphs) == 0 {
+		return nil
+	}
+	gaps := measureGaps(lattice, glyphs, strip)
+	markScripts(lattice, glyphs, gaps, strip)
+	applyPunctuationRules(glyphs, gaps)
+	spaces := d.chooseSpaces(glyphs, gaps)
+
+	words := make([]Word, len(spaces)-1)
+	for index := range words {
+		start, end := spaces[index], spaces[index+1]
+		words[index] = d.Revise(Word{
+			StartX:     start.endX,
+			EndX:       end.startX,
+			SpanStartX: float64(start.step * StepWidth),
+			SpanEndX:   float64(end.step * StepWidth),
+			position:   getPosition(glyphs, start, end),
+		}, lattice[start.step:end.step])
 	}
 	return words
+}
+
+// Revise ranks the readings of word again, with the lattices of any further images of it.
+func (d Decoder) Revise(word Word, lattices ...Lattice) Word {
+	word.lattices = slices.Concat(word.lattices, lattices)
+	likelihoods := map[string]float64{}
+	for _, spelling := range d.listSpellings(word) {
+		likelihoods[normalizeSpelling(spelling)] += combineLikelihoods(word.lattices, spelling)
+	}
+	d.addLigatureReadings(likelihoods)
+	word.Readings = d.weighReadings(likelihoods, word.position)
+	return word
+}
+
+// JoinReadings returns the readings of a word whose parts are on two lines.
+func (d Decoder) JoinReadings(heads, tails []Reading, keepsHyphen bool) []Reading {
+	likelihoods := map[string]float64{}
+	for _, head := range heads {
+		if !keepsHyphen {
+			head.Text = strings.TrimRight(head.Text, "-")
+		}
+		for _, tail := range tails {
+			likelihoods[head.Text+tail.Text] += head.Likelihood * tail.Likelihood
+		}
+	}
+	return d.weighReadings(likelihoods, wordPosition{})
+}
+
+// IsLikelyCorrection reports whether a reader should expect rival rather than best. The ranking
+// leaves an unknown word as it is unless the evidence is clear, because it may be a technical term.
+func (d Decoder) IsLikelyCorrection(best, rival Reading) bool {
+	return rival.Probability >= minCorrectionShare*best.Probability &&
+		d.computeCost(best.Text, wordPosition{}) >= unknownWordCost &&
+		d.computeCost(rival.Text, wordPosition{}) < unknownNameCost
+}
+
+// combineLikelihoods is the power mean with exponent 1/2. Unlike a product it keeps a spelling
+// that only one lattice supports, so that a disagreement lowers the confidence.
+func combineLikelihoods(lattices []Lattice, spelling string) float64 {
+	rootMean := 0.0
+	for _, lattice := range lattices {
+		rootMean += math.Sqrt(lattice.ComputeLikelihood(spelling)) / float64(len(lattices))
+	}
+	return rootMean * rootMean
+}
+
+// weighReadings applies the prior, and returns the likeliest readings.
+func (d Decoder) weighReadings(likelihoods map[string]float64, position wordPosition) []Reading {
+	readings := make([]Reading, 0, len(likelihoods))
+	for text, likelihood := range likelihoods {
+		readings = append(readings, Reading{Text: text, Likelihood: likelihood})
+	}
+	slices.SortFunc(readings, func(a, b Reading) int { return strings.Compare(a.Text, b.Text) })
+	literal := findLiteralReading(readings)
+	totalWeight := math.Exp(-unlistedReadingCost)
+	for index, reading := range readings {
+		extraLength := utf8.RuneCountInString(reading.Text) - utf8.RuneCountInString(literal.Text)
+		readings[index].Probability = reading.Likelihood * math.Exp(characterBonus*float64(extraLength)-d.computeCost(reading.Text, position))
+		totalWeight += readings[index].Probability
+	}
+	for index := range readings {
+		readings[index].Probability /= totalWeight
+	}
+	slices.SortStableFunc(readings, func(a, b Reading) int { return cmp.Compare(b.Probability, a.Probability) })
+	return readings[:min(len(readings), maxReadingCount)]
+}
+
+func findLiteralReading(readings []Reading) Reading {
+	return slices.MaxFunc(readings, func(a, b Reading) int { return cmp.Compare(a.Likelihood, b.Likelihood) })
 }

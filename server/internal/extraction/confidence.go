@@ -1,0 +1,67 @@
+package extraction
+
+import (
+	"regexp"
+	"strings"
+	"unicode/utf8"
+
+	"dogear/server/internal/extraction/layout"
+	"dogear/server/internal/extraction/recognition"
+)
+
+const (
+	// minConfidence is the probability below which a word is flagged.
+	minConfidence      = 0.7
+	maxSuggestionCount = 3
+	// minSuggestionShare drops readings that are far less likely than the word as read.
+	minSuggestionShare = 0.002
+)
+
+// formulaPattern matches what the model cannot be trusted with, however sure it is.
+var formulaPattern = regexp.MustCompile(strings.Join([]string{
+	`[\p{Greek}\p{No}⁺⁻=^_≈≠≤≥⇋∈∑√∞∩∫]`,                 // Symbols, superscripts and subscripts.
+	`^\W*\d*(?:[A-Z][a-z]?[()]?)+\d[\w()]*[+-]?\W*$`,    // CO2, Ca2+, Ca(OH)2.
+	`^\W*(?:[A-Z][a-z]?\d?)+\+\W*$|^(?:OH|Cl|Br|F|e)-$`, // Na+, Cl-.
+}, "|"))
+
+// assessTextLayerWord trusts a text layer, except for a glyph that has no Unicode value.
+func assessTextLayerWord(word layout.ParagraphWord) Word {
+	if strings.ContainsRune(word.Text, utf8.RuneError) {
+		return Word{Text: word.Text, IsLowConfidence: true}
+	}
+	return Word{Text: word.Text, Confidence: 1}
+}
+
+// assessWord gives a recognised word its confidence and suggestions.
+func (p recognizedPage) assessWord(source layout.ParagraphWord) Word {
+	readings := p.collectReadings(source)
+	best := readings[0]
+	word := Word{
+		Text:            best.Text,
+		Confidence:      float32(best.Probability),
+		IsLowConfidence: best.Probability < minConfidence || formulaPattern.MatchString(best.Text),
+	}
+	if !word.IsLowConfidence {
+		return word
+	}
+	for _, reading := range readings[1:min(len(readings), maxSuggestionCount+1)] {
+		if reading.Probability >= minSuggestionShare*best.Probability {
+			word.Suggestions = append(word.Suggestions, reading.Text)
+		}
+	}
+	word.IsSuggestionLikelier = len(word.Suggestions) > 0 && p.decoder.IsLikelyCorrection(best, readings[1])
+	return word
+}
+
+// collectReadings returns the readings of a word, whose parts may be on several lines.
+func (p recognizedPage) collectReadings(word layout.ParagraphWord) []recognition.Reading {
+	getReadings := func(index layout.WordIndex) []recognition.Reading {
+		return p.lines[index.Line].words[index.Word].Readings
+	}
+	readings := getReadings(word.Sources[0])
+	for _, source := range word.Sources[1:] {
+		keepsHyphen := strings.HasPrefix(word.Text, readings[0].Text)
+		readings = p.decoder.JoinReadings(readings, getReadings(source), keepsHyphen)
+	}
+	return readings
+}

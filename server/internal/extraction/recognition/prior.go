@@ -1,0 +1,146 @@
+package recognition
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"dogear/server/internal/lexicon"
+)
+
+// A cost is a negative natural logarithm of a prior weight: a spelling that costs 2.3 more than
+// another needs ten times its likelihood to win. The costs are far smaller than true word
+// frequencies would give, because the model has already learned much of English spelling.
+const (
+	costPerLevel = 0.06 // Per lexicon level above the most common: 3.6 for the rarest words.
+	numberCost   = 1.0
+	// fragmentCost is for the beginning or the end of a word that a line break may have cut.
+	fragmentCost = 2.5
+	// shortWordCost is for one or two letters that are not a common word: an initial, a variable, a unit.
+	shortWordCost = 3.0
+	// Names and acronyms are missing from the lexicon far more often than lower-case words.
+	unknownNameCost = 5.0
+	unknownWordCost = 7.0
+	// mixedCaseCost is added for "GlS", and mixedDigitCost for "1o0".
+	mixedCaseCost  = 4.0
+	mixedDigitCost = 6.0
+	// compoundCost is for each joint in "well-known" or "and/or".
+	compoundCost = 0.5
+	// oddPunctuationCost is for punctuation that English does not put in that position.
+	oddPunctuationCost = 4.5
+	// misplacedStopCost is for a full stop before a lower-case word, which is usually a blurred
+	// comma unless the word is short enough to be an abbreviation.
+	misplacedStopCost     = 4.0
+	maxAbbreviationLength = len("etc.")
+)
+
+var (
+	// corePattern matches letters and digits, with the apostrophes between them.
+	corePattern       = regexp.MustCompile(`[\pL\d]+(?:'\pL+)?`)
+	leadingPattern    = regexp.MustCompile(`^(?:[(\["']{0,3}[$£¥#§±<>~@+-]?|—|\.\.\.)$`)
+	trailingPattern   = regexp.MustCompile(`^(?:[%°®™+]?["']{0,2}[)\]]{0,2}(?:\.\.\.|\.?[,;:]|[.?!])?["']{0,2}[)\]]?[.,;:]?—?|-)$`)
+	jointPattern      = regexp.MustCompile(`^(?:[-/&=+×]|[.,;:?!]?["')]?(?:—|--)["']?|\.\.\.|\.-|://)$`)
+	symbolWordPattern = regexp.MustCompile(`^(?:[-—•&=+×÷<>≈≠≤≥±→←⇋/|*§©%]|\.\.\.)$`)
+	scriptPattern     = regexp.MustCompile("[" + raisedCharacters + loweredCharacters + "]")
+	numberPattern     = regexp.MustCompile(`^\d+(?:st|nd|rd|th|s|'s)?$`)
+)
+
+// wordPosition is what the prior knows of a word's surroundings.
+type wordPosition struct {
+	isLineStart, isLineEnd bool
+	precedesLowerCase      bool
+}
+
+// computeCost returns how implausible text is as one word of a page.
+func (d Decoder) computeCost(text string, position wordPosition) float64 {
+	text = scriptPattern.ReplaceAllString(text, "")
+	cores := corePattern.FindAllStringIndex(text, -1)
+	if len(cores) == 0 {
+		return shortWordCost + chargeUnless(symbolWordPattern.MatchString(text), oddPunctuationCost)
+	}
+	leading, trailing := text[:cores[0][0]], text[cores[len(cores)-1][1]:]
+	cost := chargeUnless(leadingPattern.MatchString(leading), oddPunctuationCost) +
+		chargeUnless(trailingPattern.MatchString(trailing), oddPunctuationCost)
+	if position.precedesLowerCase && trailing == "." && len(cores) == 1 && len(text) > maxAbbreviationLength {
+		cost += misplacedStopCost
+	}
+	for index, bounds := range cores {
+		core := text[bounds[0]:bounds[1]]
+		cost += d.computeCoreCost(core, wordPosition{
+			isLineStart: position.isLineStart && bounds[0] == 0,
+			isLineEnd:   position.isLineEnd && index == len(cores)-1 && (trailing == "" || trailing == "-"),
+		})
+		if index > 0 {
+			previous := cores[index-1]
+			cost += computeJointCost(text[previous[0]:previous[1]], text[previous[1]:bounds[0]], core)
+		}
+	}
+	return cost
+}
+
+func computeJointCost(left, joint, right string) float64 {
+	switch {
+	case numberPattern.MatchString(left) && numberPattern.MatchString(right) && len(joint) == 1:
+		return -numberCost // "1,400.5" is one number.
+	case joint == "." && len(left) == 1 && len(right) == 1:
+		return -shortWordCost // "e.g." and "U.S." are one abbreviation.
+	case jointPattern.MatchString(joint):
+		return compoundCost
+	default:
+		return oddPunctuationCost
+	}
+}
+
+func (d Decoder) computeCoreCost(core string, position wordPosition) float64 {
+	switch {
+	case numberPattern.MatchString(core):
+		return numberCost
+	case strings.ContainsFunc(core, unicode.IsDigit):
+		return mixedDigitCost
+	case !hasRegularCase(core):
+		return d.computeSpellingCost(core, position) + mixedCaseCost
+	default:
+		return d.computeSpellingCost(core, position)
+	}
+}
+
+func (d Decoder) computeSpellingCost(core string, position wordPosition) float64 {
+	if d.Lexicon == nil {
+		return fragmentCost
+	}
+	cost := unknownWordCost
+	if startsWithUpper(core) {
+		cost = unknownNameCost
+	}
+	level, isKnown := d.Lexicon.GetLevel(core)
+	if isKnown {
+		cost = costPerLevel * float64(level-lexicon.LevelMostCommon)
+	}
+	if length := utf8.RuneCountInString(core); (length == 1 && !strings.Contains("aAI", core)) || (length == 2 && cost > 1) {
+		cost = shortWordCost
+	}
+	if (position.isLineEnd && d.Lexicon.HasPrefix(core)) || (position.isLineStart && !startsWithUpper(core) && d.Lexicon.HasSuffix(core)) {
+		cost = min(cost, fragmentCost)
+	}
+	return cost
+}
+
+// hasRegularCase reports whether core is in lower case, capitalised, or in upper case.
+func hasRegularCase(core string) bool {
+	core = strings.TrimSuffix(core, "'s")
+	_, firstSize := utf8.DecodeRuneInString(core)
+	return !strings.ContainsFunc(core[firstSize:], unicode.IsUpper) || !strings.ContainsFunc(core, unicode.IsLower)
+}
+
+func startsWithUpper(text string) bool {
+	first, _ := utf8.DecodeRuneInString(text)
+	return unicode.IsUpper(first)
+}
+
+func chargeUnless(isPlausible bool, cost float64) float64 {
+	if isPlausible {
+		return 0
+	}
+	return cost
+}

@@ -1,0 +1,101 @@
+package recognition
+
+import (
+	"image"
+	"slices"
+	"strings"
+)
+
+const (
+	plainCharacters   = "0123456789+-"
+	raisedCharacters  = "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻"
+	loweredCharacters = "₀₁₂₃₄₅₆₇₈₉"
+
+	// baselineRadius is the distance in pixels over which the baseline is measured.
+	baselineRadius = 160
+	// minBodyDensity is the share of the densest row's ink that the rows of the x-height reach.
+	minBodyDensity = 0.45
+	// A raised digit ends at least this far above the baseline, and a raised sign, which is
+	// smaller, this far, in x-heights.
+	minDigitRise = 0.4
+	minSignRise  = 0.75
+	// A lowered digit starts at least this far below the top of the x-height, and ends this far
+	// below the baseline. An old-style numeral descends too, but starts at the top.
+	minDigitDrop = 0.15
+)
+
+// rowRange is a run of strip rows; bottom is exclusive.
+type rowRange struct{ top, bottom int }
+
+// HasScripts reports whether text holds a superscript or a subscript.
+func HasScripts(text string) bool {
+	return strings.ContainsAny(text, raisedCharacters+loweredCharacters)
+}
+
+// markScripts changes raised and lowered digits and signs, which the model reads as plain ones,
+// into superscripts and subscripts, in both glyphs and lattice.
+func markScripts(lattice Lattice, glyphs []glyph, gaps []boundary, strip *image.Gray) {
+	for index, current := range glyphs {
+		plainIndex := strings.IndexRune(plainCharacters, current.character)
+		if plainIndex < 0 || len(glyphs) == 1 {
+			continue
+		}
+		center := int(current.getCenterX())
+		body := findBody(strip, center-baselineRadius, center+baselineRadius)
+		extent, hasInk := findInkExtent(strip, int(gaps[index].endX), int(gaps[index+1].startX), body)
+		if !hasInk {
+			continue
+		}
+		xHeight := float64(body.bottom - body.top)
+		rise, drop := float64(body.bottom-extent.bottom)/xHeight, float64(extent.top-body.top)/xHeight
+		isDigit := plainIndex < len([]rune(loweredCharacters))
+		followsCharacter := index > 0 && gaps[index].logOdds < certainSpaceLogOdds
+		switch {
+		case (isDigit && rise >= minDigitRise) || (followsCharacter && rise >= minSignRise):
+			glyphs[index] = lattice.replaceGlyph(current, []rune(raisedCharacters)[plainIndex])
+		case isDigit && followsCharacter && drop >= minDigitDrop && -rise >= minDigitDrop:
+			glyphs[index] = lattice.replaceGlyph(current, []rune(loweredCharacters)[plainIndex])
+		}
+	}
+}
+
+// replaceGlyph relabels a glyph's character in its own steps.
+func (l Lattice) replaceGlyph(current glyph, replacement rune) glyph {
+	for _, step := range l[current.firstStep : current.lastStep+1] {
+		for index := range step {
+			if step[index].Character == current.character {
+				step[index].Character = replacement
+			}
+		}
+	}
+	current.character = replacement
+	return current
+}
+
+// findBody returns the rows between the x-height and the baseline.
+func findBody(strip *image.Gray, startX, endX int) rowRange {
+	counts := countInkByRow(strip, startX, endX)
+	minCount := int(minBodyDensity * float64(slices.Max(counts)))
+	body := rowRange{top: slices.IndexFunc(counts, func(count int) bool { return count >= minCount })}
+	for y, count := range counts {
+		if count >= minCount {
+			body.bottom = y + 1
+		}
+	}
+	return body
+}
+
+// findInkExtent returns the rows of the marks that touch body, which excludes the adjacent lines.
+func findInkExtent(strip *image.Gray, startX, endX int, body rowRange) (rowRange, bool) {
+	counts := countInkByRow(strip, startX, endX)
+	extent := rowRange{top: body.bottom}
+	for y := max(0, body.top-(body.bottom-body.top)/3); y < body.bottom; y++ {
+		if counts[y] > 0 {
+			extent = rowRange{top: min(extent.top, y), bottom: y + 1}
+		}
+	}
+	for extent.bottom > 0 && extent.bottom < len(counts) && counts[extent.bottom] > 0 {
+		extent.bottom++
+	}
+	return extent, extent.bottom > 0
+}

@@ -1,0 +1,146 @@
+package recognition
+
+import (
+	"image"
+	"math"
+	"slices"
+	"strings"
+	"unicode"
+)
+
+const (
+	// The log odds of a space are a linear function of the model's log odds and of the width of the
+	// gap in the ink, in character pitches. The model alone under-predicts spaces.
+	spaceBias        = 2.0
+	spaceModelWeight = 1.7
+	spaceGapWeight   = 6.5
+	// Beyond these log odds a gap is decided without the lexicon.
+	certainSpaceLogOdds = 5.0
+	certainJointLogOdds = -4.0
+	// maxJoinedGapCount bounds the search on noise, where every gap is doubtful.
+	maxJoinedGapCount = 8
+
+	openingPunctuation = "(["
+	closingPunctuation = ",.;:!?)]"
+	quotationMarks     = `"'`
+)
+
+// boundary is a gap between two glyphs, or an end of the line, at which a word may start.
+type boundary struct {
+	glyphIndex int
+	step       int
+	logOdds    float64
+	// startX and endX bound the gap in strip pixels.
+	startX, endX float64
+}
+
+func getPosition(glyphs []glyph, start, end boundary) wordPosition {
+	isLineEnd := end.glyphIndex == len(glyphs)
+	return wordPosition{
+		isLineStart:       start.glyphIndex == 0,
+		isLineEnd:         isLineEnd,
+		precedesLowerCase: !isLineEnd && unicode.IsLower(glyphs[end.glyphIndex].character),
+	}
+}
+
+// chooseSpaces returns the gaps that give the best total of space odds and word priors, with both
+// ends of the line.
+func (d Decoder) chooseSpaces(glyphs []glyph, gaps []boundary) []boundary {
+	candidates := slices.DeleteFunc(gaps, func(gap boundary) bool { return gap.logOdds <= certainJointLogOdds })
+	// scores[i] and paths[i] are the best division of the line up to candidates[i].
+	scores := make([]float64, len(candidates))
+	paths := make([][]boundary, len(candidates))
+	paths[0] = candidates[:1]
+	for end := 1; end < len(candidates); end++ {
+		scores[end] = math.Inf(-1)
+		for start := end - 1; start >= max(0, end-maxJoinedGapCount); start-- {
+			text := spellGlyphs(glyphs[candidates[start].glyphIndex:candidates[end].glyphIndex])
+			cost := d.computeCost(normalizeSpelling(text), getPosition(glyphs, candidates[start], candidates[end]))
+			if score := scores[start] - cost + candidates[end].logOdds; score > scores[end] {
+				scores[end], paths[end] = score, append(slices.Clone(paths[start]), candidates[end])
+			}
+			if candidates[start].logOdds >= certainSpaceLogOdds {
+				break
+			}
+		}
+	}
+	return paths[len(paths)-1]
+}
+
+// measureGaps returns the boundary before each glyph, and the one after the last.
+func measureGaps(lattice Lattice, glyphs []glyph, strip *image.Gray) []boundary {
+	pitch := measurePitch(glyphs)
+	gaps := make([]boundary, len(glyphs)+1)
+	gaps[0] = boundary{logOdds: certainSpaceLogOdds, endX: max(0, glyphs[0].getCenterX()-pitch/2)}
+	gaps[len(glyphs)] = boundary{
+		glyphIndex: len(glyphs),
+		step:       len(lattice),
+		logOdds:    certainSpaceLogOdds,
+		startX:     glyphs[len(glyphs)-1].getCenterX() + pitch/2,
+	}
+	for index := 1; index < len(glyphs); index++ {
+		left, right := glyphs[index-1], glyphs[index]
+		startX, endX := findWidestGap(strip, int(left.getCenterX()), int(right.getCenterX()))
+		modelLogOdds := computeSpaceLogOdds(lattice[left.lastStep : right.firstStep+1])
+		gaps[index] = boundary{
+			glyphIndex: index,
+			step:       min(max(int(math.Round(float64(startX+endX)/2/StepWidth)), left.lastStep+1), right.firstStep),
+			logOdds:    spaceBias + spaceModelWeight*modelLogOdds + spaceGapWeight*float64(endX-startX)/pitch,
+			startX:     float64(startX),
+			endX:       float64(endX),
+		}
+	}
+	return gaps
+}
+
+func computeSpaceLogOdds(steps Lattice) float64 {
+	noSpaceProbability := 1.0
+	for _, step := range steps {
+		noSpaceProbability *= 1 - step.getProbability(space)
+	}
+	return math.Log((1 - noSpaceProbability) / max(noSpaceProbability, minCandidateProbability))
+}
+
+// applyPunctuationRules overrides the model where English typography decides. Old books print a
+// space before ";" and inside quotation marks, which a reader does not count as a word break.
+func applyPunctuationRules(glyphs []glyph, gaps []boundary) {
+	isSpace := func(index int) bool { return gaps[index].logOdds > 0 }
+	for index := 1; index < len(glyphs); index++ {
+		left, right := glyphs[index-1].character, glyphs[index].character
+		startsWord := !isSpace(index+1) && isAlphanumeric(glyphs[index+1].character)
+		switch {
+		case strings.ContainsRune(openingPunctuation, left):
+			gaps[index].logOdds = certainJointLogOdds
+		case strings.ContainsRune(closingPunctuation, right) && (right != '.' || !startsWord):
+			gaps[index].logOdds = certainJointLogOdds
+		case strings.ContainsRune(",;", left) && unicode.IsLetter(right):
+			gaps[index].logOdds = max(gaps[index].logOdds, 0)
+		case strings.ContainsRune(closingPunctuation+quotationMarks, left) && (unicode.IsLetter(right) || right == '"' || right == '('):
+			gaps[index].logOdds = max(gaps[index].logOdds, -2)
+		}
+	}
+	for index, current := range glyphs {
+		if strings.ContainsRune(quotationMarks, current.character) && isSpace(index) && isSpace(index+1) && len(glyphs) > 1 {
+			gaps[chooseQuotationSide(glyphs, index)].logOdds = certainJointLogOdds
+		}
+	}
+}
+
+// chooseQuotationSide returns the gap to close beside a free-standing quotation mark: the narrower one.
+func chooseQuotationSide(glyphs []glyph, index int) int {
+	if index == 0 {
+		return 1
+	}
+	if index == len(glyphs)-1 {
+		return index
+	}
+	followsPunctuation := strings.ContainsRune(closingPunctuation, glyphs[index-1].character)
+	if followsPunctuation && glyphs[index].firstStep-glyphs[index-1].lastStep < glyphs[index+1].firstStep-glyphs[index].lastStep {
+		return index
+	}
+	return index + 1
+}
+
+func isAlphanumeric(character rune) bool {
+	return unicode.IsLetter(character) || unicode.IsDigit(character)
+}

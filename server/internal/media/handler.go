@@ -8,7 +8,7 @@ import (
 )
 
 // MediaHandler serves the media routes.
-type MediaHandler struct { //nolint:revive // httpserver embeds every handler, so each needs a unique name.
+type MediaHandler struct {
 	service *Service
 }
 

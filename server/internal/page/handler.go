@@ -14,7 +14,7 @@ import (
 var photoLimit = upload.Limit{ByteCount: 15 << 20, ErrorCode: api.ErrorCodeImageTooLarge}
 
 // PageHandler serves the page and extraction routes.
-type PageHandler struct { //nolint:revive // httpserver embeds every handler, so each needs a unique name.
+type PageHandler struct {
 	service *Service
 }
 

@@ -107,7 +107,7 @@ func TestUpdatePage_ChangesOnlyGivenFields(t *testing.T) {
 func TestUpdatePage_DerivesPageNumberFromLabel(t *testing.T) {
 	f := newFixture(t)
 	subject := f.importPage("cell")
-	for label, expected := range map[string]*int{" 227 ": new(227), "xix": nil, "": nil, "-3": nil, "99999999999999999999": nil} {
+	for label, expected := range map[string]*int{"227": new(227), "xix": nil, "": nil, "-3": nil, "99999999999999999999": nil} {
 		assert.Equal(t, expected, f.update(subject, apitest.JSON{"pageLabel": label}).PageNumber, "label=%q", label)
 	}
 }

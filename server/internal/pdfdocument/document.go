@@ -131,7 +131,11 @@ func (d *Document) RenderPage(pageIndex, longEdge int) (*image.RGBA, error) {
 		return nil, fmt.Errorf("render PDF page: pageIndex=%d: %w", pageIndex, err)
 	}
 	defer response.Cleanup()
-	rendered := *response.Result.Image
+	sandboxImage, isRGBA := response.Result.RenderedImage.(*image.RGBA)
+	if !isRGBA {
+		return nil, fmt.Errorf("render PDF page: image type=%T, expected *image.RGBA", response.Result.RenderedImage)
+	}
+	rendered := *sandboxImage
 	rendered.Pix = slices.Clone(rendered.Pix) // The original pixels are sandbox memory, which Cleanup frees.
 	if response.Result.HasTransparency {
 		compositeOnWhite(&rendered)

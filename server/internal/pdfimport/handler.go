@@ -12,7 +12,7 @@ import (
 var pdfLimit = upload.Limit{ByteCount: 200 << 20, ErrorCode: api.ErrorCodePdfTooLarge}
 
 // PDFImportHandler serves the import routes.
-type PDFImportHandler struct { //nolint:revive // httpserver embeds every handler, so each needs a unique name.
+type PDFImportHandler struct {
 	service *Service
 }
 

@@ -4,7 +4,9 @@ import { coverColors, fonts } from '../../theme';
 
 interface BookCoverProps {
   title: string;
-  /** A local file; the cover is drawn from the title while there is none. */
+/** Chooses the colour, so that a renamed book keeps it. */
+bookId?: string;
+/** A local file; the cover is drawn from the title while there is none. */
   uri?: string | null;
   width?: number;
 }
@@ -13,8 +15,8 @@ const HEIGHT_TO_WIDTH = 1.39;
 /** Literata's mean glyph width, in ems, with a margin for capitals. */
 const GLYPH_WIDTH_EM = 0.6;
 
-const selectBackground = (title: string): string | undefined => {
-  const codeSum = [...title].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+const selectBackground = (seed: string): string | undefined => {
+  const codeSum = [...seed].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return coverColors.backgrounds[codeSum % coverColors.backgrounds.length];
 };
 
@@ -25,14 +27,14 @@ const fitFontSize = (title: string, lineWidth: number): number => {
   return Math.max(lineWidth / 8, Math.min(lineWidth / 4.2, fittedSize));
 };
 
-export const BookCover = ({ title, uri, width = 62 }: BookCoverProps) => {
+export const BookCover = ({ title, bookId = title, uri, width = 62 }: BookCoverProps) => {
   const fontSize = fitFontSize(title, width * 0.77);
   return (
     <View
       aria-hidden
       style={[
         styles.cover,
-        { width, height: width * HEIGHT_TO_WIDTH, backgroundColor: selectBackground(title) },
+        { width, height: width * HEIGHT_TO_WIDTH, backgroundColor: selectBackground(bookId) },
       ]}
     >
       <Text

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { createThemedStyles, radii, useTheme, type Palette } from '../../theme';
@@ -8,6 +9,9 @@ export type DrawingName = 'pages' | 'book' | 'cards';
 
 const WIDTH = 200;
 const HEIGHT = 196;
+/** Below this window height the drawing shrinks, which leaves room for the actions. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+const COMPACT_SCALE = 0.68;
 
 interface TextLinesProps {
   x: number;
@@ -30,7 +34,7 @@ const TextLines = ({ x, y, widths, highlightIndex, colors }: TextLinesProps) =>
     />
   ));
 
-const drawings: Record<DrawingName, (colors: Palette) => React.ReactElement> = {
+const drawings: Record<DrawingName, (colors: Palette) => ReactElement> = {
   pages: colors => (
     <>
       <Rect
@@ -108,13 +112,14 @@ interface DrawingProps {
 export const Drawing = ({ name, badgeIcon: BadgeIcon }: DrawingProps) => {
   const { colors } = useTheme();
   const styles = useStyles();
+const scale = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_SCALE : 1;
   return (
     <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         {drawings[name](colors)}
       </Svg>
-      <View style={styles.badge}>
-        <BadgeIcon size={26} color={colors.iconOnPrimary} />
+      <View style={[styles.badge, { width: 56 * scale, height: 56 * scale }]}>
+        <BadgeIcon size={26 * scale} color={colors.iconOnPrimary} />
       </View>
     </View>
   );
@@ -125,8 +130,7 @@ const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     right: 2,
     bottom: 6,
-    width: 56,
-    height: 56,
+    
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -45,7 +45,7 @@ export const ModalLayer = ({
   const { hasLock, release } = usePresentationLock(isVisible);
   const [childLock] = useState(createPresentationLock);
 
-  // The parent usually clears its data on close; the exit animation shows the last content.
+  // The parent usually clears its data on close; the exit animation shows the last content, inert.
   const lastVisibleChildren = useRef(children);
   useEffect(() => {
     if (isVisible) {
@@ -53,14 +53,26 @@ export const ModalLayer = ({
     }
   });
 
+  // `onModalHide` never fires for a modal that was withdrawn before it was first rendered.
+  const isPresented = useRef(false);
+  useEffect(() => {
+    if (hasLock && !isVisible && !isPresented.current) {
+      release();
+    }
+  });
+
+  // Dismissing the keyboard first keeps a stray tap from discarding typed text.
+  const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
   if (!hasLock) {
     return null;
   }
   return (
     <Modal
       isVisible={isVisible}
-      onBackButtonPress={onClose}
-      onModalHide={() => {
+      onBackButtonPress={handleBackdropPress}
+      onModalWillShow={() => { isPresented.current = true; }}
+onModalHide={() => { isPresented.current = false;
         release();
         onHidden?.();
       }}
@@ -78,7 +90,7 @@ export const ModalLayer = ({
       style={styles.modal}
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView style={styles.fill} pointerEvents={isVisible ? 'auto' : 'none'}>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
@@ -12,7 +13,7 @@ import { sizes, spacing, useTheme } from '../../theme';
 export interface MoveAction {
   name: 'moveUp' | 'moveDown';
   label: string;
-  icon: typeof ArrowUp;
+  icon: LucideIcon;
 
   onPress: () => void;
 }
@@ -77,7 +78,7 @@ export const ReorderableList = <Item,>({
           onReorder(data.map(getId));
         }
       }}
-      ListHeaderComponent={header}
+      keyboardShouldPersistTaps="handled" ListHeaderComponent={header}
       containerStyle={styles.list}
       style={styles.list}
       contentContainerStyle={styles.content}

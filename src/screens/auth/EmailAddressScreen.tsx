@@ -17,7 +17,7 @@ export const EmailAddressScreen = ({ navigation }: SignedOutScreenProps<'EmailAd
   const codeRequest = useMutation({
     mutationFn: (address: string) => session.requestEmailCode(address),
   });
-  const email = typedEmail.trim();
+  const email = typedEmail.trim().toLowerCase();
 
   const requestCode = () => {
     if (email !== '' && !codeRequest.isPending) {

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -68,7 +69,7 @@ export const EmailCodeScreen = ({ route }: SignedOutScreenProps<'EmailCode'>) =>
           maxLength: undefined,
           onChangeText: text => {
             const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
-            if (digits !== code) {
+            if (digits !== code && !signIn.isPending) { signIn.reset();
               inputRef.current?.setValue(digits);
             }
           },
@@ -81,18 +82,7 @@ export const EmailCodeScreen = ({ route }: SignedOutScreenProps<'EmailCode'>) =>
       />
       {failure && <Notice tone="error" message={getErrorMessage(failure)} />}
       {resend.isSuccess && !failure && <Notice tone="success" message={t('auth.codeResent')} />}
-      <Button
-        variant="plain"
-        size="compact"
-        label={
-          remainingSeconds > 0
-            ? t('auth.resendCountdown', { seconds: remainingSeconds })
-            : t('auth.resendCode')
-        }
-        disabled={remainingSeconds > 0}
-        isLoading={resend.isPending}
-        onPress={() => resend.mutate()}
-      />
+      {remainingSeconds > 0 ? (<AppText variant="label" color="textSecondary" align="center" style={styles.countdown}>{t('auth.resendCountdown', { seconds: remainingSeconds })}</AppText>) : (<Button variant="plain" size="compact" label={t('auth.resendCode')} isLoading={resend.isPending} onPress={() => resend.mutate()} />)}
     </SignInStep>
   );
 };
@@ -106,5 +96,6 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
-  digit: { fontFamily: fonts.bold, fontSize: 24, color: colors.text },
+  countdown: { paddingVertical: 13 },
+digit: { fontFamily: fonts.bold, fontSize: 24, color: colors.text },
 }));

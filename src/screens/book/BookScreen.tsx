@@ -94,14 +94,13 @@ export const BookScreen = ({ navigation, route }: SignedInScreenProps<'Book'>) =
           variant="secondary"
           icon={Plus}
           label={t('book.addChapter')}
-          onPress={() => setOpenModal('addChapter')}
-          style={styles.button}
+          onPress={() => setOpenModal('addChapter')} style={styles.addButton}
         />
         <Button
           icon={ScanText}
           label={t('common.import')}
           onPress={() => navigation.navigate('Import', { bookId })}
-          style={styles.button}
+          style={styles.importButton}
         />
       </ActionBar>
       <BookMenu outline={outline} isVisible={openModal === 'menu'} onClose={closeModal} />
@@ -116,5 +115,5 @@ export const BookScreen = ({ navigation, route }: SignedInScreenProps<'Book'>) =
 
 const styles = StyleSheet.create({
   listHeader: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  button: { flexGrow: 1, flexShrink: 1 },
+  addButton: { flexShrink: 1 }, importButton: { flexGrow: 1 },
 });

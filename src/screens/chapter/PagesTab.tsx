@@ -74,7 +74,7 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
         numColumns={columnCount}
         initialNumToRender={4}
         keyExtractor={page => page.id}
-        ListHeaderComponent={header}
+        keyboardShouldPersistTaps="handled" ListHeaderComponent={header}
         contentContainerStyle={styles.grid}
         renderItem={({ item: page }) => (
           <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>

@@ -25,7 +25,7 @@ export const BookSummary = ({
 
   return (
     <View style={styles.summary}>
-      <BookCover title={book.title} uri={coverUri} width={isLarge ? 84 : 62} />
+      <BookCover title={book.title} bookId={book.id} uri={coverUri} width={isLarge ? 84 : 62} />
       <View style={styles.texts}>
         <View style={styles.titles}>
           <AppText

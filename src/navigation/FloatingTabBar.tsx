@@ -33,42 +33,53 @@ export const FloatingTabBar = ({ state, navigation }: BottomTabBarProps) => {
   const bottom = useTabBarInset() - BAR_HEIGHT;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const Icon = tabIcons[name];
-        const isSelected = index === state.index;
-        const selectTab = () => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(name);
-        };
+    <>
+      <View style={[styles.underlay, { height: bottom + BAR_HEIGHT / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParamList;
+          const Icon = tabIcons[name];
+          const isSelected = index === state.index;
+          const selectTab = () => {
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            navigation.navigate(name);
+          };
 
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <View style={[styles.icon, isSelected && styles.selectedIcon]}>
-              <Icon size={21} color={isSelected ? colors.iconOnPrimary : colors.textSecondary} />
-            </View>
-            <AppText
-              variant="badge"
-              color={isSelected ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={selectTab}
+              style={styles.tab}
             >
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <View style={[styles.icon, isSelected && styles.selectedIcon]}>
+                <Icon size={21} color={isSelected ? colors.iconOnPrimary : colors.textSecondary} />
+              </View>
+              <AppText
+                variant="badge"
+                color={isSelected ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
+  // Hides the content that scrolls under the bar from the home indicator's area.
+  underlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: 'absolute',
     left: spacing.lg,

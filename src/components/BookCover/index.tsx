@@ -4,9 +4,9 @@ import { coverColors, fonts } from '../../theme';
 
 interface BookCoverProps {
   title: string;
-/** Chooses the colour, so that a renamed book keeps it. */
-bookId?: string;
-/** A local file; the cover is drawn from the title while there is none. */
+  /** Chooses the colour, so that a renamed book keeps it. */
+  bookId?: string;
+  /** A local file; the cover is drawn from the title while there is none. */
   uri?: string | null;
   width?: number;
 }

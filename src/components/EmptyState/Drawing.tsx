@@ -112,7 +112,7 @@ interface DrawingProps {
 export const Drawing = ({ name, badgeIcon: BadgeIcon }: DrawingProps) => {
   const { colors } = useTheme();
   const styles = useStyles();
-const scale = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_SCALE : 1;
+  const scale = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_SCALE : 1;
   return (
     <View aria-hidden>
       <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
@@ -130,7 +130,7 @@ const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     right: 2,
     bottom: 6,
-    
+
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

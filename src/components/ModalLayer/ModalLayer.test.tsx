@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { ModalLayer } from '.';
 
@@ -21,9 +21,17 @@ it('presents a modal only after its sibling has closed', async () => {
 });
 
 it('presents a modal after an open sibling was unmounted', async () => {
-  render(<SiblingModals key="before" visibleName="first" />);
+  render(
+    <View>
+      <SiblingModals key="before" visibleName="first" />
+    </View>,
+  );
 
-  screen.rerender(<SiblingModals key="after" visibleName="second" />);
+  screen.rerender(
+    <View>
+      <SiblingModals key="after" visibleName="second" />
+    </View>,
+  );
 
   expect(await screen.findByText('second')).toBeOnTheScreen();
 });

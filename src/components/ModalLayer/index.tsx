@@ -71,8 +71,11 @@ export const ModalLayer = ({
     <Modal
       isVisible={isVisible}
       onBackButtonPress={handleBackdropPress}
-      onModalWillShow={() => { isPresented.current = true; }}
-onModalHide={() => { isPresented.current = false;
+      onModalWillShow={() => {
+        isPresented.current = true;
+      }}
+      onModalHide={() => {
+        isPresented.current = false;
         release();
         onHidden?.();
       }}

@@ -78,7 +78,8 @@ export const ReorderableList = <Item,>({
           onReorder(data.map(getId));
         }
       }}
-      keyboardShouldPersistTaps="handled" ListHeaderComponent={header}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
       containerStyle={styles.list}
       style={styles.list}
       contentContainerStyle={styles.content}

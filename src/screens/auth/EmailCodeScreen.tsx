@@ -69,7 +69,8 @@ export const EmailCodeScreen = ({ route }: SignedOutScreenProps<'EmailCode'>) =>
           maxLength: undefined,
           onChangeText: text => {
             const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
-            if (digits !== code && !signIn.isPending) { signIn.reset();
+            if (digits !== code && !signIn.isPending) {
+              signIn.reset();
               inputRef.current?.setValue(digits);
             }
           },
@@ -82,7 +83,19 @@ export const EmailCodeScreen = ({ route }: SignedOutScreenProps<'EmailCode'>) =>
       />
       {failure && <Notice tone="error" message={getErrorMessage(failure)} />}
       {resend.isSuccess && !failure && <Notice tone="success" message={t('auth.codeResent')} />}
-      {remainingSeconds > 0 ? (<AppText variant="label" color="textSecondary" align="center" style={styles.countdown}>{t('auth.resendCountdown', { seconds: remainingSeconds })}</AppText>) : (<Button variant="plain" size="compact" label={t('auth.resendCode')} isLoading={resend.isPending} onPress={() => resend.mutate()} />)}
+      {remainingSeconds > 0 ? (
+        <AppText variant="label" color="textSecondary" align="center" style={styles.countdown}>
+          {t('auth.resendCountdown', { seconds: remainingSeconds })}
+        </AppText>
+      ) : (
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('auth.resendCode')}
+          isLoading={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
+      )}
     </SignInStep>
   );
 };
@@ -97,5 +110,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   countdown: { paddingVertical: 13 },
-digit: { fontFamily: fonts.bold, fontSize: 24, color: colors.text },
+  digit: { fontFamily: fonts.bold, fontSize: 24, color: colors.text },
 }));

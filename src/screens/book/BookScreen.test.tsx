@@ -66,7 +66,9 @@ it('moves a chapter from its menu', async () => {
 it('moves a chapter with a screen reader action', async () => {
   await openBook(['Cells', 'Tissues', 'Organs']);
 
-  fireEvent(screen.getByLabelText('Reorder Organs'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+  fireEvent(screen.getByLabelText('Reorder Organs'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
 
   await waitFor(() => expect(getChapterTitles()).toEqual(['Cells', 'Organs', 'Tissues']));
 });

@@ -94,7 +94,8 @@ export const BookScreen = ({ navigation, route }: SignedInScreenProps<'Book'>) =
           variant="secondary"
           icon={Plus}
           label={t('book.addChapter')}
-          onPress={() => setOpenModal('addChapter')} style={styles.addButton}
+          onPress={() => setOpenModal('addChapter')}
+          style={styles.addButton}
         />
         <Button
           icon={ScanText}
@@ -115,5 +116,6 @@ export const BookScreen = ({ navigation, route }: SignedInScreenProps<'Book'>) =
 
 const styles = StyleSheet.create({
   listHeader: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  addButton: { flexShrink: 1 }, importButton: { flexGrow: 1 },
+  addButton: { flexShrink: 1 },
+  importButton: { flexGrow: 1 },
 });

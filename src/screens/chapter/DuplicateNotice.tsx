@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { findDuplicatePages } from '../../domain/pages/duplicatePages';
@@ -31,6 +32,7 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
   const { keptKeys, keepPair } = useKeptDuplicates(chapterId);
   const [comparedKey, setComparedKey] = useState<string>();
   const [pageToDelete, setPageToDelete] = useState<ChapterPage | null>(null);
+  const [isRemovingAll, setIsRemovingAll] = useState(false);
 
   const pairs = findDuplicatePages(pages).filter(({ key }) => keptKeys && !keptKeys.includes(key));
   const [pair] = pairs;
@@ -43,13 +45,19 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
 
   const closeSheet = () => setComparedKey(undefined);
 
-  const removePage = (page: ChapterPage) => {
+  const confirmRemoval = (page: ChapterPage) => {
     closeSheet();
-    if (page.wasApproved) {
-      setPageToDelete(page);
-    } else {
-      services.pages.deletePage(page.id);
-    }
+    setPageToDelete(page);
+  };
+
+  const confirmBulkRemoval = () => {
+    closeSheet();
+    setIsRemovingAll(true);
+  };
+
+  const removeUncheckedCopies = () => {
+    setIsRemovingAll(false);
+    uncheckedCopies.forEach(copy => services.pages.deletePage(copy.id));
   };
 
   return (
@@ -83,7 +91,7 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
                 accessibilityLabel={t(
                   index === 0 ? 'chapter.removeFirstCopy' : 'chapter.removeSecondCopy',
                 )}
-                onPress={() => removePage(page)}
+                onPress={() => confirmRemoval(page)}
               />
             </View>
           ))}
@@ -91,7 +99,7 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
         {uncheckedCopies.length > 1 && (
           <Button
             label={t('chapter.removeAllCopies', { count: uncheckedCopies.length })}
-            onPress={() => uncheckedCopies.forEach(removePage)}
+            onPress={confirmBulkRemoval}
           />
         )}
         {pair && (
@@ -102,6 +110,16 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
           />
         )}
       </BottomSheet>
+      <ConfirmDialog
+        isVisible={isRemovingAll}
+        onClose={() => setIsRemovingAll(false)}
+        isDestructive
+        icon={Trash2}
+        title={t('chapter.removeAllTitle', { count: uncheckedCopies.length })}
+        message={t('chapter.removeAllMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={removeUncheckedCopies}
+      />
       <DeletePageDialog page={pageToDelete} onClose={() => setPageToDelete(null)} />
     </>
   );

@@ -13,6 +13,7 @@ import { getPageLabels } from '../../domain/pages/pageLabels';
 import { useBookVocabulary } from '../../hooks/useBookVocabulary';
 import { useChapterOutline } from '../../hooks/useOutline';
 import { useUploads } from '../../hooks/useUploads';
+import type { ChapterPage } from '../../store/chapterPages';
 import { spacing } from '../../theme';
 import { ChapterProgressCard } from './ChapterProgressCard';
 import { DuplicateNotice } from './DuplicateNotice';
@@ -24,6 +25,12 @@ import { PdfUploadCard } from './PdfUploadCard';
 /** Fits the longest status on one line, with the gap to the next tile. */
 const MIN_COLUMN_WIDTH = 116;
 const GRID_PADDING = spacing.lg - 5;
+
+/** Changing `FlatList.numColumns` needs a remount, which would close the header's sheets on rotation. */
+const splitIntoRows = (pages: ChapterPage[], columnCount: number): ChapterPage[][] =>
+  Array.from({ length: Math.ceil(pages.length / columnCount) }, (_, rowIndex) =>
+    pages.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
 
 export const PagesTab = ({ chapterId }: { chapterId: string }) => {
   const { t } = useTranslation();
@@ -55,6 +62,18 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
     );
   }
 
+  const renderTile = (page: ChapterPage) => (
+    <View key={page.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+      <PageTile
+        page={page}
+        fileName={labels.get(page.id)?.fileName}
+        vocabulary={vocabulary}
+        onOpen={() => openPage(page.id)}
+        onOpenMenu={() => setMenuPageId(page.id)}
+      />
+    </View>
+  );
+
   const header = (
     <View style={styles.header}>
       {pages.length > 0 && <ChapterProgressCard chapterId={chapterId} pages={pages} />}
@@ -69,24 +88,13 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
   return (
     <>
       <FlatList
-        key={columnCount}
-        data={pages}
-        numColumns={columnCount}
+        data={splitIntoRows(pages, columnCount)}
         initialNumToRender={4}
-        keyExtractor={page => page.id}
-        keyboardShouldPersistTaps="handled" ListHeaderComponent={header}
+        keyExtractor={(_row, rowIndex) => String(rowIndex)}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={header}
         contentContainerStyle={styles.grid}
-        renderItem={({ item: page }) => (
-          <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-            <PageTile
-              page={page}
-              fileName={labels.get(page.id)?.fileName}
-              vocabulary={vocabulary}
-              onOpen={() => openPage(page.id)}
-              onOpenMenu={() => setMenuPageId(page.id)}
-            />
-          </View>
-        )}
+        renderItem={({ item: row }) => <View style={styles.row}>{row.map(renderTile)}</View>}
       />
       <ActionBar>
         {firstPageToCheck ? (
@@ -123,6 +131,7 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: GRID_PADDING, paddingBottom: spacing.sm },
   header: { gap: spacing.sm, paddingHorizontal: 5, paddingTop: spacing.xs, paddingBottom: 14 },
+  row: { flexDirection: 'row' },
   cell: { paddingHorizontal: 5, paddingBottom: spacing.lg },
   mainButton: { flex: 1 },
 });

@@ -34,7 +34,10 @@ export const BookMenu = ({ outline: { book, chapters, pages }, ...menuProps }: B
         message:
           chapters.length === 0
             ? t('library.deleteEmptyBook')
-            : t(pages.length === 0 ? 'library.deleteBookChapters' : 'library.deleteBookContents', contents),
+            : t(
+                pages.length === 0 ? 'library.deleteBookChapters' : 'library.deleteBookContents',
+                contents,
+              ),
         onConfirm: () => library.deleteBook(book.id),
       }}
     />

@@ -31,7 +31,10 @@ it('offers Retry, not an empty library, when the first sync fails', async () => 
 });
 
 it('lists a book with its chapter and page counts', async () => {
-  const chapter = server.addChapter('Cells', server.addBook('Biology', { author: 'Open Press' }).id);
+  const chapter = server.addChapter(
+    'Cells',
+    server.addBook('Biology', { author: 'Open Press' }).id,
+  );
   server.addPage(chapter.id, { text: 'One' }, { status: 'approved' });
   server.addPage(chapter.id, { text: 'Two' });
 
@@ -42,7 +45,7 @@ it('lists a book with its chapter and page counts', async () => {
 });
 
 it('offers to continue checking the chapter that was worked on last', async () => {
-  const reading = { text: 'A ce11 wall', lowConfidenceWords: ['ce11'] };
+  const reading = { text: 'A ce11 wall', lowConfidenceWords: { ce11: [] } };
   server.addPage(server.addChapter('Latest').id, reading, { updatedAt: '2026-02-01T00:00:00Z' });
   server.addPage(server.addChapter('Earlier').id, reading, { updatedAt: '2026-01-01T00:00:00Z' });
 
@@ -50,6 +53,17 @@ it('offers to continue checking the chapter that was worked on last', async () =
 
   expect(screen.getByText('1 page to check')).toBeOnTheScreen();
   expect(screen.getByText('Latest · 1 word')).toBeOnTheScreen();
+});
+
+it('opens the first page that needs checking on Continue', async () => {
+  const chapter = server.addChapter();
+  server.addPage(chapter.id, { text: 'One', pageLabel: '83' }, { status: 'approved' });
+  server.addPage(chapter.id, { text: 'Two', pageLabel: '84' });
+  await renderApp(server);
+
+  await pressButton('Continue checking');
+
+  await waitFor(() => expect(screen.getByText('Page 84')).toBeOnTheScreen());
 });
 
 it('deletes a book after a confirmation that counts its contents', async () => {
@@ -73,7 +87,11 @@ describe('Add book', () => {
 
     await pressButton('Save');
 
-    await waitFor(() => expect(server.records.list('books')).toMatchObject([{ isbn: ISBN, title: 'Cell Biology', author: 'Open Press' }]));
+    await waitFor(() =>
+      expect(server.records.list('books')).toMatchObject([
+        { isbn: ISBN, title: 'Cell Biology', author: 'Open Press' },
+      ]),
+    );
   });
 
   it('keeps a typed title when the catalogue has another', async () => {

@@ -31,6 +31,15 @@ it('finds stored text offline after a restart', async () => {
   expect(screen.getByText('p. 84')).toBeOnTheScreen();
 });
 
+it('opens the page with the match selected', async () => {
+  await renderApp(server);
+  await searchFor('ca2+');
+
+  await pressButton(/A pump moves/);
+
+  expect(await screen.findByText('Correct “Ca²⁺”')).toBeOnTheScreen();
+});
+
 it('says when nothing matches', async () => {
   await renderApp(server);
 

@@ -48,7 +48,9 @@ it('names a refused change and sends it again on Retry', async () => {
 
   await pressButton('Retry');
 
-  await waitFor(() => expect(server.records.list('books')).toMatchObject([{ title: 'Statistics' }]));
+  await waitFor(() =>
+    expect(server.records.list('books')).toMatchObject([{ title: 'Statistics' }]),
+  );
 });
 
 it('discards a refused change after a confirmation', async () => {

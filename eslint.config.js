@@ -79,7 +79,7 @@ module.exports = [
     },
   },
   {
-    files: ['dev/**', 'test/e2e/**'],
+    files: ['dev/**', 'benchmarks/**', 'test/e2e/**'],
     rules: { 'no-console': 'off' },
   },
   {

@@ -19,7 +19,7 @@ export const Marks = memo(({ image, boxes, isOutlined }: MarksProps) => {
   return boxes.map((box, index) => {
     const { centre, angleRadians, ...size } = getCanvasRectangle(box, image);
     const width = size.width + 3 * MARK_PADDING * size.height;
-    const height = size.height + MARK_PADDING * size.height;
+    const height = size.height + 2 * MARK_PADDING * size.height;
     const geometry = {
       left: centre.x - width / 2,
       top: centre.y - height / 2,
@@ -70,6 +70,7 @@ const useStyles = createThemedStyles(colors => ({
   mark: {
     position: 'absolute',
     backgroundColor: colors.imageHighlight,
+    mixBlendMode: 'multiply',
     outlineColor: colors.imageOutline,
     outlineStyle: 'solid',
   },

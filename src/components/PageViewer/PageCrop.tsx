@@ -13,7 +13,7 @@ import {
 import { centreBounds } from './viewport';
 
 /** The height of the enlarged word, in points. */
-const ENLARGED_LINE_HEIGHT = 34;
+const ENLARGED_LINE_HEIGHT = 26;
 
 interface PageCropProps {
   image: PageImage;
@@ -50,6 +50,7 @@ export const PageCrop = ({ image, box, accessibilityLabel, style }: PageCropProp
           <Marks image={image} boxes={[box]} isOutlined />
         </View>
       )}
+      <View style={styles.border} />
     </View>
   );
 };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { createThemedStyles, radii } from '../../theme';
 import type { Size } from './pageGeometry';
@@ -18,6 +18,14 @@ export const useFrameSize = () => {
 
 export const useFrameStyles = createThemedStyles(colors => ({
   frame: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surfaceSubtle },
+  // Drawn over the image, so that a white page has an edge on the light theme.
+  border: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    pointerEvents: 'none',
+  },
   canvas: {
     position: 'absolute',
     left: 0,

@@ -1,4 +1,13 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -15,14 +24,24 @@ import {
   type Size,
 } from './pageGeometry';
 import { useZoomGestures } from './useZoomGestures';
-import { anchorViewport, fitBoundsWidth, revealBounds, type Viewport } from './viewport';
+import {
+  fitBoundsWidth,
+  followBounds,
+  resizeViewport,
+  revealBounds,
+  type Viewport,
+} from './viewport';
 
 export { PageCrop } from './PageCrop';
 export type { PageImage };
 
 const NO_BOXES: readonly Quadrilateral[] = [];
 const WHOLE_IMAGE: readonly Quadrilateral[] = [[0, 0, 1, 0, 1, 1, 0, 1]];
-const ORIGIN = { x: 0, y: 0 };
+
+export interface PageViewerHandle {
+  /** Pans to `box` without zooming, to keep up with text that is being scrolled. */
+  followBox: (box: Quadrilateral) => void;
+}
 
 export interface PageViewerProps {
   /** Memoise it, and each list of boxes. */
@@ -37,6 +56,7 @@ export interface PageViewerProps {
   /** The boxes of all the page's words; the viewer opens on them and leaves the margins out. */
   textBoxes?: readonly Quadrilateral[];
   onPressPoint?: (point: Point) => void;
+  ref?: Ref<PageViewerHandle>;
   style?: StyleProp<ViewStyle>;
   /** Controls drawn over the image. */
   children?: ReactNode;
@@ -66,6 +86,7 @@ const ZoomableCanvas = ({
   revealedBoxes = NO_BOXES,
   textBoxes = NO_BOXES,
   onPressPoint,
+  ref,
 }: PageViewerProps & { frame: Size }) => {
   const styles = useFrameStyles();
   const canvas = useMemo(() => getCanvasSize(image), [image]);
@@ -93,13 +114,20 @@ const ZoomableCanvas = ({
   const previousFrame = useRef(frame);
   useEffect(() => {
     const isResized = previousFrame.current !== frame;
-    previousFrame.current = frame;
     if (isResized || revealedBoxes.length > 0) {
-      const current = getViewport();
-      const clamped = anchorViewport(ORIGIN, current, current.scale, canvas, frame);
-      setViewport(revealBoxes(clamped, revealedBoxes, image, frame), !isResized);
+      const resized = resizeViewport(getViewport(), canvas, previousFrame.current, frame);
+      setViewport(
+        revealBoxes(isResized ? resized : getViewport(), revealedBoxes, image, frame),
+        !isResized,
+      );
     }
+    previousFrame.current = frame;
   }, [canvas, frame, getViewport, image, revealedBoxes, setViewport]);
+
+  useImperativeHandle(ref, () => ({
+    followBox: box =>
+      setViewport(followBounds(getViewport(), getCanvasBounds([box], image), canvas, frame), true),
+  }));
 
   return (
     <GestureDetector gesture={gesture}>
@@ -128,6 +156,7 @@ export const PageViewer = ({ style, children, ...canvasProps }: PageViewerProps)
   return (
     <View testID="page-viewer" style={[styles.frame, style]} onLayout={onLayout}>
       {frame && <ZoomableCanvas key={`${uri} ${rotation}`} frame={frame} {...canvasProps} />}
+      <View style={styles.border} />
       {children}
     </View>
   );

@@ -1,4 +1,10 @@
-import { anchorViewport, locateOnCanvas, revealBounds } from './viewport';
+import {
+  anchorViewport,
+  followBounds,
+  locateOnCanvas,
+  resizeViewport,
+  revealBounds,
+} from './viewport';
 
 const canvas = { width: 750, height: 1000 };
 const frame = { width: 375, height: 200 };
@@ -35,5 +41,16 @@ test('revealing a word below the frame centres it vertically', () => {
 });
 
 test('revealing small print zooms in', () => {
-  expect(revealBounds(top, buildBounds(100, 100), 10, canvas, frame).scale).toBe(1.9);
+  expect(revealBounds(top, buildBounds(100, 100), 10, canvas, frame).scale).toBe(1.3);
+});
+
+test('following small print centres it without zooming', () => {
+  const viewport = followBounds(top, buildBounds(100, 285), canvas, frame);
+  expect(viewport).toEqual({ x: 0, y: -50, scale: 0.5 });
+});
+
+test('a frame of half the width shows the same part of the page', () => {
+  const zoomed = { x: -100, y: -200, scale: 1 };
+  const viewport = resizeViewport(zoomed, canvas, frame, { width: 187.5, height: 200 });
+  expect(viewport).toEqual({ x: -50, y: -100, scale: 0.5 });
 });

@@ -3,9 +3,9 @@ import type { Size } from './pageGeometry';
 
 /** Four screen points for each pixel of the photo. */
 const MAX_SCALE = 8;
-/** Below this line height, in points, revealing a word also zooms in. */
-const MIN_READABLE_LINE_HEIGHT = 13;
-const COMFORTABLE_LINE_HEIGHT = 19;
+/** Below this height of a word's box, in points, revealing a word also zooms in. */
+const MIN_READABLE_LINE_HEIGHT = 8;
+const COMFORTABLE_LINE_HEIGHT = 13;
 const FRAME_MARGIN = 12;
 
 /** A canvas point `p` appears in the frame at `p * scale + (x, y)`. */
@@ -107,4 +107,27 @@ export const revealBounds = (
       ? current.y
       : centred.y,
   };
+};
+
+/** Centres `bounds` vertically at the current scale, and pans sideways only to another column. */
+export const followBounds = (
+  current: Viewport,
+  bounds: Bounds,
+  canvas: Size,
+  frame: Size,
+): Viewport => ({
+  ...revealBounds(current, bounds, Infinity, canvas, frame),
+  y: centreBounds(bounds, current.scale, canvas, frame).y,
+});
+
+/** Keeps the same width of the page in view when the frame changes size. */
+export const resizeViewport = (
+  current: Viewport,
+  canvas: Size,
+  previousFrame: Size,
+  frame: Size,
+): Viewport => {
+  const topLeft = { x: 0, y: 0 };
+  const scale = (current.scale * frame.width) / previousFrame.width;
+  return anchorViewport(locateOnCanvas(topLeft, current), topLeft, scale, canvas, frame);
 };

@@ -1,6 +1,6 @@
-import { buildExtraction } from '../../../test/fixtures/buildExtraction';
+import { buildBox, buildExtraction } from '../../../test/fixtures/buildExtraction';
 import { alignWords } from './alignWords';
-import { findRangeBoxes, findWordAtPoint } from './wordBoxes';
+import { findRangeBoxes, findWordAtPoint, mergeLineBoxes } from './wordBoxes';
 
 const extraction = buildExtraction('the ce11 wall');
 const editedText = 'Note: the cell wall';
@@ -20,4 +20,13 @@ test('finds the boxes of a range of edited text', () => {
     ...extraction.words[1].boxes,
     ...extraction.words[2].boxes,
   ]);
+});
+
+test('merges the boxes of one line and keeps the next line apart', () => {
+  const boxes = [
+    buildBox(0.5, 0, 0.125, 0.1),
+    buildBox(0.75, 0, 0.25, 0.1),
+    buildBox(0, 0.2, 0.1, 0.1),
+  ];
+  expect(mergeLineBoxes(boxes)).toEqual([buildBox(0.5, 0, 0.5, 0.1), boxes[2]]);
 });

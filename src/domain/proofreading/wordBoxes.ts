@@ -77,3 +77,25 @@ export const findWordAtPoint = (
     ? nearest.word
     : null;
 };
+
+/** Merges each run of boxes that continues one line of print into a single box. */
+export const mergeLineBoxes = (boxes: readonly Quadrilateral[]): Quadrilateral[] => {
+  const lines: Quadrilateral[] = [];
+  for (const box of boxes) {
+    const line = lines.at(-1);
+    const previous = line && getBounds(listCorners(line));
+    const { left, top, bottom } = getBounds(listCorners(box));
+    if (
+      line &&
+      previous &&
+      left > previous.left &&
+      top < previous.bottom &&
+      bottom > previous.top
+    ) {
+      lines[lines.length - 1] = [...line.slice(0, 2), ...box.slice(2, 6), ...line.slice(6)];
+    } else {
+      lines.push(box);
+    }
+  }
+  return lines;
+};

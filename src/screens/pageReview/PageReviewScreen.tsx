@@ -37,7 +37,7 @@ export const PageReviewScreen = ({ route, navigation }: SignedInScreenProps<'Pag
     navigation.setParams({ pageId: id, matchStart: undefined, matchEnd: undefined });
   };
 
-  const { approvePages, approvedCount, isApprovalLocked } = useApproval(id => {
+  const { approvePages, approvedPageIds, isApprovalLocked } = useApproval(id => {
     if (navigation.isFocused()) {
       openPage(id);
     }
@@ -89,6 +89,9 @@ export const PageReviewScreen = ({ route, navigation }: SignedInScreenProps<'Pag
   }
 
   const pagesToReview = chapterPages.filter(({ status }) => status === 'needs_review');
+  const approvedCount = chapterPages.filter(
+    ({ id, status }) => status === 'approved' && approvedPageIds.includes(id),
+  ).length;
   const subtitle =
     page.status === 'needs_review'
       ? t('pageReview.position', {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
@@ -8,7 +8,6 @@ import {
   type AlignedWord,
   type Edit,
   type Point,
-  type Quadrilateral,
   type Range,
 } from '../../domain/proofreading';
 import type { PageImageState } from '../../hooks/usePageImage';
@@ -26,9 +25,9 @@ import { ImagePane } from './panes/ImagePane';
 import { LeftOutLines } from './panes/LeftOutLines';
 import { SplitPanes } from './panes/SplitPanes';
 import { TextPane } from './panes/TextPane';
-import { useImageMarks } from './panes/useImageMarks';
+import { useLinkedSelection } from './panes/useLinkedSelection';
 import { ReviewBar } from './ReviewBar';
-import { findSelectedWords, selectOffset, type Selection } from './selection';
+import { selectOffset } from './selection';
 import { CandidateSheet } from './sheets/CandidateSheet';
 import { ConflictSheet } from './sheets/ConflictSheet';
 import { PageOptions } from './sheets/PageOptions';
@@ -68,24 +67,15 @@ export const Proofreading = (props: ProofreadingProps) => {
   const newReading = useNewReading(page, proofreader);
   const wordCheck = useWordCheck(proofreader);
   const [openSheet, setOpenSheet] = useState<'options' | 'conflict' | null>(null);
-
-  const [tappedSelection, setTappedSelection] = useState<Selection | null>(props.initialSelection);
-  const [lineBox, setLineBox] = useState<Quadrilateral | null>(null);
-  const select = (newSelection: Selection | null) => {
-    setTappedSelection(newSelection);
-    setLineBox(null);
-  };
-  const checkedOffset = wordCheck.current?.word.start;
-  const selection = useMemo(
-    () => (checkedOffset === undefined ? tappedSelection : selectOffset(checkedOffset)),
-    [checkedOffset, tappedSelection],
+  const panes = useLinkedSelection(
+    proofreader,
+    props.initialSelection,
+    wordCheck.current?.word.start,
   );
-  const [selectedWord] = findSelectedWords(words, tappedSelection);
-  const imageMarks = useImageMarks(proofreader, selection, lineBox);
-
+  const { selection, selectedWord, select } = panes;
   const editor = useTextEditor({
     proofreader,
-    caretOffset: tappedSelection?.start ?? 0,
+    caretOffset: selection?.start ?? 0,
     onCaretChange: offset => select(selectOffset(offset)),
   });
 
@@ -145,7 +135,7 @@ export const Proofreading = (props: ProofreadingProps) => {
     >
       <SplitPanes
         imagePane={
-          <ImagePane pageImage={pageImage} onPressPoint={pressPointInImage} {...imageMarks} />
+          <ImagePane pageImage={pageImage} onPressPoint={pressPointInImage} {...panes.imageProps} />
         }
       >
         <StatusNotice
@@ -161,6 +151,7 @@ export const Proofreading = (props: ProofreadingProps) => {
             proofreader={proofreader}
             selection={selection}
             onPressWord={pressWordInText}
+            onScrollToOffset={panes.followOffset}
             header={
               <PageNotices
                 page={page}
@@ -171,7 +162,10 @@ export const Proofreading = (props: ProofreadingProps) => {
               />
             }
             footer={
-              <LeftOutLines proofreader={proofreader} onShowLine={line => setLineBox(line.box)} />
+              <LeftOutLines
+                proofreader={proofreader}
+                onShowLine={line => panes.selectLineBox(line.box)}
+              />
             }
           />
         )}
@@ -193,7 +187,7 @@ export const Proofreading = (props: ProofreadingProps) => {
             select(null);
             wordCheck.openFlaggedWords();
           }}
-          onEdit={() => editor.startEditing(selectedWord?.end ?? 0)}
+          onEdit={() => editor.startEditing(panes.getReadingOffset())}
           onRetake={newReading.retakePhoto}
           onCompareTexts={() => setOpenSheet('conflict')}
           onNextPage={nextPage && (() => props.onOpenPage(nextPage.id))}

@@ -20,7 +20,7 @@ export interface SeenPage {
 export const useApproval = (onUndone: (pageId: string) => void) => {
   const { t } = useTranslation();
   const { pages, records } = useUserServices();
-  const [approvedCount, setApprovedCount] = useState(0);
+  const [approvedPageIds, setApprovedPageIds] = useState<readonly string[]>([]);
   const [isApprovalLocked, setIsApprovalLocked] = useState(false);
 
   useEffect(() => {
@@ -47,7 +47,6 @@ export const useApproval = (onUndone: (pageId: string) => void) => {
         records.getDetail('pages', page.id)?.editedText === text,
     );
     unchangedPages.forEach(seen => saveApproval(seen, false));
-    setApprovedCount(count => count - seenPages.length);
     if (unchangedPages[0]) {
       onUndone(unchangedPages[0].page.id);
     }
@@ -55,7 +54,7 @@ export const useApproval = (onUndone: (pageId: string) => void) => {
 
   const approvePages = (seenPages: SeenPage[], message: string) => {
     seenPages.forEach(seen => saveApproval(seen, true));
-    setApprovedCount(count => count + seenPages.length);
+    setApprovedPageIds([...approvedPageIds, ...seenPages.map(({ page }) => page.id)]);
     setIsApprovalLocked(true);
     showToast({
       message,
@@ -64,5 +63,5 @@ export const useApproval = (onUndone: (pageId: string) => void) => {
     });
   };
 
-  return { approvePages, approvedCount, isApprovalLocked };
+  return { approvePages, approvedPageIds, isApprovalLocked };
 };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/Toast';
 import { getUnsettledExtractionId } from '../../domain/proofreading';
+import { usePermission } from '../../hooks/usePermission';
 import { useSession } from '../../hooks/useSession';
 import { useUploads } from '../../hooks/useUploads';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -14,30 +15,14 @@ import type { Proofreader } from './useProofreader';
 
 const useRetakePhoto = (page: ChapterPage) => {
   const { t } = useTranslation();
-  const { camera, photos, files, permissions, resizer } = useDevice();
+  const { camera, files, resizer } = useDevice();
   const { uploads } = useUserServices();
   const userId = useSession().user?.id ?? '';
+  const { ensurePermission, permissionPrompt } = usePermission();
 
-  const takePhoto = async () => {
-    const status = await permissions.requestPermission('camera');
-    if (status === 'granted') {
-      return camera.capturePhoto(userId);
-    }
-    if (status === 'unavailable') {
-      const [photo, ...unusedPhotos] = await photos.pickPhotos(userId);
-      await Promise.all(unusedPhotos.map(({ fileName }) => files.removeFile(fileName)));
-      return photo;
-    }
-    showToast({
-      message: t('pageReview.menu.cameraDenied'),
-      action: { label: t('common.openSettings'), onPress: () => permissions.openSettings() },
-    });
-    return null;
-  };
-
-  return useMutation({
+  const { mutate } = useMutation({
     mutationFn: async () => {
-      const photo = await takePhoto();
+      const photo = (await ensurePermission('camera')) && (await camera.capturePhoto(userId));
       if (photo) {
         const image = await resizer
           .compressImage(photo, 0)
@@ -47,6 +32,7 @@ const useRetakePhoto = (page: ChapterPage) => {
     },
     onError: () => showToast({ message: t('pageReview.menu.retakeFailed') }),
   });
+  return { retakePhoto: () => mutate(), permissionPrompt };
 };
 
 /** Re-run OCR and Retake, and the state of the reading that either starts. */
@@ -82,7 +68,7 @@ export const useNewReading = (page: ChapterPage, proofreader: Proofreader) => {
     isComparing,
     setIsComparing,
     rerunOcr,
-    retakePhoto: () => retake.mutate(),
+    ...retake,
   };
 };
 

@@ -68,9 +68,14 @@ export class Learner {
     return this.waitForPages(chapterId, firstSortOrder + pageCount);
   }
 
-  async approvePages(pages: Schemas['Page'][]): Promise<void> {
+  approvePages(pages: Schemas['Page'][]): Promise<void> {
+    return this.writePageTexts(pages, true);
+  }
+
+  /** Stores each page's `editedText`, as another device would. */
+  async writePageTexts(pages: Schemas['Page'][], approved: boolean): Promise<void> {
     for (const { id, revision, editedText } of pages) {
-      const write = { baseRevision: revision, text: editedText, approved: true, flaggedWords: [] };
+      const write = { baseRevision: revision, text: editedText, approved, flaggedWords: [] };
       await this.sendJson('PUT', `/pages/${id}/text`, write);
     }
   }

@@ -1,10 +1,11 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../theme';
 
 const SYMBOL_GROUPS = {
   common: { sample: '±', symbols: '²⁺⁻₂₃Δ°±−×→⇌μ“”‘’–—½¼¾⅓⅔≤≥≈≠√∞·÷' },
@@ -12,6 +13,9 @@ const SYMBOL_GROUPS = {
   subscripts: { sample: 'x₂', symbols: '₁₂₃₄₅₆₇₈₉₀₊₋ₙₓ₍₎' },
   greek: { sample: 'αβ', symbols: 'αβγδΔεζηθκλμνξπρσΣτφχψωΩΓΘΛΠΦΨ' },
 };
+
+/** Their keys show a base letter, without which ⁺ looks like +. */
+const SCRIPT_SYMBOLS = SYMBOL_GROUPS.superscripts.symbols + SYMBOL_GROUPS.subscripts.symbols;
 
 type GroupName = keyof typeof SYMBOL_GROUPS;
 
@@ -25,6 +29,7 @@ const NEXT_GROUP_NAMES: Record<GroupName, GroupName> = {
 /** Characters that phone keyboards lack. The first key switches to the next group of them. */
 export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => void }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const [groupName, setGroupName] = useState<GroupName>('common');
   const nextGroupName = NEXT_GROUP_NAMES[groupName];
@@ -39,6 +44,7 @@ export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => voi
         style={[styles.key, styles.switchKey]}
       >
         <AppText variant="reading">{SYMBOL_GROUPS[nextGroupName].sample}</AppText>
+        <ChevronsUpDown size={13} color={colors.text} />
       </Touchable>
       <ScrollView
         key={groupName}
@@ -48,8 +54,18 @@ export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => voi
         contentContainerStyle={styles.row}
       >
         {Array.from(SYMBOL_GROUPS[groupName].symbols, symbol => (
-          <Touchable key={symbol} onPress={() => onInsert(symbol)} style={styles.key}>
+          <Touchable
+            key={symbol}
+            aria-label={symbol}
+            onPress={() => onInsert(symbol)}
+            style={styles.key}
+          >
             <AppText variant="reading" style={styles.symbol}>
+              {SCRIPT_SYMBOLS.includes(symbol) && (
+                <AppText variant="reading" color="textSecondary">
+                  x
+                </AppText>
+              )}
               {symbol}
             </AppText>
           </Touchable>
@@ -69,6 +85,11 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.medium,
     backgroundColor: colors.surfaceSubtle,
   },
-  switchKey: { backgroundColor: colors.highlight },
+  switchKey: {
+    flexDirection: 'row',
+    gap: 2,
+    paddingHorizontal: 6,
+    backgroundColor: colors.highlight,
+  },
   symbol: { fontSize: 21 },
 }));

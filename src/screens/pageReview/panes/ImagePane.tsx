@@ -17,7 +17,7 @@ import { useImageShare } from './paneLayoutStore';
 
 type MarkProps = Pick<
   PageViewerProps,
-  'highlightedBoxes' | 'selectedBoxes' | 'revealedBoxes' | 'onPressPoint'
+  'highlightedBoxes' | 'selectedBoxes' | 'revealedBoxes' | 'onPressPoint' | 'ref'
 >;
 
 interface ImagePaneProps extends MarkProps {

@@ -71,7 +71,7 @@ export const SplitPanes = ({ imagePane, children }: SplitPanesProps) => {
 
 // The divider is a full touch target, which overlaps the image's edge to take less room.
 const DIVIDER_OVERLAP = sizes.touchTarget - DIVIDER_THICKNESS;
-const DIVIDER_LENGTH = 3 * sizes.touchTarget;
+const DIVIDER_LENGTH = 2 * sizes.touchTarget;
 
 const useStyles = createThemedStyles(colors => ({
   panes: { flex: 1 },

@@ -15,6 +15,7 @@ interface TextPaneProps {
   proofreader: Proofreader;
   selection: Selection | null;
   onPressWord: (word: AlignedWord) => void;
+  onScrollToOffset: (offset: number) => void;
   header?: ReactNode;
   footer?: ReactNode;
 }
@@ -34,12 +35,17 @@ export const TextPane = ({
   proofreader: { text, words, flaggedWords, extraction },
   selection,
   onPressWord,
+  onScrollToOffset,
   header,
   footer,
 }: TextPaneProps) => {
   const paragraphs = useMemo(() => groupParagraphs(text, words), [text, words]);
   const renderedLength = useDeferredValue(Infinity, INITIAL_CHARACTER_COUNT);
-  const { scrollViewProps, recordParagraphLayout } = useParagraphScrolling(paragraphs, selection);
+  const { scrollViewProps, recordParagraphLayout } = useParagraphScrolling(
+    paragraphs,
+    selection,
+    onScrollToOffset,
+  );
 
   const latest = useRef({ paragraphs, onPressWord });
   useEffect(() => {
@@ -58,9 +64,9 @@ export const TextPane = ({
       marked
         .filter(word => word.start >= paragraph.start && word.end <= paragraph.end)
         .map(word => paragraph.words.indexOf(word));
-    const isHeading = paragraph.words.every(
-      ({ source }) => source && extraction?.words[source.start]?.isHeading,
-    );
+    const sources = paragraph.words.flatMap(word => word.source ?? []);
+    const isHeading =
+      sources.length > 0 && sources.every(({ start }) => extraction?.words[start]?.isHeading);
     return (
       <View key={index} onLayout={event => recordParagraphLayout(index, event.nativeEvent.layout)}>
         <Paragraph

@@ -7,7 +7,7 @@ const MAX_IMAGE_SHARE = 0.8;
 
 type Arrangement = 'stacked' | 'sideBySide';
 
-const DEFAULT_IMAGE_SHARES: Record<Arrangement, number> = { stacked: 0.4, sideBySide: 0.5 };
+const DEFAULT_IMAGE_SHARES: Record<Arrangement, number> = { stacked: 0.4, sideBySide: 0.45 };
 
 /** The learner's choices, which carry over from page to page. */
 const usePaneLayoutStore = create(() => ({ isToggled: false, imageShares: DEFAULT_IMAGE_SHARES }));

@@ -7,39 +7,56 @@ import { typography } from '../../../theme';
 import type { Selection } from '../selection';
 
 const LINE_HEIGHT = typography.reading.lineHeight;
-/** The selection comes to rest this far down the pane. */
-const RESTING_SHARE = 0.35;
+/** The learner's eye is taken to be this far down the pane. */
+const READING_LINE_SHARE = 0.35;
 
 /**
- * Scrolls a selection into view. A phone cannot measure a span inside a `Text`, so the position is
- * interpolated from the offset within the paragraph, which is accurate to about a line.
+ * Scrolls a selection into view, and reports the offset being read while it is out of view.
+ * A phone cannot measure a span inside a `Text`, so positions are interpolated within the
+ * paragraph, which is accurate to about a line.
  */
 export const useParagraphScrolling = (
   paragraphs: readonly Range[],
   selection: Selection | null,
+  onScrollToOffset: (offset: number) => void,
 ) => {
   const scrollView = useRef<ScrollView>(null);
   const metrics = useRef({ scrollY: 0, height: 0, layouts: new Map<number, LayoutRectangle>() });
   const pendingOffset = useRef<number | null>(null);
+  const isRevealing = useRef(false);
   const isAnimated = !useReducedMotion();
 
-  /** Does nothing until both the pane and the paragraph have been laid out. */
+  /** Returns undefined until the paragraph has been laid out. */
+  const getOffsetY = (offset: number): number | undefined => {
+    const paragraph = findSpanAtOffset(paragraphs, offset);
+    const layout = paragraph && metrics.current.layouts.get(paragraphs.indexOf(paragraph));
+    return (
+      layout &&
+      layout.y + ((offset - paragraph.start) / (paragraph.end - paragraph.start)) * layout.height
+    );
+  };
+
+  const getOffsetAtY = (y: number): number => {
+    for (const [index, { start, end }] of paragraphs.entries()) {
+      const layout = metrics.current.layouts.get(index);
+      if (layout && y < layout.y + layout.height) {
+        return Math.round(start + (Math.max(y - layout.y, 0) / layout.height) * (end - start));
+      }
+    }
+    return paragraphs.at(-1)?.end ?? 0;
+  };
+
   const revealPendingOffset = () => {
-    const offset = pendingOffset.current;
-    const { scrollY, height, layouts } = metrics.current;
-    const paragraph = offset === null ? undefined : findSpanAtOffset(paragraphs, offset);
-    const layout = paragraph && layouts.get(paragraphs.indexOf(paragraph));
-    if (offset === null || !paragraph || !layout || height === 0) {
+    const { scrollY, height } = metrics.current;
+    const y = pendingOffset.current === null ? undefined : getOffsetY(pendingOffset.current);
+    if (y === undefined || height === 0) {
       return;
     }
     pendingOffset.current = null;
-    const fraction = (offset - paragraph.start) / (paragraph.end - paragraph.start);
-    const y = layout.y + fraction * layout.height;
     if (y < scrollY + LINE_HEIGHT || y > scrollY + height - 3 * LINE_HEIGHT) {
-      scrollView.current?.scrollTo({
-        y: Math.max(y - height * RESTING_SHARE, 0),
-        animated: isAnimated,
-      });
+      isRevealing.current = true;
+      const top = Math.max(y - height * READING_LINE_SHARE, 0);
+      scrollView.current?.scrollTo({ y: top, animated: isAnimated });
     }
   };
 
@@ -47,6 +64,7 @@ export const useParagraphScrolling = (
   useEffect(() => {
     if (selection !== revealedSelection.current) {
       revealedSelection.current = selection;
+      isRevealing.current = false;
       pendingOffset.current = selection && selection.origin !== 'text' ? selection.start : null;
       revealPendingOffset();
     }
@@ -55,7 +73,15 @@ export const useParagraphScrolling = (
   const scrollViewProps: ScrollViewProps = {
     scrollEventThrottle: 100,
     onScroll: ({ nativeEvent }) => {
-      metrics.current.scrollY = nativeEvent.contentOffset.y;
+      const scrollY = nativeEvent.contentOffset.y;
+      const { height } = metrics.current;
+      metrics.current.scrollY = scrollY;
+      const selectionY = (selection && getOffsetY(selection.start)) ?? NaN;
+      if (selectionY >= scrollY && selectionY <= scrollY + height) {
+        isRevealing.current = false;
+      } else if (!isRevealing.current) {
+        onScrollToOffset(getOffsetAtY(scrollY + height * READING_LINE_SHARE));
+      }
     },
     onLayout: ({ nativeEvent }) => {
       metrics.current.height = nativeEvent.layout.height;

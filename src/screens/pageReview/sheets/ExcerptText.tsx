@@ -14,13 +14,13 @@ const showLineBreaks = (text: string) => text.replace(/\s*\n\s*/g, ' ¶ ');
 
 export const ExcerptText = ({ excerpt, replacement }: ExcerptTextProps) => {
   const styles = useStyles();
+  const markedText = showLineBreaks(excerpt.text);
   const isReplaced = replacement !== undefined;
   return (
     <AppText variant="excerpt">
       {excerpt.before}
-      <Text style={isReplaced ? styles.removed : styles.highlighted}>
-        {showLineBreaks(excerpt.text)}
-      </Text>
+      <Text style={isReplaced ? styles.removed : styles.highlighted}>{markedText.trimEnd()}</Text>
+      {markedText.endsWith(' ') && ' '}
       {isReplaced && excerpt.text !== '' && replacement !== '' && ' '}
       {isReplaced && <Text style={styles.added}>{showLineBreaks(replacement)}</Text>}
       {excerpt.after}

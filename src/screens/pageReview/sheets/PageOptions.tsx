@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
+import { PermissionDialog } from '../../../components/PermissionDialog';
 import { TitleSheet } from '../../../components/TitleSheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n/errorMessages';
@@ -96,6 +97,7 @@ export const PageOptions = ({ isVisible, page, newReading, onClose }: PageOption
         submitLabel={t('common.save')}
         onSubmit={pageLabel => pages.updatePage(page.id, { pageLabel })}
       />
+      <PermissionDialog prompt={newReading.permissionPrompt} />
       <MovePageSheet page={followUp === 'move' ? page : null} onClose={closeFollowUp} />
       <DeletePageDialog
         page={followUp === 'delete' ? page : null}

@@ -1,6 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +12,13 @@ import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { PageCrop, type PageImage } from '../../../components/PageViewer';
 import { TextField } from '../../../components/TextField';
-import { getWordBoxes, rankSuggestions, type WordSuggestions } from '../../../domain/proofreading';
-import { fonts, radii, spacing } from '../../../theme';
+import {
+  getWordBoxes,
+  mergeLineBoxes,
+  rankSuggestions,
+  type WordSuggestions,
+} from '../../../domain/proofreading';
+import { fonts, spacing } from '../../../theme';
 import { SymbolRow } from '../editor/SymbolRow';
 import { useCaret } from '../editor/useCaret';
 import type { Proofreader } from '../useProofreader';
@@ -95,6 +99,31 @@ const WordField = ({ check, suggestions, likeliest }: WordSuggestions & { check:
   );
 };
 
+const SecondaryButtons = ({ check }: { check: WordCheck }) => {
+  const { t } = useTranslation();
+  const buttonProps = {
+    variant: 'secondary',
+    size: 'compact',
+    style: styles.secondaryButton,
+  } as const;
+  return (
+    <View style={styles.row}>
+      <Button {...buttonProps} label={t('common.remove')} onPress={() => check.settleWord('')} />
+      <Button
+        {...buttonProps}
+        label={t('pageReview.check.joinNext')}
+        disabled={!check.canJoin}
+        onPress={check.joinNextWord}
+      />
+      <Button
+        {...buttonProps}
+        label={t('pageReview.check.keepAsIs')}
+        onPress={() => check.settleWord(check.word.text)}
+      />
+    </View>
+  );
+};
+
 const PrimaryButton = ({ check, likeliest }: { check: WordCheck; likeliest: string }) => {
   const { t } = useTranslation();
   const { word, draft, hasTyped } = check;
@@ -145,7 +174,7 @@ export const WordCheckSheet = ({ check, proofreader, image }: WordCheckSheetProp
         <>
           <View style={styles.row}>
             {image &&
-              getWordBoxes(check.word, extraction).map((box, index) => (
+              mergeLineBoxes(getWordBoxes(check.word, extraction)).map((box, index) => (
                 <PageCrop
                   key={index}
                   image={image}
@@ -156,25 +185,7 @@ export const WordCheckSheet = ({ check, proofreader, image }: WordCheckSheetProp
               ))}
           </View>
           <WordField key={`${check.word.start} ${check.word.text}`} check={check} {...ranking} />
-          {!isKeyboardVisible && (
-            <View style={styles.row}>
-              <Button
-                label={t('common.remove')}
-                icon={Trash2}
-                variant="secondary"
-                size="compact"
-                onPress={() => check.settleWord('')}
-                style={styles.fill}
-              />
-              <Button
-                label={t('pageReview.check.keepAsIs')}
-                variant="secondary"
-                size="compact"
-                onPress={() => check.settleWord(check.word.text)}
-                style={styles.fill}
-              />
-            </View>
-          )}
+          {!isKeyboardVisible && <SecondaryButtons check={check} />}
         </>
       )}
     </BottomSheet>
@@ -183,8 +194,8 @@ export const WordCheckSheet = ({ check, proofreader, image }: WordCheckSheetProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  fill: { flex: 1 },
-  crop: { flex: 1, height: 116, borderRadius: radii.button },
+  secondaryButton: { flex: 1, paddingHorizontal: spacing.xs },
+  crop: { flex: 1, height: 116 },
   shortCrop: { height: 60 },
   field: { fontFamily: fonts.reading, fontSize: 19 },
 });

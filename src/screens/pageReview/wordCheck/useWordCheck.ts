@@ -6,6 +6,7 @@ import {
   removeRange,
   replaceRange,
   type AlignedWord,
+  type Range,
 } from '../../../domain/proofreading';
 import { normalizeText } from '../../../domain/text/normalizeText';
 import type { Proofreader } from '../useProofreader';
@@ -32,9 +33,20 @@ const findTargetWord = (state: CheckState, { text, words, flaggedWords }: Proofr
     : (flaggedWords.find(word => word.start >= offset) ?? flaggedWords[0]);
 };
 
+const joinWords = (first: AlignedWord, separator: string, second: AlignedWord): AlignedWord => ({
+  start: first.start,
+  end: second.end,
+  text: first.text + separator + second.text,
+  source:
+    first.source && second.source?.start === first.source.end
+      ? { start: first.source.start, end: second.source.end }
+      : first.source,
+  isEdited: true,
+});
+
 /** Steps through the flagged words, or opens any one word. `current` is null while it is closed. */
 export const useWordCheck = (proofreader: Proofreader) => {
-  const { text, flaggedWords } = proofreader;
+  const { text, words, flaggedWords } = proofreader;
   const [state, setState] = useState<CheckState | null>(null);
   const word = state ? findTargetWord(state, proofreader) : undefined;
   if (state && !word) {
@@ -61,14 +73,27 @@ export const useWordCheck = (proofreader: Proofreader) => {
   const earlierWords = flaggedWords.filter(other => other.end <= draftRange.start);
   const laterWords = flaggedWords.filter(other => other.start >= draftRange.end);
 
-  const typeDraft = (typed: string) => {
+  const writeDraft = (original: AlignedWord, range: Range, newDraft: string) => {
     const groupKey = typing?.groupKey ?? `word ${Date.now()}`;
-    const newDraft = normalizeText(typed);
-    proofreader.editText(replaceRange(text, draftRange, newDraft), {
-      offset: word.start,
-      groupKey,
-    });
-    setState({ ...state, typing: { word, draft: newDraft, groupKey } });
+    proofreader.editText(replaceRange(text, range, newDraft), { offset: word.start, groupKey });
+    setState({ ...state, typing: { word: original, draft: newDraft, groupKey } });
+  };
+
+  const typeDraft = (typed: string) => writeDraft(word, draftRange, normalizeText(typed));
+
+  const followingWord = words.find(other => other.start > draftRange.end);
+
+  /** Repairs a word that was read in two parts: the draft then stands in for both. */
+  const joinNextWord = () => {
+    if (followingWord) {
+      const range = { start: word.start, end: followingWord.end };
+      const joined = joinWords(
+        word,
+        text.slice(draftRange.end, followingWord.start),
+        followingWord,
+      );
+      writeDraft(joined, range, draft + followingWord.text);
+    }
   };
 
   /** An empty `replacement` removes the word. Returns the change in the text's length. */
@@ -131,7 +156,9 @@ export const useWordCheck = (proofreader: Proofreader) => {
     previousWord: earlierWords.at(-1),
     nextWord: laterWords[0],
     canUndo: proofreader.canUndo && (typing !== undefined || settledCount > 0),
+    canJoin: followingWord !== undefined,
     typeDraft,
+    joinNextWord,
     settleWord,
     stepToWord,
     undo,

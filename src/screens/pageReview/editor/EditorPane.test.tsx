@@ -1,0 +1,105 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  cleanPage,
+  getWord,
+  misreadPage,
+  pressButton,
+  renderPageReview,
+  typeInto,
+} from '../../../../test/fixtures/pageReview';
+
+const startEditing = async (reading = cleanPage, fields = {}) => {
+  const review = await renderPageReview([reading], fields);
+  await pressButton('Edit text');
+  return review;
+};
+
+const getEditor = () => screen.getByLabelText('Page text');
+
+const placeCaret = offset =>
+  fireEvent(getEditor(), 'selectionChange', {
+    nativeEvent: { selection: { start: offset, end: offset } },
+  });
+
+test('editing an approved page makes it need review again', async () => {
+  const { getServerPage } = await startEditing(cleanPage, { status: 'approved' });
+
+  typeInto('Page text', 'The cell membrane.');
+
+  expect(await getServerPage()).toMatchObject({
+    editedText: 'The cell membrane.',
+    status: 'needs_review',
+  });
+});
+
+test('symbols are inserted at the caret, one after another', async () => {
+  await startEditing({ text: 'Ca ions' });
+  placeCaret(2);
+
+  await pressButton('²');
+  await pressButton('⁺');
+
+  expect(getEditor()).toHaveDisplayValue('Ca²⁺ ions');
+});
+
+test('the first key of the symbol row reaches the Greek letters', async () => {
+  await startEditing({ text: '-helix' });
+
+  await pressButton('Switch to superscripts');
+  await pressButton('Switch to subscripts');
+  await pressButton('Switch to Greek letters');
+  await pressButton('α');
+
+  expect(getEditor()).toHaveDisplayValue('α-helix');
+});
+
+test('Remove paragraph deletes the paragraph that holds the caret', async () => {
+  await startEditing();
+  placeCaret(cleanPage.text.indexOf('thin'));
+
+  await pressButton('Remove paragraph');
+
+  expect(getEditor()).toHaveDisplayValue('The cell wall.');
+});
+
+test('Undo and Redo reverse an edit', async () => {
+  await startEditing();
+  typeInto('Page text', 'Changed');
+
+  await pressButton('Undo');
+  expect(getEditor()).toHaveDisplayValue(cleanPage.text);
+  await pressButton('Redo');
+  expect(getEditor()).toHaveDisplayValue('Changed');
+});
+
+test('a respelling in the editor is learned for the book', async () => {
+  const { server, getServerPage } = await startEditing(misreadPage);
+  typeInto('Page text', misreadPage.text.replace('solnte', 'solute'));
+
+  await pressButton('Done');
+
+  await getServerPage();
+  expect(server.records.list('wordCorrections')).toMatchObject([
+    { reading: 'solnte', correction: 'solute' },
+  ]);
+});
+
+test('Back ends editing and stays on the page', async () => {
+  await startEditing();
+  typeInto('Page text', 'Typed text');
+
+  await pressButton('Back');
+
+  expect(getWord('Typed')).toBeOnTheScreen();
+});
+
+test('text past the limit is kept, with the limit named and Approve disabled', async () => {
+  await startEditing();
+
+  typeInto('Page text', 'x'.repeat(50_001));
+  await pressButton('Done');
+
+  expect(screen.getByText(/up to 50,000 characters/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Approve')).toBeDisabled();
+});

@@ -1,4 +1,3 @@
-import { useIsMutating } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -17,7 +16,7 @@ import { ChapterCard } from './ChapterCard';
 import { ChapterSheet } from './ChapterSheet';
 import type { ImportDraft } from './ImportDraft';
 import { PdfActionBar } from './PdfActionBar';
-import { IMPORT_MUTATION_KEY, PhotoActionBar } from './PhotoActionBar';
+import { PhotoActionBar, useIsImportingPhotos } from './PhotoActionBar';
 import { PhotoGrid } from './PhotoGrid';
 import { sourceIcons } from './sourceIcons';
 import { SourceIntroduction } from './SourceIntroduction';
@@ -43,7 +42,7 @@ export const DraftEditor = ({
   const { photos, pdf, unreadableCount } = useStore(draft.state);
   const { chapter, selectChapter } = useTargetChapter(draft, origin);
   const { openPicker, isPicking, pickError, permissionPrompt } = useFilePicker(draft);
-  const isImporting = useIsMutating({ mutationKey: IMPORT_MUTATION_KEY }) > 0;
+  const isImporting = useIsImportingPhotos();
   const [isChoosingChapter, setIsChoosingChapter] = useState(false);
   const [source, setSource] = useState(
     origin.source ?? (pdf && photos.length === 0 ? 'pdf' : 'camera'),

@@ -58,6 +58,17 @@ test('an import started at once waits for compression', async () => {
   expect(listEnqueuedFiles()).toMatchObject([{ height: 2000 }]);
 });
 
+test('a file found unreadable during an import stops it, and is reported', async () => {
+  const draft = await openDraft();
+  device.resizer.compressImage.mockRejectedValueOnce(new Error('decode failed'));
+
+  draft.addPhotos([device.createFile('ada'), device.createFile('ada')]);
+  await draft.importPhotos('chapter');
+
+  expect(uploads.enqueuePhotos).not.toHaveBeenCalled();
+  expect(draft.state.getState()).toMatchObject({ unreadableCount: 1, photos: [{}] });
+});
+
 test('only the enqueued files remain after an import', async () => {
   const { draft, photos } = await openDraftWithPhotos(3);
   draft.rotatePhoto(photos[0]);

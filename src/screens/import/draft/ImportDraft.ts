@@ -102,9 +102,16 @@ export class ImportDraft {
     }
   }
 
-  /** Hands one import's worth of photos to the upload queue, and returns how many. */
+  /**
+   * Hands one import's worth of photos to the upload queue, and returns how many. Imports none if
+   * a file proves unreadable meanwhile, so that the learner sees which pages are left.
+   */
   async importPhotos(chapterId: string): Promise<number> {
+    const { unreadableCount } = this.state.getState();
     await this.compressTask.waitUntilIdle();
+    if (this.state.getState().unreadableCount > unreadableCount) {
+      return 0;
+    }
     const getBatch = () => this.getPhotos().slice(0, importLimits.maxImageCount);
     for (const { id, file, rotation } of getBatch().filter(photo => photo.rotation !== 0)) {
       const rotatedFile = await this.options.device.resizer.compressImage(file, rotation);

@@ -35,7 +35,6 @@ export const PdfActionBar = ({ draft, pdf, chapterId, onEnqueued }: PdfActionBar
         variant="secondary"
         disabled={importing.isPending}
         onPress={() => importing.mutate(true)}
-        style={layoutStyles.fill}
       />
       <Button
         label={t('import.pdf.submit')}

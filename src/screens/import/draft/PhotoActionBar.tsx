@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -10,7 +10,10 @@ import { importLimits } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
 import type { ImportDraft } from './ImportDraft';
 
-export const IMPORT_MUTATION_KEY = ['importFiles'];
+const IMPORT_MUTATION_KEY = ['importPhotos'];
+
+/** Also true for an import that an earlier visit to the screen started. */
+export const useIsImportingPhotos = () => useIsMutating({ mutationKey: IMPORT_MUTATION_KEY }) > 0;
 
 interface PhotoActionBarProps {
   draft: ImportDraft;
@@ -26,6 +29,7 @@ export const PhotoActionBar = ({
   onImported,
 }: PhotoActionBarProps) => {
   const { t } = useTranslation();
+  const isImporting = useIsImportingPhotos();
   const limit = importLimits.maxImageCount;
   const postponedCount = photoCount - limit;
 
@@ -34,6 +38,9 @@ export const PhotoActionBar = ({
     mutationFn: () => draft.importPhotos(chapterId),
     onMutate: hideToast,
     onSuccess: count => {
+      if (count === 0) {
+        return;
+      }
       if (draft.state.getState().photos.length > 0) {
         showToast({ message: t('import.photos.submitted', { count }) });
       } else {
@@ -62,7 +69,7 @@ export const PhotoActionBar = ({
             ? t('import.photos.submitAndContinue')
             : t('import.photos.submit', { count: photoCount })
         }
-        isLoading={importing.isPending}
+        isLoading={isImporting}
         onPress={importing.mutate}
         style={layoutStyles.fill}
       />

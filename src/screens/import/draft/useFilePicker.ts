@@ -50,7 +50,7 @@ export const useFilePicker = (draft: ImportDraft) => {
         picking.mutate(source);
       }
     },
-    isPicking: picking.isPending,
+    isPicking: picking.isPending && !permissionPrompt,
     pickError: picking.isError ? t('import.pickFailed') : picking.data,
     permissionPrompt,
   };

@@ -15,6 +15,10 @@ const browserGlobals = [
   'crypto',
 ];
 
+// React Native's configuration does not match the .mts files of the Node scripts.
+const includeModuleScripts = config =>
+  config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config;
+
 module.exports = [
   {
     ignores: [
@@ -27,7 +31,7 @@ module.exports = [
       'src/services/api/schema.ts',
     ],
   },
-  ...reactNativeConfig,
+  ...reactNativeConfig.map(includeModuleScripts),
   {
     rules: {
       'no-console': 'error',
@@ -37,7 +41,7 @@ module.exports = [
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',

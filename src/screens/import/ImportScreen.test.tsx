@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/pressButton';
 import { openScreen, renderApp, restartApp } from '../../../test/renderApp';
 import { InMemoryServer } from '../../../test/server';
 
@@ -7,10 +8,6 @@ let server;
 let app;
 let chapter;
 
-const pressButton = async name => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
 const listUploadedFiles = () =>
   server.requests.filter(({ routeName }) => routeName === 'POST /pages').map(({ body }) => body);
 const waitForUploads = count => waitFor(() => expect(listUploadedFiles()).toHaveLength(count));

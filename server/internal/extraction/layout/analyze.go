@@ -1,9 +1,11 @@
 package layout
 
+import "dogear/server/internal/lexicon"
+
 // analysis holds what the stages share while one image is analysed.
 type analysis struct {
 	page      Page
-	lexicon   Lexicon
+	lexicon   *lexicon.Lexicon
 	pageWords map[string]bool
 	ink       *inkMap
 	paper     backgroundColor
@@ -15,15 +17,16 @@ type analysis struct {
 
 // Analyze returns the paragraphs of page in reading order, the lines that are not part of the
 // text, and the printed page number.
-func Analyze(page Page, lexicon Lexicon) Result {
+func Analyze(page Page, words *lexicon.Lexicon) Result {
 	lines := readLines(page)
 	if len(lines) == 0 {
 		return Result{}
 	}
 	if !page.IsTextLayer {
 		estimateFontSizes(lines)
+		markBoldLines(page.Image, lines)
 	}
-	a := &analysis{page: page, lexicon: lexicon, pageWords: collectPageWords(lines), ink: newInkMap(page.Image, lines)}
+	a := &analysis{page: page, lexicon: words, pageWords: collectPageWords(lines), ink: newInkMap(page.Image, lines)}
 	if !page.IsTextLayer {
 		lines = a.removeSpecks(a.removeCutOffPage(lines))
 	}
@@ -31,7 +34,7 @@ func Analyze(page Page, lexicon Lexicon) Result {
 		return a.result
 	}
 	lines = mirrorRightToLeftPage(flattenLines(lines, page.IsTextLayer))
-	lines = splitAtGutters(joinCollinearLines(a.attachDropCapitals(lines)))
+	lines = a.splitAtGutters(joinCollinearLines(a.attachDropCapitals(lines)))
 
 	var paragraphs []*block
 	for _, pageLines := range splitSpread(lines) {

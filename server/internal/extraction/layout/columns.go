@@ -22,8 +22,8 @@ const (
 // orderColumns orders blocks that stand side by side: as a table, as a text with margins, or as
 // columns that are read one after the other.
 func (a *analysis) orderColumns(columns [][]*block) []*block {
-	if a.isTable(columns) {
-		return a.buildTableRows(columns)
+	if rows := a.orderTable(columns); rows != nil {
+		return rows
 	}
 	isOnPanel := func(column []*block) bool { return a.isOnPanel(collectLines(column)) }
 	textWidth := 0.0
@@ -47,9 +47,9 @@ func (a *analysis) orderColumns(columns [][]*block) []*block {
 			end++
 		}
 		group := columns[start:end]
-		switch {
-		case len(group) > 1 && a.isTable(group):
-			ordered = append(ordered, a.buildTableRows(group)...)
+		switch rows := a.orderTable(group); {
+		case len(group) > 1 && rows != nil:
+			ordered = append(ordered, rows...)
 		case isNarrow(group[0]) && !a.isBodyText(slices.Concat(group...)), textWidth > 0 && (isOnPanel(group[0]) || isCaption(group[0])):
 			margins = append(margins, group...)
 		default:

@@ -69,7 +69,7 @@ func (a *analysis) removeSpecks(lines []*textLine) []*textLine {
 	getHeight := func(l *textLine) float64 { return l.getImageBox().getHeight() }
 	minHeight := minSpeckHeightRatio * getWeightedMedian(lines, getHeight, (*textLine).countCharacters)
 	specks, text := partition(lines, func(l *textLine) bool {
-		return len(l.words) == 1 && (getHeight(l) < minHeight && !numberPattern.MatchString(l.text) || strings.Trim(l.text, ".,:;'\"`()|") == "")
+		return len(l.words) == 1 && (getHeight(l) < minHeight || strings.Trim(l.text, ".,:;'\"`()|") == "")
 	})
 	a.leaveOut(LeftOutFragment, specks...)
 	return text

@@ -15,7 +15,7 @@ const (
 	maxLeadingEms = 0.8
 	// labelClusterEms is the distance within which a label makes its neighbours labels too.
 	labelClusterEms = 4
-	// maxFigureHeightEms is how far above its caption a figure reaches.
+	// maxFigureHeightEms is how far from its caption a figure reaches.
 	maxFigureHeightEms = 30
 	// maxRowGapEms is the widest space between two rows of a table.
 	maxRowGapEms = 2.5
@@ -35,7 +35,7 @@ func (a *analysis) removeFigureLabels(blocks []*block) []*block {
 		candidates, text = detached, append(text, attached...)
 	}
 
-	labels, others := partition(candidates, func(b *block) bool { return isAboveFigureCaption(b, text) || a.ink.isNearDrawing(b) })
+	labels, others := partition(candidates, func(b *block) bool { return a.isBesideFigureCaption(b, text) || a.ink.isNearDrawing(b) })
 	for index := 0; index < len(labels); index++ {
 		var near []*block
 		near, others = partition(others, func(b *block) bool { return b.getGap(labels[index].rectangle) <= labelClusterEms*a.bodySize })
@@ -119,13 +119,28 @@ func isInSameColumn(first, second *textLine) bool {
 		isWithin(first.right, second.right, tolerance) || isWithin(first.getCenterX(), second.getCenterX(), tolerance))
 }
 
-// isAboveFigureCaption reports whether the first block of text under item is the caption of a figure.
-func isAboveFigureCaption(item *block, text []*block) bool {
-	below := sortBy(filter(text, func(b *block) bool {
-		return b.top > item.top && b.getOverlapX(item.rectangle) > 0
-	}), getTop)
-	return len(below) > 0 && below[0].kind == ParagraphCaption && below[0].top-item.bottom <= maxFigureHeightEms*below[0].fontSize &&
-		!strings.HasPrefix(strings.ToLower(below[0].lines[0].text), "tab")
+// isBesideFigureCaption reports whether the first block of text under item is the caption of a
+// figure. Reports put captions on top, so the block above item counts too.
+func (a *analysis) isBesideFigureCaption(item *block, text []*block) bool {
+	isFigureCaption := func(b *block) bool {
+		return b.kind == ParagraphCaption && -b.getOverlapY(item.rectangle) <= maxFigureHeightEms*b.fontSize &&
+			!strings.HasPrefix(strings.ToLower(b.lines[0].text), "tab")
+	}
+	// A caption is often shorter than its figure, so the column is that of the nearest running text.
+	column := item.rectangle
+	if prose := filter(text, func(b *block) bool { return isProse(b.lines) && b.getOverlapX(item.rectangle) > 0 }); len(prose) > 0 {
+		column = sortBy(prose, func(b *block) float64 { return b.getGap(item.rectangle) })[0].rectangle
+	}
+	sameColumn := sortBy(filter(text, func(b *block) bool { return b.getOverlapX(column) > 0 }), getTop)
+	above, below := partition(sameColumn, func(b *block) bool { return b.top < item.top })
+	if len(below) > 0 && isFigureCaption(below[0]) {
+		return true
+	}
+	if len(above) == 0 || !isFigureCaption(getLast(above)) {
+		return false
+	}
+	hasNoFigureAbove := len(above) > 1 && getLast(above).top-above[len(above)-2].bottom <= maxAttachedGapEms*a.bodySize
+	return hasNoFigureAbove || a.isSmallPrint(item.fontSize)
 }
 
 // isFragment reports whether item is a few recognised characters with no text in their row.

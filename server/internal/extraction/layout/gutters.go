@@ -35,13 +35,13 @@ const (
 )
 
 // splitAtGutters splits lines wherever they cross from one column or table cell to the next.
-func splitAtGutters(lines []*textLine) []*textLine {
+func (a *analysis) splitAtGutters(lines []*textLine) []*textLine {
 	pageWords := sortBy(collectWords(lines), getCenterY)
 	var parts []*textLine
 	for _, line := range lines {
 		start, spaceEms := 0, measureSpace(line)
 		for index := 1; index <= len(line.words); index++ {
-			if index == len(line.words) || isGutter(line.words[start:index], line.words[index:], spaceEms, pageWords) {
+			if index == len(line.words) || a.isGutter(line.words[start:index], line.words[index:], spaceEms, pageWords) {
 				parts = append(parts, newTextLine(slices.Clone(line.words[start:index])))
 				start = index
 			}
@@ -66,7 +66,7 @@ func measureSpace(line *textLine) float64 {
 
 // isGutter reports whether the gap between leftWords and rightWords parts two texts. pageWords
 // is sorted from top to bottom.
-func isGutter(leftWords, rightWords []*word, spaceEms float64, pageWords []*word) bool {
+func (a *analysis) isGutter(leftWords, rightWords []*word, spaceEms float64, pageWords []*word) bool {
 	left, right := getLast(leftWords), rightWords[0]
 	fontSize := min(left.fontSize, right.fontSize)
 	gap := rectangle{left.right, right.top, right.left, right.bottom}
@@ -75,7 +75,7 @@ func isGutter(leftWords, rightWords []*word, spaceEms float64, pageWords []*word
 	switch {
 	case gapEms < narrowGutterEms, gapEms < narrowSpaceRatio*spaceEms && !isSeparateInput:
 		return false
-	case gap.getWidth() > maxWordGapEms*max(left.fontSize, right.fontSize):
+	case gap.getWidth() > maxWordGapEms*max(left.fontSize, right.fontSize), hasVerticalRule(a.page.Image, left.Box, right.Box):
 		return true
 	case len(leftWords) == 1 && isMarkerOf(left, right), left.IsMonospace && right.IsMonospace && gapEms < openGapEms:
 		return false

@@ -6,6 +6,8 @@ import (
 	"strings"
 	"unicode"
 	"unicode/utf8"
+
+	"dogear/server/internal/lexicon"
 )
 
 const (
@@ -100,7 +102,12 @@ func (a *analysis) isMissingHyphen(left, right string) bool {
 	if len(left) < 2 || len(right) < 2 || !startsInLowerCase(right) || !a.isKnownWord(left+right) {
 		return false
 	}
-	return !a.lexicon.Contains(left) || !a.lexicon.Contains(right)
+	joinedLevel, _ := a.lexicon.GetLevel(left + right)
+	isUnlikely := func(part string) bool {
+		level, isKnown := a.lexicon.GetLevel(part)
+		return !isKnown || level >= lexicon.LevelGeneral && level > joinedLevel
+	}
+	return isUnlikely(left) || isUnlikely(right)
 }
 
 func (a *analysis) isKnownWord(text string) bool {

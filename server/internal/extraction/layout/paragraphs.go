@@ -69,7 +69,7 @@ func startsParagraph(item *block, start, index int) bool {
 	case startsInLowerCase(line.text) && !isCode(line) && !isCode(previous), endsWithHyphen(previous.text):
 		return endsShort && isFinished
 	case endsShort:
-		return isFinished || !isCentered || previous.isBold() != line.isBold()
+		return isFinished || !isCentered || len(item.lines) > maxHeadingLineCount && isProse(item.lines[index:]) || previous.isBold() != line.isBold()
 	case previous.isBold() != line.isBold() && (index-start == 1 && previous.isBold() || isFinished):
 		return true
 	case !isFinished:

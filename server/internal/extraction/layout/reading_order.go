@@ -97,7 +97,7 @@ func changesColumns(blocks, added []*block) bool {
 	if len(overlapped) == 0 {
 		return uniteBounds(blocks).getOverlapX(bounds) > 0
 	}
-	return !slices.ContainsFunc(columns, hasProse) && (len(overlapped) > 1 || added[0].kind == ParagraphCaption)
+	return !slices.ContainsFunc(columns, hasProse) && len(overlapped) > 1
 }
 
 // isTableAcross reports whether cells are a table whose columns subdivide two or more columns of text.

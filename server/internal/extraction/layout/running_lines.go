@@ -120,7 +120,7 @@ func (a *analysis) newEdgeRow(parts, innerParts []*textLine, kind LeftOutKind) e
 // or a footer.
 func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount int) bool {
 	isDetached := row.fontSize-row.getOverlapY(row.inner.rectangle) >= minRunningPitchRatio*a.linePitchEms*min(row.fontSize, a.bodySize)
-	isProminent := a.isLargePrint(row.fontSize) || row.isBold() && !a.isSmallPrint(row.fontSize)
+	isProminent := a.isLargePrint(row.fontSize) || a.page.IsTextLayer && row.isBold() && !a.isSmallPrint(row.fontSize)
 	isSentence := endsSentence(row.text) && !isUpperCase(row.text)
 	isInMargin := row.edgeShare <= pageMarginShare
 	switch {

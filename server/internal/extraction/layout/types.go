@@ -15,7 +15,7 @@ type Quadrilateral [4]Point
 type Word struct {
 	Text string
 	Box  Quadrilateral
-	// IsBold and IsMonospace are known only for a text layer.
+	// IsBold and IsMonospace are set only in a text layer.
 	IsBold      bool
 	IsMonospace bool
 }
@@ -37,11 +37,6 @@ type Page struct {
 	// IsTextLayer is true when texts and boxes are exact: no hyphen is missing, every box is as
 	// high as its font size, and no line is cut by the image border.
 	IsTextLayer bool
-}
-
-// Lexicon decides whether a word that is split across two lines keeps its hyphen.
-type Lexicon interface {
-	Contains(word string) bool
 }
 
 // WordIndex identifies Page.Lines[Line].Words[Word].

@@ -36,7 +36,8 @@ type glyph struct {
 	pdfdocument.Character
 	start, end, baseline float64
 	// followsSpace is true after a space that the document states, not one that PDFium inferred.
-	followsSpace bool
+	followsSpace         bool
+	followsInferredSpace bool
 }
 
 // textLine is a run of glyphs on one baseline, with the size and baseline of most of them.
@@ -48,15 +49,18 @@ type textLine struct {
 // readGlyphs returns the visible characters within the page's crop box.
 func readGlyphs(page *pdfdocument.Page) []glyph {
 	var glyphs []glyph
-	followsSpace := false
+	followsSpace, followsInferredSpace := false, false
 	for _, character := range page.Characters {
 		box := character.Box
 		center := image.Pt(int((box.Left+box.Right)/2), int((box.Top+box.Bottom)/2))
 		switch {
 		case unicode.IsSpace(character.Rune):
 			followsSpace = followsSpace || !character.IsGenerated
+			followsInferredSpace = character.IsGenerated && character.Rune == ' '
 		case !character.IsInvisible && character.FontSize >= 1 && center.In(page.Image.Rect) && !isZeroWidth(character.Rune):
-			glyphs, followsSpace = append(glyphs, newGlyph(character, followsSpace)), false
+			item := newGlyph(character)
+			item.followsSpace, item.followsInferredSpace = followsSpace, followsInferredSpace
+			glyphs, followsSpace, followsInferredSpace = append(glyphs, item), false, false
 		}
 	}
 	return glyphs
@@ -64,14 +68,14 @@ func readGlyphs(page *pdfdocument.Page) []glyph {
 
 func isZeroWidth(character rune) bool { return character == '\u200b' || character == '\ufeff' }
 
-func newGlyph(character pdfdocument.Character, followsSpace bool) glyph {
+func newGlyph(character pdfdocument.Character) glyph {
 	box := character.Box
 	origin := rotatePoint(character.Origin.X, character.Origin.Y, -character.Angle)
 	end := origin.X
 	for _, corner := range [][2]float64{{box.Left, box.Top}, {box.Right, box.Top}, {box.Right, box.Bottom}, {box.Left, box.Bottom}} {
 		end = max(end, rotatePoint(corner[0], corner[1], -character.Angle).X)
 	}
-	return glyph{Character: character, start: origin.X, end: end, baseline: origin.Y, followsSpace: followsSpace}
+	return glyph{Character: character, start: origin.X, end: end, baseline: origin.Y}
 }
 
 func rotatePoint(x, y, angle float64) layout.Point {
@@ -128,14 +132,17 @@ func newTextLine(glyphs []glyph) textLine {
 
 // splitIntoWords splits a line at its spaces. Many documents state none and only leave a gap.
 func splitIntoWords(line textLine) [][]glyph {
-	minGap := measureTracking(line) + minSpaceEms*line.fontSize
+	tracking := measureTracking(line)
+	minGap := tracking + minSpaceEms*line.fontSize
 	var words [][]glyph
 	start, previous := 0, line.glyphs[0]
 	for index, next := range line.glyphs[1:] {
 		gap := getGap(previous, next)
-		// An italic "f" overhangs the space after it, so a stated space needs no gap, except after a ligature.
+		// The box of an "f" overhangs the space after it. A stated space needs a gap only after a ligature.
 		isStatedSpace := next.followsSpace && (gap > minStatedSpaceEms*line.fontSize || !isLigature(previous.Rune))
-		if gap >= minGap || isStatedSpace || endsNoteMark(line, index+1) {
+		isInferredSpace := next.followsInferredSpace && tracking < minStatedSpaceEms*line.fontSize &&
+			previous.Rune == 'f' && previous.FontSize == next.FontSize
+		if gap >= minGap || isStatedSpace || isInferredSpace || endsNoteMark(line, index+1) {
 			words, start = append(words, line.glyphs[start:index+1]), index+1
 		}
 		// An accent is narrower than its letter, so the gap after it is measured from the letter.

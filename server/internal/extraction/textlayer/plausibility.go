@@ -9,7 +9,7 @@ import (
 
 	"golang.org/x/text/unicode/norm"
 
-	"dogear/server/internal/extraction/layout"
+	"dogear/server/internal/lexicon"
 	"dogear/server/internal/pdfdocument"
 )
 
@@ -67,14 +67,14 @@ func isScan(page *pdfdocument.Page, glyphs []glyph) bool {
 
 // hasBrokenEncoding reports whether much of the text is in fonts whose characters are not the
 // ones that they draw. It holds for any language: the lexicon can only clear a font.
-func hasBrokenEncoding(textsByFont map[string][]string, lexicon layout.Lexicon) bool {
+func hasBrokenEncoding(textsByFont map[string][]string, words *lexicon.Lexicon) bool {
 	length, brokenLength := 0, 0
 	for fontName, texts := range textsByFont {
 		fontLength := utf8.RuneCountInString(strings.Join(texts, ""))
 		length += fontLength
 		// Program code looks like a broken encoding by every test.
 		isJudged := fontLength >= minJudgedLength && !monospaceFontPattern.MatchString(fontName)
-		if isJudged && !hasKnownWords(texts, lexicon) && (hasMalformedWords(texts) || hasImplausibleLetters(texts)) {
+		if isJudged && !hasKnownWords(texts, words) && (hasMalformedWords(texts) || hasImplausibleLetters(texts)) {
 			brokenLength += fontLength
 		}
 	}
@@ -84,12 +84,12 @@ func hasBrokenEncoding(textsByFont map[string][]string, lexicon layout.Lexicon) 
 // minJudgedWordLength excludes variables and the short strings that are words by chance.
 const minJudgedWordLength = 3
 
-func hasKnownWords(texts []string, lexicon layout.Lexicon) bool {
+func hasKnownWords(texts []string, words *lexicon.Lexicon) bool {
 	wordCount, knownCount := 0, 0
 	for _, text := range texts {
 		if utf8.RuneCountInString(text) >= minJudgedWordLength {
 			wordCount++
-			if letters := trimToLetters(text); len(letters) >= minJudgedWordLength && lexicon.Contains(letters) {
+			if letters := trimToLetters(text); len(letters) >= minJudgedWordLength && words.Contains(letters) {
 				knownCount++
 			}
 		}

@@ -7,6 +7,7 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { PageReviewScreen } from '../screens/pageReview/PageReviewScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SourceScreen } from '../screens/source/SourceScreen';
 import { BottomTabs } from './BottomTabs';
 import type { SignedInParamList } from './routes';
 
@@ -22,5 +23,6 @@ export const SignedInNavigator = () => (
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="PageReview" component={PageReviewScreen} />
+    <Stack.Screen name="Source" component={SourceScreen} />
   </Stack.Navigator>
 );

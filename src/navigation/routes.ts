@@ -28,6 +28,8 @@ export type SignedInParamList = {
     { bookId?: string; chapterId?: string; source?: ImportSource; uploadId?: string } | undefined;
   /** `matchStart` and `matchEnd` are UTF-16 offsets into the page's text. */
   PageReview: { pageId: string; matchStart?: number; matchEnd?: number };
+  /** `quotes` are substrings of the page's text to highlight on its image, the main one first. */
+  Source: { pageId: string; quotes: string[] };
 };
 
 export type SignedOutScreenProps<Name extends keyof SignedOutParamList> = NativeStackScreenProps<

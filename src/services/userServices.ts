@@ -10,6 +10,7 @@ import { GradingQueue } from './grading/GradingQueue';
 import { createMediaLoader, PageCache } from './media';
 import type { UserStorage } from './storage';
 import { LiveConnection, SyncEngine } from './sync';
+import { TutorService } from './tutor';
 import { createUploadService } from './upload';
 
 interface UserServiceOptions {
@@ -42,6 +43,13 @@ export const startUserServices = async (options: UserServiceOptions) => {
   });
   const practice = createPracticeActions({ api, records, sync });
   const grading = new GradingQueue(records, practice);
+  const tutor = await TutorService.open({
+    connection,
+    api,
+    records,
+    sync,
+    storage: storage.drafts,
+  });
   const live = new LiveConnection({
     apiUrl,
     token: session.token,
@@ -81,6 +89,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
     uploads,
     practice,
     grading,
+    tutor,
     library: createLibraryActions(records),
     pages: createPageActions({ api, records, sync, uploads }),
 
@@ -93,7 +102,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
       sync.stop();
       pageCache.stop();
       grading.stop();
-      await Promise.all([uploads.queue.stop(), records.close()]);
+      await Promise.all([uploads.queue.stop(), tutor.stop(), records.close()]);
     },
   };
 };

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 import type { Schemas } from '../../src/services/api';
 import type { PageReading } from './createExtraction';
+import { createStreamingRequestClass } from './createStreamingRequestClass';
 import { createAccountRoutes } from './routes/createAccountRoutes';
 import { createLibraryRoutes } from './routes/createLibraryRoutes';
 import { createPageRoutes } from './routes/createPageRoutes';
@@ -10,6 +11,7 @@ import { createPracticeRoutes, type Grade } from './routes/createPracticeRoutes'
 import { matchRoute, RouteError, type Routes } from './routing';
 import { ServerPages } from './ServerPages';
 import { ServerRecords } from './ServerRecords';
+import { ServerTutor } from './ServerTutor';
 
 export const inMemoryApiUrl = 'https://api.dogear.test';
 
@@ -36,6 +38,7 @@ export class InMemoryServer {
   readonly catalog: Schemas['CatalogEntry'][] = [];
   readonly records = new ServerRecords(() => this.notifySockets());
   readonly pages = new ServerPages(this.records);
+  readonly tutor = new ServerTutor(this.records);
   /** Every request that arrived, oldest first. */
   readonly requests: { routeName: string; id: string; body: unknown }[] = [];
   readonly routes: Routes = {
@@ -44,13 +47,14 @@ export class InMemoryServer {
     ...createPageRoutes(this.records, this.pages),
     ...createPdfRoutes(this.pages, () => this.pdf),
     ...createPracticeRoutes(this.records, () => this.grade),
+    ...this.tutor.routes,
     'GET /changes': ({ query }) => this.records.listChanges(Number(query.get('cursor'))),
   };
   private readonly faults = new Map<string, Fault[]>();
   private readonly socketListeners = new Set<() => void>();
   private isOffline = false;
 
-  /** Replaces the global `fetch` and `WebSocket`. */
+  /** Replaces the global `fetch`, `WebSocket` and `XMLHttpRequest`. */
   constructor() {
     const { socketListeners } = this;
     class InMemorySocket {
@@ -67,6 +71,7 @@ export class InMemoryServer {
       fetch: (input: RequestInfo, init?: RequestInit) =>
         this.handleRequest(new Request(input, init)),
       WebSocket: InMemorySocket,
+      XMLHttpRequest: createStreamingRequestClass(this.tutor),
     });
     onlineManager.setOnline(true);
   }
@@ -78,6 +83,9 @@ export class InMemoryServer {
   /** Also tells the app, as NetInfo would. */
   setOffline(isOffline: boolean): void {
     this.isOffline = isOffline;
+    if (isOffline) {
+      this.tutor.dropStreams();
+    }
     onlineManager.setOnline(!isOffline);
   }
 

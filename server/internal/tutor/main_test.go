@@ -99,7 +99,7 @@ func (f *fixture) openStream(server *apitest.Server, request api.TutorTurnReques
 	require.NoError(f.t, err)
 	httpRequest.Header.Set("Authorization", "Bearer "+f.user.Token)
 	httpRequest.Header.Set("Content-Type", "application/json")
-	response, err := http.DefaultClient.Do(httpRequest) //nolint:bodyclose // The cleanup closes it.
+	response, err := http.DefaultClient.Do(httpRequest)
 	require.NoError(f.t, err)
 	f.t.Cleanup(func() { response.Body.Close() })
 	require.Equal(f.t, http.StatusOK, response.StatusCode)

@@ -8,11 +8,18 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A read-only status. `Chip` is the pressable equivalent. */
-export const Pill = ({ label, tone = 'neutral', icon: Icon, style }: PillProps) => {
+export const Pill = ({
+  label,
+  tone = 'neutral',
+  icon: Icon,
+  trailingIcon: TrailingIcon,
+  style,
+}: PillProps) => {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   return (
@@ -21,6 +28,7 @@ export const Pill = ({ label, tone = 'neutral', icon: Icon, style }: PillProps) 
       <AppText variant="badge" color={foreground} style={styles.label}>
         {label}
       </AppText>
+      {TrailingIcon && <TrailingIcon size={13} strokeWidth={2.5} color={colors[foreground]} />}
     </View>
   );
 };

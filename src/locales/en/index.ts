@@ -11,7 +11,9 @@ import progress from './progress.json';
 import review from './review.json';
 import search from './search.json';
 import settings from './settings.json';
+import source from './source.json';
 import tabs from './tabs.json';
+import tutor from './tutor.json';
 
 /** One entry per area; a key reads `area.name`, as in `t('common.cancel')`. */
 export const en = {
@@ -28,5 +30,7 @@ export const en = {
   review,
   search,
   settings,
+  source,
   tabs,
+  tutor,
 };

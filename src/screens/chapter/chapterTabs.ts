@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
+import { ExplainTab } from '../tutor/ExplainTab';
 import { PagesTab } from './PagesTab';
 
 interface ChapterTab {
@@ -12,6 +13,7 @@ interface ChapterTab {
 /** In display order. */
 export const chapterTabs = {
   pages: { labelKey: 'chapter.pagesTab', Content: PagesTab },
+  explain: { labelKey: 'tutor.tab', Content: ExplainTab },
 } as const satisfies Record<string, ChapterTab>;
 
 export type ChapterTabName = keyof typeof chapterTabs;

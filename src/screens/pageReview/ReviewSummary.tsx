@@ -68,7 +68,7 @@ export const ReviewSummary = ({ chapter, chapterPages, onOpenPage }: ReviewSumma
         {!nextPage && canStudy && (
           <Button
             label={t('pageReview.summary.study')}
-            onPress={() => openChapter('pages')}
+            onPress={() => openChapter('explain')}
             style={styles.fill}
           />
         )}

@@ -1,4 +1,10 @@
-export { ApiError, classifyFailure, getErrorCode, MAX_SERVER_ERROR_COUNT } from './ApiError';
+export {
+  ApiError,
+  classifyFailure,
+  createResponseError,
+  getErrorCode,
+  MAX_SERVER_ERROR_COUNT,
+} from './ApiError';
 export {
   createApiClient,
   readData,

@@ -22,6 +22,8 @@ type MarkProps = Pick<
 
 interface ImagePaneProps extends MarkProps {
   pageImage: PageImageState;
+  /** Off where the image does not share the screen with a text pane. */
+  isEnlargeable?: boolean;
 }
 
 const EnlargeButton = () => {
@@ -41,7 +43,7 @@ const EnlargeButton = () => {
   );
 };
 
-export const ImagePane = ({ pageImage, ...markProps }: ImagePaneProps) => {
+export const ImagePane = ({ pageImage, isEnlargeable = true, ...markProps }: ImagePaneProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -58,7 +60,7 @@ export const ImagePane = ({ pageImage, ...markProps }: ImagePaneProps) => {
         style={styles.fill}
         {...markProps}
       >
-        <EnlargeButton />
+        {isEnlargeable && <EnlargeButton />}
       </PageViewer>
     );
   }

@@ -1,0 +1,95 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { IconTile } from '../../components/IconTile';
+import { Notice } from '../../components/Notice';
+import { Row, RowGroup } from '../../components/RowGroup';
+import { Skeleton } from '../../components/Skeleton';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { useUserServices } from '../../services/appServices';
+import { radii, spacing, useTheme } from '../../theme';
+import { useSavedSessions } from './useSavedSessions';
+import { useSuggestedQuestions } from './useSuggestedQuestions';
+import type { TutorPages } from './useTutorPages';
+
+const RECENT_SESSION_COUNT = 3;
+
+interface StartViewProps {
+  chapterId: string;
+  pages: TutorPages;
+  onAsk: (question: string) => void;
+}
+
+const SuggestedQuestions = ({ chapterId, pages, onAsk }: StartViewProps) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const { data: questions, error, refetch } = useSuggestedQuestions(chapterId, pages);
+
+  if (questions) {
+    return (
+      <RowGroup title={t('tutor.start.suggestions')}>
+        {questions.map(question => (
+          <Row
+            key={question}
+            label={question}
+            trailing={<ArrowUpRight size={18} color={colors.textSecondary} />}
+            disabled={!isOnline}
+            onPress={() => onAsk(question)}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+  if (!isOnline) {
+    return null;
+  }
+  if (error) {
+    const action = { label: t('common.retry'), onPress: refetch };
+    return <Notice tone="error" message={getErrorMessage(error)} action={action} />;
+  }
+  return <Skeleton height={240} radius={radii.card} />;
+};
+
+/** A session before its first question. */
+export const StartView = (props: StartViewProps) => {
+  const { t } = useTranslation();
+  const { tutor } = useUserServices();
+  const recentSessions = useSavedSessions(props.chapterId).slice(0, RECENT_SESSION_COUNT);
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <View style={styles.introduction}>
+        <IconTile icon={MessageCircleQuestionMark} tone="highlight" size={56} />
+        <AppText role="heading" variant="heading" align="center">
+          {t('tutor.start.title')}
+        </AppText>
+        <AppText variant="paragraph" color="textSecondary" align="center">
+          {t('tutor.start.message')}
+        </AppText>
+      </View>
+      <SuggestedQuestions {...props} />
+      {recentSessions.length > 0 && (
+        <RowGroup title={t('tutor.start.recent')}>
+          {recentSessions.map(({ session, summary }) => (
+            <Row
+              key={session.id}
+              label={session.title}
+              description={summary}
+              onPress={() => tutor.openSession(props.chapterId, session)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, padding: spacing.lg },
+  introduction: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

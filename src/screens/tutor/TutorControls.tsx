@@ -1,0 +1,89 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Files from 'lucide-react-native/icons/files';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Pill } from '../../components/Pill';
+import { Touchable } from '../../components/Touchable';
+import { findLabelRange } from '../../domain/tutor/sources';
+import { useUserServices } from '../../services/appServices';
+import { sizes, spacing } from '../../theme';
+import { DepthSheet } from './sheets/DepthSheet';
+import { PageChoiceSheet } from './sheets/PageChoiceSheet';
+import { useConversation } from './useConversation';
+import type { TutorPages } from './useTutorPages';
+
+interface TutorControlsProps {
+  chapterId: string;
+  pages: TutorPages;
+}
+
+const usePagesLabel = (labels: string[]): string => {
+  const { t } = useTranslation();
+  if (labels.length === 1) {
+    return t('tutor.page', { label: labels[0] });
+  }
+  const range = findLabelRange(labels);
+  return range
+    ? t('tutor.pageRange', { first: range[0], last: range[1] })
+    : t('tutor.pageCount', { count: labels.length });
+};
+
+export const TutorControls = ({ chapterId, pages }: TutorControlsProps) => {
+  const { t } = useTranslation();
+  const { tutor } = useUserServices();
+  const depth = useConversation(chapterId, conversation => conversation.depth);
+  const [openSheet, setOpenSheet] = useState<'pages' | 'depth'>();
+  const pagesLabel = usePagesLabel(pages.chosen.map(page => page.displayLabel));
+  const depthLabel = t(`tutor.depth.${depth}`);
+  const closeSheet = () => setOpenSheet(undefined);
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.row}
+      >
+        <Touchable
+          aria-label={t('tutor.pages.change', { pages: pagesLabel })}
+          onPress={() => setOpenSheet('pages')}
+          style={styles.control}
+        >
+          <Pill label={pagesLabel} icon={Files} style={styles.pill} />
+        </Touchable>
+        <Touchable
+          aria-label={t('tutor.depth.change', { depth: depthLabel })}
+          onPress={() => setOpenSheet('depth')}
+          style={styles.control}
+        >
+          <Pill label={depthLabel} trailingIcon={ChevronDown} style={styles.pill} />
+        </Touchable>
+        <Pill label={t('tutor.onlyMyPages')} icon={Lock} tone="success" style={styles.pill} />
+      </ScrollView>
+      <PageChoiceSheet
+        pages={pages}
+        isVisible={openSheet === 'pages'}
+        onChoose={pageIds => tutor.updateConversation(chapterId, { pageIds })}
+        onClose={closeSheet}
+      />
+      <DepthSheet
+        depth={depth}
+        isVisible={openSheet === 'depth'}
+        onChoose={chosenDepth => tutor.updateConversation(chapterId, { depth: chosenDepth })}
+        onClose={closeSheet}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.lg },
+  control: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  pill: { alignSelf: 'center', paddingVertical: 6, borderRadius: spacing.lg },
+});

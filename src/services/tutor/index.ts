@@ -1,0 +1,1 @@
+export { NEW_CONVERSATION, TutorService, type Conversation } from './TutorService';

@@ -5,6 +5,10 @@ import { ChapterScreen } from '../screens/chapter/ChapterScreen';
 import { ReorderPagesScreen } from '../screens/chapter/ReorderPagesScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { PageReviewScreen } from '../screens/pageReview/PageReviewScreen';
+import { PracticeItemEditorScreen } from '../screens/practice/items/PracticeItemEditorScreen';
+import { PracticeItemsScreen } from '../screens/practice/items/PracticeItemsScreen';
+import { PracticeSessionScreen } from '../screens/practice/session/PracticeSessionScreen';
+import { RecallPassageScreen } from '../screens/recall/RecallPassageScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourceScreen } from '../screens/source/SourceScreen';
@@ -19,6 +23,10 @@ export const SignedInNavigator = () => (
     <Stack.Screen name="Book" component={BookScreen} />
     <Stack.Screen name="Chapter" component={ChapterScreen} />
     <Stack.Screen name="ReorderPages" component={ReorderPagesScreen} />
+    <Stack.Screen name="PracticeItemEditor" component={PracticeItemEditorScreen} />
+    <Stack.Screen name="PracticeItems" component={PracticeItemsScreen} />
+    <Stack.Screen name="PracticeSession" component={PracticeSessionScreen} />
+    <Stack.Screen name="RecallPassage" component={RecallPassageScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

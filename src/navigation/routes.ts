@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PracticeMode } from '../domain/practice/practiceRules';
 import type { ChapterTabName } from '../screens/chapter/chapterTabs';
 
 export type SignedOutParamList = {
@@ -24,6 +25,12 @@ export type SignedInParamList = {
   Book: { bookId: string };
   Chapter: { chapterId: string; tab?: ChapterTabName };
   ReorderPages: { chapterId: string };
+  /** Runs `itemIds` in order, in rounds. `mode` is the input to prefer where an item has several. */
+  PracticeSession: { itemIds: string[]; mode?: PracticeMode; title?: string };
+  RecallPassage: { chapterId: string; pageIds: string[] };
+  PracticeItems: { chapterId: string };
+  /** Without `itemId` it writes a new item, starting from `mode` and `pageId`. */
+  PracticeItemEditor: { chapterId: string; itemId?: string; mode?: PracticeMode; pageId?: string };
   Import:
     { bookId?: string; chapterId?: string; source?: ImportSource; uploadId?: string } | undefined;
   /** `matchStart` and `matchEnd` are UTF-16 offsets into the page's text. */

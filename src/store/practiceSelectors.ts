@@ -87,6 +87,14 @@ export const selectScheduledItems = (
     })
     .sort((first, second) => (first.lastAttempt.score ?? 0) - (second.lastAttempt.score ?? 0));
 
+/** The items that have an unresolved entry in the error notebook. */
+export const selectErrorItemIds = (entries: RecordTable<'errorEntries'>): Set<string> =>
+  new Set(
+    [...entries.values()]
+      .filter(entry => !entry.resolved && !entry.isDismissed)
+      .map(entry => entry.itemId),
+  );
+
 export const selectProgress = (attempts: RecordTable<'attempts'>, now: LocalTime): Progress => {
   const countsByDate = new Map<LocalDate, number>();
   const itemIds = new Set<string>();

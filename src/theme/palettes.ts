@@ -34,6 +34,12 @@ export const lightPalette = {
   errorTint: '#FDE7E4',
   info: '#2452C0',
   infoTint: '#E6EDFD',
+  violet: '#6B3FB8',
+  violetTint: '#F0E7FB',
+  orange: '#9C4708',
+  orangeTint: '#FFE8D4',
+  teal: '#0E6B75',
+  tealTint: '#DDF3F5',
   backdrop: INK,
   shadow: 'rgba(26, 26, 46, 0.06)',
   shadowStrong: 'rgba(26, 26, 46, 0.16)',
@@ -72,12 +78,19 @@ export const darkPalette: Palette = {
   errorTint: '#40191A',
   info: '#9DB9FF',
   infoTint: '#18264A',
+  violet: '#CDB2FF',
+  violetTint: '#2F2150',
+  orange: '#FFB680',
+  orangeTint: '#42250E',
+  teal: '#7AD8E2',
+  tealTint: '#0F3338',
   backdrop: '#000000',
   shadow: 'rgba(0, 0, 0, 0.2)',
   shadowStrong: 'rgba(0, 0, 0, 0.45)',
 };
 
-export type Tone = 'neutral' | 'highlight' | 'success' | 'warning' | 'error' | 'info';
+export type Tone =
+  'neutral' | 'highlight' | 'success' | 'warning' | 'error' | 'info' | 'violet' | 'orange' | 'teal';
 
 export const toneColors: Record<Tone, { foreground: ColorName; background: ColorName }> = {
   neutral: { foreground: 'textSecondary', background: 'surfaceSubtle' },
@@ -86,6 +99,9 @@ export const toneColors: Record<Tone, { foreground: ColorName; background: Color
   warning: { foreground: 'warning', background: 'warningTint' },
   error: { foreground: 'error', background: 'errorTint' },
   info: { foreground: 'info', background: 'infoTint' },
+  violet: { foreground: 'violet', background: 'violetTint' },
+  orange: { foreground: 'orange', background: 'orangeTint' },
+  teal: { foreground: 'teal', background: 'tealTint' },
 };
 
 /** Colours of drawn book covers, the same in both themes. */

@@ -45,7 +45,7 @@ const describeGap = (missingWords: RecallWord[], extraWords: RecallWord[]): Diff
     .map(({ text }): DiffToken => ({ token: text, kind: 'extra' })),
 ];
 
-const diffWords = (passage: RecallWord[], answer: RecallWord[]): DiffToken[] => {
+export const diffWords = (passage: RecallWord[], answer: RecallWord[]): DiffToken[] => {
   const getLength = measureCommonSuffixes(passage, answer);
   const diff: DiffToken[] = [];
   let [passageIndex, answerIndex, passageGapStart, answerGapStart] = [0, 0, 0, 0];

@@ -7,7 +7,9 @@ import importing from './import.json';
 import library from './library.json';
 import permissions from './permissions.json';
 import pageReview from './pageReview.json';
+import practice from './practice.json';
 import progress from './progress.json';
+import recall from './recall.json';
 import review from './review.json';
 import search from './search.json';
 import settings from './settings.json';
@@ -26,7 +28,9 @@ export const en = {
   library,
   permissions,
   pageReview,
+  practice,
   progress,
+  recall,
   review,
   search,
   settings,

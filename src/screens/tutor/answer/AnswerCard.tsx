@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AiWarning } from '../../../components/AiWarning';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { parseAnswer } from '../../../domain/tutor/answerMarkup';
 import { groupCitationsByPage } from '../../../domain/tutor/sources';
@@ -54,7 +54,7 @@ export const AnswerCard = ({ turn, pages, actions }: AnswerCardProps) => {
         <SourceLink page={bestPage} quotes={bestSource.quotes} description={bestSource.heading} />
       )}
       {hasText && wasSearched && !bestSource && <NoSourceNotice turn={turn} />}
-      {hasText && <Notice message={t('tutor.answer.warning')} />}
+      {hasText && <AiWarning />}
       {actions && <AnswerActions turn={turn} {...actions} />}
     </Card>
   );

@@ -44,7 +44,7 @@ const PageOption = ({ page, isChosen, onToggle }: PageOptionProps) => {
 };
 
 interface PageChoiceSheetProps {
-  pages: TutorPages;
+  pages: Pick<TutorPages, 'all' | 'approved' | 'chosen'>;
   isVisible: boolean;
   /** Receives no id when every approved page is chosen, so that later approvals count too. */
   onChoose: (pageIds: string[]) => void;

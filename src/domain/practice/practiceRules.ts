@@ -1,0 +1,27 @@
+import type { Schemas } from '../../services/api';
+
+export type PracticeMode = Schemas['PracticeMode'];
+
+export const MAX_ROUND_SIZE = 10;
+
+/** The API's limit on a prompt, an answer or a note. */
+export const MAX_PRACTICE_TEXT_LENGTH = 10_000;
+
+export const isPracticeTextTooLong = (text: string): boolean =>
+  Array.from(text).length > MAX_PRACTICE_TEXT_LENGTH;
+
+/** Speaking and handwriting have no items of their own: they answer open questions. */
+export const getItemMode = (mode: PracticeMode): PracticeMode =>
+  mode === 'speaking' || mode === 'writing' ? 'typing' : mode;
+
+/** The inputs that can answer an item, the default first. */
+export const listInputModes = (itemMode: PracticeMode): PracticeMode[] => {
+  if (getItemMode(itemMode) === 'typing') {
+    return ['typing', 'speaking', 'writing'];
+  }
+  return itemMode === 'exact' ? ['exact', 'speaking'] : [itemMode];
+};
+
+/** A spoken exact recall is still an exact recall. */
+export const getAttemptMode = (itemMode: PracticeMode, inputMode: PracticeMode): PracticeMode =>
+  itemMode === 'exact' ? itemMode : inputMode;

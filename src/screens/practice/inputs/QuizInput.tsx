@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
+import { layoutStyles } from '../layoutStyles';
+import { ScrollBody } from '../parts/ScrollBody';
+import { SubmitBar } from './SubmitBar';
+import { TextAnswerInput } from './TextAnswerInput';
+import type { AnswerInputProps } from './types';
+
+/** A fixed order would let the learner remember the position instead of the answer. */
+const shuffleChoices = (choices: readonly string[]): string[] =>
+  choices
+    .map(choice => ({ choice, rank: Math.random() }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ choice }) => choice);
+
+const ChoiceInput = ({ item, header, onSubmit }: AnswerInputProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [choices] = useState(() => shuffleChoices(item.choices ?? []));
+  const [chosen, setChosen] = useState('');
+
+  return (
+    <>
+      <ScrollBody>
+        {header}
+        <View role="radiogroup" aria-label={t('practice.answer.label')} style={styles.choices}>
+          {choices.map(choice => (
+            <Touchable
+              key={choice}
+              role="radio"
+              aria-checked={choice === chosen}
+              onPress={() => setChosen(choice)}
+              style={[styles.choice, choice === chosen && styles.checkedChoice]}
+            >
+              <View style={[styles.radio, choice === chosen && styles.checkedRadio]} />
+              <AppText variant="reading" style={layoutStyles.fill}>
+                {choice}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      </ScrollBody>
+      <SubmitBar
+        isEmpty={chosen === ''}
+        onSubmit={() => onSubmit({ rawInput: chosen, confirmedText: chosen })}
+      />
+    </>
+  );
+};
+
+export const QuizInput = (props: AnswerInputProps) =>
+  props.item.choices?.length ? <ChoiceInput {...props} /> : <TextAnswerInput {...props} />;
+
+const useStyles = createThemedStyles(colors => ({
+  choices: { gap: spacing.sm },
+  choice: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.button,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  checkedChoice: { borderColor: colors.primary, backgroundColor: colors.warningTint },
+  radio: {
+    width: 22,
+    height: 22,
+    borderRadius: radii.round,
+    borderWidth: 1.5,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  checkedRadio: { borderWidth: 7, borderColor: colors.primary },
+}));

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TextField } from '../../../components/TextField';
+import { isPracticeTextTooLong } from '../../../domain/practice/practiceRules';
+import { spacing, typography } from '../../../theme';
+import { ScrollBody } from '../parts/ScrollBody';
+import { SubmitBar } from './SubmitBar';
+import type { AnswerInputProps } from './types';
+import { unassistedKeyboardProps } from './unassistedKeyboard';
+import { useAnswerDraft } from './useAnswerDraft';
+
+const modesWithOwnWording = ['teaching', 'apply', 'quiz', 'exact'] as const;
+
+export const TextAnswerInput = ({ item, header, onSubmit }: AnswerInputProps) => {
+  const { t } = useTranslation();
+  const { text, changeText, clearDraft } = useAnswerDraft(item.id);
+  const mode = modesWithOwnWording.find(candidate => candidate === item.mode) ?? 'typing';
+  const isShortAnswer = mode === 'quiz';
+  const isEmpty = text.trim() === '';
+  const isTooLong = isPracticeTextTooLong(text);
+
+  const submitText = () => {
+    onSubmit({ rawInput: text, confirmedText: text.trim() });
+    void clearDraft();
+  };
+
+  return (
+    <>
+      <ScrollBody>
+        {header}
+        <TextField
+          {...((isShortAnswer || mode === 'exact') && unassistedKeyboardProps)}
+          label={t('practice.answer.label')}
+          placeholder={t(`practice.answer.placeholders.${mode}`)}
+          hint={t(`practice.answer.hints.${mode}`)}
+          error={isTooLong ? t('practice.answer.tooLong') : null}
+          multiline={!isShortAnswer}
+          value={text}
+          onChangeText={changeText}
+          onSubmitEditing={isShortAnswer && !isEmpty && !isTooLong ? submitText : undefined}
+          style={isShortAnswer ? styles.shortAnswer : styles.longAnswer}
+        />
+      </ScrollBody>
+      <SubmitBar isEmpty={isEmpty} isInvalid={isTooLong} onSubmit={submitText} />
+    </>
+  );
+};
+
+const { fontFamily, fontSize } = typography.reading;
+
+const styles = StyleSheet.create({
+  shortAnswer: { fontFamily, fontSize },
+  longAnswer: {
+    ...typography.reading,
+    minHeight: 192,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,21 @@
+import { listInputModes, type PracticeMode } from '../../../domain/practice/practiceRules';
+import { QuizInput } from './QuizInput';
+import { TextAnswerInput } from './TextAnswerInput';
+import type { AnswerInputDefinition } from './types';
+
+/** A mode is offered only if it has an input here. */
+export const answerInputs: Partial<Record<PracticeMode, AnswerInputDefinition>> = {
+  exact: { Input: TextAnswerInput, worksOffline: true },
+  typing: { Input: TextAnswerInput, worksOffline: true },
+  teaching: { Input: TextAnswerInput, worksOffline: false },
+  quiz: { Input: QuizInput, worksOffline: true },
+  apply: { Input: TextAnswerInput, worksOffline: false },
+};
+
+export const isInputAvailable = (mode: PracticeMode, isOnline: boolean): boolean => {
+  const definition = answerInputs[mode];
+  return definition !== undefined && (isOnline || definition.worksOffline);
+};
+
+export const listAvailableInputs = (itemMode: PracticeMode, isOnline: boolean): PracticeMode[] =>
+  listInputModes(itemMode).filter(mode => isInputAvailable(mode, isOnline));

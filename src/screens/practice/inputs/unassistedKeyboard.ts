@@ -1,0 +1,9 @@
+import type { TextInputProps } from 'react-native';
+
+/** Keyboard suggestions would supply the words that the learner is recalling. */
+export const unassistedKeyboardProps = {
+  autoCorrect: false,
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  spellCheck: false,
+} satisfies TextInputProps;

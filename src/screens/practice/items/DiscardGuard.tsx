@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+
+/** Asks before the screen is left while it has unsaved changes. */
+export const DiscardGuard = ({ hasChanges }: { hasChanges: boolean }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leave, setLeave] = useState<() => void>();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  usePreventRemove(hasChanges, ({ data }) =>
+    setLeave(() => () => navigation.dispatch(data.action)),
+  );
+
+  return (
+    <ConfirmDialog
+      isVisible={leave !== undefined && !isConfirmed}
+      onClose={() => setLeave(undefined)}
+      isDestructive
+      title={t('practice.editor.discardTitle')}
+      message={t('practice.editor.discardMessage')}
+      confirmLabel={t('practice.editor.discard')}
+      cancelLabel={t('practice.editor.keepEditing')}
+      onConfirm={() => setIsConfirmed(true)}
+      onHidden={isConfirmed ? leave : undefined}
+    />
+  );
+};

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import type { ItemForm } from '../../../domain/practice/itemForm';
+import { layoutStyles } from '../layoutStyles';
+import { modeAppearances } from '../modes';
+import { PageChips } from '../parts/PageChips';
+import { useApprovedPages } from '../parts/useApprovedPages';
+import { getItemKindName, listWritableKinds } from './itemKinds';
+
+interface NewItemChoicesProps {
+  chapterId: string;
+  form: ItemForm;
+  onChange: (changes: Partial<ItemForm>) => void;
+}
+
+/** The kind and the page, which are fixed once the item is saved. */
+export const NewItemChoices = ({ chapterId, form, onChange }: NewItemChoicesProps) => {
+  const { t } = useTranslation();
+  const pages = useApprovedPages(chapterId);
+  return (
+    <>
+      <AppText variant="label">{t('practice.editor.kind')}</AppText>
+      <View style={layoutStyles.wrappingRow}>
+        {listWritableKinds().map(mode => (
+          <Chip
+            key={mode}
+            icon={modeAppearances[mode].icon}
+            label={getItemKindName(mode)}
+            isSelected={mode === form.mode}
+            onPress={() => onChange({ mode })}
+          />
+        ))}
+      </View>
+      <AppText variant="label">{t('practice.editor.page')}</AppText>
+      <PageChips pages={pages} pageId={form.pageId} onChange={pageId => onChange({ pageId })} />
+    </>
+  );
+};

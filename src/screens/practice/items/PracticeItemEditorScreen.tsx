@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Screen } from '../../../components/Screen';
+import { SkeletonList } from '../../../components/Skeleton';
+import { TitleBar } from '../../../components/TitleBar';
+import {
+  createItemForm,
+  getItemFields,
+  validateItemForm,
+  type ItemForm,
+} from '../../../domain/practice/itemForm';
+import { usePracticeItem, type PracticeItem } from '../../../hooks/usePractice';
+import { useRecord } from '../../../hooks/useRecords';
+import type { SignedInScreenProps } from '../../../navigation/routes';
+import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
+import { useUserServices } from '../../../services/appServices';
+import { layoutStyles } from '../layoutStyles';
+import { ItemSourceLink } from '../parts/ItemSourceLink';
+import { LabelledText } from '../parts/LabelledText';
+import { ScrollBody } from '../parts/ScrollBody';
+import { useApprovedPages } from '../parts/useApprovedPages';
+import { DeleteItemButton } from './DeleteItemButton';
+import { DiscardGuard } from './DiscardGuard';
+import { ItemFields } from './ItemFields';
+import { getItemKindName } from './itemKinds';
+import { NewItemChoices } from './NewItemChoices';
+
+interface ItemEditorProps {
+  chapterId: string;
+  /** Absent for a new item. */
+  item?: PracticeItem;
+  initialForm: ItemForm;
+}
+
+const ItemEditor = ({ chapterId, item, initialForm }: ItemEditorProps) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { practice } = useUserServices();
+  const [form, setForm] = useState(initialForm);
+  const [step, setStep] = useState<'editing' | 'refused' | 'saved'>('editing');
+  const hasPassage = Boolean(item?.passageText);
+  const errors = validateItemForm(form, hasPassage);
+  const fields = getItemFields(form);
+  const hasChanges = JSON.stringify(fields) !== JSON.stringify(getItemFields(initialForm));
+  const changeForm = (changes: Partial<ItemForm>) => setForm({ ...form, ...changes });
+
+  // Leaves one render after saving, by when `DiscardGuard` no longer intercepts.
+  useEffect(() => {
+    if (step === 'saved') {
+      navigation.goBack();
+    }
+  }, [step, navigation]);
+
+  const saveItem = () => {
+    if (Object.keys(errors).length > 0) {
+      setStep('refused');
+      return;
+    }
+    if (!item) {
+      const source = { sourcePageIds: [form.pageId], passageText: '' };
+      practice.createItem({ chapterId, mode: form.mode, ...source, ...fields });
+    } else if (hasChanges) {
+      practice.updateItem(item.id, fields);
+    }
+    setStep('saved');
+  };
+
+  return (
+    <>
+      <ScrollBody>
+        {!item && <NewItemChoices chapterId={chapterId} form={form} onChange={changeForm} />}
+        <ItemFields
+          form={form}
+          errors={step === 'refused' ? errors : {}}
+          hasPassage={hasPassage}
+          onChange={changeForm}
+        />
+        {item && (
+          <Card style={layoutStyles.stack}>
+            {hasPassage && (
+              <LabelledText label={t('practice.result.source')} text={item.passageText} />
+            )}
+            <ItemSourceLink item={item} />
+          </Card>
+        )}
+      </ScrollBody>
+      <ActionBar>
+        <Button
+          label={t('common.save')}
+          disabled={step === 'saved'}
+          onPress={saveItem}
+          style={layoutStyles.fill}
+        />
+      </ActionBar>
+      <DiscardGuard hasChanges={hasChanges && step !== 'saved'} />
+    </>
+  );
+};
+
+export const PracticeItemEditorScreen = ({ route }: SignedInScreenProps<'PracticeItemEditor'>) => {
+  const { chapterId, itemId = '', mode = 'typing', pageId } = route.params;
+  const { t } = useTranslation();
+  const item = usePracticeItem(itemId);
+  const editedRecord = useRecord(itemId ? 'practiceItems' : 'chapters', itemId || chapterId);
+  const [firstPage] = useApprovedPages(chapterId);
+  useLeaveWhenDeleted(!editedRecord);
+
+  const newForm = {
+    mode,
+    pageId: pageId ?? firstPage?.id ?? '',
+    prompt: '',
+    answer: '',
+    wrongChoices: [],
+  };
+  const titleBar = (
+    <TitleBar
+      title={t(itemId ? 'practice.editor.editTitle' : 'practice.items.write')}
+      subtitle={item && getItemKindName(item.mode)}
+      actions={item && <DeleteItemButton itemId={item.id} />}
+    />
+  );
+
+  return (
+    <Screen background="flat" header={titleBar}>
+      {editedRecord && (item || !itemId) ? (
+        <ItemEditor
+          chapterId={chapterId}
+          item={item}
+          initialForm={item ? createItemForm(item) : newForm}
+        />
+      ) : (
+        <SkeletonList />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,123 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Pill } from '../../../components/Pill';
+import { Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { TitleBar } from '../../../components/TitleBar';
+import { useChapterPages } from '../../../hooks/useLibrary';
+import { useChildRecords, useRecord, useRecordState } from '../../../hooks/useRecords';
+import type { SignedInScreenProps } from '../../../navigation/routes';
+import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
+import { isSourceChanged } from '../../../store/practiceSelectors';
+import type { ItemSummary } from '../../../store/records';
+import { spacing, useTheme } from '../../../theme';
+import { layoutStyles } from '../layoutStyles';
+import { practiceModes } from '../modes';
+import { ItemRow } from '../parts/ItemRow';
+import { useApprovedPages } from '../parts/useApprovedPages';
+import { getItemKindName } from './itemKinds';
+
+const compareItems = (first: ItemSummary, second: ItemSummary) =>
+  practiceModes.indexOf(first.mode) - practiceModes.indexOf(second.mode) ||
+  Date.parse(first.createdAt) - Date.parse(second.createdAt);
+
+const useItemSections = (chapterId: string, items: readonly ItemSummary[]) => {
+  const { t } = useTranslation();
+  const pages = useChapterPages(chapterId);
+  const sortedItems = [...items].sort(compareItems);
+  const pageSections = pages.map(page => ({
+    key: page.id,
+    title: t('practice.page', { label: page.displayLabel }),
+    data: sortedItems.filter(item => item.sourcePageIds[0] === page.id),
+  }));
+  const deletedSection = {
+    key: 'deleted',
+    title: t('practice.items.deletedPage'),
+    data: sortedItems.filter(item => !pages.some(page => page.id === item.sourcePageIds[0])),
+  };
+  return [...pageSections, deletedSection].filter(section => section.data.length > 0);
+};
+
+const ItemCard = ({ item, onPress }: { item: ItemSummary; onPress: () => void }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const hasChanged = useRecordState(({ tables }) => isSourceChanged(item, tables.pages));
+  const footer = (
+    <View style={layoutStyles.wrappingRow}>
+      <AppText variant="caption" color="textSecondary">
+        {getItemKindName(item.mode)}
+      </AppText>
+      {hasChanged && (
+        <Pill tone="warning" icon={TriangleAlert} label={t('practice.sourceChanged')} />
+      )}
+    </View>
+  );
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ItemRow itemId={item.id} footer={footer}>
+        <ChevronRight size={20} color={colors.textSecondary} />
+      </ItemRow>
+    </Card>
+  );
+};
+
+export const PracticeItemsScreen = ({
+  navigation,
+  route,
+}: SignedInScreenProps<'PracticeItems'>) => {
+  const { chapterId } = route.params;
+  const { t } = useTranslation();
+  const items = useChildRecords('practiceItems', chapterId);
+  const sections = useItemSections(chapterId, items);
+  const hasApprovedPage = useApprovedPages(chapterId).length > 0;
+  useLeaveWhenDeleted(!useRecord('chapters', chapterId));
+
+  const openEditor = (itemId?: string) =>
+    navigation.navigate('PracticeItemEditor', { chapterId, itemId });
+  const subtitle = t('practice.items.count', { count: items.length });
+
+  return (
+    <Screen header={<TitleBar title={t('practice.items.title')} subtitle={subtitle} />}>
+      {items.length > 0 ? (
+        <SectionList
+          sections={sections}
+          stickySectionHeadersEnabled={false}
+          renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
+          renderItem={({ item }) => <ItemCard item={item} onPress={() => openEditor(item.id)} />}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <EmptyState
+          drawing="cards"
+          icon={SquarePen}
+          title={t('practice.picker.noItems')}
+          message={t('practice.items.emptyMessage')}
+        />
+      )}
+      <ActionBar>
+        <Button
+          label={t(hasApprovedPage ? 'practice.items.write' : 'practice.picker.needsApproval')}
+          icon={Plus}
+          disabled={!hasApprovedPage}
+          onPress={() => openEditor()}
+          style={layoutStyles.fill}
+        />
+      </ActionBar>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  card: { marginBottom: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,30 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/Notice';
+import type { PracticeItem } from '../../../hooks/usePractice';
+import { useRecord, useRecordState } from '../../../hooks/useRecords';
+import { isSourceChanged } from '../../../store/practiceSelectors';
+import { SourceLink } from '../../source/SourceLink';
+import { useSourcePage } from './useSourcePage';
+
+/** Opens the item's passage on its page, and says when it is no longer there. */
+export const ItemSourceLink = ({ item }: { item: PracticeItem }) => {
+  const { t } = useTranslation();
+  const page = useSourcePage(item);
+  const chapter = useRecord('chapters', item.chapterId);
+  const hasChanged = useRecordState(({ tables }) => isSourceChanged(item, tables.pages));
+  const quotes = item.passageText ? [item.passageText] : [];
+  return (
+    <>
+      {hasChanged && (
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          message={t('practice.items.sourceChangedMessage')}
+        />
+      )}
+      {page && <SourceLink page={page} quotes={quotes} description={chapter?.title} />}
+    </>
+  );
+};

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import type { ChapterPage } from '../../../store/chapterPages';
+import { spacing } from '../../../theme';
+
+interface PageChipsProps {
+  pages: ChapterPage[];
+  pageId: string;
+  onChange: (pageId: string) => void;
+}
+
+/** Chooses one page. It scrolls to the screen's edges from inside a parent padded by `spacing.lg`. */
+export const PageChips = ({ pages, pageId, onChange }: PageChipsProps) => {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {pages.map(page => (
+        <Chip
+          key={page.id}
+          label={t('practice.page', { label: page.displayLabel })}
+          isSelected={page.id === pageId}
+          onPress={() => onChange(page.id)}
+        />
+      ))}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,26 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Pill } from '../../../components/Pill';
+import { getScoreBand } from './scoreBands';
+
+/** `score` is null until the attempt is graded. */
+export const ScorePill = ({ score }: { score: number | null }) => {
+  const { t } = useTranslation();
+  if (score === null) {
+    return (
+      <View>
+        <Pill icon={Clock} label={t('practice.summary.ungraded')} />
+      </View>
+    );
+  }
+  const { tone } = getScoreBand(score);
+  return (
+    <View accessible aria-label={t('practice.result.score', { score })}>
+      <Pill icon={tone === 'success' ? Check : X} tone={tone} label={String(score)} />
+    </View>
+  );
+};

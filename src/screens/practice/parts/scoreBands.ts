@@ -1,0 +1,13 @@
+import { MIN_PASSING_SCORE } from '../../../store/actions/createPracticeActions';
+
+const LOWEST_BAND = { minScore: 0, verdict: 'poor', tone: 'error' } as const;
+
+const scoreBands = [
+  { minScore: 100, verdict: 'perfect', tone: 'success' },
+  { minScore: 85, verdict: 'good', tone: 'success' },
+  { minScore: MIN_PASSING_SCORE, verdict: 'close', tone: 'success' },
+  { minScore: 40, verdict: 'partial', tone: 'warning' },
+] as const;
+
+export const getScoreBand = (score: number) =>
+  scoreBands.find(band => score >= band.minScore) ?? LOWEST_BAND;

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { getItemMode, type PracticeMode } from '../../../domain/practice/practiceRules';
+import { useRecords } from '../../../hooks/useRecords';
+import { selectErrorItemIds } from '../../../store/practiceSelectors';
+import { usePracticeQueue } from '../parts/usePracticeQueue';
+import { ModeGrid } from './ModeGrid';
+
+/** The modes, run on the chapter's unresolved errors. */
+export const ErrorScope = ({ chapterId, pageIds }: { chapterId: string; pageIds: string[] }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const errorItemIds = selectErrorItemIds(useRecords('errorEntries'));
+  const items = usePracticeQueue(chapterId, pageIds).filter(item => errorItemIds.has(item.id));
+
+  const practiseErrors = (mode?: PracticeMode) => {
+    const itemIds = items
+      .filter(item => !mode || item.mode === getItemMode(mode))
+      .map(item => item.id);
+    const title = t('practice.picker.scopes.errors');
+    navigation.navigate('PracticeSession', { itemIds, mode, title });
+  };
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        drawing="cards"
+        icon={CircleCheck}
+        title={t('practice.picker.noErrors')}
+        message={t('practice.picker.noErrorsMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t('practice.picker.practiseErrors', { count: items.length })}
+        onPress={() => practiseErrors()}
+      />
+      <ModeGrid errorItems={items} onStart={practiseErrors} />
+    </>
+  );
+};

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Touchable } from '../../../components/Touchable';
+import { getItemMode, type PracticeMode } from '../../../domain/practice/practiceRules';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { ItemSummary } from '../../../store/records';
+import { spacing, useTheme } from '../../../theme';
+import { answerInputs, isInputAvailable } from '../inputs/answerInputs';
+import { practiceModes } from '../modes';
+import { ModeIcon } from '../parts/ModeIcon';
+
+interface ModeGridProps {
+  /** When set, each tile counts its errors, and a mode with none is disabled. */
+  errorItems?: ItemSummary[];
+  startingMode?: PracticeMode;
+  onStart: (mode: PracticeMode) => void;
+}
+
+const ModeTile = ({
+  mode,
+  errorItems,
+  startingMode,
+  onStart,
+}: ModeGridProps & { mode: PracticeMode }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isAvailable = isInputAvailable(mode, useIsOnline());
+  const count = errorItems?.filter(item => item.mode === getItemMode(mode)).length;
+
+  const describeMode = () => {
+    if (!isAvailable) {
+      return t('common.needsConnection');
+    }
+    if (count === undefined) {
+      return t(`practice.modes.${mode}.description`);
+    }
+    return count > 0
+      ? t('practice.picker.errorCount', { count })
+      : t('practice.picker.noModeErrors');
+  };
+
+  return (
+    <Touchable
+      disabled={!isAvailable || count === 0}
+      aria-busy={mode === startingMode}
+      onPress={() => !startingMode && onStart(mode)}
+      style={styles.cell}
+    >
+      <Card style={styles.tile}>
+        <View style={styles.iconRow}>
+          <ModeIcon mode={mode} />
+          {mode === startingMode && <ActivityIndicator color={colors.primary} />}
+        </View>
+        <AppText variant="subheading">{t(`practice.modes.${mode}.name`)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {describeMode()}
+        </AppText>
+      </Card>
+    </Touchable>
+  );
+};
+
+export const ModeGrid = (props: ModeGridProps) => (
+  <View style={styles.grid}>
+    {practiceModes
+      .filter(mode => answerInputs[mode])
+      .map(mode => (
+        <ModeTile key={mode} mode={mode} {...props} />
+      ))}
+  </View>
+);
+
+const CELL_PADDING = 5;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { width: '50%', padding: CELL_PADDING },
+  tile: { flexGrow: 1, padding: 14 },
+  iconRow: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
+});

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import Files from 'lucide-react-native/icons/files';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useChapterPages } from '../../../hooks/useLibrary';
+import { spacing } from '../../../theme';
+import { PageChoiceSheet } from '../../tutor/sheets/PageChoiceSheet';
+import { layoutStyles } from '../layoutStyles';
+import { useApprovedPages } from '../parts/useApprovedPages';
+import { ErrorScope } from './ErrorScope';
+import { PageScope } from './PageScope';
+
+const scopes = ['chapter', 'pages', 'errors'] as const;
+
+type Scope = (typeof scopes)[number];
+
+export const PractiseTab = ({ chapterId }: { chapterId: string }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const all = useChapterPages(chapterId);
+  const approved = useApprovedPages(chapterId);
+  const [scope, setScope] = useState<Scope>('chapter');
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const [isChoosingPages, setIsChoosingPages] = useState(false);
+  const stillApproved = approved.filter(page => chosenIds.includes(page.id));
+  const chosen = stillApproved.length > 0 ? stillApproved : approved;
+
+  const changeScope = (nextScope: Scope) => {
+    setScope(nextScope);
+    setIsChoosingPages(nextScope === 'pages');
+  };
+
+  if (approved.length === 0) {
+    return (
+      <EmptyState
+        drawing="cards"
+        icon={Lock}
+        title={t('practice.picker.needsApproval')}
+        message={t('practice.picker.needsApprovalMessage')}
+        bottomInset={insets.bottom}
+      >
+        <Button
+          label={t('practice.picker.goToPages')}
+          onPress={() => navigation.navigate('Chapter', { chapterId, tab: 'pages' })}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <ScrollView
+      contentContainerStyle={[
+        layoutStyles.content,
+        styles.content,
+        { paddingBottom: insets.bottom + spacing.lg },
+      ]}
+    >
+      <SegmentedControl
+        label={t('practice.picker.scope')}
+        options={scopes.map(value => ({ value, label: t(`practice.picker.scopes.${value}`) }))}
+        value={scope}
+        onChange={changeScope}
+      />
+      {scope === 'pages' && (
+        <Notice
+          tone="highlight"
+          icon={Files}
+          message={t('practice.picker.chosenPages', {
+            count: chosen.length,
+            labels: chosen.map(page => page.displayLabel).join(', '),
+          })}
+          action={{
+            label: t('practice.picker.changePages'),
+            onPress: () => setIsChoosingPages(true),
+          }}
+        />
+      )}
+      {scope === 'errors' ? (
+        <ErrorScope chapterId={chapterId} pageIds={approved.map(page => page.id)} />
+      ) : (
+        <PageScope chapterId={chapterId} pages={scope === 'pages' ? chosen : approved} />
+      )}
+      <PageChoiceSheet
+        pages={{ all, approved, chosen }}
+        isVisible={isChoosingPages}
+        onChoose={setChosenIds}
+        onClose={() => setIsChoosingPages(false)}
+      />
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,55 @@
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { SkeletonList } from '../../../components/Skeleton';
+import { useAttempt, type PracticeItem } from '../../../hooks/usePractice';
+import { RecallResult } from '../../recall/RecallResult';
+import { layoutStyles } from '../layoutStyles';
+import { ScrollBody } from '../parts/ScrollBody';
+import { ComparisonCard } from './ComparisonCard';
+import { FeedbackCard } from './FeedbackCard';
+import { NotebookCard } from './NotebookCard';
+import { GradeOverride, SelfGradingCard } from './OwnGrade';
+import { ScoreCard } from './ScoreCard';
+import type { ResultProps } from './types';
+import { UngradedCard } from './UngradedCard';
+import { useGrading } from './useGrading';
+
+const AnswerResult = ({ item, attempt, nextLabel, onNext }: ResultProps) => {
+  const grading = useGrading(attempt);
+  const { score } = attempt;
+  return (
+    <>
+      <ScrollBody>
+        {score === null ? (
+          <>
+            <UngradedCard {...grading} />
+            <ComparisonCard item={item} attempt={attempt} />
+            {grading.status !== 'grading' && <SelfGradingCard attemptId={attempt.id} />}
+          </>
+        ) : (
+          <>
+            <ScoreCard attempt={attempt} score={score} />
+            <FeedbackCard attempt={attempt} />
+            <ComparisonCard item={item} attempt={attempt} />
+            <NotebookCard attempt={attempt} />
+            <GradeOverride attempt={attempt} />
+          </>
+        )}
+      </ScrollBody>
+      <ActionBar>
+        <Button label={nextLabel} onPress={onNext} style={layoutStyles.fill} />
+      </ActionBar>
+    </>
+  );
+};
+
+interface AttemptResultProps extends Pick<ResultProps, 'nextLabel' | 'onNext'> {
+  item: PracticeItem;
+  attemptId: string;
+}
+
+export const AttemptResult = ({ attemptId, ...props }: AttemptResultProps) => {
+  const attempt = useAttempt(attemptId);
+  const Result = props.item.mode === 'exact' ? RecallResult : AnswerResult;
+  return attempt ? <Result attempt={attempt} {...props} /> : <SkeletonList rowCount={2} />;
+};

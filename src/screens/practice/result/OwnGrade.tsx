@@ -1,0 +1,60 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import type { Attempt } from '../../../hooks/usePractice';
+import { useUserServices } from '../../../services/appServices';
+import { isFailedAttempt } from '../../../store/actions/createPracticeActions';
+import { spacing } from '../../../theme';
+import { layoutStyles } from '../layoutStyles';
+
+const OwnGradeButton = ({ attemptId, isCorrect }: { attemptId: string; isCorrect: boolean }) => {
+  const { t } = useTranslation();
+  const { practice } = useUserServices();
+  return (
+    <Button
+      label={t(isCorrect ? 'practice.result.wasRight' : 'practice.result.wasWrong')}
+      icon={isCorrect ? Check : X}
+      variant="secondary"
+      size="compact"
+      onPress={() => practice.setOwnGrade(attemptId, isCorrect)}
+      style={styles.button}
+    />
+  );
+};
+
+/** For an attempt that has no score. */
+export const SelfGradingCard = ({ attemptId }: { attemptId: string }) => {
+  const { t } = useTranslation();
+  return (
+    <Card style={layoutStyles.stack}>
+      <AppText>{t('practice.result.compare')}</AppText>
+      <View style={layoutStyles.wrappingRow}>
+        <OwnGradeButton attemptId={attemptId} isCorrect={false} />
+        <OwnGradeButton attemptId={attemptId} isCorrect />
+      </View>
+    </Card>
+  );
+};
+
+/** Offers the opposite of the attempt's grade. */
+export const GradeOverride = ({ attempt }: { attempt: Attempt }) => {
+  const { t } = useTranslation();
+  return (
+    <View style={[layoutStyles.wrappingRow, styles.override]}>
+      <AppText color="textSecondary">{t('practice.result.disagree')}</AppText>
+      <View>
+        <OwnGradeButton attemptId={attempt.id} isCorrect={isFailedAttempt(attempt)} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  override: { justifyContent: 'space-between', paddingLeft: spacing.xs },
+});

@@ -1,0 +1,78 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Pill } from '../../../components/Pill';
+import { summarizeDiff } from '../../../domain/recall/compareRecall';
+import { countDaysBetween } from '../../../domain/review/localDate';
+import { useLocalTime } from '../../../hooks/useLocalTime';
+import type { Attempt } from '../../../hooks/usePractice';
+import { useRecordState } from '../../../hooks/useRecords';
+import { i18next } from '../../../i18n';
+import { selectItemHistory } from '../../../store/practiceSelectors';
+import { spacing } from '../../../theme';
+import { layoutStyles } from '../layoutStyles';
+import { getScoreBand } from '../parts/scoreBands';
+import { ScoreRing } from '../parts/ScoreRing';
+
+const describeScore = ({ gradedBy, diff, keyPoints = [], mode, score }: Attempt) => {
+  if (gradedBy === 'learner') {
+    return i18next.t('practice.result.ownGrade');
+  }
+  if (mode === 'exact') {
+    const { matchedWordCount, passageWordCount } = summarizeDiff(diff ?? []);
+    return i18next.t('recall.recalled', {
+      matchedCount: matchedWordCount,
+      count: passageWordCount,
+    });
+  }
+  if (mode === 'quiz') {
+    return i18next.t(score === 100 ? 'practice.result.correct' : 'practice.result.incorrect');
+  }
+  const coveredCount = keyPoints.filter(point => point.isCovered).length;
+  const count = keyPoints.length;
+  return count > 0 ? i18next.t('practice.result.pointCount', { coveredCount, count }) : undefined;
+};
+
+const describeNextReview = (dayCount: number): string =>
+  dayCount > 1
+    ? i18next.t('practice.result.reviewInDays', { count: dayCount })
+    : i18next.t(dayCount === 1 ? 'practice.result.reviewTomorrow' : 'practice.result.reviewDue');
+
+export const ScoreCard = ({ attempt, score }: { attempt: Attempt; score: number }) => {
+  const { t } = useTranslation();
+  const today = useLocalTime().localDate;
+  const dueAt = useRecordState(
+    ({ tables }) => selectItemHistory(tables.attempts, attempt.itemId).schedule?.dueAt,
+  );
+  const description = describeScore(attempt);
+  return (
+    <Card style={[layoutStyles.row, styles.card]}>
+      <ScoreRing score={score} />
+      <View aria-live="polite" style={layoutStyles.texts}>
+        <AppText role="heading" variant="heading">
+          {t(`practice.result.verdicts.${getScoreBand(score).verdict}`)}
+        </AppText>
+        {description && (
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+        {dueAt && (
+          <Pill
+            icon={Calendar}
+            label={describeNextReview(countDaysBetween(today, dueAt))}
+            style={styles.nextReview}
+          />
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  nextReview: { marginTop: spacing.xs },
+});

@@ -1,0 +1,71 @@
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Square from 'lucide-react-native/icons/square';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { i18next } from '../../../i18n';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import { sizes, useTheme } from '../../../theme';
+import { layoutStyles } from '../layoutStyles';
+import type { GradingStatus, useGrading } from './useGrading';
+
+const getStatusMessage = (status: GradingStatus): string => {
+  switch (status) {
+    case 'grading':
+    case 'offline':
+    case 'stopped':
+      return i18next.t(`practice.result.${status}Message`);
+    case 'page_not_approved':
+      return i18next.t('practice.result.unapprovedMessage');
+    default:
+      return getErrorMessage(status);
+  }
+};
+
+export const UngradedCard = (grading: ReturnType<typeof useGrading>) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isGrading = grading.status === 'grading';
+  return (
+    <Card style={layoutStyles.stack}>
+      <View style={layoutStyles.row}>
+        {isGrading ? (
+          <ActivityIndicator
+            aria-hidden
+            size="large"
+            color={colors.primary}
+            style={styles.spinner}
+          />
+        ) : (
+          <IconTile icon={Clock} tone="neutral" />
+        )}
+        <View aria-live="polite" style={layoutStyles.texts}>
+          <AppText role="heading" variant="subheading">
+            {t(isGrading ? 'practice.result.grading' : 'practice.result.ungraded')}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {getStatusMessage(grading.status)}
+          </AppText>
+        </View>
+      </View>
+      {grading.status !== 'offline' && (
+        <Button
+          label={t(isGrading ? 'practice.result.stop' : 'common.retry')}
+          icon={isGrading ? Square : RotateCw}
+          variant="secondary"
+          size="compact"
+          onPress={isGrading ? grading.stopGrading : grading.retryGrading}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  spinner: { width: sizes.touchTarget, height: sizes.touchTarget },
+});

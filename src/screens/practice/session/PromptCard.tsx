@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Pill } from '../../../components/Pill';
+import type { PracticeMode } from '../../../domain/practice/practiceRules';
+import { splitRecallWords } from '../../../domain/recall/recallWords';
+import type { PracticeItem } from '../../../hooks/usePractice';
+import { layoutStyles } from '../layoutStyles';
+import { modeAppearances } from '../modes';
+import { useSourcePage } from '../parts/useSourcePage';
+
+export const PromptCard = ({ item, mode }: { item: PracticeItem; mode: PracticeMode }) => {
+  const { t } = useTranslation();
+  const page = useSourcePage(item);
+  const wordCount = useMemo(
+    () => (item.mode === 'exact' ? splitRecallWords(item.passageText).length : 0),
+    [item],
+  );
+  return (
+    <Card style={layoutStyles.stack}>
+      <View style={layoutStyles.wrappingRow}>
+        <Pill {...modeAppearances[mode]} label={t(`practice.modes.${mode}.name`)} />
+        {page && <Pill label={t('practice.page', { label: page.displayLabel })} />}
+        {wordCount > 0 && <Pill label={t('recall.wordCount', { count: wordCount })} />}
+      </View>
+      <AppText role="heading" variant="readingBold" style={styles.prompt}>
+        {item.prompt}
+      </AppText>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ prompt: { fontSize: 19 } });

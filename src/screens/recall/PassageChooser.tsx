@@ -1,0 +1,82 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { SkeletonList } from '../../components/Skeleton';
+import { isPracticeTextTooLong } from '../../domain/practice/practiceRules';
+import type { Range } from '../../domain/proofreading';
+import {
+  selectRange,
+  type PassageSelection,
+  type SelectionUnit,
+} from '../../domain/recall/passageSelection';
+import { splitRecallWords } from '../../domain/recall/recallWords';
+import { usePageText } from '../../hooks/usePageText';
+import { layoutStyles } from '../practice/layoutStyles';
+import { SelectableText } from './SelectableText';
+
+export interface Passage {
+  passageText: string;
+  passageStart: number;
+  passageEnd: number;
+}
+
+interface PassageChooserProps {
+  pageId: string;
+  unit: SelectionUnit;
+  onChoose: (passage: Passage) => void;
+}
+
+export const PassageChooser = ({ pageId, unit, onChoose }: PassageChooserProps) => {
+  const { t } = useTranslation();
+  const { text } = usePageText(pageId);
+  const [selection, setSelection] = useState<PassageSelection>();
+  const pressRange = useCallback(
+    (range: Range) => setSelection(current => selectRange(current, range, unit)),
+    [unit],
+  );
+  const { start: passageStart = 0, end: passageEnd = 0, isOpen = false } = selection ?? {};
+  const passageText = text?.slice(passageStart, passageEnd) ?? '';
+  const isTooLong = isPracticeTextTooLong(passageText);
+  const wordCount = splitRecallWords(passageText).length;
+
+  const getInstruction = () => {
+    if (isOpen || isTooLong) {
+      return t(isOpen ? 'recall.tapLastWord' : 'recall.tooLong');
+    }
+    if (wordCount === 0) {
+      return t(unit === 'word' ? 'recall.tapFirstWord' : 'recall.tapSentence');
+    }
+    return t('recall.chosen', { count: wordCount });
+  };
+  const instruction = (
+    <AppText variant="label" color={isTooLong ? 'error' : 'text'} align="center" aria-live="polite">
+      {getInstruction()}
+    </AppText>
+  );
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={layoutStyles.content}>
+        {text === undefined ? (
+          <SkeletonList />
+        ) : (
+          <SelectableText pageText={text} unit={unit} selection={selection} onPress={pressRange} />
+        )}
+      </ScrollView>
+      <ActionBar accessory={instruction}>
+        <Button
+          label={t('recall.start')}
+          icon={EyeOff}
+          disabled={wordCount === 0 || isOpen || isTooLong}
+          onPress={() => onChoose({ passageText, passageStart, passageEnd })}
+          style={layoutStyles.fill}
+        />
+      </ActionBar>
+    </>
+  );
+};

@@ -1,8 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
-import { shallow } from 'zustand/shallow';
+import { useMemo } from 'react';
 
-import { useUserServices } from '../services/appServices';
 import { selectChapterPages } from '../store/chapterPages';
 import {
   selectBookOutline,
@@ -10,29 +7,8 @@ import {
   type BookOutline,
   type ChapterOutline,
 } from '../store/libraryOutline';
-import type { RecordTables } from '../store/records';
+import { useFocusedTables } from './useFocusedTables';
 import { useUploads } from './useUploads';
-
-/**
- * Follows the records only while the screen is focused. The screens under Page review stay mounted,
- * and would otherwise render again on each keystroke.
- */
-const useFocusedTables = (): RecordTables => {
-  const { state } = useUserServices().records;
-  const [tables, setTables] = useState(state.getState().tables);
-
-  useFocusEffect(
-    useCallback(() => {
-      const readTables = () => {
-        const latestTables = state.getState().tables;
-        setTables(current => (shallow(current, latestTables) ? current : latestTables));
-      };
-      readTables();
-      return state.subscribe(readTables);
-    }, [state]),
-  );
-  return tables;
-};
 
 export const useLibraryOutline = (): BookOutline[] => {
   const tables = useFocusedTables();

@@ -4,6 +4,8 @@ import { BookScreen } from '../screens/book/BookScreen';
 import { ChapterScreen } from '../screens/chapter/ChapterScreen';
 import { ReorderPagesScreen } from '../screens/chapter/ReorderPagesScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { ErrorNotebookScreen } from '../screens/notebook/ErrorNotebookScreen';
+import { MistakesScreen } from '../screens/notebook/MistakesScreen';
 import { PageReviewScreen } from '../screens/pageReview/PageReviewScreen';
 import { PracticeItemEditorScreen } from '../screens/practice/items/PracticeItemEditorScreen';
 import { PracticeItemsScreen } from '../screens/practice/items/PracticeItemsScreen';
@@ -28,6 +30,8 @@ export const SignedInNavigator = () => (
     <Stack.Screen name="PracticeSession" component={PracticeSessionScreen} />
     <Stack.Screen name="RecallPassage" component={RecallPassageScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="ErrorNotebook" component={ErrorNotebookScreen} />
+    <Stack.Screen name="Mistakes" component={MistakesScreen} />
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="PageReview" component={PageReviewScreen} />

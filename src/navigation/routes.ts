@@ -22,6 +22,8 @@ export type SignedInParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Search: undefined;
   Settings: undefined;
+  ErrorNotebook: undefined;
+  Mistakes: { itemId: string };
   Book: { bookId: string };
   Chapter: { chapterId: string; tab?: ChapterTabName };
   ReorderPages: { chapterId: string };

@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
+import moment from 'moment';
 import { v4 as createUuid } from 'uuid';
+import { getLocalTime } from '../../src/domain/review/localDate';
 import type { Schemas } from '../../src/services/api';
 import type { PageReading } from './createExtraction';
 import { createStreamingRequestClass } from './createStreamingRequestClass';
@@ -48,6 +50,8 @@ export class InMemoryServer {
     ...createPdfRoutes(this.pages, () => this.pdf),
     ...createPracticeRoutes(this.records, () => this.grade),
     ...this.tutor.routes,
+    'DELETE /account/data': () =>
+      this.records.list('books').forEach(book => this.records.delete('books', book.id)),
     'GET /changes': ({ query }) => this.records.listChanges(Number(query.get('cursor'))),
   };
   private readonly faults = new Map<string, Fault[]>();
@@ -129,6 +133,22 @@ export class InMemoryServer {
       passageText: page.editedText,
       isSourceChanged: false,
       createdAt: new Date().toISOString(),
+      ...fields,
+    });
+  }
+
+  /** Adds a graded attempt. The app creates the error entry of a failed one when it syncs. */
+  addAttempt(item: Schemas['PracticeItem'], fields: Partial<Schemas['Attempt']>, daysAgo = 0) {
+    return this.records.create('attempts', {
+      id: createUuid(),
+      itemId: item.id,
+      chapterId: item.chapterId,
+      mode: item.mode,
+      rawInput: 'An answer.',
+      confirmedText: 'An answer.',
+      gradedBy: 'built_in',
+      ...this.grade,
+      ...getLocalTime(moment().subtract(daysAgo, 'days').toDate()),
       ...fields,
     });
   }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,8 +18,14 @@ export const useApprovalLabel = ({ pageCount, approvedCount }: PageCounts): stri
     : t('library.someApproved', { count: pageCount, approvedCount });
 };
 
+interface ApprovalProgressProps {
+  counts: PageCounts;
+  /** Further pills. */
+  children?: ReactNode;
+}
+
 /** How many pages of a book or chapter are approved, and how many wait to be checked. */
-export const ApprovalProgress = ({ counts }: { counts: PageCounts }) => {
+export const ApprovalProgress = ({ counts, children }: ApprovalProgressProps) => {
   const { t } = useTranslation();
   const label = useApprovalLabel(counts);
 
@@ -30,12 +37,13 @@ export const ApprovalProgress = ({ counts }: { counts: PageCounts }) => {
         </View>
       )}
       <View style={styles.row}>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.label}>
           {label}
         </AppText>
         {counts.needsReviewCount > 0 && (
           <Pill tone="warning" label={t('library.toCheck', { count: counts.needsReviewCount })} />
         )}
+        {children}
       </View>
     </View>
   );
@@ -43,11 +51,11 @@ export const ApprovalProgress = ({ counts }: { counts: PageCounts }) => {
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm },
+  label: { flexGrow: 1 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xs,
   },
 });

@@ -5,6 +5,7 @@ import common from './common.json';
 import errors from './errors.json';
 import importing from './import.json';
 import library from './library.json';
+import notebook from './notebook.json';
 import permissions from './permissions.json';
 import pageReview from './pageReview.json';
 import practice from './practice.json';
@@ -26,6 +27,7 @@ export const en = {
   errors,
   import: importing,
   library,
+  notebook,
   permissions,
   pageReview,
   practice,

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useApprovalLabel } from '../../components/ApprovalProgress';
 import { Card } from '../../components/Card';
+import { DuePill } from '../../components/DuePill';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import type { ReorderableRow } from '../../components/ReorderableList';
@@ -44,6 +45,7 @@ export const ChapterRow = ({
           {counts.needsReviewCount > 0 && (
             <Pill tone="warning" label={t('library.toCheck', { count: counts.needsReviewCount })} />
           )}
+          <DuePill chapterIds={[chapter.id]} />
         </View>
       </Touchable>
       <IconButton

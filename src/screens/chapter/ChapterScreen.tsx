@@ -12,6 +12,7 @@ import { useRecord } from '../../hooks/useRecords';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../navigation/useLeaveWhenDeleted';
 import { ChapterMenu } from '../book/ChapterMenu';
+import { ChapterDueButton } from '../review/ChapterDueButton';
 import { chapterTabs, type ChapterTabName } from './chapterTabs';
 
 const tabNames = Object.keys(chapterTabs) as ChapterTabName[];
@@ -29,12 +30,15 @@ export const ChapterScreen = ({ navigation, route }: SignedInScreenProps<'Chapte
   }
   const { chapter, pages } = outline;
   const { Content } = chapterTabs[tab];
-  const menuButton = (
-    <IconButton
-      icon={Ellipsis}
-      label={t('library.optionsFor', { title: chapter.title })}
-      onPress={() => setIsMenuVisible(true)}
-    />
+  const actions = (
+    <>
+      <ChapterDueButton chapterId={chapterId} />
+      <IconButton
+        icon={Ellipsis}
+        label={t('library.optionsFor', { title: chapter.title })}
+        onPress={() => setIsMenuVisible(true)}
+      />
+    </>
   );
   const organiseAction = {
     label: t('chapter.organisePages'),
@@ -43,14 +47,12 @@ export const ChapterScreen = ({ navigation, route }: SignedInScreenProps<'Chapte
   };
 
   return (
-    <Screen header={<TitleBar title={chapter.title} subtitle={book?.title} actions={menuButton} />}>
-      {tabNames.length > 1 && (
-        <PillTabs
-          options={tabNames.map(name => ({ value: name, label: t(chapterTabs[name].labelKey) }))}
-          value={tab}
-          onChange={name => navigation.setParams({ tab: name })}
-        />
-      )}
+    <Screen header={<TitleBar title={chapter.title} subtitle={book?.title} actions={actions} />}>
+      <PillTabs
+        options={tabNames.map(name => ({ value: name, label: t(chapterTabs[name].labelKey) }))}
+        value={tab}
+        onChange={name => navigation.setParams({ tab: name })}
+      />
       <Content chapterId={chapterId} />
       <ChapterMenu
         chapter={chapter}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ApprovalProgress } from '../../components/ApprovalProgress';
 import { BookCover } from '../../components/BookCover';
+import { DuePill } from '../../components/DuePill';
 import { countPages } from '../../domain/pages/pageCounts';
 import { useMediaUri } from '../../hooks/queries/useMediaUri';
 import { spacing } from '../../theme';
@@ -39,7 +40,11 @@ export const BookSummary = ({
             {details.filter(Boolean).join(' · ')}
           </AppText>
         </View>
-        {chapters.length > 0 && <ApprovalProgress counts={countPages(pages)} />}
+        {chapters.length > 0 && (
+          <ApprovalProgress counts={countPages(pages)}>
+            <DuePill chapterIds={chapters.map(({ chapter }) => chapter.id)} />
+          </ApprovalProgress>
+        )}
       </View>
     </View>
   );

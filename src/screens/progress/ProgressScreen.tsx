@@ -7,31 +7,32 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
+import { useProgress } from '../../hooks/useReview';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { spacing } from '../../theme';
-import { EmptyAttemptChart } from './EmptyAttemptChart';
+import { AttemptChart } from './AttemptChart';
 import { StatisticCard } from './StatisticCard';
 
-/** The zero state. Progress counts only practice attempts, and the app records none. */
 export const ProgressScreen = () => {
   const { t } = useTranslation();
   const tabBarInset = useTabBarInset();
+  const { days, streakDayCount, averageScore = 0, reviewCount, attemptCount } = useProgress();
 
   return (
     <Screen header={<TitleBar size="large" title={t('tabs.Progress')} />}>
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: tabBarInset + spacing.lg }]}
       >
-        <EmptyAttemptChart />
+        <AttemptChart days={days} />
         <View style={styles.statistics}>
           <StatisticCard
             icon={Flame}
             label={t('progress.streak')}
-            value={t('progress.dayCount', { count: 0 })}
+            value={t('progress.dayCount', { count: streakDayCount })}
           />
-          <StatisticCard icon={Target} label={t('progress.averageScore')} value={0} />
-          <StatisticCard icon={Repeat2} label={t('progress.reviewCount')} value={0} />
-          <StatisticCard icon={PenLine} label={t('progress.attemptCount')} value={0} />
+          <StatisticCard icon={Target} label={t('progress.averageScore')} value={averageScore} />
+          <StatisticCard icon={Repeat2} label={t('progress.reviewCount')} value={reviewCount} />
+          <StatisticCard icon={PenLine} label={t('progress.attemptCount')} value={attemptCount} />
         </View>
       </ScrollView>
     </Screen>

@@ -1,32 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
+import { useDueItems } from '../../hooks/useReview';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
+import { spacing } from '../../theme';
+import { layoutStyles } from '../practice/layoutStyles';
+import { DueChapterCard } from './DueChapterCard';
+import { DueSummaryCard } from './DueSummaryCard';
+import { NothingDue } from './NothingDue';
+
+/** Enough cards to fill a phone; the list renders the rest as they come near. */
+const INITIAL_CARD_COUNT = 2;
 
 export const ReviewScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
+  const dueItems = useDueItems();
+  const notebookButton = (
+    <IconButton
+      icon={NotebookPen}
+      label={t('notebook.title')}
+      onPress={() => navigation.navigate('ErrorNotebook')}
+    />
+  );
 
   return (
-    <Screen header={<TitleBar size="large" title={t('tabs.Review')} />}>
-      <EmptyState
-        drawing="cards"
-        icon={Check}
-        title={t('review.emptyTitle')}
-        message={t('review.emptyMessage')}
-        bottomInset={tabBarInset}
-      >
-        <Button
-          label={t('review.openLibrary')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Library' })}
+    <Screen header={<TitleBar size="large" title={t('tabs.Review')} actions={notebookButton} />}>
+      {dueItems.items.length === 0 ? (
+        <NothingDue next={dueItems.next} />
+      ) : (
+        <FlatList
+          data={[...dueItems.itemsByChapterId]}
+          keyExtractor={([chapterId]) => chapterId}
+          renderItem={({ item: [chapterId, items] }) => (
+            <DueChapterCard chapterId={chapterId} items={items} />
+          )}
+          initialNumToRender={INITIAL_CARD_COUNT}
+          windowSize={5}
+          ListHeaderComponent={<DueSummaryCard {...dueItems} />}
+          contentContainerStyle={[
+            layoutStyles.content,
+            { paddingBottom: tabBarInset + spacing.lg },
+          ]}
         />
-      </EmptyState>
+      )}
     </Screen>
   );
 };

@@ -22,6 +22,7 @@ export const createAccountRoutes = (createSession: () => Schemas['Session']): Ro
     'POST /auth/email/request': () => undefined,
     'POST /auth/email/verify': signIn,
     'POST /auth/google': signIn,
+    'DELETE /account': () => undefined,
     'DELETE /auth/session': () => undefined,
   };
 };

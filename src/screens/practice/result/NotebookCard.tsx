@@ -1,19 +1,18 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
-import { TextField } from '../../../components/TextField';
-import { MAX_PRACTICE_TEXT_LENGTH } from '../../../domain/practice/practiceRules';
 import type { Attempt } from '../../../hooks/usePractice';
-import { useRecord, useRecordDetail, useRecordState } from '../../../hooks/useRecords';
+import { useRecord, useRecordState } from '../../../hooks/useRecords';
 import { useUserServices } from '../../../services/appServices';
 import { getErrorEntryId, isFailedAttempt } from '../../../store/actions/createPracticeActions';
 import { selectErrorItemIds } from '../../../store/practiceSelectors';
-import { spacing, useTheme } from '../../../theme';
+import { useTheme } from '../../../theme';
+import { NoteField } from '../../notebook/NoteField';
 import { layoutStyles } from '../layoutStyles';
 
 const ErrorEntryCard = ({ entryId }: { entryId: string }) => {
@@ -21,7 +20,6 @@ const ErrorEntryCard = ({ entryId }: { entryId: string }) => {
   const { colors } = useTheme();
   const { practice } = useUserServices();
   const entry = useRecord('errorEntries', entryId);
-  const detail = useRecordDetail('errorEntries', entryId);
   if (!entry) {
     return null;
   }
@@ -39,17 +37,7 @@ const ErrorEntryCard = ({ entryId }: { entryId: string }) => {
           onValueChange={isAdded => practice.updateErrorEntry(entryId, { isDismissed: !isAdded })}
         />
       </View>
-      {!entry.isDismissed && detail && (
-        <TextField
-          multiline
-          label={t('practice.result.note')}
-          placeholder={t('practice.result.notePlaceholder')}
-          maxLength={MAX_PRACTICE_TEXT_LENGTH}
-          defaultValue={detail.note}
-          onChangeText={note => practice.updateErrorEntry(entryId, { note })}
-          style={styles.note}
-        />
-      )}
+      {!entry.isDismissed && <NoteField entryId={entryId} />}
     </Card>
   );
 };
@@ -77,7 +65,3 @@ export const NotebookCard = ({ attempt }: { attempt: Attempt }) =>
   ) : (
     <ResolveNotice itemId={attempt.itemId} />
   );
-
-const styles = StyleSheet.create({
-  note: { minHeight: 68, paddingVertical: spacing.md, textAlignVertical: 'top' },
-});

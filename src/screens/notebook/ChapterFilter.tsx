@@ -1,0 +1,62 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import Library from 'lucide-react-native/icons/library';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { Chip } from '../../components/Chip';
+import { useRecords } from '../../hooks/useRecords';
+import type { MistakeGroup } from './groupMistakes';
+
+interface ChapterFilterProps {
+  groups: MistakeGroup[];
+  /** Absent for all chapters. */
+  chapterId?: string;
+  onChange: (chapterId: string | undefined) => void;
+}
+
+/** Chooses among the chapters that have mistakes. */
+export const ChapterFilter = ({ groups, chapterId, onChange }: ChapterFilterProps) => {
+  const { t } = useTranslation();
+  const chapters = useRecords('chapters');
+  const books = useRecords('books');
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const label = chapters.get(chapterId ?? '')?.title ?? t('notebook.allChapters');
+
+  const chapterActions = [...new Set(groups.map(group => group.chapterId))]
+    .flatMap(id => chapters.get(id) ?? [])
+    .map(chapter => ({
+      label: chapter.title,
+      description: books.get(chapter.bookId)?.title,
+      icon: chapter.id === chapterId ? Check : BookOpen,
+      onPress: () => onChange(chapter.id),
+    }));
+  const allChaptersAction = {
+    label: t('notebook.allChapters'),
+    icon: chapterId ? Library : Check,
+    onPress: () => onChange(undefined),
+  };
+
+  return (
+    <>
+      <Chip
+        icon={ListFilter}
+        label={label}
+        accessibilityLabel={t('notebook.chapterFilter', { label })}
+        onPress={() => setIsMenuVisible(true)}
+        style={styles.chip}
+      />
+      <ActionMenu
+        title={t('notebook.chooseChapter')}
+        actions={[allChaptersAction, ...chapterActions]}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start' } });

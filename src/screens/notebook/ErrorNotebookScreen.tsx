@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '../../components/Screen';
+import { TitleBar } from '../../components/TitleBar';
+import { spacing } from '../../theme';
+import { ChapterFilter } from './ChapterFilter';
+import { MistakeList } from './MistakeList';
+import { useMistakeGroups } from './useMistakeGroups';
+
+export const ErrorNotebookScreen = () => {
+  const { t } = useTranslation();
+  const groups = useMistakeGroups();
+  const [chapterId, setChapterId] = useState<string>();
+
+  return (
+    <Screen header={<TitleBar title={t('notebook.title')} />}>
+      {groups.length > 0 && (
+        <View style={styles.filter}>
+          <ChapterFilter groups={groups} chapterId={chapterId} onChange={setChapterId} />
+        </View>
+      )}
+      <MistakeList groups={groups.filter(group => !chapterId || group.chapterId === chapterId)} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ filter: { paddingHorizontal: spacing.lg } });

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { showToast } from '../../components/Toast';
+import { useRecordState } from '../../hooks/useRecords';
+import { useUserServices } from '../../services/appServices';
+import { isSourceChanged } from '../../store/practiceSelectors';
+import { layoutStyles } from '../practice/layoutStyles';
+import type { MistakeGroup } from './groupMistakes';
+
+interface MistakeActionsProps {
+  group: MistakeGroup;
+  size?: 'regular' | 'compact';
+}
+
+/** Two buttons for a row. */
+export const MistakeActions = ({ group: { itemId, isResolved }, size }: MistakeActionsProps) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { practice } = useUserServices();
+  const canPractise = useRecordState(({ tables }) => {
+    const item = tables.practiceItems.get(itemId);
+    return item !== undefined && !isSourceChanged(item, tables.pages);
+  });
+
+  const toggleResolved = () => {
+    practice.setItemResolved(itemId, !isResolved);
+    showToast({
+      message: t(isResolved ? 'notebook.reopened' : 'notebook.resolved'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => practice.setItemResolved(itemId, isResolved),
+      },
+    });
+  };
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        size={size}
+        label={t(isResolved ? 'notebook.reopen' : 'practice.result.markResolved')}
+        onPress={toggleResolved}
+        style={layoutStyles.fill}
+      />
+      <Button
+        size={size}
+        label={t(canPractise ? 'notebook.practiseAgain' : 'practice.sourceChanged')}
+        disabled={!canPractise}
+        onPress={() => navigation.navigate('PracticeSession', { itemIds: [itemId] })}
+        style={layoutStyles.fill}
+      />
+    </>
+  );
+};

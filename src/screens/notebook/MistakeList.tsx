@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState } from '../../components/EmptyState';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { spacing } from '../../theme';
+import { layoutStyles } from '../practice/layoutStyles';
+import type { MistakeGroup } from './groupMistakes';
+import { MistakeCard } from './MistakeCard';
+
+const statuses = ['unresolved', 'resolved'] as const;
+
+/** Enough cards to fill a phone; the list renders the rest as they come near. */
+const INITIAL_CARD_COUNT = 2;
+
+/** The mistakes, filtered by whether they are resolved. */
+export const MistakeList = ({ groups }: { groups: MistakeGroup[] }) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [status, setStatus] = useState<(typeof statuses)[number]>('unresolved');
+  const filterGroups = (name: typeof status) =>
+    groups.filter(group => group.isResolved === (name === 'resolved'));
+  const shownGroups = filterGroups(status);
+
+  if (groups.length === 0) {
+    return (
+      <EmptyState
+        drawing="cards"
+        icon={NotebookPen}
+        title={t('notebook.emptyTitle')}
+        message={t('practice.picker.noErrorsMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.filter}>
+        <SegmentedControl
+          label={t('notebook.statusFilter')}
+          options={statuses.map(value => ({
+            value,
+            label: t(`notebook.statuses.${value}.label`, { count: filterGroups(value).length }),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+      </View>
+      {shownGroups.length === 0 ? (
+        <EmptyState
+          drawing="cards"
+          icon={Check}
+          title={t(`notebook.statuses.${status}.emptyTitle`)}
+          message={t(`notebook.statuses.${status}.emptyMessage`)}
+        />
+      ) : (
+        <FlatList
+          key={status}
+          data={shownGroups}
+          keyExtractor={group => group.itemId}
+          renderItem={({ item }) => <MistakeCard group={item} />}
+          initialNumToRender={INITIAL_CARD_COUNT}
+          windowSize={5}
+          contentContainerStyle={[
+            layoutStyles.content,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,108 @@
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonList } from '../../components/Skeleton';
+import { TitleBar } from '../../components/TitleBar';
+import { useAttempt, usePracticeItem, type PracticeItem } from '../../hooks/usePractice';
+import { useRecord } from '../../hooks/useRecords';
+import type { SignedInScreenProps } from '../../navigation/routes';
+import { useLeaveWhenDeleted } from '../../navigation/useLeaveWhenDeleted';
+import { layoutStyles } from '../practice/layoutStyles';
+import { ItemSourceLink } from '../practice/parts/ItemSourceLink';
+import { LabelledText } from '../practice/parts/LabelledText';
+import { ScorePill } from '../practice/parts/ScorePill';
+import { ScrollBody } from '../practice/parts/ScrollBody';
+import { ComparisonCard } from '../practice/result/ComparisonCard';
+import { FeedbackCard } from '../practice/result/FeedbackCard';
+import { DiffView } from '../recall/DiffView';
+import type { Mistake } from './groupMistakes';
+import { MistakeActions } from './MistakeActions';
+import { NoteField } from './NoteField';
+import { useMistakeGroups } from './useMistakeGroups';
+
+const MistakeHeading = ({ mistake: { attempt } }: { mistake: Mistake }) => {
+  const { t } = useTranslation();
+  const details = [
+    moment(attempt.localDate).format('D MMMM'),
+    t(`practice.modes.${attempt.mode}.name`),
+  ];
+  return (
+    <View style={layoutStyles.row}>
+      <AppText variant="label" style={layoutStyles.fill}>
+        {details.join(' · ')}
+      </AppText>
+      <ScorePill score={attempt.score} />
+    </View>
+  );
+};
+
+const LatestMistake = ({ item, mistake }: { item: PracticeItem; mistake: Mistake }) => {
+  const attempt = useAttempt(mistake.attempt.id);
+  if (!attempt) {
+    return <SkeletonList rowCount={2} />;
+  }
+  return (
+    <>
+      <MistakeHeading mistake={mistake} />
+      {attempt.diff ? (
+        <Card style={layoutStyles.stack}>
+          <DiffView diff={attempt.diff} />
+          <ItemSourceLink item={item} />
+        </Card>
+      ) : (
+        <ComparisonCard item={item} attempt={attempt} />
+      )}
+      <Card>
+        <NoteField entryId={mistake.entry.id} />
+      </Card>
+      <FeedbackCard attempt={attempt} />
+    </>
+  );
+};
+
+const EarlierMistake = ({ mistake }: { mistake: Mistake }) => {
+  const { t } = useTranslation();
+  const answer = useAttempt(mistake.attempt.id)?.confirmedText;
+  return (
+    <Card style={layoutStyles.stack}>
+      <MistakeHeading mistake={mistake} />
+      {answer ? <LabelledText label={t('practice.answer.label')} text={answer} /> : null}
+      <NoteField entryId={mistake.entry.id} />
+    </Card>
+  );
+};
+
+/** One item's mistakes: the latest beside its source, then the earlier ones. */
+export const MistakesScreen = ({ route }: SignedInScreenProps<'Mistakes'>) => {
+  const { t } = useTranslation();
+  const { itemId } = route.params;
+  const group = useMistakeGroups().find(candidate => candidate.itemId === itemId);
+  const item = usePracticeItem(itemId);
+  const chapter = useRecord('chapters', group?.chapterId);
+  useLeaveWhenDeleted(!group);
+
+  if (!group) {
+    return null;
+  }
+  const [latestMistake, ...earlierMistakes] = group.mistakes;
+  return (
+    <Screen header={<TitleBar title={t('notebook.title')} subtitle={chapter?.title} />}>
+      <ScrollBody>
+        {item && <LatestMistake key={latestMistake.entry.id} item={item} mistake={latestMistake} />}
+        {earlierMistakes.length > 0 && <SectionHeader title={t('notebook.earlierMistakes')} />}
+        {earlierMistakes.map(mistake => (
+          <EarlierMistake key={mistake.entry.id} mistake={mistake} />
+        ))}
+      </ScrollBody>
+      <ActionBar>
+        <MistakeActions group={group} />
+      </ActionBar>
+    </Screen>
+  );
+};

@@ -1,0 +1,113 @@
+import moment from 'moment';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Pressable,
+  View,
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+} from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import type { Progress } from '../../store/practiceSelectors';
+import { createThemedStyles, radii, spacing } from '../../theme';
+
+const CHART_HEIGHT = 140;
+const EMPTY_BAR_HEIGHT = 4;
+/** Keeps one attempt visibly taller than none, however busy the best day was. */
+const MIN_BAR_HEIGHT = 10;
+/** Keeps a first attempt from filling the chart. */
+const MIN_SCALE_ATTEMPT_COUNT = 5;
+
+/** One bar a day. The bars are too narrow to be buttons, so a tap anywhere selects the nearest. */
+export const AttemptChart = ({ days }: Pick<Progress, 'days'>) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const todayIndex = days.length - 1;
+  const [selectedIndex, setSelectedIndex] = useState(todayIndex);
+  const [chartWidth, setChartWidth] = useState(1);
+  const highestCount = Math.max(...days.map(day => day.attemptCount));
+  const scaleCount = Math.max(MIN_SCALE_ATTEMPT_COUNT, highestCount);
+
+  const getDayName = (dayIndex: number) =>
+    dayIndex === todayIndex ? t('progress.today') : moment(days[dayIndex]?.date).format('D MMM');
+  const selectedLabel = t('progress.dayAttempts', {
+    day: getDayName(selectedIndex),
+    count: days[selectedIndex]?.attemptCount ?? 0,
+  });
+  const getBarHeight = (attemptCount: number) =>
+    attemptCount === 0
+      ? EMPTY_BAR_HEIGHT
+      : Math.max(MIN_BAR_HEIGHT, (CHART_HEIGHT * attemptCount) / scaleCount);
+
+  const selectDay = (dayIndex: number) =>
+    setSelectedIndex(Math.min(todayIndex, Math.max(0, dayIndex)));
+  const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent) =>
+    selectDay(Math.floor((days.length * (nativeEvent.locationX ?? chartWidth)) / chartWidth));
+  const stepDay = ({ nativeEvent }: AccessibilityActionEvent) =>
+    selectDay(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <AppText role="heading" variant="subheading">
+          {t('progress.chartTitle')}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('progress.chartPeriod')}
+        </AppText>
+      </View>
+      {highestCount === 0 && (
+        <AppText variant="paragraph" color="textSecondary" align="center" style={styles.message}>
+          {t('progress.chartEmpty')}
+        </AppText>
+      )}
+      <Pressable
+        accessibilityRole="adjustable"
+        aria-label={t('progress.chartTitle')}
+        aria-valuetext={selectedLabel}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={stepDay}
+        onPressIn={selectTouchedDay}
+        onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
+      >
+        <View style={[styles.bars, highestCount > 0 && styles.fullHeight]}>
+          {days.map(({ date, attemptCount }, dayIndex) => (
+            <View
+              key={date}
+              style={[
+                styles.bar,
+                attemptCount === 0 && styles.emptyBar,
+                dayIndex === selectedIndex && styles.selectedBar,
+                { height: getBarHeight(attemptCount) },
+              ]}
+            />
+          ))}
+        </View>
+      </Pressable>
+      <View style={styles.row}>
+        <AppText variant="caption" color="textSecondary">
+          {getDayName(0)}
+        </AppText>
+        <AppText variant="label">{selectedLabel}</AppText>
+      </View>
+    </Card>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  card: { gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  message: { paddingHorizontal: spacing.xl, paddingVertical: 40 },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, pointerEvents: 'none' },
+  fullHeight: { height: CHART_HEIGHT },
+  bar: { flex: 1, borderRadius: radii.round, backgroundColor: colors.text },
+  emptyBar: { backgroundColor: colors.border },
+  selectedBar: { backgroundColor: colors.accent },
+}));

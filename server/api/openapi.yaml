@@ -92,6 +92,21 @@ paths:
       responses:
         '204': { description: The session is revoked. }
         default: { $ref: '#/components/responses/Error' }
+  /account:
+    delete:
+      operationId: deleteAccount
+      tags: [account]
+      responses:
+        '204': { description: 'The account is deleted, with its sessions, records and files.' }
+        default: { $ref: '#/components/responses/Error' }
+  /account/data:
+    delete:
+      operationId: deleteAccountData
+      tags: [account]
+      responses:
+        '204':
+          { description: Every record and file is deleted. The account and its sessions remain. }
+        default: { $ref: '#/components/responses/Error' }
 
   /changes:
     get:

@@ -20,8 +20,12 @@ export const RootNavigator = () => {
     return <Screen showsOfflineStrip={false} />;
   }
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      {userServices ? <SignedInNavigator key={userServices.user.id} /> : <SignedOutNavigator />}
+    <NavigationContainer
+      key={userServices?.instanceId}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      {userServices ? <SignedInNavigator /> : <SignedOutNavigator />}
       <ToastHost />
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 import { createLibraryActions } from '../store/actions/createLibraryActions';
 import { createPageActions } from '../store/actions/createPageActions';
 import { createPracticeActions } from '../store/actions/createPracticeActions';
@@ -9,6 +10,7 @@ import type { DeviceAdapters } from './device';
 import { GradingQueue } from './grading/GradingQueue';
 import { createMediaLoader, PageCache } from './media';
 import type { UserStorage } from './storage';
+import { removeDraftsOfDeletedRecords } from './storage/removeDraftsOfDeletedRecords';
 import { LiveConnection, SyncEngine } from './sync';
 import { TutorService } from './tutor';
 import { createUploadService } from './upload';
@@ -56,6 +58,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
     onChange: () => sync.requestSync(),
   });
 
+  const unsubscribeFromDeletions = removeDraftsOfDeletedRecords(records, storage.drafts);
   const resumeWork = () => {
     sync.requestSync();
     uploads.queue.resume();
@@ -78,6 +81,9 @@ export const startUserServices = async (options: UserServiceOptions) => {
   resumeWork();
 
   return {
+    /** Differs each time the services start, so that the screens start afresh too. */
+    instanceId: createUuid(),
+    session,
     user: session.user,
     connection,
     api,
@@ -97,6 +103,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
     async stop(): Promise<void> {
       unsubscribeFromNetwork();
       unsubscribeFromSync();
+      unsubscribeFromDeletions();
       appStateSubscription.remove();
       live.disconnect();
       sync.stop();

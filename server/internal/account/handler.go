@@ -50,3 +50,19 @@ func (h *AccountHandler) SignOut(ctx context.Context, _ api.SignOutRequestObject
 	}
 	return api.SignOut204Response{}, nil
 }
+
+// DeleteAccount implements DELETE /account.
+func (h *AccountHandler) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+	if err := h.service.DeleteAccount(ctx, auth.GetUserID(ctx)); err != nil {
+		return nil, err
+	}
+	return api.DeleteAccount204Response{}, nil
+}
+
+// DeleteAccountData implements DELETE /account/data.
+func (h *AccountHandler) DeleteAccountData(ctx context.Context, _ api.DeleteAccountDataRequestObject) (api.DeleteAccountDataResponseObject, error) {
+	if err := h.service.DeleteAllData(ctx, auth.GetUserID(ctx)); err != nil {
+		return nil, err
+	}
+	return api.DeleteAccountData204Response{}, nil
+}

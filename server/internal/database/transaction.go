@@ -42,10 +42,17 @@ func (db *DB) RunUserTransaction(ctx context.Context, userID uuid.UUID, write fu
 		}
 		return connection.Model(&user).Update("change_sequence", tx.changeSequence).Error
 	})
-	if err == nil && hasChanges && db.notifier != nil {
-		db.notifier.NotifyChange(context.WithoutCancel(ctx), userID)
+	if err == nil && hasChanges {
+		db.NotifyChange(ctx, userID)
 	}
 	return err
+}
+
+// NotifyChange tells the user's devices to pull.
+func (db *DB) NotifyChange(ctx context.Context, userID uuid.UUID) {
+	if db.notifier != nil {
+		db.notifier.NotifyChange(context.WithoutCancel(ctx), userID)
+	}
 }
 
 func lockUser(connection *gorm.DB, userID uuid.UUID) (model.User, error) {

@@ -25,6 +25,8 @@ var publicOperations = []string{
 // operationsWithoutRecordID act on the sender's own account, or on the catalogue that all users share.
 var operationsWithoutRecordID = []string{
 	"DELETE /auth/session",
+	"DELETE /account",
+	"DELETE /account/data",
 	"GET /changes",
 	"GET /books/lookup",
 	"GET /covers/{isbn}",

@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
@@ -15,6 +16,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useAppServices } from '../../services/appServices';
 import { setAppearanceMode, spacing, useAppearanceStore } from '../../theme';
 import { AccountCard } from './AccountCard';
+import { DeletionSection } from './DeletionSection';
 import { RefusedChangesSection } from './RefusedChangesSection';
 import { SyncSection } from './SyncSection';
 
@@ -55,6 +57,13 @@ export const SettingsScreen = () => {
           </View>
         </RowGroup>
         <SyncSection unsentCount={unsentCount} />
+        <RowGroup title={t('settings.aboutAi')}>
+          <Row
+            icon={Info}
+            label={t('settings.aiNotice')}
+            description={t('settings.aiNoticeDetail')}
+          />
+        </RowGroup>
         <RowGroup title={t('settings.account')}>
           <Row
             icon={LogOut}
@@ -62,6 +71,7 @@ export const SettingsScreen = () => {
             onPress={() => setIsConfirmingSignOut(true)}
           />
         </RowGroup>
+        <DeletionSection />
       </ScrollView>
       <ConfirmDialog
         isVisible={isConfirmingSignOut}

@@ -96,6 +96,30 @@ export class SessionManager {
     }
   }
 
+  /** Deletes the account on the server, then clears the device. */
+  async deleteAccount(): Promise<void> {
+    await this.state.getState().userServices?.api.DELETE('/account');
+    await this.endSession(undefined);
+  }
+
+  /** Deletes every record and file, on the server and on the device, and stays signed in. */
+  async deleteAllData(): Promise<void> {
+    const { userServices } = this.state.getState();
+    if (!userServices) {
+      return;
+    }
+    // A create that is still on its way would otherwise arrive after the deletion.
+    await userServices.sync.waitForOutbox();
+    await userServices.api.DELETE('/account/data');
+    this.state.setState({ status: 'loading', userServices: undefined });
+    try {
+      await userServices.stop();
+      await this.clearDevice(userServices);
+    } finally {
+      await this.openSession(userServices.session);
+    }
+  }
+
   private async openSession(session: Schemas['Session']): Promise<void> {
     const { apiUrl, device, openDatabase } = this.options;
     const storage = openUserStorage(openDatabase, session.user.id);
@@ -133,16 +157,22 @@ export class SessionManager {
 
   /** An expired session keeps the user's data, so their unsent changes go after the next sign-in. */
   private async closeUserServices(services: UserServices, shouldKeepData: boolean): Promise<void> {
-    const { device, queryClient } = this.options;
     await services.stop();
     await this.storage.writeValue(SESSION_KEY, undefined);
-    queryClient.clear();
-    if (!shouldKeepData) {
-      await Promise.all([
-        clearUserStorage(services.storage),
-        device.files.removeUserFiles(services.user.id),
-        device.media.clearMedia(),
-      ]);
+    if (shouldKeepData) {
+      this.options.queryClient.clear();
+    } else {
+      await this.clearDevice(services);
     }
+  }
+
+  private async clearDevice({ storage, user }: UserServices): Promise<void> {
+    const { device, queryClient } = this.options;
+    queryClient.clear();
+    await Promise.all([
+      clearUserStorage(storage),
+      device.files.removeUserFiles(user.id),
+      device.media.clearMedia(),
+    ]);
   }
 }

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { launchSignedIn, relaunchServices } from '../../../test/launchServices';
 import { InMemoryServer } from '../../../test/server';
 
@@ -177,4 +178,15 @@ test('ignores a record that is older than the stored one', async () => {
   phone.records.receiveRecords('books', [book]);
 
   expect(phone.records.getRecord('books', book.id).title).toBe('New');
+});
+
+test("removes the drafts of a record under another device's deletion", async () => {
+  const chapter = server.addChapter();
+  const phone = await launchSignedIn(server);
+  await phone.storage.drafts.writeValue(`question/${chapter.id}`, 'Why?');
+
+  server.records.delete('books', chapter.bookId);
+  await phone.sync.syncNow();
+
+  await waitFor(async () => expect(await phone.storage.drafts.listKeys()).toEqual([]));
 });

@@ -18,7 +18,7 @@ const readJson = async <Body>(response: Response): Promise<Body> => {
 /** One account, with API calls that set up a test's data without the screens. */
 export class Learner {
   readonly api: Client<paths>;
-  private readonly headers: Record<string, string>;
+  readonly headers: Record<string, string>;
 
   private constructor(
     readonly email: string,

@@ -1,0 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Row, RowGroup } from '../../components/RowGroup';
+import { showToast } from '../../components/Toast';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRecords } from '../../hooks/useRecords';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { useAppServices } from '../../services/appServices';
+import { useTheme } from '../../theme';
+
+const icons = { data: Trash2, account: UserX };
+
+const DeletionRow = ({ scope }: { scope: keyof typeof icons }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { session } = useAppServices();
+  const isOnline = useIsOnline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const counts = {
+    books: t('settings.bookCount', { count: useRecords('books').size }),
+    pages: t('settings.pageCount', { count: useRecords('pages').size }),
+    attempts: t('settings.attemptCount', { count: useRecords('attempts').size }),
+  };
+  const deletion = useMutation({
+    mutationFn: () => (scope === 'data' ? session.deleteAllData() : session.deleteAccount()),
+    onSuccess: () => showToast({ message: t(`settings.deletion.${scope}.done`) }),
+  });
+
+  const describeDeletion = () => {
+    if (!isOnline) {
+      return t('common.needsConnection');
+    }
+    return deletion.error
+      ? getErrorMessage(deletion.error)
+      : t(`settings.deletion.${scope}.detail`);
+  };
+
+  return (
+    <>
+      <Row
+        isDestructive
+        icon={icons[scope]}
+        label={t(`settings.deletion.${scope}.label`)}
+        description={describeDeletion()}
+        disabled={!isOnline || deletion.isPending}
+        trailing={deletion.isPending ? <ActivityIndicator color={colors.error} /> : undefined}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon={icons[scope]}
+        title={t(`settings.deletion.${scope}.title`)}
+        message={t(`settings.deletion.${scope}.message`, counts)}
+        confirmLabel={t(`settings.deletion.${scope}.confirm`)}
+        onConfirm={() => {
+          setIsConfirming(false);
+          deletion.mutate();
+        }}
+      />
+    </>
+  );
+};
+
+export const DeletionSection = () => {
+  const { t } = useTranslation();
+  return (
+    <RowGroup title={t('settings.yourData')}>
+      <DeletionRow scope="data" />
+      <DeletionRow scope="account" />
+    </RowGroup>
+  );
+};

@@ -105,7 +105,12 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	workerOptions := application.WorkerOptions{Settings: settings.Worker, Extraction: engine, PDFs: pdfs}
+	workerOptions := application.WorkerOptions{
+		Settings:     settings.Worker,
+		Extraction:   engine,
+		PDFs:         pdfs,
+		StudyEngines: environment.apiOptions.StudyEngines,
+	}
 
 	api, err := application.NewAPI(ctx, backends, environment.apiOptions)
 	if err != nil {

@@ -28,6 +28,7 @@ type run struct {
 
 var jobs = map[string]func(context.Context, run) error{
 	"extraction": evaluateExtraction,
+	"grading":    evaluateGrading,
 	"tutor":      evaluateTutor,
 }
 

@@ -12,10 +12,11 @@ import (
 )
 
 type settings struct {
-	Backends   config.Backends
-	Worker     config.Worker
-	PDF        config.PDF
-	Extraction extraction.Config
+	Backends      config.Backends
+	Worker        config.Worker
+	PDF           config.PDF
+	Extraction    extraction.Config
+	LanguageModel config.LanguageModel
 }
 
 func main() {
@@ -41,5 +42,14 @@ func runWorker(ctx context.Context, settings settings) error {
 	}
 	defer engine.Close()
 
-	return application.RunWorker(ctx, backends, application.WorkerOptions{Settings: settings.Worker, Extraction: engine, PDFs: pdfs})
+	studyEngines, err := application.NewStudyEngines(settings.LanguageModel, engine.GetLexicon())
+	if err != nil {
+		return err
+	}
+	return application.RunWorker(ctx, backends, application.WorkerOptions{
+		Settings:     settings.Worker,
+		Extraction:   engine,
+		PDFs:         pdfs,
+		StudyEngines: studyEngines,
+	})
 }

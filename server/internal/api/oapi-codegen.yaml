@@ -10,4 +10,3 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
-  exclude-tags: [practice]

@@ -40,7 +40,8 @@ type Server struct {
 	Mail        *standin.Mail
 	Google      *standin.Google
 
-	clockOffset atomic.Int64
+	studyEngines application.StudyEngines
+	clockOffset  atomic.Int64
 }
 
 // Start runs an API until the test ends. Each override can change its options.
@@ -77,6 +78,7 @@ func Start(t testing.TB, overrides ...func(*application.APIOptions)) *Server {
 	for _, override := range overrides {
 		override(&options)
 	}
+	server.studyEngines = options.StudyEngines
 	server.serveAPI(t, options)
 	return server
 }

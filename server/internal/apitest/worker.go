@@ -57,7 +57,12 @@ func (s *Server) RunExtractions(ctx context.Context, user *Client, engine page.E
 // calls it must not be parallel.
 func (s *Server) StartWorker(t testing.TB, engine page.Engine) {
 	t.Helper()
-	options := application.WorkerOptions{Settings: config.Worker{ExtractionConcurrency: 1}, Extraction: engine, PDFs: pdftest.Opener{}}
+	options := application.WorkerOptions{
+		Settings:     config.Worker{ExtractionConcurrency: 1},
+		Extraction:   engine,
+		PDFs:         pdftest.Opener{},
+		StudyEngines: s.studyEngines,
+	}
 	stopped := make(chan error)
 	go func() { stopped <- application.RunWorker(t.Context(), s.Backends, options) }()
 	t.Cleanup(func() { assert.NoError(t, <-stopped) })

@@ -22,6 +22,7 @@ import (
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfdocument"
 	"dogear/server/internal/pdfimport"
+	"dogear/server/internal/practice"
 	"dogear/server/internal/tutor"
 )
 
@@ -69,6 +70,7 @@ func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, 
 		PDFImportHandler:  pdfimport.NewHandler(pdfimport.NewService(backends.DB, backends.Media, pages, options.PDFs)),
 		TutorHandler:      tutor.NewHandler(tutorService),
 		MediaHandler:      media.NewHandler(backends.Media),
+		PracticeHandler:   practice.NewHandler(practice.NewService(backends.DB, backends.Limiter, options.StudyEngines.Grader)),
 	}
 
 	hub := liveupdate.StartHub(ctx, backends.Redis)

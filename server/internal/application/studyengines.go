@@ -5,6 +5,8 @@ import (
 	"dogear/server/internal/lexicon"
 	"dogear/server/internal/llm"
 	"dogear/server/internal/studyengine"
+	"dogear/server/internal/studyengine/builtindrafter"
+	"dogear/server/internal/studyengine/builtingrader"
 	"dogear/server/internal/studyengine/builtintutor"
 	"dogear/server/internal/studyengine/llmtutor"
 )
@@ -14,13 +16,20 @@ type StudyEngines struct {
 	Tutor studyengine.Tutor
 	// BuiltInTutor suggests first questions, whichever engine answers them.
 	BuiltInTutor *builtintutor.Tutor
+	ItemDrafter  studyengine.ItemDrafter
+	Grader       studyengine.Grader
 }
 
 // NewStudyEngines returns the language-model engines if settings name an endpoint, and the built-in
 // ones otherwise.
 func NewStudyEngines(settings config.LanguageModel, dictionary *lexicon.Lexicon) (StudyEngines, error) {
 	builtInTutor := builtintutor.New(dictionary)
-	engines := StudyEngines{Tutor: builtInTutor, BuiltInTutor: builtInTutor}
+	engines := StudyEngines{
+		Tutor:        builtInTutor,
+		BuiltInTutor: builtInTutor,
+		ItemDrafter:  builtindrafter.New(dictionary),
+		Grader:       builtingrader.New(dictionary),
+	}
 	if settings.BaseURL == "" {
 		return engines, nil
 	}

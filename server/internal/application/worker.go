@@ -12,6 +12,7 @@ import (
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfdocument"
 	"dogear/server/internal/pdfimport"
+	"dogear/server/internal/practice"
 )
 
 // reconciliationInterval bounds how long a lost job or a due file deletion waits.
@@ -19,9 +20,10 @@ const reconciliationInterval = 15 * time.Second
 
 // WorkerOptions holds what the worker needs besides its Backends.
 type WorkerOptions struct {
-	Settings   config.Worker
-	Extraction page.Engine
-	PDFs       pdfdocument.Opener
+	Settings     config.Worker
+	Extraction   page.Engine
+	PDFs         pdfdocument.Opener
+	StudyEngines StudyEngines
 }
 
 // RunWorker runs the background jobs until ctx ends. Each kind of job has a pool of its own.
@@ -31,6 +33,7 @@ func RunWorker(ctx context.Context, backends *Backends, options WorkerOptions) e
 	}
 	pools := []jobqueue.Pool{
 		page.NewExtractor(backends.DB, backends.Media, options.Extraction, options.PDFs).NewPool(options.Settings.ExtractionConcurrency),
+		practice.NewDrafter(backends.DB, backends.Limiter, options.StudyEngines.ItemDrafter).NewPool(),
 	}
 	group, ctx := errgroup.WithContext(ctx)
 	for _, pool := range pools {
@@ -49,11 +52,12 @@ func RunWorker(ctx context.Context, backends *Backends, options WorkerOptions) e
 func Reconcile(ctx context.Context, backends *Backends, now time.Time) error {
 	return errors.Join(
 		newPageService(backends).EnqueuePendingExtractions(ctx),
+		practice.NewDraftQueue(backends.Jobs).EnqueuePendingDrafts(ctx, backends.DB),
 		pdfimport.DeleteUnusedPDFs(ctx, backends.DB, now),
 		backends.Media.DeleteDueFiles(ctx),
 	)
 }
 
 func newPageService(backends *Backends) *page.Service {
-	return page.NewService(backends.DB, backends.Media, backends.Limiter, backends.Jobs)
+	return page.NewService(backends.DB, backends.Media, backends.Limiter, backends.Jobs, practice.NewDraftQueue(backends.Jobs))
 }

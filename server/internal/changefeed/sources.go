@@ -14,4 +14,8 @@ var sources = []source{
 	newSource(model.Page.ToAPI, func(set *api.ChangeSet, list *[]api.Page) { set.Pages = list }),
 	newSource(model.TutorSession.ToAPI, func(set *api.ChangeSet, list *[]api.TutorSession) { set.TutorSessions = list }),
 	newSource(model.TutorMessage.ToAPI, func(set *api.ChangeSet, list *[]api.TutorMessage) { set.TutorMessages = list }),
+	newSource(model.PracticeItem.ToAPI, func(set *api.ChangeSet, list *[]api.PracticeItem) { set.PracticeItems = list }),
+	newSource(model.Attempt.ToAPI, func(set *api.ChangeSet, list *[]api.Attempt) { set.Attempts = list }),
+	newSource(model.ErrorEntry.ToAPI, func(set *api.ChangeSet, list *[]api.ErrorEntry) { set.ErrorEntries = list }),
+	newSource(model.ReviewState.ToAPI, func(set *api.ChangeSet, list *[]api.ReviewState) { set.ReviewStates = list }),
 }

@@ -8,6 +8,7 @@ import (
 	"dogear/server/internal/media"
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfimport"
+	"dogear/server/internal/practice"
 	"dogear/server/internal/tutor"
 )
 
@@ -21,4 +22,5 @@ type Handlers struct {
 	*page.PageHandler
 	*pdfimport.PDFImportHandler
 	*media.MediaHandler
+	*practice.PracticeHandler
 }

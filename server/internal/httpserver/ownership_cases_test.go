@@ -42,7 +42,11 @@ type fixture struct {
 	page         api.Page
 	importID     uuid.UUID
 	// turn is an answered turn about a second page, which is approved.
-	turn api.TutorTurnRequest
+	turn          api.TutorTurnRequest
+	itemID        uuid.UUID
+	attemptID     uuid.UUID
+	errorEntryID  uuid.UUID
+	reviewStateID uuid.UUID
 }
 
 var onePagePDF = pdftest.Build(pdftest.NewTextPage("The cell membrane controls entry."))
@@ -68,6 +72,11 @@ func createFixture(t *testing.T, server *apitest.Server) fixture {
 		Question:  "What controls entry?",
 	}
 	client.Post("/tutor/turn", f.turn).RequireStatus(http.StatusOK)
+
+	f.itemID = client.CreatePracticeItem(apitest.BuildPracticeItem(f.chapterID)).ID
+	f.attemptID = client.CreateAttempt(f.itemID, "The membrane.").ID
+	f.errorEntryID = client.CreateErrorEntry(f.attemptID).ID
+	f.reviewStateID = client.CreateReviewState(f.itemID).ID
 	return f
 }
 
@@ -215,5 +224,50 @@ var ownershipCases = []ownershipCase{
 	}},
 	{operation: "DELETE /tutor/sessions/{id}", field: "id", buildRequest: func(target, _ fixture) request {
 		return request{pathValue: target.turn.SessionID}
+	}},
+
+	{operation: "PUT /practice-items/{id}", field: "id", buildRequest: func(target, sender fixture) request {
+		return request{target.itemID, apitest.BuildPracticeItem(sender.chapterID)}
+	}},
+	{operation: "PUT /practice-items/{id}", field: "chapterId", buildRequest: func(target, _ fixture) request {
+		return request{uuid.New(), apitest.BuildPracticeItem(target.chapterID)}
+	}},
+	{operation: "PATCH /practice-items/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{target.itemID, apitest.JSON{"prompt": "Changed"}}
+	}},
+	{operation: "DELETE /practice-items/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{pathValue: target.itemID}
+	}},
+	{operation: "POST /attempts", field: "id", buildRequest: func(target, sender fixture) request {
+		attempt := apitest.BuildAttempt(sender.itemID, "Changed")
+		attempt.ID = target.attemptID
+		return request{body: attempt}
+	}},
+	{operation: "POST /attempts", field: "itemId", buildRequest: func(target, _ fixture) request {
+		return request{body: apitest.BuildAttempt(target.itemID, "Added")}
+	}},
+	{operation: "PATCH /attempts/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{target.attemptID, apitest.JSON{"score": 100}}
+	}},
+	{operation: "POST /grade", field: "attemptId", buildRequest: func(target, _ fixture) request {
+		return request{body: apitest.JSON{"attemptId": target.attemptID}}
+	}},
+	{operation: "PUT /error-entries/{id}", field: "id", buildRequest: func(target, sender fixture) request {
+		return request{target.errorEntryID, api.NewErrorEntry{AttemptID: sender.attemptID, CreatedAt: time.Now()}}
+	}},
+	{operation: "PUT /error-entries/{id}", field: "attemptId", buildRequest: func(target, _ fixture) request {
+		return request{uuid.New(), api.NewErrorEntry{AttemptID: target.attemptID, CreatedAt: time.Now()}}
+	}},
+	{operation: "PATCH /error-entries/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{target.errorEntryID, apitest.JSON{"note": "Changed"}}
+	}},
+	{operation: "PUT /review-states/{id}", field: "id", buildRequest: func(target, sender fixture) request {
+		return request{target.reviewStateID, apitest.BuildReviewState(sender.itemID)}
+	}},
+	{operation: "PUT /review-states/{id}", field: "itemId", buildRequest: func(target, _ fixture) request {
+		return request{uuid.New(), apitest.BuildReviewState(target.itemID)}
+	}},
+	{operation: "PATCH /review-states/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{target.reviewStateID, api.ReviewStateUpdate{Ease: 2.6, IntervalDays: 6, DueAt: "2026-03-08"}}
 	}},
 }

@@ -142,7 +142,7 @@ func TestDailyLimit_RefusesUploadRerunAndRetake(t *testing.T) {
 	f := newFixture(t)
 	existing := f.UploadPhoto(f.chapter.ID)
 	backends := f.server.Backends
-	service := page.NewService(backends.DB, backends.Media, backends.Limiter, backends.Jobs)
+	service := page.NewService(backends.DB, backends.Media, backends.Limiter, backends.Jobs, nil)
 	require.NoError(t, service.ConsumeDailyLimit(t.Context(), f.User.ID, 999))
 
 	f.SendPhoto(f.chapter.ID, apitest.BuildJPEG(t, 60, 80), nil).RequireError(api.ErrorCodeDailyPageLimitReached)

@@ -5,6 +5,7 @@ package page
 import (
 	"context"
 	"io"
+	"log/slog"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -42,18 +43,31 @@ type JobQueue interface {
 	Enqueue(ctx context.Context, queue jobqueue.Queue, job jobqueue.Job) error
 }
 
+// ItemDraftQueue starts the drafting of an approved page's practice items.
+type ItemDraftQueue interface {
+	EnqueueDraft(ctx context.Context, userID, pageID uuid.UUID) error
+}
+
 // Service implements the operations on pages.
 type Service struct {
 	db          *database.DB
 	files       Files
 	limiter     Limiter
 	jobs        JobQueue
+	itemDrafts  ItemDraftQueue
 	decodeSlots *semaphore.Weighted
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, files Files, limiter Limiter, jobs JobQueue) *Service {
-	return &Service{db: db, files: files, limiter: limiter, jobs: jobs, decodeSlots: semaphore.NewWeighted(maxConcurrentDecodeCount)}
+func NewService(db *database.DB, files Files, limiter Limiter, jobs JobQueue, itemDrafts ItemDraftQueue) *Service {
+	return &Service{
+		db:          db,
+		files:       files,
+		limiter:     limiter,
+		jobs:        jobs,
+		itemDrafts:  itemDrafts,
+		decodeSlots: semaphore.NewWeighted(maxConcurrentDecodeCount),
+	}
 }
 
 // UpdatePage applies the fields that update sets.
@@ -117,6 +131,12 @@ func (s *Service) SavePageText(ctx context.Context, edit database.Edit, write ap
 		applyLearnerText(&page, text, flaggedWords, write.Approved)
 		return nil
 	})
+	if err == nil && page.Status == api.PageStatusApproved {
+		// The approval is committed, and the worker's reconciliation enqueues a draft that Redis missed.
+		if err := s.itemDrafts.EnqueueDraft(ctx, page.UserID, page.ID); err != nil {
+			slog.WarnContext(ctx, "item draft left to reconciliation", "page_id", page.ID, "error", err)
+		}
+	}
 	return page, err
 }
 

@@ -1,0 +1,91 @@
+// Package builtindrafter writes practice items from the sentences of a page, with rules for English.
+// A sentence that no rule can turn into a self-contained question yields nothing.
+package builtindrafter
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/jdkato/prose/v3/tag"
+
+	"dogear/server/internal/lexicon"
+	"dogear/server/internal/studyengine"
+)
+
+// contextPageCount is how many pages on either side supply key terms and wrong choices.
+const contextPageCount = 4
+
+// modeRules lists each mode's drafting function with its limit per page.
+var modeRules = []struct {
+	draft        func(*source) []candidate
+	maxItemCount int
+}{
+	{draftOpenQuestions, 5},
+	{draftQuizItems, 4},
+	{draftTeachingPrompts, 2},
+	{draftApplyPrompts, 2},
+	{draftDrawingPrompts, 1},
+}
+
+// candidate is an item that competes with the others of its mode.
+type candidate struct {
+	studyengine.Item
+	sentenceIndex int
+	// topic is equal for candidates that test the same thing, of which only the best is kept.
+	topic string
+	score float64
+}
+
+// Drafter implements studyengine.ItemDrafter. It is safe for concurrent use.
+type Drafter struct {
+	dictionary *lexicon.Lexicon
+}
+
+// New returns a Drafter.
+func New(dictionary *lexicon.Lexicon) *Drafter {
+	return &Drafter{dictionary: dictionary}
+}
+
+// DraftItems implements studyengine.ItemDrafter. The same pages always give the same items.
+func (d *Drafter) DraftItems(_ context.Context, request studyengine.ItemRequest) ([]studyengine.Item, error) {
+	tagger, err := tag.New()
+	if err != nil {
+		return nil, fmt.Errorf("load part-of-speech tagger: %w", err)
+	}
+	pages, pageIndex := selectContextPages(request)
+	source := analyzeSource(pages, pageIndex, d.dictionary, tagger)
+	var items []studyengine.Item
+	for _, rule := range modeRules {
+		for _, selected := range selectBestCandidates(rule.draft(source), rule.maxItemCount) {
+			items = append(items, selected.Item)
+		}
+	}
+	return items, nil
+}
+
+func selectContextPages(request studyengine.ItemRequest) (pages []studyengine.Page, pageIndex int) {
+	index := slices.IndexFunc(request.ChapterPages, func(page studyengine.Page) bool { return page.ID == request.Page.ID })
+	if index < 0 {
+		return []studyengine.Page{request.Page}, 0
+	}
+	start := max(0, index-contextPageCount)
+	return request.ChapterPages[start:min(len(request.ChapterPages), index+contextPageCount+1)], index - start
+}
+
+// selectBestCandidates returns up to maxCount candidates that differ in topic, prompt and passage, in reading order.
+func selectBestCandidates(candidates []candidate, maxCount int) []candidate {
+	slices.SortStableFunc(candidates, func(first, second candidate) int { return cmp.Compare(second.score, first.score) })
+	var selected []candidate
+	for _, next := range candidates {
+		isRepeated := slices.ContainsFunc(selected, func(other candidate) bool {
+			return other.Prompt == next.Prompt || other.Passage == next.Passage || next.topic != "" && other.topic == next.topic
+		})
+		if !isRepeated && len(selected) < maxCount {
+			selected = append(selected, next)
+		}
+	}
+	slices.SortStableFunc(selected, func(first, second candidate) int { return cmp.Compare(first.sentenceIndex, second.sentenceIndex) })
+	return selected
+}

@@ -1,0 +1,144 @@
+package builtindrafter
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"dogear/server/internal/studyengine/textanalysis"
+)
+
+// token is a word or a punctuation mark.
+type token struct {
+	text  string
+	lower string
+	// tag is a Penn Treebank part of speech, such as NNS for a plural noun.
+	tag            string
+	hasSpaceBefore bool
+}
+
+func (t token) isNoun() bool       { return strings.HasPrefix(t.tag, "NN") }
+func (t token) isAdjective() bool  { return strings.HasPrefix(t.tag, "JJ") }
+func (t token) isVerb() bool       { return strings.HasPrefix(t.tag, "VB") || t.tag == "MD" }
+func (t token) isFiniteVerb() bool { return t.hasTag("VBZ", "VBP", "VBD", "MD") }
+
+func (t token) hasTag(tags ...string) bool { return slices.Contains(tags, t.tag) }
+
+func (t token) isCapitalized() bool {
+	first, _ := utf8.DecodeRuneInString(t.text)
+	return unicode.IsUpper(first)
+}
+
+// phrase is a sequence of tokens from one sentence.
+type phrase []token
+
+var tokenPattern = regexp.MustCompile(`['’]s\b|\pN+(?:[.,]\pN+)+|[\pL\pN\pM]+(?:[-–/][\pL\pN\pM]+)*[⁺⁻]?|\S`)
+
+func splitTokens(text string) phrase {
+	var tokens phrase
+	previousEnd := 0
+	for _, span := range tokenPattern.FindAllStringIndex(text, -1) {
+		word := text[span[0]:span[1]]
+		tokens = append(tokens, token{text: word, lower: strings.ToLower(word), hasSpaceBefore: span[0] > previousEnd || span[0] == 0})
+		previousEnd = span[1]
+	}
+	return tokens
+}
+
+func (p phrase) String() string {
+	var text strings.Builder
+	for index, token := range p {
+		if index > 0 && token.hasSpaceBefore {
+			text.WriteByte(' ')
+		}
+		text.WriteString(token.text)
+	}
+	return text.String()
+}
+
+// getToken returns the zero token for an index out of range.
+func (p phrase) getToken(index int) token {
+	if index < 0 || index >= len(p) {
+		return token{}
+	}
+	return p[index]
+}
+
+// findWords returns the index of the space-separated lower-case words, or -1.
+func (p phrase) findWords(words string) int {
+	expected := strings.Fields(words)
+	for index := 0; index+len(expected) <= len(p); index++ {
+		if slices.EqualFunc(p[index:index+len(expected)], expected, func(actual token, word string) bool { return actual.lower == word }) {
+			return index
+		}
+	}
+	return -1
+}
+
+// cutAround splits the phrase at the first occurrence of words.
+func (p phrase) cutAround(words string) (before, after phrase, isFound bool) {
+	index := p.findWords(words)
+	if index < 0 {
+		return p, nil, false
+	}
+	return p[:index].trimPunctuation(), p[index+len(strings.Fields(words)):].trimPunctuation(), true
+}
+
+func (p phrase) containsAny(words map[string]bool) bool {
+	return slices.ContainsFunc(p, func(token token) bool { return words[token.lower] })
+}
+
+var separators = textanalysis.NewWordSet(`, ; : . ! — – -`)
+
+func (p phrase) trimPunctuation() phrase {
+	for separators[p.getToken(0).text] {
+		p = p[1:]
+	}
+	for separators[p.getToken(len(p)-1).text] {
+		p = p[:len(p)-1]
+	}
+	return p
+}
+
+// removeBrackets drops asides and reference numbers, and reports false if the brackets are unbalanced.
+func (p phrase) removeBrackets() (phrase, bool) {
+	var kept phrase
+	depth := 0
+	for _, token := range p {
+		switch {
+		case token.text == "(" || token.text == "[":
+			depth++
+		case token.text == ")" || token.text == "]":
+			depth--
+		case depth == 0:
+			kept = append(kept, token)
+		}
+	}
+	return kept, depth == 0
+}
+
+func (p phrase) listStems() []string {
+	return textanalysis.ListContentStems(textanalysis.SplitWords(p.String()))
+}
+
+// getKey returns the key under which textanalysis knows the phrase as a term.
+func (p phrase) getKey() string {
+	return strings.Join(p.listStems(), " ")
+}
+
+// isPlural reports whether the noun phrase's head is plural.
+func (p phrase) isPlural() bool {
+	head, _, _ := p.cutAround("of")
+	return head.getToken(len(head)-1).hasTag("NNS", "NNPS") || head.findWords("and") > 0
+}
+
+// isName reports whether the phrase ends in a proper noun.
+func (p phrase) isName() bool {
+	return p.getToken(len(p) - 1).isCapitalized()
+}
+
+func containsAnyStem(stems, others []string) bool {
+	return slices.ContainsFunc(others, func(stem string) bool { return slices.Contains(stems, stem) })
+}

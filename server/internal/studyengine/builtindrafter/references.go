@@ -1,0 +1,109 @@
+package builtindrafter
+
+import (
+	"slices"
+	"strings"
+
+	"dogear/server/internal/studyengine/textanalysis"
+)
+
+// minTopicWeight is the weight from which "the X" needs no introduction, because the pages are about X.
+const minTopicWeight = 0.5
+
+var (
+	// contextWords point outside their sentence: at earlier text, a figure, the author or the reader.
+	contextWords = textanalysis.NewWordSet(`
+		this these those here above below former latter aforementioned following previous previously earlier respectively
+		i we us our my me you your figure fig table chapter section page appendix exercise shown
+		" “ ” ‘ ? = … www http https`)
+	// sequenceWords tie a sentence to the one before it.
+	sequenceWords = textanalysis.NewWordSet(`
+		however therefore thus hence instead again then later now another other others same similar further meanwhile
+		subsequently afterwards eventually finally too both either neither rest remaining next`)
+	pronouns = textanalysis.NewWordSet(`it its they them their he him his she her itself themselves`)
+	// vagueNouns name nothing without the text around them.
+	vagueNouns = textanalysis.NewWordSet(`
+		result results process method approach system study studies report author authors paper book term terms word name
+		problem question answer reason idea point case cases example examples situation thing things way ways time times
+		year years day days number numbers part parts type types kind kinds form forms use fact issue issues area areas
+		group groups city town country region building project program programme company team model data value values
+		step steps stage effect effects difference change changes people person work total majority amount level end
+		event period side sides order goal purpose aim one ones lot others`)
+)
+
+// isSelfContained reports whether tokens, which open a clause, can be understood without the page.
+func (s *source) isSelfContained(tokens phrase) bool {
+	parsed, isParsed := parseClause(tokens)
+	if !isParsed || tokens.containsAny(contextWords) || tokens.containsAny(sequenceWords) || !s.isSpecific(parsed.subject) {
+		return false
+	}
+	for index, word := range tokens {
+		next := tokens.getToken(index + 1)
+		isDemonstrative := word.lower == "that" && (word.tag == "DT" || tokens.getToken(index-1).tag == "IN" && next.isNoun()) ||
+			word.lower == "such" && next.lower != "as" || word.lower == "there" && word.tag != "EX"
+		isContraction := next.text == "'" || next.text == "’"
+		isDangling := pronouns[word.lower] && !refersToSubject(word, tokens.getToken(index-1), parsed.subject)
+		if isDemonstrative || isContraction || isDangling {
+			return false
+		}
+	}
+	return true
+}
+
+// refersToSubject reports whether pronoun can stand for subject. An object pronoun never does.
+func refersToSubject(pronoun, previous token, subject phrase) bool {
+	switch pronoun.lower {
+	case "its", "itself":
+		return !subject.isPlural()
+	case "their", "themselves":
+		return subject.isPlural()
+	case "it", "they":
+		return subordinators[previous.lower] && subject.isPlural() == (pronoun.lower == "they")
+	case "his", "her":
+		return subject.isName()
+	default:
+		return false
+	}
+}
+
+// isSpecific reports whether the noun phrase identifies its referent by itself.
+func (s *source) isSpecific(nounPhrase phrase) bool {
+	chunks := findNounChunks(nounPhrase)
+	if len(chunks) == 0 {
+		return len(nounPhrase) == 1 && nounPhrase[0].tag == "VBG"
+	}
+	if nounPhrase.containsAny(sequenceWords) || nounPhrase.containsAny(contextWords) {
+		return false
+	}
+	return slices.ContainsFunc(chunks, func(chunk nounChunk) bool {
+		key := chunk.words.getKey()
+		isVague := vagueNouns[chunk.words[len(chunk.words)-1].lower]
+		isCompound := strings.Contains(key, " ")
+		switch {
+		case chunk.words.isName():
+			return true
+		case isVague:
+			return isCompound && s.repeatedTerms[key]
+		case nounPhrase.getToken(chunk.start-1).lower == "the":
+			return s.termWeights[key] >= minTopicWeight || isCompound && s.termWeights[key] > 0 || s.isSpecialistTerm(chunk.words)
+		default:
+			return s.termWeights[key] > 0 || isCompound || s.isSpecialistTerm(chunk.words)
+		}
+	})
+}
+
+// minSpecialistRarity is the rarity of a word outside the 11,000 most frequent.
+const minSpecialistRarity = 0.8
+
+func (s *source) isSpecialistTerm(term phrase) bool {
+	return slices.ContainsFunc(textanalysis.SplitWords(term.String()), func(word textanalysis.Word) bool {
+		return len(word.Text) > 2 && !word.IsNumber() && textanalysis.MeasureRarity(word, s.dictionary) >= minSpecialistRarity
+	})
+}
+
+// addsInformation reports whether answer has at least minCount content words that prompt lacks.
+func addsInformation(prompt string, answer phrase, minCount int) bool {
+	promptStems := splitTokens(prompt).listStems()
+	newStems := slices.DeleteFunc(answer.listStems(), func(stem string) bool { return slices.Contains(promptStems, stem) })
+	return len(newStems) >= minCount
+}

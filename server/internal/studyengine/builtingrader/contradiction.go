@@ -1,0 +1,146 @@
+package builtingrader
+
+import (
+	"slices"
+	"strings"
+
+	"dogear/server/internal/studyengine/textanalysis"
+)
+
+// minAlignedShare is the overlap from which two clauses are taken to be about the same thing.
+const minAlignedShare = 0.6
+
+var (
+	negators = textanalysis.NewWordSet(`not no never cannot cant dont doesnt didnt isnt arent wont neither none nothing false untrue`)
+	// implicitNegators can stand for "not" in a paraphrase, so a clause that has one has no clear polarity.
+	implicitNegators = textanalysis.NewWordSet(`
+		without lack lacks lacking avoid avoids avoiding prevent prevents preventing stop stops block blocks blocked unable
+		fail fails failed free instead rather unless except only too impossible absent absence missing non nor eliminates
+		eliminate zero little few hardly rarely until unlike`)
+)
+
+// findContradiction returns a source clause that an answer clause matches in words and reverses in meaning.
+func (a *assessment) findContradiction() (clause, bool) {
+	for _, stated := range a.answer.clauses {
+		aligned := a.listAlignedClauses(stated)
+		if len(aligned) > 0 && !slices.ContainsFunc(aligned, func(source clause) bool { return !a.reversesMeaning(stated, source) }) {
+			return aligned[0], true
+		}
+	}
+	return clause{}, false
+}
+
+// listAlignedClauses returns the source clauses that tie for the most overlap with stated.
+func (a *assessment) listAlignedClauses(stated clause) []clause {
+	var aligned []clause
+	bestOverlap := 0.0
+	for _, source := range a.source.clauses {
+		statedShare, sourceShare := measureTopicShare(stated.terms, source.terms), measureTopicShare(source.terms, stated.terms)
+		contextShare := measureTopicShare(stated.terms, slices.Concat(source.terms, a.prompt.terms))
+		isAligned := sourceShare >= minAlignedShare && contextShare >= minAlignedShare/2 || sourceShare >= minAlignedShare/2 && contextShare == 1
+		switch overlap := statedShare + sourceShare; {
+		case !isAligned || overlap < bestOverlap:
+		case overlap > bestOverlap:
+			aligned, bestOverlap = []clause{source}, overlap
+		default:
+			aligned = append(aligned, source)
+		}
+	}
+	return aligned
+}
+
+// measureTopicShare returns the share of terms that others match or oppose.
+func measureTopicShare(terms, others []term) float64 {
+	matchCount := 0
+	for _, next := range terms {
+		if findBestMatch(next, others) > 0 || negators[next.Folded] || hasOpposite(next, others) {
+			matchCount++
+		}
+	}
+	return float64(matchCount) / float64(max(1, len(terms)))
+}
+
+func hasOpposite(target term, others []term) bool {
+	return slices.ContainsFunc(others, func(other term) bool { return areOpposites(target.Stem, other.Stem) })
+}
+
+func (a *assessment) reversesMeaning(stated, source clause) bool {
+	isNegated := isNegative(stated, source) != isNegative(source, stated)
+	positive := stated
+	if isNegative(stated, source) {
+		positive = source
+	}
+	if isNegated && slices.ContainsFunc(positive.words, func(word textanalysis.Word) bool { return implicitNegators[word.Folded] }) {
+		return false
+	}
+	// "not small" agrees with "large".
+	return isNegated != (replacesWithOpposite(stated, source) || swapsDirection(stated, source))
+}
+
+// negationScopeLength is how many words after a negator it can apply to.
+const negationScopeLength = 6
+
+// isNegative reports whether target negates something that other also speaks of. "X, not Y" does not negate X.
+func isNegative(target, other clause) bool {
+	isNegated := false
+	for index, word := range target.words {
+		scope := target.words[index+1 : min(len(target.words), index+1+negationScopeLength)]
+		isNegator := negators[word.Folded] || strings.HasSuffix(word.Folded, "n't")
+		if !isNegator || len(scope) > 0 && (scope[0].Folded == "only" || scope[0].Folded == "just") {
+			continue
+		}
+		if len(scope) == 0 || slices.ContainsFunc(target.terms, func(next term) bool {
+			isInScope := slices.ContainsFunc(scope, func(scoped textanalysis.Word) bool { return scoped.Stem == next.Stem })
+			return isInScope && (findBestMatch(next, other.terms) > 0 || hasOpposite(next, other.terms))
+		}) {
+			isNegated = !isNegated
+		}
+	}
+	return isNegated
+}
+
+// replacesWithOpposite reports whether stated has the opposite of a source word in place of that word.
+func replacesWithOpposite(stated, source clause) bool {
+	for _, sourceWord := range subtractWords(source.words, stated.words) {
+		for _, statedWord := range subtractWords(stated.words, source.words) {
+			if areOpposites(sourceWord.Stem, statedWord.Stem) && !slices.ContainsFunc(stated.words, func(word textanalysis.Word) bool {
+				return areSynonyms(word.Stem, sourceWord.Stem)
+			}) {
+				return true
+			}
+		}
+	}
+	return false
+}
+
+func subtractWords(words, others []textanalysis.Word) []textanalysis.Word {
+	return slices.DeleteFunc(slices.Clone(words), func(word textanalysis.Word) bool {
+		return slices.ContainsFunc(others, func(other textanalysis.Word) bool { return other.Stem == word.Stem })
+	})
+}
+
+// swapsDirection reports whether "from A to B" became "from B to A".
+func swapsDirection(stated, source clause) bool {
+	statedOrigin, statedDestination := findDirection(stated)
+	origin, destination := findDirection(source)
+	isOnlyIn := func(terms, present, absent []term) bool {
+		return measureMatchedShare(subtractTerms(present, absent), terms) > 0 && measureMatchedShare(subtractTerms(absent, present), terms) == 0
+	}
+	return isOnlyIn(statedOrigin, destination, origin) && isOnlyIn(statedDestination, origin, destination)
+}
+
+// findDirection returns the terms between "from" and "to", and those after "to".
+func findDirection(target clause) (origin, destination []term) {
+	var current *[]term
+	for _, word := range target.words {
+		switch {
+		case word.Folded == "from" && current == nil:
+			current = &origin
+		case (word.Folded == "to" || word.Folded == "into" || word.Folded == "towards") && current != nil:
+			current = &destination
+		case current != nil && !word.IsStopWord:
+			*current = append(*current, term{Word: word, weight: 1, isListed: true})
+		}
+	}
+	return origin, destination
+}

@@ -1,0 +1,158 @@
+package builtingrader
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"dogear/server/internal/studyengine"
+	"dogear/server/internal/studyengine/textanalysis"
+)
+
+const (
+	// relatedMatch is the credit for a synonym, or for a word of the same family.
+	relatedMatch = 0.8
+	// minFamilyPrefixLength is the shared beginning that makes "reusable" and "reusability" one family.
+	minFamilyPrefixLength = 5
+	// minMisspeltLength is the length from which a word one edit away is taken for a misspelling.
+	minMisspeltLength = 5
+)
+
+// term is a content word.
+type term struct {
+	textanalysis.Word
+	// weight is the word's rarity.
+	weight float64
+	// isListed is false for a word that the dictionary lacks, which may be misspelt.
+	isListed bool
+}
+
+// clause is a part of a sentence that states one thing.
+type clause struct {
+	text  string
+	words []textanalysis.Word
+	terms []term
+}
+
+// text is an analysed prompt, answer or source.
+type text struct {
+	words []textanalysis.Word
+	// terms has each content word once.
+	terms   []term
+	clauses []clause
+}
+
+var clauseBoundaryPattern = regexp.MustCompile(
+	`[;:] |,? (?:(?:but|whereas|because|so that|although) )|, (?:and|so|while|which|since|then) `)
+
+func (g *Grader) analyzeText(raw string) text {
+	var analyzed text
+	for _, sentence := range analyzeDocument(raw).Sentences {
+		for _, part := range clauseBoundaryPattern.Split(sentence.GetProse(), -1) {
+			next := g.analyzeClause(part)
+			analyzed.clauses = append(analyzed.clauses, next)
+			analyzed.words = append(analyzed.words, next.words...)
+			analyzed.terms = append(analyzed.terms, next.terms...)
+		}
+	}
+	analyzed.terms = removeRepeats(analyzed.terms)
+	return analyzed
+}
+
+func analyzeDocument(raw string) *textanalysis.Document {
+	return textanalysis.AnalyzePages([]studyengine.Page{{Text: raw}})
+}
+
+func (g *Grader) analyzeClause(raw string) clause {
+	analyzed := clause{text: strings.Trim(raw, " .,;:\n"), words: textanalysis.SplitWords(raw)}
+	for index := range analyzed.words {
+		word := &analyzed.words[index]
+		if value, isNumber := readNumber(raw, *word); isNumber {
+			word.Stem = value
+		}
+		if !word.IsStopWord {
+			analyzed.terms = append(analyzed.terms, term{*word, textanalysis.MeasureRarity(*word, g.dictionary), g.dictionary.Contains(word.Folded)})
+		}
+	}
+	analyzed.terms = removeRepeats(analyzed.terms)
+	return analyzed
+}
+
+func removeRepeats(terms []term) []term {
+	isSeen := map[string]bool{}
+	return slices.DeleteFunc(slices.Clone(terms), func(next term) bool {
+		wasSeen := isSeen[next.Stem]
+		isSeen[next.Stem] = true
+		return wasSeen
+	})
+}
+
+func containsStem(terms []term, stem string) bool {
+	return slices.ContainsFunc(terms, func(other term) bool { return other.Stem == stem })
+}
+
+// subtractTerms returns the terms whose stem is not in others.
+func subtractTerms(terms, others []term) []term {
+	return slices.DeleteFunc(slices.Clone(terms), func(next term) bool { return containsStem(others, next.Stem) })
+}
+
+// measureMatchedShare returns the weighted share of terms that have a match in others.
+func measureMatchedShare(terms, others []term) float64 {
+	matchedWeight, totalWeight := 0.0, 0.0
+	for _, next := range terms {
+		matchedWeight += next.weight * findBestMatch(next, others)
+		totalWeight += next.weight
+	}
+	if totalWeight == 0 {
+		return 0
+	}
+	return matchedWeight / totalWeight
+}
+
+func findBestMatch(target term, others []term) float64 {
+	if containsStem(others, target.Stem) {
+		return 1
+	}
+	if slices.ContainsFunc(others, func(other term) bool { return isRelated(target, other) }) {
+		return relatedMatch
+	}
+	return 0
+}
+
+func isRelated(first, second term) bool {
+	if isNumber(first.Word) || isNumber(second.Word) || areOpposites(first.Stem, second.Stem) {
+		return false
+	}
+	isMisspelling := (!first.isListed || !second.isListed) && len(first.Folded) >= minMisspeltLength && isOneEditApart(first.Folded, second.Folded)
+	return areSynonyms(first.Stem, second.Stem) || isSameFamily(first.Stem, second.Stem) || isMisspelling
+}
+
+// isSameFamily reports whether the shorter stem, but for its last letter, begins the longer.
+func isSameFamily(first, second string) bool {
+	shorterLength := min(len(first), len(second))
+	prefixLength := countCommonPrefix(first, second)
+	return prefixLength >= minFamilyPrefixLength && prefixLength >= shorterLength-1
+}
+
+func countCommonPrefix(first, second string) int {
+	length := 0
+	for length < min(len(first), len(second)) && first[length] == second[length] {
+		length++
+	}
+	return length
+}
+
+// isOneEditApart reports whether one insertion, deletion, substitution or transposition joins the words.
+func isOneEditApart(first, second string) bool {
+	prefixLength := countCommonPrefix(first, second)
+	first, second = first[prefixLength:], second[prefixLength:]
+	if first == "" || second == "" {
+		return len(first)+len(second) == 1
+	}
+	isTransposed := len(first) > 1 && len(second) > 1 && first[0] == second[1] && first[1] == second[0] && first[2:] == second[2:]
+	return first[1:] == second[1:] || first[1:] == second || first == second[1:] || isTransposed
+}
+
+func containsAnyWord(words []textanalysis.Word, set map[string]bool) bool {
+	return slices.ContainsFunc(words, func(word textanalysis.Word) bool { return set[word.Folded] })
+}

@@ -50,12 +50,12 @@ func evaluateExtraction(ctx context.Context, job run) error {
 	if err != nil {
 		return err
 	}
-	defer engine.Close() //nolint:errcheck // The process is about to exit.
+	defer engine.Close()
 	pdfEngine, err := pdfdocument.NewEngine("")
 	if err != nil {
 		return err
 	}
-	defer pdfEngine.Close() //nolint:errcheck // The process is about to exit.
+	defer pdfEngine.Close()
 
 	reader := pageReader{data: data, engine: engine, pdfEngine: pdfEngine}
 	metrics := extractionMetrics{}

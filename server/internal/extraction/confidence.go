@@ -11,7 +11,7 @@ import (
 
 const (
 	// minConfidence is the probability below which a word is flagged.
-	minConfidence      = 0.7
+	minConfidence      = 0.85
 	maxSuggestionCount = 3
 	// minSuggestionShare drops readings that are far less likely than the word as read.
 	minSuggestionShare = 0.002

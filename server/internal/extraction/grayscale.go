@@ -12,7 +12,7 @@ func convertToGray(source image.Image) *image.Gray {
 	channels := imaging.AsRGBData8(source)
 	for index := range gray.Pix {
 		red, green, blue := int(channels[3*index]), int(channels[3*index+1]), int(channels[3*index+2])
-		gray.Pix[index] = uint8((299*red + 587*green + 114*blue) / 1000) //nolint:gosec // The weights sum to 1,000.
+		gray.Pix[index] = uint8((299*red + 587*green + 114*blue) / 1000)
 	}
 	return gray
 }

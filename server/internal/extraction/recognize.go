@@ -15,12 +15,12 @@ import (
 const (
 	// linePitch is the width in strip pixels that a character gets. Time is linear in it, and near
 	// two steps a character the model starts to omit letters and commas.
-	linePitch = 19.5
+	linePitch = 17.0
 	// minLinePitch is the pitch below which a line in narrower type than the rest is recognised again.
-	minLinePitch = 16.0
+	minLinePitch = 14.5
 	// The pitchSampleCount longest lines are recognised first, at sampleStretch, to measure the page's pitch.
 	pitchSampleCount = 2
-	sampleStretch    = 0.9
+	sampleStretch    = 0.85
 	// endPaddingRatio extends each line, in line heights: detection often stops short of a hyphen
 	// or a quotation mark.
 	endPaddingRatio = 0.2

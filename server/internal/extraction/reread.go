@@ -8,7 +8,7 @@ import (
 
 const (
 	// maxRereadProbability selects the words that are recognised a second time.
-	maxRereadProbability = 0.9
+	maxRereadProbability = 0.8
 	// rereadPitch gives thin letters, ligatures and quotation marks steps of their own.
 	rereadPitch = 25.0
 	// contextRatio is the margin around such a word, in line heights.

@@ -107,7 +107,7 @@ func (l *Lexicon) HasSuffix(suffix string) bool {
 }
 
 // FindNeighbors returns the lower-case words that are one insertion, deletion or substitution
-// of a letter away from word, in alphabetical order.
+// of a letter or an apostrophe away from word, in alphabetical order.
 func (l *Lexicon) FindNeighbors(word string) []string {
 	word = normalizeWord(word)
 	var neighbors []string
@@ -135,7 +135,7 @@ func listSingleEdits(word string) []string {
 		head, tail := string(letters[:index]), string(letters[index:])
 		rest := string(letters[min(index+1, len(letters)):])
 		edits = append(edits, head+rest)
-		for letter := 'a'; letter <= 'z'; letter++ {
+		for _, letter := range "abcdefghijklmnopqrstuvwxyz'" {
 			edits = append(edits, head+string(letter)+tail, head+string(letter)+rest)
 		}
 	}
@@ -147,7 +147,7 @@ func normalizeWord(word string) string {
 }
 
 func readWordList(path string) ([]string, error) {
-	content, err := os.ReadFile(path) //nolint:gosec // The path comes from the server's configuration.
+	content, err := os.ReadFile(path)
 	if err != nil {
 		return nil, err
 	}

@@ -8,6 +8,8 @@ import (
 	"math"
 	"path/filepath"
 	"runtime"
+	"slices"
+	"sync"
 
 	"github.com/kovidgoyal/imaging"
 
@@ -19,8 +21,17 @@ const (
 	modelOutputName = "sigmoid_0.tmp_0"
 	// inputEdgeMultiple is the model's total stride.
 	inputEdgeMultiple = 32
-	// inputLongEdge keeps the lines of a dense magazine page apart.
+	// inputLongEdge is enough for the body text of a book's page.
 	inputLongEdge = 1280
+	// A page whose median line is lower than minLineHeight input pixels is detected again, at the
+	// scale that gives enlargedLineHeight.
+	minLineHeight          = 14.0
+	enlargedLineHeight     = 21.0
+	minSmallPrintLineCount = 8
+	// regionMarginRatio, in line heights, takes in a page number that the first pass missed.
+	regionMarginRatio = 4
+	// maxInputPixelCount bounds the model's memory.
+	maxInputPixelCount = 2_200_000
 )
 
 // The model's input normalisation, per channel.
@@ -32,6 +43,8 @@ var (
 // Detector runs the PP-OCRv4 text detection model.
 type Detector struct {
 	model *onnxmodel.Model
+	// runMutex keeps one page's activations in memory at a time. One run already uses every core.
+	runMutex sync.Mutex
 }
 
 // NewDetector opens the model in modelDirectory.
@@ -55,24 +68,60 @@ func (d *Detector) Close() error {
 
 // DetectLines returns the text lines of page, in no particular order.
 func (d *Detector) DetectLines(page *image.Gray) ([]TextLine, error) {
-	size := page.Bounds().Size()
+	size := page.Rect.Size()
 	scale := inputLongEdge / float64(max(size.X, size.Y))
-	width, height := roundToInputEdge(float64(size.X)*scale), roundToInputEdge(float64(size.Y)*scale)
+	lines, err := d.detectInRegion(page, page.Rect, scale)
+	if err != nil || len(lines) < minSmallPrintLineCount || computeMedianHeight(lines)*scale >= minLineHeight {
+		return lines, err
+	}
+	// In small print the model loses words and merges lines, so the text's region is enlarged.
+	region := findTextRegion(lines).Intersect(page.Rect)
+	largerScale := min(enlargedLineHeight/computeMedianHeight(lines), math.Sqrt(maxInputPixelCount/float64(region.Dx()*region.Dy())))
+	return d.detectInRegion(page, region, largerScale)
+}
 
-	probabilities, err := d.model.Run(createInput(page, width, height), 1, 3, int64(height), int64(width))
+func (d *Detector) detectInRegion(page *image.Gray, region image.Rectangle, scale float64) ([]TextLine, error) {
+	width, height := roundToInputEdge(float64(region.Dx())*scale), roundToInputEdge(float64(region.Dy())*scale)
+	input := createInput(page.SubImage(region), width, height)
+	d.runMutex.Lock()
+	probabilities, err := d.model.Run(input, 1, 3, int64(height), int64(width))
+	d.runMutex.Unlock()
 	if err != nil {
 		return nil, fmt.Errorf("detect lines: %w", err)
 	}
+	cells := cellGrid{
+		origin:   Point{X: float64(region.Min.X), Y: float64(region.Min.Y)},
+		cellSize: Point{X: float64(region.Dx()) / float64(width), Y: float64(region.Dy()) / float64(height)},
+	}
 	components := findComponents(probabilityMap{values: probabilities, width: width, height: height})
-	cellSize := Point{X: float64(size.X) / float64(width), Y: float64(size.Y) / float64(height)}
-	return fitLines(components, cellSize), nil
+	return fitLines(joinFragments(components, fitLines(components, cells)), cells), nil
+}
+
+func computeMedianHeight(lines []TextLine) float64 {
+	heights := make([]float64, len(lines))
+	for index, line := range lines {
+		heights[index] = line.Height
+	}
+	slices.Sort(heights)
+	return heights[len(heights)/2]
+}
+
+func findTextRegion(lines []TextLine) image.Rectangle {
+	var region image.Rectangle
+	for _, line := range lines {
+		for _, point := range line.Centerline {
+			center := image.Pt(int(point.X), int(point.Y))
+			region = region.Union(image.Rectangle{Min: center, Max: center}.Inset(-int(line.Height)))
+		}
+	}
+	return region.Inset(-int(regionMarginRatio * computeMedianHeight(lines)))
 }
 
 func roundToInputEdge(length float64) int {
 	return max(1, int(math.Round(length/inputEdgeMultiple))) * inputEdgeMultiple
 }
 
-func createInput(page *image.Gray, width, height int) []float32 {
+func createInput(page image.Image, width, height int) []float32 {
 	resized := imaging.AsNRGBA(imaging.Resize(page, width, height, imaging.Linear))
 	pixelCount := width * height
 	input := make([]float32, 3*pixelCount)

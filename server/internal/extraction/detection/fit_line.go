@@ -1,6 +1,7 @@
 package detection
 
 import (
+	"image"
 	"math"
 	"slices"
 )
@@ -17,8 +18,15 @@ const (
 	// ascenderRatio raises the band, in heights: the model centres it below the letters' middle.
 	ascenderRatio = 0.04
 	// centerlineSpacing is the approximate distance in pixels between centreline points.
-	centerlineSpacing = 2.0
+	centerlineSpacing = 5.0
 )
+
+// cellGrid maps the cells of a probability map to image pixels.
+type cellGrid struct{ origin, cellSize Point }
+
+func (g cellGrid) getCenter(cell image.Point) Point {
+	return Point{X: g.origin.X + (float64(cell.X)+0.5)*g.cellSize.X, Y: g.origin.Y + (float64(cell.Y)+0.5)*g.cellSize.Y}
+}
 
 // blob is a component in image pixels.
 type blob struct {
@@ -34,22 +42,22 @@ type crossSection struct {
 	cellCount float64
 }
 
-func fitLines(components []component, cellSize Point) []TextLine {
+func fitLines(components []component, grid cellGrid) []TextLine {
 	blobs := make([]blob, len(components))
 	for index, cells := range components {
-		blobs[index] = newBlob(cells, cellSize)
+		blobs[index] = newBlob(cells, grid)
 	}
 	lines := make([]TextLine, len(blobs))
 	for index, current := range blobs {
-		lines[index] = fitLine(current, chooseAxis(current, blobs), math.Sqrt(cellSize.X*cellSize.Y))
+		lines[index] = fitLine(current, chooseAxis(current, blobs), math.Sqrt(grid.cellSize.X*grid.cellSize.Y))
 	}
 	return lines
 }
 
-func newBlob(cells component, cellSize Point) blob {
+func newBlob(cells component, grid cellGrid) blob {
 	result := blob{points: make([]Point, len(cells))}
 	for index, cell := range cells {
-		result.points[index] = Point{X: (float64(cell.X) + 0.5) * cellSize.X, Y: (float64(cell.Y) + 0.5) * cellSize.Y}
+		result.points[index] = grid.getCenter(cell)
 		result.centroid = result.centroid.addScaled(result.points[index], 1/float64(len(cells)))
 	}
 	var varianceX, varianceY, covariance float64
@@ -135,7 +143,11 @@ func estimateOffset(sections []crossSection, position, sigma float64) float64 {
 		sumY += weightedOffset
 		sumXY += weightedOffset * x
 	}
-	slope := (weightSum*sumXY - sumX*sumY) / (weightSum*sumXX - sumX*sumX)
+	if weightSum == 0 {
+		return 0
+	}
+	// The added 1 keeps the slope finite where a gap leaves a single cross-section in reach.
+	slope := (weightSum*sumXY - sumX*sumY) / (weightSum*sumXX - sumX*sumX + 1)
 	return (sumY-slope*sumX)/weightSum + slope*(position-anchor)
 }
 

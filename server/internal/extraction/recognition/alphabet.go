@@ -25,7 +25,7 @@ var foldedCharacters = map[rune]rune{
 
 // loadClassCharacters returns the character of each model output: the blank, the keys, then the space.
 func loadClassCharacters(keysPath string) ([]rune, error) {
-	content, err := os.ReadFile(keysPath) //nolint:gosec // The path comes from the server's configuration.
+	content, err := os.ReadFile(keysPath)
 	if err != nil {
 		return nil, fmt.Errorf("read recognition keys: %w", err)
 	}

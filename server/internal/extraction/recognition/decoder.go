@@ -16,7 +16,7 @@ const (
 	// that an implausible word is doubtful even when it has no rival.
 	unlistedReadingCost = 7.0
 	// characterBonus offsets, per character, the model's tendency to omit a faint one.
-	characterBonus  = 0.7
+	characterBonus  = 1.1
 	maxReadingCount = 8
 	// minCorrectionShare is the share of an unknown word's probability from which a known word is
 	// the better guess.
@@ -41,7 +41,8 @@ type Word struct {
 	// SpanStartX and SpanEndX also take in half of the space on each side.
 	SpanStartX, SpanEndX float64
 
-	position wordPosition
+	position       wordPosition
+	ligatureFactor float64
 	// lattices holds the word's steps from each time that it was recognised.
 	lattices []Lattice
 }
@@ -66,18 +67,19 @@ func (d Decoder) Decode(lattice Lattice, strip *image.Gray) []Word {
 	}
 	gaps := measureGaps(lattice, glyphs, strip)
 	markScripts(lattice, glyphs, gaps, strip)
-	applyPunctuationRules(glyphs, gaps)
+	applyTypographyRules(glyphs, gaps)
 	spaces := d.chooseSpaces(glyphs, gaps)
 
 	words := make([]Word, len(spaces)-1)
 	for index := range words {
 		start, end := spaces[index], spaces[index+1]
 		words[index] = d.Revise(Word{
-			StartX:     start.endX,
-			EndX:       end.startX,
-			SpanStartX: float64(start.step * StepWidth),
-			SpanEndX:   float64(end.step * StepWidth),
-			position:   getPosition(glyphs, start, end),
+			StartX:         start.endX,
+			EndX:           end.startX,
+			SpanStartX:     float64(start.step * StepWidth),
+			SpanEndX:       float64(end.step * StepWidth),
+			position:       getPosition(glyphs, start, end),
+			ligatureFactor: measureLigatureFactor(glyphs[start.glyphIndex:end.glyphIndex], start.endX, strip),
 		}, lattice[start.step:end.step])
 	}
 	return words
@@ -90,7 +92,8 @@ func (d Decoder) Revise(word Word, lattices ...Lattice) Word {
 	for _, spelling := range d.listSpellings(word) {
 		likelihoods[normalizeSpelling(spelling)] += combineLikelihoods(word.lattices, spelling)
 	}
-	d.addLigatureReadings(likelihoods)
+	d.addLigatureReadings(likelihoods, word.ligatureFactor)
+	addCommaReadings(likelihoods, word.position)
 	word.Readings = d.weighReadings(likelihoods, word.position)
 	return word
 }

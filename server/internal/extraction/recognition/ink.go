@@ -1,6 +1,9 @@
 package recognition
 
-import "image"
+import (
+	"image"
+	"slices"
+)
 
 const (
 	// maxInkValue separates ink from paper in a strip whose contrast is normalised.
@@ -8,7 +11,27 @@ const (
 	// inkMarginRatio is the share of a strip, at the top and at the bottom, that may hold the
 	// descenders and ascenders of the adjacent lines.
 	inkMarginRatio = 0.2
+	// baselineRadius is the distance in pixels over which the baseline is measured.
+	baselineRadius = 160
+	// minBodyDensity is the share of the densest row's ink that the rows of the x-height reach.
+	minBodyDensity = 0.45
 )
+
+// rowRange is a run of strip rows; bottom is exclusive.
+type rowRange struct{ top, bottom int }
+
+// findBody returns the rows between the x-height and the baseline, around centerX.
+func findBody(strip *image.Gray, centerX int) rowRange {
+	counts := countInkByRow(strip, centerX-baselineRadius, centerX+baselineRadius)
+	minCount := int(minBodyDensity * float64(slices.Max(counts)))
+	body := rowRange{top: slices.IndexFunc(counts, func(count int) bool { return count >= minCount })}
+	for y, count := range counts {
+		if count >= minCount {
+			body.bottom = y + 1
+		}
+	}
+	return body
+}
 
 // findWidestGap returns the longest run of columns without ink between startX and endX.
 func findWidestGap(strip *image.Gray, startX, endX int) (gapStart, gapEnd int) {

@@ -13,15 +13,15 @@ import (
 // another needs ten times its likelihood to win. The costs are far smaller than true word
 // frequencies would give, because the model has already learned much of English spelling.
 const (
-	costPerLevel = 0.06 // Per lexicon level above the most common: 3.6 for the rarest words.
+	costPerLevel = 0.05 // Per lexicon level above the most common: 3 for the rarest words.
 	numberCost   = 1.0
 	// fragmentCost is for the beginning or the end of a word that a line break may have cut.
 	fragmentCost = 2.5
 	// shortWordCost is for one or two letters that are not a common word: an initial, a variable, a unit.
 	shortWordCost = 3.0
 	// Names and acronyms are missing from the lexicon far more often than lower-case words.
-	unknownNameCost = 5.0
-	unknownWordCost = 7.0
+	unknownNameCost = 3.2
+	unknownWordCost = 5.5
 	// mixedCaseCost is added for "GlS", and mixedDigitCost for "1o0".
 	mixedCaseCost  = 4.0
 	mixedDigitCost = 6.0
@@ -31,19 +31,25 @@ const (
 	oddPunctuationCost = 4.5
 	// misplacedStopCost is for a full stop before a lower-case word, which is usually a blurred
 	// comma unless the word is short enough to be an abbreviation.
-	misplacedStopCost     = 4.0
-	maxAbbreviationLength = len("etc.")
+	misplacedStopCost = 4.0
+	// looseDashCost is for a hyphen or a dash with a space on one side only.
+	looseDashCost = 3.0
+	// quotationBonus favours a double quotation mark, which the model often omits or reads as a single one.
+	quotationBonus = 1.0
 )
 
 var (
 	// corePattern matches letters and digits, with the apostrophes between them.
-	corePattern       = regexp.MustCompile(`[\pL\d]+(?:'\pL+)?`)
-	leadingPattern    = regexp.MustCompile(`^(?:[(\["']{0,3}[$£¥#§±<>~@+-]?|—|\.\.\.)$`)
-	trailingPattern   = regexp.MustCompile(`^(?:[%°®™+]?["']{0,2}[)\]]{0,2}(?:\.\.\.|\.?[,;:]|[.?!])?["']{0,2}[)\]]?[.,;:]?—?|-)$`)
-	jointPattern      = regexp.MustCompile(`^(?:[-/&=+×]|[.,;:?!]?["')]?(?:—|--)["']?|\.\.\.|\.-|://)$`)
-	symbolWordPattern = regexp.MustCompile(`^(?:[-—•&=+×÷<>≈≠≤≥±→←⇋/|*§©%]|\.\.\.)$`)
-	scriptPattern     = regexp.MustCompile("[" + raisedCharacters + loweredCharacters + "]")
-	numberPattern     = regexp.MustCompile(`^\d+(?:st|nd|rd|th|s|'s)?$`)
+	corePattern        = regexp.MustCompile(`[\pL\d]+(?:'\pL+)?`)
+	leadingPattern     = regexp.MustCompile(`^(?:[(\["']{0,3}[$£¥#§±<>~@+-]?|—|\.\.\.)$`)
+	trailingPattern    = regexp.MustCompile(`^(?:[%°®™+]?["']{0,2}[)\]]{0,2}(?:\.\.\.|\.?[,;:]|[.?!])?["']{0,2}[)\]]?[.,;:]?—?|-)$`)
+	jointPattern       = regexp.MustCompile(`^(?:[-/&=+×]|[.,;:?!]?["')]?(?:—|--)["']?|\.\.\.|\.-|://)$`)
+	symbolWordPattern  = regexp.MustCompile(`^(?:[-—•&=+×÷<>≈≠≤≥±→←⇋/|*§©%]|\.\.\.)$`)
+	scriptPattern      = regexp.MustCompile("[" + raisedCharacters + loweredCharacters + "]")
+	sentenceEndPattern = regexp.MustCompile(`\pL{5}\.$`)
+	finalDashPattern   = regexp.MustCompile(`\pL[-—]$`)
+	initialDashPattern = regexp.MustCompile(`^[-—]\pL`)
+	numberPattern      = regexp.MustCompile(`^\d+(?:st|nd|rd|th|s|'s)?$`)
 )
 
 // wordPosition is what the prior knows of a word's surroundings.
@@ -62,9 +68,7 @@ func (d Decoder) computeCost(text string, position wordPosition) float64 {
 	leading, trailing := text[:cores[0][0]], text[cores[len(cores)-1][1]:]
 	cost := chargeUnless(leadingPattern.MatchString(leading), oddPunctuationCost) +
 		chargeUnless(trailingPattern.MatchString(trailing), oddPunctuationCost)
-	if position.precedesLowerCase && trailing == "." && len(cores) == 1 && len(text) > maxAbbreviationLength {
-		cost += misplacedStopCost
-	}
+	cost += computeContextCost(text, position)
 	for index, bounds := range cores {
 		core := text[bounds[0]:bounds[1]]
 		cost += d.computeCoreCost(core, wordPosition{
@@ -75,6 +79,21 @@ func (d Decoder) computeCost(text string, position wordPosition) float64 {
 			previous := cores[index-1]
 			cost += computeJointCost(text[previous[0]:previous[1]], text[previous[1]:bounds[0]], core)
 		}
+	}
+	return cost
+}
+
+// computeContextCost prices punctuation that is plausible only elsewhere in a line.
+func computeContextCost(text string, position wordPosition) float64 {
+	cost := -quotationBonus * float64(min(strings.Count(text, `"`), 2))
+	if position.precedesLowerCase && sentenceEndPattern.MatchString(text) {
+		cost += misplacedStopCost
+	}
+	if !position.isLineEnd && finalDashPattern.MatchString(text) {
+		cost += looseDashCost
+	}
+	if !position.isLineStart && initialDashPattern.MatchString(text) {
+		cost += looseDashCost
 	}
 	return cost
 }

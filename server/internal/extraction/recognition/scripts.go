@@ -2,7 +2,6 @@ package recognition
 
 import (
 	"image"
-	"slices"
 	"strings"
 )
 
@@ -11,10 +10,6 @@ const (
 	raisedCharacters  = "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻"
 	loweredCharacters = "₀₁₂₃₄₅₆₇₈₉"
 
-	// baselineRadius is the distance in pixels over which the baseline is measured.
-	baselineRadius = 160
-	// minBodyDensity is the share of the densest row's ink that the rows of the x-height reach.
-	minBodyDensity = 0.45
 	// A raised digit ends at least this far above the baseline, and a raised sign, which is
 	// smaller, this far, in x-heights.
 	minDigitRise = 0.4
@@ -23,9 +18,6 @@ const (
 	// below the baseline. An old-style numeral descends too, but starts at the top.
 	minDigitDrop = 0.15
 )
-
-// rowRange is a run of strip rows; bottom is exclusive.
-type rowRange struct{ top, bottom int }
 
 // HasScripts reports whether text holds a superscript or a subscript.
 func HasScripts(text string) bool {
@@ -40,8 +32,7 @@ func markScripts(lattice Lattice, glyphs []glyph, gaps []boundary, strip *image.
 		if plainIndex < 0 || len(glyphs) == 1 {
 			continue
 		}
-		center := int(current.getCenterX())
-		body := findBody(strip, center-baselineRadius, center+baselineRadius)
+		body := findBody(strip, int(current.getCenterX()))
 		extent, hasInk := findInkExtent(strip, int(gaps[index].endX), int(gaps[index+1].startX), body)
 		if !hasInk {
 			continue
@@ -70,19 +61,6 @@ func (l Lattice) replaceGlyph(current glyph, replacement rune) glyph {
 	}
 	current.character = replacement
 	return current
-}
-
-// findBody returns the rows between the x-height and the baseline.
-func findBody(strip *image.Gray, startX, endX int) rowRange {
-	counts := countInkByRow(strip, startX, endX)
-	minCount := int(minBodyDensity * float64(slices.Max(counts)))
-	body := rowRange{top: slices.IndexFunc(counts, func(count int) bool { return count >= minCount })}
-	for y, count := range counts {
-		if count >= minCount {
-			body.bottom = y + 1
-		}
-	}
-	return body
 }
 
 // findInkExtent returns the rows of the marks that touch body, which excludes the adjacent lines.

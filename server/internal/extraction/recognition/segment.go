@@ -17,6 +17,8 @@ const (
 	// Beyond these log odds a gap is decided without the lexicon.
 	certainSpaceLogOdds = 5.0
 	certainJointLogOdds = -4.0
+	// digitGapPenalty allows for the wide gaps around a narrow "1": all digits have one width.
+	digitGapPenalty = 2.5
 	// maxJoinedGapCount bounds the search on noise, where every gap is doubtful.
 	maxJoinedGapCount = 8
 
@@ -55,7 +57,8 @@ func (d Decoder) chooseSpaces(glyphs []glyph, gaps []boundary) []boundary {
 		scores[end] = math.Inf(-1)
 		for start := end - 1; start >= max(0, end-maxJoinedGapCount); start-- {
 			text := spellGlyphs(glyphs[candidates[start].glyphIndex:candidates[end].glyphIndex])
-			cost := d.computeCost(normalizeSpelling(text), getPosition(glyphs, candidates[start], candidates[end]))
+			position := wordPosition{isLineStart: start == 0, isLineEnd: end == len(candidates)-1}
+			cost := d.computeCost(normalizeSpelling(text), position)
 			if score := scores[start] - cost + candidates[end].logOdds; score > scores[end] {
 				scores[end], paths[end] = score, append(slices.Clone(paths[start]), candidates[end])
 			}
@@ -101,9 +104,9 @@ func computeSpaceLogOdds(steps Lattice) float64 {
 	return math.Log((1 - noSpaceProbability) / max(noSpaceProbability, minCandidateProbability))
 }
 
-// applyPunctuationRules overrides the model where English typography decides. Old books print a
+// applyTypographyRules overrides the model where English typography decides. Old books print a
 // space before ";" and inside quotation marks, which a reader does not count as a word break.
-func applyPunctuationRules(glyphs []glyph, gaps []boundary) {
+func applyTypographyRules(glyphs []glyph, gaps []boundary) {
 	isSpace := func(index int) bool { return gaps[index].logOdds > 0 }
 	for index := 1; index < len(glyphs); index++ {
 		left, right := glyphs[index-1].character, glyphs[index].character
@@ -112,6 +115,10 @@ func applyPunctuationRules(glyphs []glyph, gaps []boundary) {
 		case strings.ContainsRune(openingPunctuation, left):
 			gaps[index].logOdds = certainJointLogOdds
 		case strings.ContainsRune(closingPunctuation, right) && (right != '.' || !startsWord):
+			gaps[index].logOdds = certainJointLogOdds
+		case unicode.IsDigit(left) && unicode.IsDigit(right):
+			gaps[index].logOdds -= digitGapPenalty
+		case left == '\'' && strings.ContainsRune("st", right) && !startsWord:
 			gaps[index].logOdds = certainJointLogOdds
 		case strings.ContainsRune(",;", left) && unicode.IsLetter(right):
 			gaps[index].logOdds = max(gaps[index].logOdds, 0)

@@ -9,19 +9,18 @@ import (
 )
 
 const (
+	// minClearLikelihood is the likelihood from which a common word needs no search for rivals.
+	minClearLikelihood = 0.98
 	// minNeighborSearchCost limits the search for lexicon neighbours to rare and unknown words.
 	minNeighborSearchCost = 2.0
-	// ligatureShare is the likelihood of "flour" as a share of that of "four": the model often
-	// reads the ligature "fl" as one "f".
-	ligatureShare = 0.1
+	// commaShare is the likelihood of a comma as a share of that of a full stop: its tail is easily lost.
+	commaShare = 0.04
 )
 
 var (
 	// The model often emits one label per stroke of a double quotation mark, and per half of a dash.
 	doubledQuotationPattern = regexp.MustCompile(`""+|''`)
-	doubledDashPattern      = regexp.MustCompile(`[-—]*—[-—]*`)
-	// lostLigaturePattern matches an "f" that may be "fl".
-	lostLigaturePattern = regexp.MustCompile(`f[aeiouy]`)
+	doubledDashPattern      = regexp.MustCompile(`[-—]*—[-—]*|\b--\b`)
 )
 
 // listSpellings returns the distinct spellings of word that are worth scoring.
@@ -29,7 +28,10 @@ func (d Decoder) listSpellings(word Word) []string {
 	var spellings []string
 	for _, lattice := range word.lattices {
 		literal := spellGlyphs(lattice.findGlyphs())
-		spellings = slices.Concat(spellings, []string{literal}, lattice.searchSpellings(), d.listNeighborSpellings(literal, word.position))
+		spellings = append(spellings, literal)
+		if lattice.ComputeLikelihood(literal) < minClearLikelihood || d.computeCost(literal, word.position) >= minNeighborSearchCost {
+			spellings = slices.Concat(spellings, lattice.searchSpellings(), d.listNeighborSpellings(literal, word.position))
+		}
 	}
 	slices.Sort(spellings)
 	return slices.DeleteFunc(slices.Compact(spellings), func(spelling string) bool { return spelling == "" })
@@ -50,14 +52,11 @@ func (d Decoder) listNeighborSpellings(spelling string, position wordPosition) [
 	return neighborSpellings
 }
 
-// addLigatureReadings credits each known "fl" word with a share of its spelling without the "l".
-func (d Decoder) addLigatureReadings(likelihoods map[string]float64) {
+// addCommaReadings offers a comma for a full stop that cannot end a sentence.
+func addCommaReadings(likelihoods map[string]float64, position wordPosition) {
 	for text, likelihood := range maps.Clone(likelihoods) {
-		for _, bounds := range lostLigaturePattern.FindAllStringIndex(text, -1) {
-			restored := text[:bounds[0]] + "fl" + text[bounds[0]+1:]
-			if d.Lexicon != nil && d.Lexicon.Contains(strings.TrimFunc(restored, unicode.IsPunct)) {
-				likelihoods[restored] += ligatureShare * likelihood
-			}
+		if position.precedesLowerCase && sentenceEndPattern.MatchString(text) {
+			likelihoods[strings.TrimSuffix(text, ".")+","] += commaShare * likelihood
 		}
 	}
 }

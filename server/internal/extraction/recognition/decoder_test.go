@@ -1,0 +1,105 @@
+package recognition
+
+import (
+	"cmp"
+	"image"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"dogear/server/internal/lexicon/lexicontest"
+)
+
+const clearProbability = 0.999
+
+// buildLattice gives each character of text a step and a blank. A "*" takes the next of unclearSteps.
+func buildLattice(text string, unclearSteps ...Step) Lattice {
+	var lattice Lattice
+	for _, character := range text {
+		step := Step{{character, clearProbability}}
+		if character == '*' {
+			step, unclearSteps = slices.Clone(unclearSteps[0]), unclearSteps[1:]
+			slices.SortFunc(step, func(a, b Candidate) int { return cmp.Compare(b.Probability, a.Probability) })
+		}
+		lattice = append(lattice, step, Step{{blank, clearProbability}})
+	}
+	return lattice
+}
+
+// decodeLattice uses an all-black strip, which shows no gaps, so that the lattice alone decides.
+func decodeLattice(decoder Decoder, lattice Lattice) []Word {
+	return decoder.Decode(lattice, image.NewGray(image.Rect(0, 0, len(lattice)*StepWidth, StripHeight)))
+}
+
+func spellWords(words []Word) string {
+	texts := make([]string, len(words))
+	for index, word := range words {
+		texts[index] = word.Readings[0].Text
+	}
+	return strings.Join(texts, " ")
+}
+
+func TestDecode_ChoosesThePlausibleSpelling(t *testing.T) {
+	weakSpace := Step{{blank, 0.88}, {space, 0.12}}
+	for name, test := range map[string]struct {
+		lattice  Lattice
+		expected string
+	}{
+		"known word over an unknown one":     {buildLattice("in t*e cell", Step{{'b', 0.8}, {'h', 0.2}}), "in the cell"},
+		"clear technical term":               {buildLattice("an aquaporin opens"), "an aquaporin opens"},
+		"digit within a number":              {buildLattice("row 1,4*0 metres", Step{{'o', 0.7}, {'0', 0.3}}), "row 1,400 metres"},
+		"capital within an acronym":          {buildLattice("the G*S map", Step{{'l', 0.7}, {'I', 0.3}}), "the GIS map"},
+		"comma before a lower-case word":     {buildLattice("salts. which dissolve"), "salts, which dissolve"},
+		"full stop after an abbreviation":    {buildLattice("salts etc. dissolve"), "salts etc. dissolve"},
+		"weak space between known words":     {buildLattice("the name*of it", weakSpace), "the name of it"},
+		"no weak space within a known word":  {buildLattice("the mem*brane is", weakSpace), "the membrane is"},
+		"space after a comma":                {buildLattice("cells,tissues and organs"), "cells, tissues and organs"},
+		"no space inside punctuation":        {buildLattice(`he said : " No ! "`), `he said: "No!"`},
+		"two apostrophes as a quotation":     {buildLattice("teach him,'' he said"), `teach him," he said`},
+		"beginning of a word at a line end":  {buildLattice("a corner and rec*g-", Step{{'o', 0.9}, {'a', 0.1}}), "a corner and recog-"},
+		"doubled letter across a blank step": {buildLattice("a cell wall"), "a cell wall"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, test.expected, spellWords(decodeLattice(Decoder{Lexicon: lexicontest.Load(t)}, test.lattice)))
+		})
+	}
+}
+
+func TestDecode_PrefersABookTerm(t *testing.T) {
+	lattice := buildLattice("an aquap*rin opens", Step{{'e', 0.8}, {'o', 0.2}})
+	decoder := Decoder{Lexicon: lexicontest.Load(t).WithTerms([]string{"aquaporin"})}
+	assert.Equal(t, "an aquaporin opens", spellWords(decodeLattice(decoder, lattice)))
+}
+
+func TestDecode_CorrectsNothingWithoutALexicon(t *testing.T) {
+	lattice := buildLattice("in t*e cell", Step{{'b', 0.8}, {'h', 0.2}})
+	assert.Equal(t, "in tbe cell", spellWords(decodeLattice(Decoder{}, lattice)))
+}
+
+func TestRevise_LowersConfidenceWhenLatticesDisagree(t *testing.T) {
+	decoder := Decoder{Lexicon: lexicontest.Load(t)}
+	word := decodeLattice(decoder, buildLattice("form"))[0]
+	revised := decoder.Revise(word, buildLattice("farm"))
+	assert.Greater(t, word.Readings[0].Probability, 0.95)
+	assert.Less(t, revised.Readings[0].Probability, 0.6)
+}
+
+func TestJoinReadings_RanksTheWholeWord(t *testing.T) {
+	heads := []Reading{{Text: "mem-", Likelihood: 1}}
+	tails := []Reading{{Text: "crane", Likelihood: 0.6}, {Text: "brane", Likelihood: 0.4}}
+	assert.Equal(t, "membrane", Decoder{Lexicon: lexicontest.Load(t)}.JoinReadings(heads, tails, false)[0].Text)
+}
+
+func TestIsLikelyCorrection_NeedsAnUnknownWordAndAKnownRival(t *testing.T) {
+	decoder := Decoder{Lexicon: lexicontest.Load(t)}
+	rival := Reading{Text: "cell", Probability: 0.2}
+	assert.True(t, decoder.IsLikelyCorrection(Reading{Text: "ceil1", Probability: 0.4}, rival))
+	assert.False(t, decoder.IsLikelyCorrection(Reading{Text: "call", Probability: 0.4}, rival))
+}
+
+func TestComputeLikelihood_SumsOverAlignments(t *testing.T) {
+	step := Step{{'a', 0.5}, {blank, 0.5}}
+	assert.InDelta(t, 0.75, Lattice{step, step}.ComputeLikelihood("a"), 1e-3)
+}

@@ -9,19 +9,15 @@ import (
 	"dogear/server/internal/extraction/recognition"
 )
 
-const (
-	// minConfidence is the probability below which a word is flagged.
-	minConfidence      = 0.85
-	maxSuggestionCount = 3
-	// minSuggestionShare drops readings that are far less likely than the word as read.
-	minSuggestionShare = 0.002
-)
+// minConfidence is the probability below which a word is flagged.
+const minConfidence = 0.85
 
 // formulaPattern matches what the model cannot be trusted with, however sure it is.
 var formulaPattern = regexp.MustCompile(strings.Join([]string{
 	`[\p{Greek}\p{No}⁺⁻=^_≈≠≤≥⇋∈∑√∞∩∫]`,                 // Symbols, superscripts and subscripts.
 	`^\W*\d*(?:[A-Z][a-z]?[()]?)+\d[\w()]*[+-]?\W*$`,    // CO2, Ca2+, Ca(OH)2.
 	`^\W*(?:[A-Z][a-z]?\d?)+\+\W*$|^(?:OH|Cl|Br|F|e)-$`, // Na+, Cl-.
+	`^\(?[B-HJ-Zb-z%][,;:]?$`,                           // A variable, or a fraction read as a percent sign.
 }, "|"))
 
 // assessTextLayerWord trusts a text layer, except for a glyph that has no Unicode value.
@@ -41,15 +37,9 @@ func (p recognizedPage) assessWord(source layout.ParagraphWord) Word {
 		Confidence:      float32(best.Probability),
 		IsLowConfidence: best.Probability < minConfidence || formulaPattern.MatchString(best.Text),
 	}
-	if !word.IsLowConfidence {
-		return word
+	if word.IsLowConfidence {
+		word.Suggestions, word.IsSuggestionLikelier = p.decoder.Suggest(readings)
 	}
-	for _, reading := range readings[1:min(len(readings), maxSuggestionCount+1)] {
-		if reading.Probability >= minSuggestionShare*best.Probability {
-			word.Suggestions = append(word.Suggestions, reading.Text)
-		}
-	}
-	word.IsSuggestionLikelier = len(word.Suggestions) > 0 && p.decoder.IsLikelyCorrection(best, readings[1])
 	return word
 }
 

@@ -3,7 +3,6 @@ package extraction_test
 import (
 	"context"
 	"image"
-	"image/color"
 	"slices"
 	"strings"
 	"testing"

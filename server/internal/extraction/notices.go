@@ -6,11 +6,13 @@ import (
 )
 
 const (
-	// minLegibleLikelihood is the mean likelihood per character below which a line is noise.
+	// minLegibleLikelihood is the mean likelihood per character below which a line is illegible.
 	minLegibleLikelihood = 0.75
 	// minLegibleShare is the share of the detected text, by length, that a usable page has legible.
 	minLegibleShare = 0.6
-	// minPageTextLength, in line heights, is about two lines. Less may be texture in a picture.
+	// Lengths are in line heights. An illegible line shorter than minProseLength, about three
+	// words, is usually texture in a picture, and so is a page with less than minPageTextLength.
+	minProseLength    = 8
 	minPageTextLength = 40
 )
 
@@ -19,8 +21,7 @@ type textLengths struct {
 	total, legible, foreignScript float64
 }
 
-// selectLegibleLines drops the lines whose words would be invented.
-func selectLegibleLines(lines []*recognizedLine) ([]*recognizedLine, textLengths) {
+func measureTextLengths(lines []*recognizedLine) textLengths {
 	var lengths textLengths
 	for _, line := range lines {
 		length := computeAspectRatio(line.TextLine)
@@ -31,29 +32,43 @@ func selectLegibleLines(lines []*recognizedLine) ([]*recognizedLine, textLengths
 			lengths.legible += length
 		}
 	}
-	return slices.DeleteFunc(lines, func(line *recognizedLine) bool { return line.isForeignScript || !line.isLegible() }), lengths
+	return lengths
+}
+
+func (l textLengths) isLegible() bool {
+	return l.legible >= minLegibleShare*l.total
 }
 
 func (l *recognizedLine) isLegible() bool {
-	return len(l.words) > 0 && l.characterLikelihood >= minLegibleLikelihood
+	return l.characterLikelihood >= minLegibleLikelihood
 }
 
-// findNotices names the cause of missing or doubtful text. hasText is false when layout analysis
-// left every line out.
+// removeInventedLines drops illegible lines, except the long ones of a legible page: those are
+// real text under glare or a crease, and the learner must see their flags.
+func removeInventedLines(lines []*recognizedLine, lengths textLengths) []*recognizedLine {
+	return slices.DeleteFunc(lines, func(line *recognizedLine) bool {
+		isDamagedProse := lengths.isLegible() && computeAspectRatio(line.TextLine) >= minProseLength
+		return len(line.words) == 0 || line.isForeignScript || (!line.isLegible() && !isDamagedProse)
+	})
+}
+
+// findNotices names the cause of missing or doubtful text. hasText is false when no word is left
+// after layout analysis.
 func (p recognizedPage) findNotices(gray *image.Gray, hasText bool) []Notice {
-	hasLines := p.lengths.total >= minPageTextLength
-	isLegible := p.lengths.legible >= minLegibleShare*p.lengths.total
 	switch {
-	case p.lengths.foreignScript > p.lengths.total/2:
-		return []Notice{NoticeNotEnglish}
-	case hasLines && !isLegible:
+	case p.lengths.total >= minPageTextLength && !p.lengths.isLegible():
+		// The model also reads blurred Latin letters as Chinese characters.
+		if p.lengths.foreignScript > p.lengths.total/2 && measureImageQuality(gray).isSharp {
+			return []Notice{NoticeNotEnglish}
+		}
 		return []Notice{NoticeBlurred}
 	case !p.isEnglish:
 		return []Notice{NoticeNotEnglish}
-	case hasText:
+	case !hasText:
+		return []Notice{diagnoseTextlessImage(gray)}
+	default:
 		return nil
 	}
-	return []Notice{diagnoseTextlessImage(gray)}
 }
 
 func diagnoseTextlessImage(gray *image.Gray) Notice {

@@ -16,6 +16,9 @@ const (
 	// linePitch is the width in strip pixels that a character gets. Time is linear in it, and near
 	// two steps a character the model starts to omit letters and commas.
 	linePitch = 17.0
+	// A page whose sample lines stay below minClearLikelihood is small or blurred, and needs more steps.
+	unclearLinePitch   = 19.5
+	minClearLikelihood = 0.985
 	// minLinePitch is the pitch below which a line in narrower type than the rest is recognised again.
 	minLinePitch = 14.5
 	// The pitchSampleCount longest lines are recognised first, at sampleStretch, to measure the page's pitch.
@@ -51,8 +54,8 @@ func (e *Engine) recognizePage(ctx context.Context, detected detectedPage, bookT
 	if err != nil {
 		return recognizedPage{}, err
 	}
-	var page recognizedPage
-	page.lines, page.lengths = selectLegibleLines(lines)
+	page := recognizedPage{lengths: measureTextLengths(lines)}
+	page.lines = removeInventedLines(lines, page.lengths)
 	if page.isEnglish = isEnglish(page.lines, words); !page.isEnglish {
 		page.removeLexiconCorrections()
 		return page, nil
@@ -84,11 +87,19 @@ func (e *Engine) recognizeLines(ctx context.Context, page detectedPage, decoder 
 	if err := recognizeBatch(sample, sampleStretch); err != nil {
 		return nil, err
 	}
-	meanPitch := 0.0
+	return lines, recognizeBatch(lines[len(sample):], choosePageStretch(sample))
+}
+
+func choosePageStretch(sample []*recognizedLine) float64 {
+	meanPitch, meanLikelihood := 0.0, 0.0
 	for _, line := range sample {
 		meanPitch += line.naturalPitch / float64(len(sample))
+		meanLikelihood += line.characterLikelihood / float64(len(sample))
 	}
-	return lines, recognizeBatch(lines[len(sample):], computeStretch(meanPitch, linePitch))
+	if meanLikelihood < minClearLikelihood {
+		return computeStretch(meanPitch, unclearLinePitch)
+	}
+	return computeStretch(meanPitch, linePitch)
 }
 
 func (e *Engine) recognizeLine(gray *image.Gray, line *recognizedLine, stretch float64, decoder recognition.Decoder) error {

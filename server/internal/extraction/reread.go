@@ -18,7 +18,8 @@ const (
 // rereadDoubtfulWords recognises each doubtful word again, wider, and combines the two results.
 func (e *Engine) rereadDoubtfulWords(gray *image.Gray, line *recognizedLine, decoder recognition.Decoder) error {
 	for index, word := range line.words {
-		if word.Readings[0].Probability < maxRereadProbability {
+		if word.Readings[0].Probability < minConfidence {
+			// The lexicon now holds the page's own terms.
 			word = decoder.Revise(word)
 		}
 		if word.Readings[0].Probability < maxRereadProbability && !recognition.HasScripts(word.Readings[0].Text) {

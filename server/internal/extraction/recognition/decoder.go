@@ -15,12 +15,11 @@ const (
 	// unlistedReadingCost prices the chance that the right spelling is none of the candidates, so
 	// that an implausible word is doubtful even when it has no rival.
 	unlistedReadingCost = 7.0
+	unlistedFloor       = 1.0
+	unlistedSlope       = 0.0
 	// characterBonus offsets, per character, the model's tendency to omit a faint one.
 	characterBonus  = 1.1
 	maxReadingCount = 8
-	// minCorrectionShare is the share of an unknown word's probability from which a known word is
-	// the better guess.
-	minCorrectionShare = 0.1
 )
 
 // Reading is one way to spell a word.
@@ -106,18 +105,10 @@ func (d Decoder) JoinReadings(heads, tails []Reading, keepsHyphen bool) []Readin
 			head.Text = strings.TrimRight(head.Text, "-")
 		}
 		for _, tail := range tails {
-			likelihoods[head.Text+tail.Text] += head.Likelihood * tail.Likelihood
+			likelihoods[normalizeSpelling(head.Text+tail.Text)] += head.Likelihood * tail.Likelihood
 		}
 	}
 	return d.weighReadings(likelihoods, wordPosition{})
-}
-
-// IsLikelyCorrection reports whether a reader should expect rival rather than best. The ranking
-// leaves an unknown word as it is unless the evidence is clear, because it may be a technical term.
-func (d Decoder) IsLikelyCorrection(best, rival Reading) bool {
-	return rival.Probability >= minCorrectionShare*best.Probability &&
-		d.computeCost(best.Text, wordPosition{}) >= unknownWordCost &&
-		d.computeCost(rival.Text, wordPosition{}) < unknownNameCost
 }
 
 // combineLikelihoods is the power mean with exponent 1/2. Unlike a product it keeps a spelling
@@ -138,7 +129,7 @@ func (d Decoder) weighReadings(likelihoods map[string]float64, position wordPosi
 	}
 	slices.SortFunc(readings, func(a, b Reading) int { return strings.Compare(a.Text, b.Text) })
 	literal := findLiteralReading(readings)
-	totalWeight := math.Exp(-unlistedReadingCost)
+	totalWeight := math.Exp(-unlistedReadingCost) * (unlistedFloor + unlistedSlope*max(0, 1-literal.Likelihood))
 	for index, reading := range readings {
 		extraLength := utf8.RuneCountInString(reading.Text) - utf8.RuneCountInString(literal.Text)
 		readings[index].Probability = reading.Likelihood * math.Exp(characterBonus*float64(extraLength)-d.computeCost(reading.Text, position))

@@ -92,11 +92,24 @@ func TestJoinReadings_RanksTheWholeWord(t *testing.T) {
 	assert.Equal(t, "membrane", Decoder{Lexicon: lexicontest.Load(t)}.JoinReadings(heads, tails, false)[0].Text)
 }
 
-func TestIsLikelyCorrection_NeedsAnUnknownWordAndAKnownRival(t *testing.T) {
-	decoder := Decoder{Lexicon: lexicontest.Load(t)}
-	rival := Reading{Text: "cell", Probability: 0.2}
-	assert.True(t, decoder.IsLikelyCorrection(Reading{Text: "ceil1", Probability: 0.4}, rival))
-	assert.False(t, decoder.IsLikelyCorrection(Reading{Text: "call", Probability: 0.4}, rival))
+func TestSuggest_PrefersAKnownWordToAnUnknownOne(t *testing.T) {
+	readings := []Reading{{Text: "cormer", Probability: 0.4}, {Text: "corner", Probability: 0.2}}
+	suggestions, isFirstLikelier := Decoder{Lexicon: lexicontest.Load(t)}.Suggest(readings)
+	assert.Equal(t, []string{"corner"}, suggestions)
+	assert.True(t, isFirstLikelier)
+}
+
+func TestSuggest_KeepsACommonWordAsTheLikelier(t *testing.T) {
+	readings := []Reading{{Text: "form", Probability: 0.5}, {Text: "from", Probability: 0.3}}
+	suggestions, isFirstLikelier := Decoder{Lexicon: lexicontest.Load(t)}.Suggest(readings)
+	assert.Equal(t, []string{"from"}, suggestions)
+	assert.False(t, isFirstLikelier)
+}
+
+func TestSuggest_OmitsUnlikelyPunctuationVariants(t *testing.T) {
+	readings := []Reading{{Text: "Kloos,", Probability: 0.8}, {Text: "Kloos.", Probability: 0.02}}
+	suggestions, _ := Decoder{Lexicon: lexicontest.Load(t)}.Suggest(readings)
+	assert.Empty(t, suggestions)
 }
 
 func TestComputeLikelihood_SumsOverAlignments(t *testing.T) {

@@ -35,20 +35,29 @@ const (
 	// looseDashCost is for a hyphen or a dash with a space on one side only.
 	looseDashCost = 3.0
 	// quotationBonus favours a double quotation mark, which the model often omits or reads as a single one.
-	quotationBonus = 1.0
+	quotationBonus = 0.6
+	// nestedQuotationCost is for a single quotation mark beside a double one, which is usually one
+	// of the double mark's own strokes.
+	nestedQuotationCost = 3.0
+	// addressCost is for a whole web or email address, whose parts follow no rule.
+	addressCost = 3.0
+	// An unknown word costs more for each letter beyond longWordLength: it may be several words.
+	longWordLength     = 12
+	costPerExtraLetter = 0.5
 )
 
 var (
 	// corePattern matches letters and digits, with the apostrophes between them.
 	corePattern        = regexp.MustCompile(`[\pL\d]+(?:'\pL+)?`)
 	leadingPattern     = regexp.MustCompile(`^(?:[(\["']{0,3}[$£¥#§±<>~@+-]?|—|\.\.\.)$`)
-	trailingPattern    = regexp.MustCompile(`^(?:[%°®™+]?["']{0,2}[)\]]{0,2}(?:\.\.\.|\.?[,;:]|[.?!])?["']{0,2}[)\]]?[.,;:]?—?|-)$`)
+	trailingPattern    = regexp.MustCompile(`^(?:[%°®™+]?["']{0,2}[)\]]{0,2}(?:\.\.\.|\.?[,;:]|[.?!])?(?:["']{1,2}[)\]]?[.,;:]?|[)\]][.,;:]?)?—?|-)$`)
 	jointPattern       = regexp.MustCompile(`^(?:[-/&=+×]|[.,;:?!]?["')]?(?:—|--)["']?|\.\.\.|\.-|://)$`)
 	symbolWordPattern  = regexp.MustCompile(`^(?:[-—•&=+×÷<>≈≠≤≥±→←⇋/|*§©%]|\.\.\.)$`)
 	scriptPattern      = regexp.MustCompile("[" + raisedCharacters + loweredCharacters + "]")
+	addressPattern     = regexp.MustCompile(`^\(?(?:https?://|www\.|[\w.]+@)\w`)
 	sentenceEndPattern = regexp.MustCompile(`\pL{5}\.$`)
 	finalDashPattern   = regexp.MustCompile(`\pL[-—]$`)
-	initialDashPattern = regexp.MustCompile(`^[-—]\pL`)
+	initialDashPattern = regexp.MustCompile(`^["']?[-—]\pL`)
 	numberPattern      = regexp.MustCompile(`^\d+(?:st|nd|rd|th|s|'s)?$`)
 )
 
@@ -60,6 +69,9 @@ type wordPosition struct {
 
 // computeCost returns how implausible text is as one word of a page.
 func (d Decoder) computeCost(text string, position wordPosition) float64 {
+	if addressPattern.MatchString(text) {
+		return addressCost
+	}
 	text = scriptPattern.ReplaceAllString(text, "")
 	cores := corePattern.FindAllStringIndex(text, -1)
 	if len(cores) == 0 {
@@ -86,6 +98,9 @@ func (d Decoder) computeCost(text string, position wordPosition) float64 {
 // computeContextCost prices punctuation that is plausible only elsewhere in a line.
 func computeContextCost(text string, position wordPosition) float64 {
 	cost := -quotationBonus * float64(min(strings.Count(text, `"`), 2))
+	if strings.Contains(text, `"'`) || strings.Contains(text, `'"`) {
+		cost += nestedQuotationCost
+	}
 	if position.precedesLowerCase && sentenceEndPattern.MatchString(text) {
 		cost += misplacedStopCost
 	}
@@ -132,6 +147,7 @@ func (d Decoder) computeSpellingCost(core string, position wordPosition) float64
 	if startsWithUpper(core) {
 		cost = unknownNameCost
 	}
+	cost += costPerExtraLetter * float64(max(0, len(core)-longWordLength))
 	level, isKnown := d.Lexicon.GetLevel(core)
 	if isKnown {
 		cost = costPerLevel * float64(level-lexicon.LevelMostCommon)

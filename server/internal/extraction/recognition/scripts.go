@@ -10,10 +10,10 @@ const (
 	raisedCharacters  = "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻"
 	loweredCharacters = "₀₁₂₃₄₅₆₇₈₉"
 
-	// A raised digit ends at least this far above the baseline, and a raised sign, which is
-	// smaller, this far, in x-heights.
-	minDigitRise = 0.4
-	minSignRise  = 0.75
+	// A raised character ends at least this far above the baseline, in x-heights. A plain hyphen
+	// already ends about half an x-height above it.
+	minRise       = 0.4
+	minHyphenRise = 0.8
 	// A lowered digit starts at least this far below the top of the x-height, and ends this far
 	// below the baseline. An old-style numeral descends too, but starts at the top.
 	minDigitDrop = 0.15
@@ -41,8 +41,9 @@ func markScripts(lattice Lattice, glyphs []glyph, gaps []boundary, strip *image.
 		rise, drop := float64(body.bottom-extent.bottom)/xHeight, float64(extent.top-body.top)/xHeight
 		isDigit := plainIndex < len([]rune(loweredCharacters))
 		followsCharacter := index > 0 && gaps[index].logOdds < certainSpaceLogOdds
+		isRaised := rise >= minHyphenRise || (rise >= minRise && current.character != '-')
 		switch {
-		case (isDigit && rise >= minDigitRise) || (followsCharacter && rise >= minSignRise):
+		case isRaised && (isDigit || followsCharacter):
 			glyphs[index] = lattice.replaceGlyph(current, []rune(raisedCharacters)[plainIndex])
 		case isDigit && followsCharacter && drop >= minDigitDrop && -rise >= minDigitDrop:
 			glyphs[index] = lattice.replaceGlyph(current, []rune(loweredCharacters)[plainIndex])

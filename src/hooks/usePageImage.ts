@@ -7,6 +7,7 @@ import { getMediaPath } from '../services/media';
 import type { ChapterPage } from '../store/chapterPages';
 import { useExtraction } from './queries/useExtraction';
 import { useMediaUri } from './queries/useMediaUri';
+import { useStableCallback } from './useStableCallback';
 
 type PageImageSource = Pick<ChapterPage, 'extractionId' | 'imageKey' | 'rotation' | 'upload'>;
 
@@ -41,15 +42,14 @@ export const usePageImage = ({ extractionId, imageKey, rotation, upload }: PageI
   );
   const queries = [extractionQuery, mediaQuery, sizeQuery];
   const failedQueries = queries.filter(query => query.isError);
+  const isLoading = queries.some(query => query.isLoading);
+  const error = failedQueries[0]?.error ?? null;
+  const retry = useStableCallback(() => failedQueries.forEach(query => query.refetch()));
 
-  return {
-    image,
-    extraction,
-    isExtractionLoading,
-    isLoading: queries.some(query => query.isLoading),
-    error: failedQueries[0]?.error ?? null,
-    retry: () => failedQueries.forEach(query => query.refetch()),
-  };
+  return useMemo(
+    () => ({ image, extraction, isExtractionLoading, isLoading, error, retry }),
+    [image, extraction, isExtractionLoading, isLoading, error, retry],
+  );
 };
 
 export type PageImageState = ReturnType<typeof usePageImage>;

@@ -33,7 +33,7 @@ export const Marks = memo(({ image, boxes, isOutlined }: MarksProps) => {
       <View
         key={index}
         testID={isOutlined ? 'selected-mark' : 'highlight-mark'}
-        style={[styles.mark, geometry]}
+        style={[styles.mark, isOutlined && styles.selectedMark, geometry]}
       />
     );
   });
@@ -70,8 +70,9 @@ const useStyles = createThemedStyles(colors => ({
   mark: {
     position: 'absolute',
     backgroundColor: colors.imageHighlight,
-    mixBlendMode: 'multiply',
     outlineColor: colors.imageOutline,
     outlineStyle: 'solid',
   },
+  // Keeps the ink dark. Each blended view is a layer of its own, so highlights go without.
+  selectedMark: { mixBlendMode: 'multiply' },
 }));

@@ -1,5 +1,5 @@
 import {
-  useCallback,
+  memo,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -9,10 +9,11 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import type { Point, Quadrilateral } from '../../domain/proofreading';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useFrameSize, useFrameStyles } from './frame';
 import { Marks, RotatedImage } from './PageCanvas';
 import {
@@ -77,6 +78,19 @@ const revealBoxes = (
   return revealBounds(viewport, bounds, lineHeight, getCanvasSize(image), frame);
 };
 
+/** A sibling of the canvas, so that a new mark does not make the detector update its gestures. */
+const GestureLayer = memo(({ gesture, label }: { gesture: ComposedGesture; label: string }) => (
+  <GestureDetector gesture={gesture}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+    />
+  </GestureDetector>
+));
+
 const ZoomableCanvas = ({
   image,
   frame,
@@ -95,15 +109,7 @@ const ZoomableCanvas = ({
     return revealBoxes(fitBoundsWidth(bounds, canvas, frame), revealedBoxes, image, frame);
   });
 
-  // Read through a ref, so that a new callback does not rebuild the gestures on every keystroke.
-  const onPressPointRef = useRef(onPressPoint);
-  useEffect(() => {
-    onPressPointRef.current = onPressPoint;
-  });
-  const handleTap = useCallback(
-    (point: Point) => onPressPointRef.current?.(toImagePoint(point, image)),
-    [image],
-  );
+  const handleTap = useStableCallback((point: Point) => onPressPoint?.(toImagePoint(point, image)));
   const { gesture, canvasStyle, getViewport, setViewport } = useZoomGestures(
     canvas,
     frame,
@@ -130,21 +136,14 @@ const ZoomableCanvas = ({
   }));
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={accessibilityLabel}
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-      >
-        <Animated.View testID="page-canvas" style={[styles.canvas, canvas, canvasStyle]}>
-          <RotatedImage image={image} />
-          <Marks image={image} boxes={highlightedBoxes} />
-          <Marks image={image} boxes={selectedBoxes} isOutlined />
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <>
+      <Animated.View testID="page-canvas" style={[styles.canvas, canvas, canvasStyle]}>
+        <RotatedImage image={image} />
+        <Marks image={image} boxes={highlightedBoxes} />
+        <Marks image={image} boxes={selectedBoxes} isOutlined />
+      </Animated.View>
+      <GestureLayer gesture={gesture} label={accessibilityLabel} />
+    </>
   );
 };
 

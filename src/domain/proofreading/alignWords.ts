@@ -163,6 +163,26 @@ export const alignToWords = (text: string, sourceWords: readonly string[]): Alig
 export const listExtractedWords = (extraction: Extraction | null): string[] =>
   extraction?.words.map(word => extraction.ocrText.slice(word.start, word.end)) ?? [];
 
+interface Alignment {
+  sourceWords: string[];
+  text: string;
+  words: readonly AlignedWord[];
+}
+
+// An edit is aligned when it is saved and again when it is rendered; the second time is free.
+const latestAlignments = new WeakMap<Extraction, Alignment>();
+
 /** Maps each word of `text` to its indexes in `extraction.words`. */
-export const alignWords = (text: string, extraction: Extraction | null): AlignedWord[] =>
-  alignToWords(text, listExtractedWords(extraction));
+export const alignWords = (text: string, extraction: Extraction | null): readonly AlignedWord[] => {
+  if (!extraction) {
+    return alignToWords(text, []);
+  }
+  const latest = latestAlignments.get(extraction);
+  if (latest?.text === text) {
+    return latest.words;
+  }
+  const sourceWords = latest?.sourceWords ?? listExtractedWords(extraction);
+  const words = alignToWords(text, sourceWords);
+  latestAlignments.set(extraction, { sourceWords, text, words });
+  return words;
+};

@@ -1,25 +1,36 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import type { AlignedWord } from '../../domain/proofreading';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { findSelectedWords, type SelectionStore } from './selection';
+
+const PencilIcon = memo(() => <Pencil size={16} color={useTheme().colors.accent} />);
 
 interface CorrectWordButtonProps {
-  word: string;
-  onPress: () => void;
+  words: readonly AlignedWord[];
+  selectionStore: SelectionStore;
+  onPress: (word: AlignedWord) => void;
 }
 
 /** Floats over the text pane while a word is selected. */
-export const CorrectWordButton = ({ word, onPress }: CorrectWordButtonProps) => {
+export const CorrectWordButton = ({ words, selectionStore, onPress }: CorrectWordButtonProps) => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
+  const selection = useStore(selectionStore, state => state.selection);
+  const [word] = findSelectedWords(words, selection);
+  if (!word) {
+    return null;
+  }
   return (
-    <Touchable onPress={() => onPress()} style={styles.button}>
-      <Pencil size={16} color={colors.accent} />
+    <Touchable onPress={() => onPress(word)} style={styles.button}>
+      <PencilIcon />
       <AppText variant="label" color="onInverse" numberOfLines={1} style={styles.label}>
-        {t('pageReview.correctWord', { word })}
+        {t('pageReview.correctWord', { word: word.text })}
       </AppText>
     </Touchable>
   );

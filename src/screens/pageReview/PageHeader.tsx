@@ -1,6 +1,7 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Rows2 from 'lucide-react-native/icons/rows-2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
@@ -15,7 +16,7 @@ interface PageHeaderProps {
   onOpenMenu?: () => void;
 }
 
-export const PageHeader = ({ page, subtitle, onOpenMenu }: PageHeaderProps) => {
+export const PageHeader = memo(({ page, subtitle, onOpenMenu }: PageHeaderProps) => {
   const { t } = useTranslation();
   const { isSideBySide, toggleArrangement } = usePaneArrangement();
   return (
@@ -36,4 +37,4 @@ export const PageHeader = ({ page, subtitle, onOpenMenu }: PageHeaderProps) => {
       }
     />
   );
-};
+});

@@ -5,10 +5,9 @@ import {
   getWord,
   misreadPage,
   openPage,
-  pressButton,
   renderPageReview,
-  typeInto,
 } from '../../../test/fixtures/pageReview';
+import { fillField, pressButton } from '../../../test/pressButton';
 import { openScreen } from '../../../test/renderApp';
 
 describe('Approve', () => {
@@ -138,7 +137,7 @@ describe('pages that could not be read well', () => {
     await openPage(id);
 
     await pressButton('Type it in');
-    typeInto('Page text', 'Typed by hand');
+    await fillField('Page text', 'Typed by hand');
 
     expect(await getServerPage(id)).toMatchObject({
       editedText: 'Typed by hand',
@@ -164,7 +163,7 @@ describe('two devices', () => {
     const review = await renderPageReview([cleanPage]);
     act(() => review.server.setOffline(true));
     await pressButton('Edit text');
-    typeInto('Page text', 'This device wrote');
+    await fillField('Page text', 'This device wrote');
     await pressButton('Done');
     review.server.pages.writeText(review.pageId, { text: 'Other device wrote' });
     act(() => review.server.setOffline(false));
@@ -187,7 +186,7 @@ describe('two devices', () => {
   test('a change from another device is announced and cannot be undone here', async () => {
     const { server, pageId, getServerPage } = await renderPageReview([cleanPage]);
     await pressButton('Edit text');
-    typeInto('Page text', 'First edit');
+    await fillField('Page text', 'First edit');
     await getServerPage();
 
     await act(async () => server.pages.writeText(pageId, { text: 'Second edit' }));

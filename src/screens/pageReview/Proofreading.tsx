@@ -12,6 +12,7 @@ import {
 } from '../../domain/proofreading';
 import type { PageImageState } from '../../hooks/usePageImage';
 import type { PageText } from '../../hooks/usePageText';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useUserServices } from '../../services/appServices';
 import type { ChapterPage } from '../../store/chapterPages';
 import { CorrectWordButton } from './CorrectWordButton';
@@ -21,8 +22,8 @@ import { useTextEditor } from './editor/useTextEditor';
 import { HistoryButtons } from './HistoryButtons';
 import { PageHeader } from './PageHeader';
 import { PageNotices } from './PageNotices';
-import { ImagePane } from './panes/ImagePane';
 import { LeftOutLines } from './panes/LeftOutLines';
+import { LinkedImagePane } from './panes/LinkedImagePane';
 import { SplitPanes } from './panes/SplitPanes';
 import { TextPane } from './panes/TextPane';
 import { useLinkedSelection } from './panes/useLinkedSelection';
@@ -72,24 +73,18 @@ export const Proofreading = (props: ProofreadingProps) => {
     props.initialSelection,
     wordCheck.current?.word.start,
   );
-  const { selection, selectedWord, select } = panes;
+  const { select } = panes;
   const editor = useTextEditor({
     proofreader,
-    caretOffset: selection?.start ?? 0,
     onCaretChange: offset => select(selectOffset(offset)),
   });
 
-  const openWord = (word: AlignedWord) => {
-    select(null);
-    wordCheck.openWord(word);
-  };
-
   const pressWordInText = (word: AlignedWord) =>
-    word === selectedWord || flaggedWords.includes(word)
-      ? openWord(word)
+    word === panes.getSelectedWord() || flaggedWords.includes(word)
+      ? wordCheck.openWord(word)
       : select(selectOffset(word.start, 'text'));
 
-  const pressPointInImage = (point: Point) => {
+  const pressPointInImage = useStableCallback((point: Point) => {
     const word = extraction && findWordAtPoint(point, words, extraction);
     if (word && editor.isEditing) {
       editor.moveCaret(word.end);
@@ -97,11 +92,16 @@ export const Proofreading = (props: ProofreadingProps) => {
     if (word || !editor.isEditing) {
       select(word ? selectOffset(word.start, 'image') : null);
     }
-  };
+  });
 
-  const showEdit = ({ offset }: Edit) =>
-    editor.isEditing ? editor.moveCaret(offset) : select(selectOffset(offset));
-  const historyButtons = <HistoryButtons proofreader={proofreader} onChanged={showEdit} />;
+  const showEdit = (edit: Edit | undefined) =>
+    edit && (editor.isEditing ? editor.moveCaret(edit.offset) : select(selectOffset(edit.offset)));
+  const historyProps = {
+    canUndo: proofreader.canUndo,
+    canRedo: proofreader.canRedo,
+    onUndo: useStableCallback(() => showEdit(proofreader.undo())),
+    onRedo: useStableCallback(() => showEdit(proofreader.redo())),
+  };
 
   const approvePage = () => {
     const count = flaggedWords.length;
@@ -135,7 +135,13 @@ export const Proofreading = (props: ProofreadingProps) => {
     >
       <SplitPanes
         imagePane={
-          <ImagePane pageImage={pageImage} onPressPoint={pressPointInImage} {...panes.imageProps} />
+          <LinkedImagePane
+            ref={panes.viewer}
+            proofreader={proofreader}
+            selectionStore={panes.store}
+            pageImage={pageImage}
+            onPressPoint={pressPointInImage}
+          />
         }
       >
         <StatusNotice
@@ -149,7 +155,7 @@ export const Proofreading = (props: ProofreadingProps) => {
         ) : (
           <TextPane
             proofreader={proofreader}
-            selection={selection}
+            selectionStore={panes.store}
             onPressWord={pressWordInText}
             onScrollToOffset={panes.followOffset}
             header={
@@ -164,53 +170,67 @@ export const Proofreading = (props: ProofreadingProps) => {
             footer={
               <LeftOutLines
                 proofreader={proofreader}
-                onShowLine={line => panes.selectLineBox(line.box)}
+                onShowLine={line => panes.store.setState({ lineBox: line.box })}
               />
             }
           />
         )}
-        {selectedWord && !editor.isEditing && (
-          <CorrectWordButton word={selectedWord.text} onPress={() => openWord(selectedWord)} />
+        {!editor.isEditing && !wordCheck.current && (
+          <CorrectWordButton
+            words={words}
+            selectionStore={panes.store}
+            onPress={wordCheck.openWord}
+          />
         )}
       </SplitPanes>
       {editor.isEditing ? (
-        <EditorBar editor={editor} historyButtons={historyButtons} />
-      ) : (
-        <ReviewBar
-          page={page}
-          proofreader={proofreader}
-          hasConflict={textStatus.conflict !== undefined}
-          isApprovalLocked={props.isApprovalLocked}
-          historyButtons={historyButtons}
-          onApprove={approvePage}
-          onCheckWords={() => {
-            select(null);
-            wordCheck.openFlaggedWords();
-          }}
-          onEdit={() => editor.startEditing(panes.getReadingOffset())}
-          onRetake={newReading.retakePhoto}
-          onCompareTexts={() => setOpenSheet('conflict')}
-          onNextPage={nextPage && (() => props.onOpenPage(nextPage.id))}
+        <EditorBar
+          {...historyProps}
+          hasText={words.length > 0}
+          onInsertSymbol={editor.insertText}
+          onRemoveParagraph={editor.removeParagraph}
+          onDone={editor.stopEditing}
         />
+      ) : (
+        <>
+          {' '}
+          <ReviewBar
+            page={page}
+            proofreader={proofreader}
+            hasConflict={textStatus.conflict !== undefined}
+            isApprovalLocked={props.isApprovalLocked}
+            historyButtons={<HistoryButtons {...historyProps} />}
+            onApprove={approvePage}
+            onCheckWords={wordCheck.openFlaggedWords}
+            onEdit={() => editor.startEditing(panes.getReadingOffset())}
+            onRetake={newReading.retakePhoto}
+            onCompareTexts={() => setOpenSheet('conflict')}
+            onNextPage={nextPage && (() => props.onOpenPage(nextPage.id))}
+          />
+          <WordCheckSheet
+            check={wordCheck.current}
+            proofreader={proofreader}
+            image={pageImage.image}
+          />
+          <PageOptions
+            isVisible={openSheet === 'options'}
+            page={page}
+            newReading={newReading}
+            onClose={() => setOpenSheet(null)}
+          />
+          <ConflictSheet
+            conflict={openSheet === 'conflict' ? textStatus.conflict : undefined}
+            onChoose={resolveConflict}
+            onClose={() => setOpenSheet(null)}
+          />
+          <CandidateSheet
+            pageId={page.id}
+            candidateId={newReading.isComparing ? newReading.candidateId : undefined}
+            proofreader={proofreader}
+            onClose={() => newReading.setIsComparing(false)}
+          />
+        </>
       )}
-      <WordCheckSheet check={wordCheck.current} proofreader={proofreader} image={pageImage.image} />
-      <PageOptions
-        isVisible={openSheet === 'options'}
-        page={page}
-        newReading={newReading}
-        onClose={() => setOpenSheet(null)}
-      />
-      <ConflictSheet
-        conflict={openSheet === 'conflict' ? textStatus.conflict : undefined}
-        onChoose={resolveConflict}
-        onClose={() => setOpenSheet(null)}
-      />
-      <CandidateSheet
-        pageId={page.id}
-        candidateId={newReading.isComparing ? newReading.candidateId : undefined}
-        proofreader={proofreader}
-        onClose={() => newReading.setIsComparing(false)}
-      />
     </Screen>
   );
 };

@@ -1,10 +1,24 @@
-import { findSpanAtOffset, type AlignedWord, type Range } from '../../domain/proofreading';
+import type { StoreApi } from 'zustand/vanilla';
+
+import {
+  findSpanAtOffset,
+  type AlignedWord,
+  type Quadrilateral,
+  type Range,
+} from '../../domain/proofreading';
 
 /** A range of the page's text. An empty range selects the word at its offset. */
 export interface Selection extends Range {
   /** The pane that was tapped, which stays still; any other pane brings the selection into view. */
   origin?: 'image' | 'text';
 }
+
+/** A store rather than state, so that a tap renders only the components that show the selection. */
+export type SelectionStore = StoreApi<{
+  selection: Selection | null;
+  /** A left-out line, which the image shows in place of the selection. */
+  lineBox?: Quadrilateral;
+}>;
 
 export const selectOffset = (offset: number, origin?: Selection['origin']): Selection => ({
   start: offset,

@@ -4,10 +4,9 @@ import {
   cleanPage,
   getWord,
   misreadPage,
-  pressButton,
   renderPageReview,
-  typeInto,
 } from '../../../../test/fixtures/pageReview';
+import { fillField, pressButton } from '../../../../test/pressButton';
 
 const startEditing = async (reading = cleanPage, fields = {}) => {
   const review = await renderPageReview([reading], fields);
@@ -25,7 +24,7 @@ const placeCaret = offset =>
 test('editing an approved page makes it need review again', async () => {
   const { getServerPage } = await startEditing(cleanPage, { status: 'approved' });
 
-  typeInto('Page text', 'The cell membrane.');
+  await fillField('Page text', 'The cell membrane.');
 
   expect(await getServerPage()).toMatchObject({
     editedText: 'The cell membrane.',
@@ -65,7 +64,7 @@ test('Remove paragraph deletes the paragraph that holds the caret', async () => 
 
 test('Undo and Redo reverse an edit', async () => {
   await startEditing();
-  typeInto('Page text', 'Changed');
+  await fillField('Page text', 'Changed');
 
   await pressButton('Undo');
   expect(getEditor()).toHaveDisplayValue(cleanPage.text);
@@ -75,7 +74,7 @@ test('Undo and Redo reverse an edit', async () => {
 
 test('a respelling in the editor is learned for the book', async () => {
   const { server, getServerPage } = await startEditing(misreadPage);
-  typeInto('Page text', misreadPage.text.replace('solnte', 'solute'));
+  await fillField('Page text', misreadPage.text.replace('solnte', 'solute'));
 
   await pressButton('Done');
 
@@ -87,7 +86,7 @@ test('a respelling in the editor is learned for the book', async () => {
 
 test('Back ends editing and stays on the page', async () => {
   await startEditing();
-  typeInto('Page text', 'Typed text');
+  await fillField('Page text', 'Typed text');
 
   await pressButton('Back');
 
@@ -97,7 +96,7 @@ test('Back ends editing and stays on the page', async () => {
 test('text past the limit is kept, with the limit named and Approve disabled', async () => {
   await startEditing();
 
-  typeInto('Page text', 'x'.repeat(50_001));
+  await fillField('Page text', 'x'.repeat(50_001));
   await pressButton('Done');
 
   expect(screen.getByText(/up to 50,000 characters/)).toBeOnTheScreen();

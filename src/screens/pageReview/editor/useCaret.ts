@@ -1,7 +1,8 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { TextInput, TextInputSelectionChangeEvent } from 'react-native';
 
-import { findChangedRange, replaceRange, type Range } from '../../../domain/proofreading';
+import { replaceRange, type Range } from '../../../domain/proofreading';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 
 interface CaretOptions {
   value: string;
@@ -36,17 +37,10 @@ export const useCaret = ({ value, onChangeText, onCaretChange }: CaretOptions) =
     setRequestedCaret(caret.current);
   };
 
-  const insertAtCaret = (text: string) => {
+  const insertText = useStableCallback((text: string) => {
     onChangeText(replaceRange(value, caret.current, text));
     moveCaret(caret.current.start + text.length);
-  };
-
-  // A stable callback spares the symbol row a render on every keystroke.
-  const latestInsert = useRef(insertAtCaret);
-  useEffect(() => {
-    latestInsert.current = insertAtCaret;
   });
-  const insertText = useCallback((text: string) => latestInsert.current(text), []);
 
   const inputProps = {
     ref: input,
@@ -57,14 +51,10 @@ export const useCaret = ({ value, onChangeText, onCaretChange }: CaretOptions) =
     autoCapitalize: 'none',
     spellCheck: false,
     smartInsertDelete: false,
-    onChangeText: (text: string) => {
-      const { end } = findChangedRange(value, text);
-      onChangeText(text);
-      onCaretChange?.(end);
-    },
+    onChangeText,
     onSelectionChange: ({ nativeEvent }: TextInputSelectionChangeEvent) =>
       recordCaret(nativeEvent.selection),
   } as const;
 
-  return { inputProps, moveCaret, insertText };
+  return { inputProps, moveCaret, insertText, getCaretOffset: () => caret.current.start };
 };

@@ -8,6 +8,7 @@ import {
   removeRange,
   splitParagraphs,
 } from '../../../domain/proofreading';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Proofreader } from '../useProofreader';
 import { useCaret } from './useCaret';
 
@@ -16,12 +17,11 @@ const TYPING_PAUSE_MS = 1000;
 
 interface TextEditorOptions {
   proofreader: Proofreader;
-  caretOffset: number;
   onCaretChange: (offset: number) => void;
 }
 
 /** Free editing of the whole text. Android's back button ends it instead of leaving the page. */
-export const useTextEditor = ({ proofreader, caretOffset, onCaretChange }: TextEditorOptions) => {
+export const useTextEditor = ({ proofreader, onCaretChange }: TextEditorOptions) => {
   const { text, words, extraction, vocabulary } = proofreader;
   const [isEditing, setIsEditing] = useState(false);
   const typing = useRef({ startedAt: 0, lastKeystrokeAt: 0 });
@@ -46,21 +46,21 @@ export const useTextEditor = ({ proofreader, caretOffset, onCaretChange }: TextE
     caret.moveCaret(offset);
   };
 
-  const stopEditing = () => {
+  const stopEditing = useStableCallback(() => {
     const corrections = findNewCorrections(words, extraction, vocabulary);
     proofreader.addCorrections(corrections);
     setIsEditing(false);
-  };
+  });
   usePreventRemove(isEditing, stopEditing);
 
-  const removeParagraph = () => {
-    const paragraph = findSpanAtOffset(splitParagraphs(text), caretOffset);
+  const removeParagraph = useStableCallback(() => {
+    const paragraph = findSpanAtOffset(splitParagraphs(text), caret.getCaretOffset());
     if (paragraph) {
       const newText = removeRange(text, paragraph);
       proofreader.editText(newText, { offset: paragraph.start });
       caret.moveCaret(Math.min(paragraph.start, newText.length));
     }
-  };
+  });
 
   return { ...caret, isEditing, startEditing, stopEditing, removeParagraph };
 };

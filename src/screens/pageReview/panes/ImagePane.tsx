@@ -1,7 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,7 @@ interface ImagePaneProps extends MarkProps {
   isEnlargeable?: boolean;
 }
 
-const EnlargeButton = () => {
+const EnlargeButton = memo(() => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isEnlarged, toggleEnlarged } = useImageShare();
@@ -41,44 +41,46 @@ const EnlargeButton = () => {
       style={styles.enlargeButton}
     />
   );
-};
+});
 
-export const ImagePane = ({ pageImage, isEnlargeable = true, ...markProps }: ImagePaneProps) => {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const { image, extraction, isLoading, error, retry } = pageImage;
-  const textBoxes = useMemo(() => extraction?.words.flatMap(word => word.boxes), [extraction]);
+export const ImagePane = memo(
+  ({ pageImage, isEnlargeable = true, ...markProps }: ImagePaneProps) => {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+    const styles = useStyles();
+    const { image, extraction, isLoading, error, retry } = pageImage;
+    const textBoxes = useMemo(() => extraction?.words.flatMap(word => word.boxes), [extraction]);
 
-  if (image) {
+    if (image) {
+      return (
+        <PageViewer
+          key={extraction?.id}
+          image={image}
+          accessibilityLabel={t('pageReview.imageLabel')}
+          textBoxes={textBoxes}
+          style={styles.fill}
+          {...markProps}
+        >
+          {isEnlargeable && <EnlargeButton />}
+        </PageViewer>
+      );
+    }
+    if (isLoading) {
+      return <Skeleton height="100%" radius={radii.card} />;
+    }
     return (
-      <PageViewer
-        key={extraction?.id}
-        image={image}
-        accessibilityLabel={t('pageReview.imageLabel')}
-        textBoxes={textBoxes}
-        style={styles.fill}
-        {...markProps}
-      >
-        {isEnlargeable && <EnlargeButton />}
-      </PageViewer>
+      <View style={[styles.fill, styles.unavailable]}>
+        <ImageOff size={24} color={colors.textSecondary} />
+        <AppText variant="caption" color="textSecondary" align="center">
+          {error ? getErrorMessage(error) : t('pageReview.imageMissing')}
+        </AppText>
+        {error && (
+          <Button label={t('common.retry')} variant="secondary" size="compact" onPress={retry} />
+        )}
+      </View>
     );
-  }
-  if (isLoading) {
-    return <Skeleton height="100%" radius={radii.card} />;
-  }
-  return (
-    <View style={[styles.fill, styles.unavailable]}>
-      <ImageOff size={24} color={colors.textSecondary} />
-      <AppText variant="caption" color="textSecondary" align="center">
-        {error ? getErrorMessage(error) : t('pageReview.imageMissing')}
-      </AppText>
-      {error && (
-        <Button label={t('common.retry')} variant="secondary" size="compact" onPress={retry} />
-      )}
-    </View>
-  );
-};
+  },
+);
 
 const useStyles = createThemedStyles(colors => ({
   fill: { flex: 1 },

@@ -1,11 +1,15 @@
 import { memo, useCallback, useMemo } from 'react';
-import { Text, type TextStyle } from 'react-native';
+import { Text, View, type LayoutRectangle, type TextStyle } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { AppText } from '../../../components/AppText';
 import { splitWords } from '../../../domain/proofreading';
 import { i18next } from '../../../i18n';
 import { createThemedStyles } from '../../../theme';
+
+/** A paragraph renders in runs, so that a tap costs the same however long the paragraph is. */
+const WORDS_PER_RUN = 32;
+const WORD_RUN_PATTERN = new RegExp(`\\s*\\S+(?:\\s+\\S+){0,${WORDS_PER_RUN - 1}}`, 'g');
 
 interface WordProps {
   /** The white space before the word. */
@@ -30,47 +34,80 @@ const Word = memo(({ separator, text, index, isFlagged, style, onPress }: WordPr
   </>
 ));
 
-interface ParagraphProps {
+/** Indexes of the paragraph's words. */
+interface MarkProps {
+  flaggedIndexes: readonly number[];
+  selectedIndexes: readonly number[];
+}
+
+const hasEqualProps = <Props extends MarkProps>(previous: Props, next: Props): boolean =>
+  (Object.keys(next) as (keyof Props)[]).every(key => shallow(previous[key], next[key]));
+
+interface WordRunProps extends MarkProps {
+  /** The run's words, with the white space before the first. */
+  text: string;
+  firstIndex: number;
+  onPressWord: (index: number) => void;
+}
+
+const WordRun = memo(
+  ({ text, firstIndex, flaggedIndexes, selectedIndexes, onPressWord }: WordRunProps) => {
+    const styles = useStyles();
+    return splitWords(text).map((word, runIndex, words) => {
+      const index = firstIndex + runIndex;
+      const isFlagged = flaggedIndexes.includes(index);
+      const unselectedStyle = isFlagged ? styles.flagged : undefined;
+      return (
+        <Word
+          key={index}
+          separator={text.slice(words[runIndex - 1]?.end ?? 0, word.start)}
+          text={word.text}
+          index={index}
+          isFlagged={isFlagged}
+          style={selectedIndexes.includes(index) ? styles.selected : unselectedStyle}
+          onPress={onPressWord}
+        />
+      );
+    });
+  },
+  hasEqualProps,
+);
+
+interface ParagraphProps extends MarkProps {
   text: string;
   index: number;
   isHeading: boolean;
-  /** Indexes of this paragraph's words. */
-  flaggedIndexes: readonly number[];
-  selectedIndexes: readonly number[];
   onPressWord: (paragraphIndex: number, wordIndex: number) => void;
+  onLayout: (paragraphIndex: number, layout: LayoutRectangle) => void;
 }
-
-const hasEqualProps = (previous: ParagraphProps, next: ParagraphProps): boolean =>
-  (Object.keys(next) as (keyof ParagraphProps)[]).every(key => shallow(previous[key], next[key]));
 
 /** Its props hold no page offsets, so an edit or a tap elsewhere does not render it again. */
 export const Paragraph = memo(
-  ({ text, index, isHeading, flaggedIndexes, selectedIndexes, onPressWord }: ParagraphProps) => {
-    const styles = useStyles();
-    const words = useMemo(() => splitWords(text), [text]);
+  ({ text, index, isHeading, onPressWord, onLayout, ...marks }: ParagraphProps) => {
+    const runs = useMemo(() => text.match(WORD_RUN_PATTERN) ?? [], [text]);
     const pressWord = useCallback(
       (wordIndex: number) => onPressWord(index, wordIndex),
       [index, onPressWord],
     );
 
+    const renderRun = (runText: string, runIndex: number) => {
+      const isInRun = (wordIndex: number) => Math.floor(wordIndex / WORDS_PER_RUN) === runIndex;
+      return (
+        <WordRun
+          key={runIndex}
+          text={runText}
+          firstIndex={runIndex * WORDS_PER_RUN}
+          flaggedIndexes={marks.flaggedIndexes.filter(isInRun)}
+          selectedIndexes={marks.selectedIndexes.filter(isInRun)}
+          onPressWord={pressWord}
+        />
+      );
+    };
+
     return (
-      <AppText variant={isHeading ? 'readingBold' : 'reading'}>
-        {words.map((word, wordIndex) => {
-          const isFlagged = flaggedIndexes.includes(wordIndex);
-          const unselectedStyle = isFlagged ? styles.flagged : undefined;
-          return (
-            <Word
-              key={wordIndex}
-              separator={text.slice(words[wordIndex - 1]?.end ?? 0, word.start)}
-              text={word.text}
-              index={wordIndex}
-              isFlagged={isFlagged}
-              style={selectedIndexes.includes(wordIndex) ? styles.selected : unselectedStyle}
-              onPress={pressWord}
-            />
-          );
-        })}
-      </AppText>
+      <View onLayout={event => onLayout(index, event.nativeEvent.layout)}>
+        <AppText variant={isHeading ? 'readingBold' : 'reading'}>{runs.map(renderRun)}</AppText>
+      </View>
     );
   },
   hasEqualProps,

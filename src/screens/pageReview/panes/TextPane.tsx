@@ -1,9 +1,11 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
-import { splitParagraphs, type AlignedWord } from '../../../domain/proofreading';
+import { splitParagraphs, type AlignedWord, type Extraction } from '../../../domain/proofreading';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { spacing } from '../../../theme';
-import { findSelectedWords, type Selection } from '../selection';
+import { findSelectedWords, type SelectionStore } from '../selection';
 import type { Proofreader } from '../useProofreader';
 import { Paragraph } from './Paragraph';
 import { useParagraphScrolling } from './useParagraphScrolling';
@@ -13,33 +15,45 @@ const INITIAL_CHARACTER_COUNT = 900;
 
 interface TextPaneProps {
   proofreader: Proofreader;
-  selection: Selection | null;
+  selectionStore: SelectionStore;
   onPressWord: (word: AlignedWord) => void;
   onScrollToOffset: (offset: number) => void;
   header?: ReactNode;
   footer?: ReactNode;
 }
 
-const groupParagraphs = (text: string, words: readonly AlignedWord[]) => {
+const groupParagraphs = (
+  text: string,
+  words: readonly AlignedWord[],
+  extraction: Extraction | null,
+) => {
   let wordIndex = 0;
   return splitParagraphs(text).map(paragraph => {
     const firstIndex = wordIndex;
     while ((words[wordIndex]?.start ?? Infinity) < paragraph.end) {
       wordIndex++;
     }
-    return { ...paragraph, words: words.slice(firstIndex, wordIndex) };
+    const ownWords = words.slice(firstIndex, wordIndex);
+    const sources = ownWords.flatMap(word => word.source ?? []);
+    const isHeading =
+      sources.length > 0 && sources.every(({ start }) => extraction?.words[start]?.isHeading);
+    return { ...paragraph, words: ownWords, isHeading };
   });
 };
 
 export const TextPane = ({
   proofreader: { text, words, flaggedWords, extraction },
-  selection,
+  selectionStore,
   onPressWord,
   onScrollToOffset,
   header,
   footer,
 }: TextPaneProps) => {
-  const paragraphs = useMemo(() => groupParagraphs(text, words), [text, words]);
+  const selection = useStore(selectionStore, state => state.selection);
+  const paragraphs = useMemo(
+    () => groupParagraphs(text, words, extraction),
+    [text, words, extraction],
+  );
   const renderedLength = useDeferredValue(Infinity, INITIAL_CHARACTER_COUNT);
   const { scrollViewProps, recordParagraphLayout } = useParagraphScrolling(
     paragraphs,
@@ -47,16 +61,13 @@ export const TextPane = ({
     onScrollToOffset,
   );
 
-  const latest = useRef({ paragraphs, onPressWord });
-  useEffect(() => {
-    latest.current = { paragraphs, onPressWord };
-  });
-  const pressWord = useCallback((paragraphIndex: number, wordIndex: number) => {
-    const word = latest.current.paragraphs[paragraphIndex]?.words[wordIndex];
+  const pressWord = useStableCallback((paragraphIndex: number, wordIndex: number) => {
+    const word = paragraphs[paragraphIndex]?.words[wordIndex];
     if (word) {
-      latest.current.onPressWord(word);
+      onPressWord(word);
     }
-  }, []);
+  });
+  const recordLayout = useStableCallback(recordParagraphLayout);
 
   const selectedWords = findSelectedWords(words, selection);
   const renderParagraph = (paragraph: (typeof paragraphs)[number], index: number) => {
@@ -64,20 +75,17 @@ export const TextPane = ({
       marked
         .filter(word => word.start >= paragraph.start && word.end <= paragraph.end)
         .map(word => paragraph.words.indexOf(word));
-    const sources = paragraph.words.flatMap(word => word.source ?? []);
-    const isHeading =
-      sources.length > 0 && sources.every(({ start }) => extraction?.words[start]?.isHeading);
     return (
-      <View key={index} onLayout={event => recordParagraphLayout(index, event.nativeEvent.layout)}>
-        <Paragraph
-          text={paragraph.text}
-          index={index}
-          isHeading={isHeading}
-          flaggedIndexes={listIndexes(flaggedWords)}
-          selectedIndexes={listIndexes(selectedWords)}
-          onPressWord={pressWord}
-        />
-      </View>
+      <Paragraph
+        key={index}
+        onLayout={recordLayout}
+        text={paragraph.text}
+        index={index}
+        isHeading={paragraph.isHeading}
+        flaggedIndexes={listIndexes(flaggedWords)}
+        selectedIndexes={listIndexes(selectedWords)}
+        onPressWord={pressWord}
+      />
     );
   };
 

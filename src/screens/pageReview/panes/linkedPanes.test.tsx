@@ -7,10 +7,9 @@ import {
   cleanPage,
   getWord,
   layOutImage,
-  pressButton,
   renderPageReview,
-  typeInto,
 } from '../../../../test/fixtures/pageReview';
+import { fillField, pressButton } from '../../../../test/pressButton';
 import { openScreen } from '../../../../test/renderApp';
 import { PageViewer } from '../../../components/PageViewer';
 import { lightPalette } from '../../../theme';
@@ -21,7 +20,7 @@ const getViewerProps = () => screen.UNSAFE_getAllByType(PageViewer).at(-1).props
 const renderEditedPage = async () => {
   const review = await renderPageReview([cleanPage]);
   await pressButton('Edit text');
-  typeInto('Page text', `My note. ${cleanPage.text.replace('cell', 'cells')}`);
+  await fillField('Page text', `My note. ${cleanPage.text.replace('cell', 'cells')}`);
   await pressButton('Done');
   const [extraction] = review.server.pages.extractions.values();
   return extraction.words[1].boxes;
@@ -50,6 +49,16 @@ test('a tap gesture on the image selects the word under it', async () => {
   await act(async () => fireGestureHandler(getByGestureTestId('page-tap'), [{ x: 10, y: 5 }]));
 
   expect(getWord('The')).toHaveStyle(selectedStyle);
+});
+
+test('a word far into a long paragraph is the one that is marked', async () => {
+  const text = Array.from({ length: 70 }, (_, index) => `word${index}`).join(' ');
+  await renderPageReview([{ text }]);
+
+  fireEvent.press(getWord('word65'));
+
+  expect(getWord('word65')).toHaveStyle(selectedStyle);
+  expect(screen.getByTestId('text-pane')).toHaveTextContent(text);
 });
 
 test('a search match opens marked', async () => {

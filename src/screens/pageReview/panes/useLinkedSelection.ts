@@ -1,41 +1,39 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { createStore } from 'zustand/vanilla';
 
 import type { PageViewerHandle } from '../../../components/PageViewer';
-import {
-  findSpanAtOffset,
-  getWordBoxes,
-  type Quadrilateral,
-  type Range,
-} from '../../../domain/proofreading';
-import { findSelectedWords, selectOffset, type Selection } from '../selection';
+import { findSpanAtOffset, getWordBoxes, type Range } from '../../../domain/proofreading';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { findSelectedWords, selectOffset, type Selection, type SelectionStore } from '../selection';
 import type { Proofreader } from '../useProofreader';
-import { useImageMarks } from './useImageMarks';
 
-/** The selection that both panes share. The word being checked, if any, takes its place. */
+/** The selection that both panes share. It follows the word being checked, at `checkedOffset`. */
 export const useLinkedSelection = (
-  proofreader: Proofreader,
+  { text, words, extraction }: Proofreader,
   initialSelection: Range | null,
   checkedOffset: number | undefined,
 ) => {
-  const { words, extraction } = proofreader;
-  const [tappedSelection, setTappedSelection] = useState<Selection | null>(initialSelection);
-  const [lineBox, setLineBox] = useState<Quadrilateral | null>(null);
+  const [store] = useState<SelectionStore>(() =>
+    createStore(() => ({ selection: initialSelection })),
+  );
   const viewer = useRef<PageViewerHandle>(null);
   /** The offset last selected or scrolled to, which is where the editor opens. */
   const readingOffset = useRef(initialSelection?.end ?? 0);
 
-  const selection = useMemo(
-    () => (checkedOffset === undefined ? tappedSelection : selectOffset(checkedOffset)),
-    [checkedOffset, tappedSelection],
-  );
-
-  const select = (newSelection: Selection | null) => {
-    setTappedSelection(newSelection);
-    setLineBox(null);
-    if (newSelection) {
-      readingOffset.current = findSpanAtOffset(words, newSelection.start)?.end ?? 0;
+  const select = useStableCallback((selection: Selection | null) => {
+    store.setState({ selection, lineBox: undefined });
+    if (selection) {
+      readingOffset.current = findSpanAtOffset(words, selection.start)?.end ?? 0;
     }
-  };
+  });
+
+  useEffect(() => {
+    if (checkedOffset === undefined) {
+      return undefined;
+    }
+    select(selectOffset(checkedOffset));
+    return () => select(null);
+  }, [checkedOffset, select]);
 
   const followOffset = (offset: number) => {
     const word = findSpanAtOffset(words, offset);
@@ -47,12 +45,11 @@ export const useLinkedSelection = (
   };
 
   return {
-    selection,
-    selectedWord: findSelectedWords(words, tappedSelection)[0],
-    imageProps: { ...useImageMarks(proofreader, selection, lineBox), ref: viewer },
+    store,
+    viewer,
     select,
-    selectLineBox: setLineBox,
     followOffset,
-    getReadingOffset: () => Math.min(readingOffset.current, proofreader.text.length),
+    getSelectedWord: () => findSelectedWords(words, store.getState().selection)[0],
+    getReadingOffset: () => Math.min(readingOffset.current, text.length),
   };
 };

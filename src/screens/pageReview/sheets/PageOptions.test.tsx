@@ -3,16 +3,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   choosePageOption,
   cleanPage,
-  pressButton,
   renderPageReview,
-  typeInto,
 } from '../../../../test/fixtures/pageReview';
+import { fillField, pressButton } from '../../../../test/pressButton';
 
 describe('Re-run OCR', () => {
   const compareNewReading = async () => {
     const review = await renderPageReview([{ text: 'the ce11 wa1l is thln' }]);
     await pressButton('Edit text');
-    typeInto('Page text', 'the cell wa1l is thln');
+    await fillField('Page text', 'the cell wa1l is thln');
     await pressButton('Done');
     await choosePageOption('Re-run OCR');
     await waitFor(() => expect(review.server.countRequests('POST /pages/{id}/ocr')).toBe(1));
@@ -36,7 +35,7 @@ describe('Re-run OCR', () => {
   test('leaves out a change that is unticked', async () => {
     const { getServerPage } = await compareNewReading();
 
-    await pressButton('Replace “thln” with “thin”');
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Replace “thln” with “thin”' }));
     await pressButton('Apply 1 change');
 
     expect((await getServerPage()).editedText).toBe('the cell wall is thln');

@@ -5,10 +5,9 @@ import {
   getWord,
   misreadPage,
   openPage,
-  pressButton,
   renderPageReview,
-  typeInto,
 } from '../../../../test/fixtures/pageReview';
+import { fillField, pressButton } from '../../../../test/pressButton';
 import { restartApp } from '../../../../test/renderApp';
 
 const startChecking = async (readings = [misreadPage]) => {
@@ -43,7 +42,7 @@ test('one tap on another suggestion settles the word and moves on', async () => 
 test('the primary button takes the typed text', async () => {
   const { getServerPage } = await startChecking();
 
-  typeInto('Word', 'Golgi body');
+  await fillField('Word', 'Golgi body');
   await pressButton('Use “Golgi body”');
 
   expect((await getServerPage()).editedText).toContain('The Golgi body moves');
@@ -74,7 +73,7 @@ test('Undo returns to the word and forgets its correction', async () => {
   await pressButton('Next word');
   await pressButton('Use “ions,”');
 
-  await pressButton('Undo');
+  await pressButton('Undo last word');
 
   expect((await getServerPage()).editedText).toBe(misreadPage.text);
   expect(server.records.list('wordCorrections')).toEqual([]);
@@ -120,7 +119,7 @@ test('a kept word is not flagged on another page of the book', async () => {
 test('a half-typed word survives killing the app while offline', async () => {
   const { server, app, pageId } = await startChecking();
   act(() => server.setOffline(true));
-  typeInto('Word', 'Golgi’s');
+  await fillField('Word', 'Golgi’s');
 
   await restartApp(app);
   await openPage(pageId);

@@ -31,7 +31,7 @@ const StepButtons = ({ check }: { check: WordCheck }) => {
     <>
       <IconButton
         icon={Undo2}
-        label={t('common.undo')}
+        label={t('pageReview.check.undo')}
         disabled={!check.canUndo}
         onPress={check.undo}
       />

@@ -1,20 +1,38 @@
-import { useMemo } from 'react';
+import { useMemo, type Ref } from 'react';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { getWordBoxes, type AlignedWord, type Quadrilateral } from '../../../domain/proofreading';
-import { findSelectedWords, type Selection } from '../selection';
+import type { PageViewerHandle } from '../../../components/PageViewer';
+import {
+  getWordBoxes,
+  type AlignedWord,
+  type Point,
+  type Quadrilateral,
+} from '../../../domain/proofreading';
+import type { PageImageState } from '../../../hooks/usePageImage';
+import { findSelectedWords, type SelectionStore } from '../selection';
 import type { Proofreader } from '../useProofreader';
+import { ImagePane } from './ImagePane';
 
 /** Returns the previous list while it holds the same boxes, so that typing redraws no mark. */
 const useStableBoxes = (boxes: Quadrilateral[]): Quadrilateral[] =>
   useShallow((current: Quadrilateral[]) => current)(boxes);
 
-/** The boxes to mark and reveal in the image. A left-out line's box replaces the selection. */
-export const useImageMarks = (
-  { words, flaggedWords, extraction }: Proofreader,
-  selection: Selection | null,
-  lineBox: Quadrilateral | null,
-) => {
+interface LinkedImagePaneProps {
+  proofreader: Proofreader;
+  selectionStore: SelectionStore;
+  pageImage: PageImageState;
+  onPressPoint: (point: Point) => void;
+  ref: Ref<PageViewerHandle>;
+}
+
+/** The image, with the flagged words and the selection marked on it. */
+export const LinkedImagePane = ({
+  proofreader: { words, flaggedWords, extraction },
+  selectionStore,
+  ...paneProps
+}: LinkedImagePaneProps) => {
+  const { selection, lineBox } = useStore(selectionStore);
   const listBoxes = (list: readonly AlignedWord[]) =>
     list.flatMap(word => getWordBoxes(word, extraction));
   const selectedWords = findSelectedWords(words, selection);
@@ -29,11 +47,18 @@ export const useImageMarks = (
       ? words.filter(word => word.source && word.start <= selection.start).slice(-1)
       : [];
   const revealedBox = selectedBoxes[0] ?? listBoxes(precedingWords)[0];
-  const isFromImage = selection?.origin === 'image';
+  const isFromImage = selection?.origin === 'image' && !lineBox;
   const revealedBoxes = useMemo(
     () => (revealedBox && !isFromImage ? [revealedBox] : undefined),
     [revealedBox, isFromImage],
   );
 
-  return { highlightedBoxes, selectedBoxes, revealedBoxes };
+  return (
+    <ImagePane
+      {...paneProps}
+      highlightedBoxes={highlightedBoxes}
+      selectedBoxes={selectedBoxes}
+      revealedBoxes={revealedBoxes}
+    />
+  );
 };

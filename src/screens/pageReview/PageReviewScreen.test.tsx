@@ -16,7 +16,8 @@ describe('Approve', () => {
 
     await pressButton('Approve');
 
-    expect(await screen.findByText('2 of 2 to check')).toBeOnTheScreen();
+    await screen.findByText('3 words to check');
+    expect(screen.getByText('2 of 2 to check')).toBeOnTheScreen();
     expect((await getServerPage()).status).toBe('approved');
   });
 

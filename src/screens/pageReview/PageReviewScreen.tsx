@@ -13,7 +13,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useUploads } from '../../hooks/useUploads';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { CleanPagesView } from './CleanPagesView';
-import { PageView } from './PageView';
+import { PagePreloader, PageView } from './PageView';
 import { ReviewSummary } from './ReviewSummary';
 import { useApproval, type SeenPage } from './useApproval';
 
@@ -64,11 +64,11 @@ export const PageReviewScreen = ({ route, navigation }: SignedInScreenProps<'Pag
         ? { ...other, status: 'approved' as const }
         : other,
     );
-    const nextPage =
+    const followingPage =
       findNextPageToReview(remainingPages, pageId) ??
       remainingPages.find(other => other.status === 'needs_review');
-    if (nextPage) {
-      openPage(nextPage.id);
+    if (followingPage) {
+      openPage(followingPage.id);
     } else {
       setViewName('summary');
     }
@@ -100,19 +100,24 @@ export const PageReviewScreen = ({ route, navigation }: SignedInScreenProps<'Pag
         })
       : chapter.title;
   const hasMatch = matchStart !== undefined && matchEnd !== undefined;
+  const nextPage = findNextPageToReview(chapterPages, pageId);
 
   return (
-    <PageView
-      key={pageId}
-      page={page}
-      bookId={chapter.bookId}
-      chapterPages={chapterPages}
-      subtitle={subtitle}
-      initialSelection={hasMatch ? { start: matchStart, end: matchEnd } : null}
-      isApprovalLocked={isApprovalLocked}
-      onApprove={approveAndContinue}
-      onOpenPage={openPage}
-      onOpenCleanPages={() => setViewName('cleanPages')}
-    />
+    <>
+      {' '}
+      <PageView
+        key={pageId}
+        page={page}
+        bookId={chapter.bookId}
+        chapterPages={chapterPages}
+        subtitle={subtitle}
+        initialSelection={hasMatch ? { start: matchStart, end: matchEnd } : null}
+        isApprovalLocked={isApprovalLocked}
+        onApprove={approveAndContinue}
+        onNextPage={nextPage && (() => openPage(nextPage.id))}
+        onOpenCleanPages={() => setViewName('cleanPages')}
+      />
+      {nextPage && <PagePreloader page={nextPage} />}
+    </>
   );
 };

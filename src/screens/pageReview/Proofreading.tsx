@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
 import {
-  findNextPageToReview,
   findWordAtPoint,
   type AlignedWord,
   type Edit,
@@ -47,7 +46,8 @@ export interface PageViewProps {
   initialSelection: Range | null;
   isApprovalLocked: boolean;
   onApprove: (seenPages: SeenPage[], message: string) => void;
-  onOpenPage: (pageId: string) => void;
+  /** Absent when no other page needs review. */
+  onNextPage: (() => void) | undefined;
   onOpenCleanPages: () => void;
 }
 
@@ -118,8 +118,6 @@ export const Proofreading = (props: ProofreadingProps) => {
     pages.resolveTextConflict(page.id, choice);
     setOpenSheet(null);
   };
-
-  const nextPage = findNextPageToReview(chapterPages, page.id);
 
   return (
     <Screen
@@ -205,7 +203,7 @@ export const Proofreading = (props: ProofreadingProps) => {
             onEdit={() => editor.startEditing(panes.getReadingOffset())}
             onRetake={newReading.retakePhoto}
             onCompareTexts={() => setOpenSheet('conflict')}
-            onNextPage={nextPage && (() => props.onOpenPage(nextPage.id))}
+            onNextPage={props.onNextPage}
           />
           <WordCheckSheet
             check={wordCheck.current}

@@ -1,6 +1,7 @@
 package layout_test
 
 import (
+	"image"
 	"strings"
 	"testing"
 
@@ -65,6 +66,30 @@ func TestAnalyze_MarksHeadings(t *testing.T) {
 
 	body, heading := layout.ParagraphBody, layout.ParagraphHeading
 	assert.Equal(t, []layout.ParagraphKind{body, body, heading, body, body}, getParagraphKinds(result))
+}
+
+func TestAnalyze_FindsABoldHeadingByItsStrokes(t *testing.T) {
+	page := typesettest.NewPage(900, 600)
+	frame := &typesettest.Frame{Left: 100, Top: 200, Width: 600}
+	page.AddParagraph(frame, typesettest.Style{FontSize: 24, IsBold: true}, "Measuring the speed of a stream with an orange")
+	page.AddParagraph(frame, typesettest.Style{FontSize: 24}, strings.Repeat("Count the seconds until it passes the mark. ", 5))
+
+	result := layout.Analyze(page.ToLayoutPage(false), lexicontest.Load(t))
+
+	assert.Equal(t, []layout.ParagraphKind{layout.ParagraphHeading, layout.ParagraphBody}, getParagraphKinds(result))
+}
+
+func TestAnalyze_SplitsCellsAtARule(t *testing.T) {
+	page := typesettest.NewPage(900, 600)
+	page.AddLine(100, 300, typesettest.Style{FontSize: 24}, "Upper")
+	ruleX := page.Lines[0].Words[0].Box[1].X + 6
+	page.DrawPolyline(image.Pt(int(ruleX), 280), image.Pt(int(ruleX), 380))
+	page.AddLine(100, 332, typesettest.Style{FontSize: 24}, "bend")
+	page.AddParagraph(&typesettest.Frame{Left: ruleX + 8, Top: 300, Width: 180}, typesettest.Style{FontSize: 24}, "Steep banks of bare rock")
+
+	result := layout.Analyze(page.ToLayoutPage(true), lexicontest.Load(t))
+
+	assert.Equal(t, []string{"Upper bend Steep banks of bare rock"}, getParagraphTexts(result))
 }
 
 func TestAnalyze_SplitsLinesThatCrossAGutter(t *testing.T) {

@@ -92,14 +92,19 @@ func findLinesBelow(lines []*textLine, index int, maxPitchEms float64) []*textLi
 // buildBlocks chains each line to the one below it where neither has another such neighbour, so
 // that a block ends where columns begin. lines is sorted from top to bottom.
 func (a *analysis) buildBlocks(lines []*textLine) []*block {
-	linesBelow, aboveCounts := map[*textLine][]*textLine{}, map[*textLine]int{}
+	linesBelow, linesAbove := map[*textLine][]*textLine{}, map[*textLine][]*textLine{}
 	for index, line := range lines {
 		for _, below := range findLinesBelow(lines, index, maxPitchRatio*a.linePitchEms) {
 			if a.isSameSize(line.fontSize, below.fontSize) {
-				linesBelow[line] = append(linesBelow[line], below)
-				aboveCounts[below]++
+				linesBelow[line], linesAbove[below] = append(linesBelow[line], below), append(linesAbove[below], line)
 			}
 		}
+	}
+	findNext := func(line *textLine) *textLine {
+		if next := selectContinuation(line, linesBelow[line]); next != nil && selectContinuation(next, linesAbove[next]) == line {
+			return next
+		}
+		return nil
 	}
 
 	var blocks []*block
@@ -109,8 +114,8 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 			continue
 		}
 		chain := []*textLine{line}
-		for below := linesBelow[line]; len(below) == 1 && aboveCounts[below[0]] == 1; below = linesBelow[below[0]] {
-			chain, isChained[below[0]] = append(chain, below[0]), true
+		for next := findNext(line); next != nil; next = findNext(next) {
+			chain, isChained[next] = append(chain, next), true
 		}
 		item := newBlock(chain, ParagraphBody)
 		if startsCaption(line) {
@@ -121,6 +126,31 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 		blocks = append(blocks, item)
 	}
 	return blocks
+}
+
+// selectContinuation returns the one of neighbors that is the same text as line, or nil. Of two, it
+// is the left if they are parts of one broken line, or the wider if that wraps around the other.
+func selectContinuation(line *textLine, neighbors []*textLine) *textLine {
+	if len(neighbors) == 1 {
+		return neighbors[0]
+	}
+	if len(neighbors) != 2 {
+		return nil
+	}
+	neighbors = sortBy(neighbors, getLeft)
+	selected, other := neighbors[0], neighbors[1]
+	isBroken := startsInLowerCase(selected.text) && startsInLowerCase(other.text) && other.left-selected.right > maxWordGapEms*line.fontSize
+	if !isBroken && other.getWidth() > selected.getWidth() {
+		selected, other = other, selected
+	}
+	tolerance := marginToleranceEms * line.fontSize
+	sharesMargin := isWithin(selected.left, line.left, tolerance) || isWithin(selected.right, line.right, tolerance)
+	isWrapped := other.getWidth() < maxBoxWidthRatio*selected.getWidth() && hasLetter(other.text) &&
+		(startsInLowerCase(selected.text) || startsInLowerCase(line.text))
+	if sharesMargin && selected.getWidthInEms() >= minProseLineEms && (isBroken || isWrapped) {
+		return selected
+	}
+	return nil
 }
 
 func (a *analysis) isSameSize(first, second float64) bool {

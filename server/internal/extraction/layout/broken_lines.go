@@ -8,18 +8,21 @@ import (
 const (
 	// minAlignedLineShare of the lines of a real inset share their left edge or their centre.
 	minAlignedLineShare = 0.6
+	// maxBrokenLineCount keeps a whole column from being taken for the ends of lines.
+	maxBrokenLineCount = 12
 	// maxMendShiftEms is how far a crease shifts the two parts of a line against each other.
 	maxMendShiftEms = 1.1
 )
 
 // mendBrokenLines puts back the ends of lines that a crease or glare has parted from their starts.
-// They form a block inside the paragraph, like an inset, but one without a straight edge.
+// They form a block inside the paragraph, like an inset, but one that starts in mid-sentence or has
+// no straight edge.
 func mendBrokenLines(blocks []*block) []*block {
 	for _, fragment := range slices.Clone(blocks) {
 		hostIndex := slices.IndexFunc(blocks, func(host *block) bool {
 			return isProse(host.lines) && isInset(fragment, []*block{host}) && fragment.left > host.left
 		})
-		if hostIndex < 0 || fragment.kind != ParagraphBody || !looksBroken(fragment) {
+		if hostIndex < 0 || fragment.kind != ParagraphBody || len(fragment.lines) > maxBrokenLineCount || !looksBroken(fragment) {
 			continue
 		}
 		fragment.lines = filter(fragment.lines, func(line *textLine) bool { return !appendToNearestLine(blocks[hostIndex], line) })
@@ -33,16 +36,14 @@ func mendBrokenLines(blocks []*block) []*block {
 }
 
 func looksBroken(fragment *block) bool {
-	if len(fragment.lines) < minProseLineCount {
-		return startsInLowerCase(fragment.lines[0].text)
-	}
 	isAligned := func(getPosition func(*textLine) float64) bool {
 		median := getMedian(fragment.lines, getPosition)
 		return getShare(fragment.lines, func(l *textLine) bool {
 			return isWithin(getPosition(l), median, marginToleranceEms*fragment.fontSize)
 		}) >= minAlignedLineShare
 	}
-	return !isAligned(getLeft) && !isAligned((*textLine).getCenterX)
+	return startsInLowerCase(fragment.lines[0].text) ||
+		len(fragment.lines) >= minProseLineCount && !isAligned(getLeft) && !isAligned((*textLine).getCenterX)
 }
 
 // appendToNearestLine appends part to the line of host that ends level with it, if there is one.

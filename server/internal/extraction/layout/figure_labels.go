@@ -51,7 +51,7 @@ func (a *analysis) removeFigureLabels(blocks []*block) []*block {
 func (a *analysis) isShort(item *block) bool {
 	words := collectWords(item.lines)
 	isTitle := a.isLargePrint(item.fontSize) && countCharacters(item.lines) > maxFragmentLength+1 && hasLetter(item.lines[0].text)
-	isSentence := len(words) >= minProseLineCount && endsSentence(getLast(item.lines).text)
+	isSentence := len(words) > 1 && endsSentence(getLast(item.lines).text)
 	return item.kind == ParagraphBody && !isTitle && !isSentence && !isProse(item.lines) &&
 		!slices.ContainsFunc(item.lines, func(l *textLine) bool {
 			isItem := startsWithListMarker(l) && !a.isSmallPrint(l.fontSize)
@@ -72,7 +72,7 @@ func (a *analysis) isAttachedToText(item *block, text []*block) bool {
 				(isSameSize && item.top > other.top && item.top-other.bottom < a.bodySize || item.left > other.left && isLevel(item, other))
 		case isLevel(item, other):
 			return isNear && hasLetter(item.lines[0].text) || isSameSize && item.getGap(other.rectangle) <= minTextLineEms*a.bodySize
-		case !isNear || countCharacters(item.lines) <= maxFragmentLength:
+		case !isNear || item.getGap(other.rectangle) < -item.fontSize/2 || countCharacters(item.lines) <= maxFragmentLength:
 			return false
 		case isSameSize && item.getOverlapX(other.rectangle) > 0 && -item.getOverlapY(other.rectangle) < maxLeadingEms*a.bodySize:
 			return true

@@ -42,12 +42,14 @@ func (a *analysis) findContinuation(paragraph *block, following []*block) int {
 		first := next.lines[0]
 		isSameText := a.isSameSize(paragraph.fontSize, next.fontSize) && next.isFloating == paragraph.isFloating &&
 			(next.kind == paragraph.kind || next.kind == ParagraphBody) && !startsWithListMarker(first)
-		isNextLine := index == 0 && next.top > last.top && next.top < last.bottom+last.fontSize
+		isNextLine := index == 0 && next.top > last.top && next.top < last.bottom+maxBoxGapEms*last.fontSize
 		// A capital continues a sentence only where the layout broke it: at a column's end or a figure.
 		isUnindented := first.left < next.left+minIndentEms*first.fontSize
 		continuesProse := isFull && isProse(paragraph.lines) && next.kind == ParagraphBody &&
 			(isUnindented && (index > 0 || first.top < last.top) || isNextLine && first.top < last.bottom+last.fontSize/2)
 		switch {
+		case isNextLine && !isProse(paragraph.lines) && endsFarShort(last, first):
+			return -1
 		case isSameText && startsInLowerCase(first.text) && (isRunningText || isNextLine && paragraph.kind != ParagraphHeading):
 			return index
 		case isSameText && continuesProse && paragraph.kind == ParagraphBody:

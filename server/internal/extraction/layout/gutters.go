@@ -77,7 +77,8 @@ func (a *analysis) isGutter(leftWords, rightWords []*word, spaceEms float64, pag
 		return false
 	case gap.getWidth() > maxWordGapEms*max(left.fontSize, right.fontSize), hasVerticalRule(a.page.Image, left.Box, right.Box):
 		return true
-	case len(leftWords) == 1 && isMarkerOf(left, right), left.IsMonospace && right.IsMonospace && gapEms < openGapEms:
+	case len(leftWords) == 1 && isMarkerOf(left, right), len(leftWords) == 2 && startsCaption(newTextLine(leftWords)),
+		left.IsMonospace && right.IsMonospace && gapEms < openGapEms:
 		return false
 	}
 

@@ -67,7 +67,7 @@ func startsParagraph(item *block, start, index int) bool {
 	case item.kind == ParagraphFootnote && footnoteStartPattern.MatchString(line.text) && (isFinished || endsShort):
 		return true
 	case startsInLowerCase(line.text) && !isCode(line) && !isCode(previous), endsWithHyphen(previous.text):
-		return endsShort && isFinished
+		return endsShort && (isFinished || !isCentered && endsFarShort(previous, line))
 	case endsShort:
 		return isFinished || !isCentered || len(item.lines) > maxHeadingLineCount && isProse(item.lines[index:]) || previous.isBold() != line.isBold()
 	case previous.isBold() != line.isBold() && (index-start == 1 && previous.isBold() || isFinished):
@@ -113,4 +113,10 @@ func (a *analysis) classifyParagraph(paragraph, parent *block) ParagraphKind {
 	default:
 		return ParagraphBody
 	}
+}
+
+// endsFarShort reports whether previous leaves much more room than the first word of next needs, as
+// an item on a slide or a line of verse does.
+func endsFarShort(previous, next *textLine) bool {
+	return next.right-previous.right > next.words[0].getWidth()+maxWordGapEms*next.fontSize
 }

@@ -7,6 +7,8 @@ const (
 	bandToleranceEms = 0.25
 	// minTextLineEms is wider than most cells of a table, and as wide as one of three columns.
 	minTextLineEms = 14
+	// maxOverlappingBlockCount bounds a search of cubic cost. More blocks than this are a map, not a text.
+	maxOverlappingBlockCount = 100
 	// minInsetOverlapShare of a block's area lies within the boxes of the text that wraps around it.
 	minInsetOverlapShare = 0.3
 )
@@ -128,16 +130,19 @@ func introducesNextBand(bands [][]*block, index int) bool {
 // orderOverlappingBlocks orders blocks that no straight cut parts. It takes out the one that stands
 // across the gutter, or else the smallest, and orders the rest.
 func (a *analysis) orderOverlappingBlocks(blocks []*block) []*block {
+	if len(blocks) > maxOverlappingBlockCount {
+		return sortBy(blocks, getTop)
+	}
 	sorted := sortBy(blocks, (*block).getArea)
 	index := max(0, slices.IndexFunc(sorted, func(b *block) bool { return bridgesColumns(b, blocks) }))
 	item := sorted[index]
 	return a.insertInset(a.orderBlocks(slices.Delete(sorted, index, index+1)), item)
 }
 
-// insertInset adds a block that the text wraps around. In a font size of its own it is a pull
+// insertInset adds a block that the text wraps around. In a font size or weight of its own it is a pull
 // quote or a box, which is read after the text.
 func (a *analysis) insertInset(ordered []*block, item *block) []*block {
-	if item.kind != ParagraphCaption && !a.isBodySize(item.lines) && (len(item.lines) > 1 || item.lines[0].isBold()) {
+	if item.kind != ParagraphCaption && (!a.isBodySize(item.lines) && len(item.lines) > 1 || item.lines[0].isBold()) {
 		item.kind = ParagraphSidebar
 	}
 	return insertBeside(ordered, item)

@@ -34,7 +34,7 @@ func Analyze(page Page, words *lexicon.Lexicon) Result {
 		return a.result
 	}
 	lines = mirrorRightToLeftPage(flattenLines(lines, page.IsTextLayer))
-	lines = a.splitAtGutters(joinCollinearLines(a.attachDropCapitals(lines)))
+	lines = joinLooseLines(a.splitAtGutters(joinCollinearLines(a.attachDropCapitals(lines))))
 
 	var paragraphs []*block
 	for _, pageLines := range splitSpread(lines) {
@@ -61,9 +61,7 @@ func (a *analysis) findParagraphs(lines []*textLine) []*block {
 	insets, text := partition(blocks, func(b *block) bool { return isInset(b, blocks) })
 
 	paragraphs := a.orderBlocks(a.splitIntoParagraphs(text))
-	for _, inset := range a.splitIntoParagraphs(sortBy(insets, getTop)) {
-		paragraphs = a.insertInset(paragraphs, inset)
-	}
+	paragraphs = a.insertInsets(paragraphs, a.splitIntoParagraphs(sortBy(insets, getTop)))
 	for _, column := range groupIntoColumns(footnotes) {
 		paragraphs = append(paragraphs, a.splitIntoParagraphs(sortBy(column, getTop))...)
 	}

@@ -124,6 +124,20 @@ func TestAnalyze_JoinsLinesThatAreDetectedInParts(t *testing.T) {
 	assert.Equal(t, sample.Paragraphs, getParagraphTexts(layout.Analyze(page, lexicontest.Load(t))))
 }
 
+func TestAnalyze_JoinsALooselyJustifiedLine(t *testing.T) {
+	page := typesettest.NewPage(600, 600)
+	frame := &typesettest.Frame{Left: 100, Top: 200, Width: 300}
+	justified := typesettest.Style{FontSize: 24, Alignment: typesettest.AlignJustified}
+	page.AddParagraph(frame, justified, "Stones that roll along the\n")
+	page.AddLine(frame.Left, frame.Top, justified, "riverbed")
+	page.AddParagraph(frame, typesettest.Style{FontSize: 24, Alignment: typesettest.AlignRight}, "gradually")
+	page.AddParagraph(frame, typesettest.Style{FontSize: 24}, "become smaller and rounder.")
+
+	result := layout.Analyze(page.ToLayoutPage(true), lexicontest.Load(t))
+
+	assert.Equal(t, []string{"Stones that roll along the riverbed gradually become smaller and rounder."}, getParagraphTexts(result))
+}
+
 func TestAnalyze_ReturnsNothingForAnEmptyPage(t *testing.T) {
 	assert.Equal(t, layout.Result{}, layout.Analyze(layout.Page{Width: 100, Height: 100}, lexicontest.Load(t)))
 }

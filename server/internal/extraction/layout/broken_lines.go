@@ -20,7 +20,8 @@ const (
 func mendBrokenLines(blocks []*block) []*block {
 	for _, fragment := range slices.Clone(blocks) {
 		hostIndex := slices.IndexFunc(blocks, func(host *block) bool {
-			return isProse(host.lines) && isInset(fragment, []*block{host}) && fragment.left > host.left
+			spanningLines := filter(host.lines, func(l *textLine) bool { return l.right > fragment.getCenterX() })
+			return len(spanningLines) >= minProseLineCount && isProse(host.lines) && isInset(fragment, []*block{host}) && fragment.left > host.left
 		})
 		if hostIndex < 0 || fragment.kind != ParagraphBody || len(fragment.lines) > maxBrokenLineCount || !looksBroken(fragment) {
 			continue

@@ -55,7 +55,8 @@ func (a *analysis) isShort(item *block) bool {
 	return item.kind == ParagraphBody && !isTitle && !isSentence && !isProse(item.lines) &&
 		!slices.ContainsFunc(item.lines, func(l *textLine) bool {
 			isItem := startsWithListMarker(l) && !a.isSmallPrint(l.fontSize)
-			return isItem || l.isMonospace() || divisionPattern.MatchString(l.text) ||
+			isEquation := isFormula(l) && l.getWidthInEms() >= minProseLineEms/2
+			return isItem || isEquation || l.isMonospace() || divisionPattern.MatchString(l.text) ||
 				len(filter(l.words, func(w *word) bool { return hasLetter(w.Text) })) > maxLabelWordCount
 		})
 }

@@ -1,9 +1,6 @@
 package layout
 
-import (
-	"slices"
-	"strings"
-)
+import "slices"
 
 // maxInterruptionCount paragraphs and table rows may stand between the two parts of a sentence.
 const maxInterruptionCount = 40
@@ -74,7 +71,6 @@ func fillsLastLine(paragraph *block) bool {
 func canInterrupt(item, paragraph *block) bool {
 	isPullQuote := item.fontSize > paragraph.fontSize && len(item.lines) > 1
 	isOtherSize := getRatio(item.fontSize, paragraph.fontSize) > 1/smallPrintRatio
-	isFormula := slices.ContainsFunc(item.lines, func(l *textLine) bool { return strings.ContainsAny(l.text, "=≈≤≥→") })
 	isTableRow := item.kind == ParagraphTableRow && len(item.lines) > 1
-	return !isFormula && (isTableRow || isOtherSize && item.kind != ParagraphCode && (item.kind != ParagraphHeading || isPullQuote))
+	return !slices.ContainsFunc(item.lines, isFormula) && (isTableRow || isOtherSize && item.kind != ParagraphCode && (item.kind != ParagraphHeading || isPullQuote))
 }

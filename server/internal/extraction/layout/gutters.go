@@ -89,11 +89,17 @@ func (a *analysis) isGutter(leftWords, rightWords []*word, spaceEms float64, pag
 		}
 	}
 	strip := traceStrip(gap, narrowGutterEms*fontSize/2, pageWords)
-	if isSeparateInput && getRatio(left.fontSize, right.fontSize) >= sideBySideSizeRatio && len(leftWords) > 1 && len(rightWords) > 1 {
+	if isSeparateInput && getRatio(left.fontSize, right.fontSize) >= sideBySideSizeRatio && isText(leftWords) && isText(rightWords) {
 		return true
 	}
 	return strip.passesAdjacentLines(gap) && strip.countSupport(gap, pageWords) >= minNarrowGutterSupport &&
 		(isSeparateInput || strip.countDividedLines(gap, pageWords) > 0)
+}
+
+// isText reports whether words are more than a mark or a symbol, whose size says little.
+func isText(words []*word) bool {
+	const minWordLength = 4
+	return len(words) > 1 || len(getLeadingLetters(words[0].Text)) >= minWordLength
 }
 
 // isMarkerOf reports whether marker is the bullet or number of the item that starts with next.
@@ -142,11 +148,10 @@ func (s blankStrip) passesAdjacentLines(gap rectangle) bool {
 
 // countSupport returns the number of other lines along the strip that start or end where gap does.
 func (s blankStrip) countSupport(gap rectangle, pageWords []*word) int {
-	tolerance := edgeToleranceEms * gap.getHeight()
 	words := s.findOtherWords(gap, pageWords)
 	return max(
-		len(filter(words, func(w *word) bool { return isWithin(w.left, gap.right, tolerance) })),
-		len(filter(words, func(w *word) bool { return isWithin(w.right, gap.left, tolerance) })),
+		len(filter(words, func(w *word) bool { return isWithin(w.left, gap.right, edgeToleranceEms*w.fontSize) })),
+		len(filter(words, func(w *word) bool { return isWithin(w.right, gap.left, edgeToleranceEms*w.fontSize) })),
 		s.countDividedLines(gap, pageWords),
 	)
 }

@@ -15,6 +15,8 @@ const (
 	baselineToleranceEms = 0.5
 	// maxInlineSizeRatio allows for a note mark or a bullet within a line.
 	maxInlineSizeRatio = 1.7
+	// maxLooseColumnEms is the widest column in which justification makes such spaces.
+	maxLooseColumnEms = 24
 	// minDropCapitalRatio is the height of a capital two lines deep against the text beside it.
 	minDropCapitalRatio = 1.8
 )
@@ -44,6 +46,33 @@ func isCollinear(left, right *textLine) bool {
 	return gap >= -maxWordOverlapEms*fontSize && gap <= maxWordGapEms*fontSize &&
 		isWithin(getLast(left.words).getCenterY(), right.words[0].getCenterY(), baselineToleranceEms*fontSize) &&
 		(getRatio(left.fontSize, right.fontSize) <= maxInlineSizeRatio || isListMarker(left.text))
+}
+
+// joinLooseLines joins the parts of each line of a narrow justified column, whose spaces can be
+// wider than a gutter: together they start and end where the line above or below does.
+func joinLooseLines(lines []*textLine) []*textLine {
+	lines = sortBy(lines, getCenterY)
+	for index := 0; index < len(lines); index++ {
+		full := lines[index]
+		if full.getWidthInEms() < minProseLineEms || full.getWidthInEms() > maxLooseColumnEms {
+			continue
+		}
+		tolerance := edgeToleranceEms * full.fontSize
+		adjacent := filter(lines, func(l *textLine) bool {
+			return l != full && l.getOverlapX(full.rectangle) > 0 && isWithin(l.getCenterY(), full.getCenterY(), adjacentLineEms*full.fontSize)
+		})
+		for _, parts := range groupIntoBands(adjacent, full.fontSize) {
+			bounds := uniteBounds(parts)
+			areWords := getShare(parts, func(l *textLine) bool { return hasLetter(l.text) }) == 1
+			if len(parts) > 1 && areWords && isWithin(bounds.left, full.left, tolerance) && isWithin(bounds.right, full.right, tolerance) {
+				first := parts[0]
+				*first = *joinLines(sortBy(parts, getLeft)...)
+				lines = slices.DeleteFunc(lines, func(l *textLine) bool { return slices.Contains(parts[1:], l) })
+				index = slices.Index(lines, full)
+			}
+		}
+	}
+	return lines
 }
 
 // attachDropCapitals makes each drop capital the start of the first line beside it.

@@ -36,6 +36,17 @@ func TestAnalyze_ReadsThePageNumber(t *testing.T) {
 	}
 }
 
+func TestAnalyze_ReadsAHeaderAboveAMarginNote(t *testing.T) {
+	sample := typesettest.NewMarginNotesSample()
+	sample.AddLine(120, 150, typesettest.Style{FontSize: 24}, "269")
+	sample.AddLine(540, 150, typesettest.Style{FontSize: 19}, "THE UPPER COURSE")
+
+	result := layout.Analyze(sample.ToLayoutPage(false), lexicontest.Load(t))
+
+	assert.Equal(t, "269", result.PageLabel)
+	assert.Equal(t, sample.Paragraphs, getParagraphTexts(result))
+}
+
 func TestAnalyze_KeepsAFootnoteThatLooksLikeAFooter(t *testing.T) {
 	result := analyzeFooter(t, "49 See the survey of the lower valley, 17.")
 

@@ -40,16 +40,8 @@ func (a *analysis) splitIntoParagraphs(blocks []*block) []*block {
 // startsParagraph reports whether item.lines[index] ends the paragraph that began at line start.
 func startsParagraph(item *block, start, index int) bool {
 	previous, line := item.lines[index-1], item.lines[index]
-	// Margins are local, because text that wraps around a figure changes its width.
-	neighbors := uniteBounds(item.lines[max(0, index-2):min(len(item.lines), index+2)])
-	if index < 2 || len(item.lines) <= maxHeadingLineCount+1 {
-		neighbors = uniteBounds(item.lines[:min(len(item.lines), maxHeadingLineCount+1)])
-	}
-	freeWidth := neighbors.getWidth() - previous.getWidth()
 	isCentered := isWithin(previous.getCenterX(), line.getCenterX(), minIndentEms*line.fontSize)
-	if !isCentered {
-		freeWidth = neighbors.right - previous.right
-	}
+	freeWidth := measureFreeWidth(item, index-1, isCentered)
 	isFinished := endsSentence(previous.text)
 	slackEms := raggedSlackEms
 	if isFinished {
@@ -78,6 +70,28 @@ func startsParagraph(item *block, start, index int) bool {
 		return index-start > 1 || !isItem && !hasHangingIndent(item, index)
 	default:
 		return index-start > 1 && previous.left-line.left > minIndentEms*line.fontSize && isWithin(line.left, item.lines[start].left, minIndentEms*line.fontSize)
+	}
+}
+
+// measureFreeWidth returns the room that item.lines[index] leaves in its column. The margins are
+// those of the lines around it, because text that wraps around a figure changes its width.
+func measureFreeWidth(item *block, index int, isCentered bool) float64 {
+	const windowLineCount = 4
+	line := item.lines[index]
+	start := max(0, index-1)
+	if len(item.lines) <= windowLineCount {
+		start = 0
+	}
+	column := uniteBounds(item.lines[start:min(len(item.lines), start+windowLineCount)])
+	isJustified := len(item.lines) > windowLineCount && line.getWidthInEms() >= minProseLineEms &&
+		isWithin(line.right, item.lines[index+1].right, edgeToleranceEms*line.fontSize)
+	switch {
+	case isJustified:
+		return 0
+	case isCentered:
+		return column.getWidth() - line.getWidth()
+	default:
+		return column.right - line.right
 	}
 }
 

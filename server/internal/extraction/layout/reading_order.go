@@ -136,16 +136,23 @@ func (a *analysis) orderOverlappingBlocks(blocks []*block) []*block {
 	sorted := sortBy(blocks, (*block).getArea)
 	index := max(0, slices.IndexFunc(sorted, func(b *block) bool { return bridgesColumns(b, blocks) }))
 	item := sorted[index]
-	return a.insertInset(a.orderBlocks(slices.Delete(sorted, index, index+1)), item)
+	return a.insertInsets(a.orderBlocks(slices.Delete(sorted, index, index+1)), []*block{item})
 }
 
-// insertInset adds a block that the text wraps around. In a font size or weight of its own it is a pull
-// quote or a box, which is read after the text.
-func (a *analysis) insertInset(ordered []*block, item *block) []*block {
-	if item.kind != ParagraphCaption && (!a.isBodySize(item.lines) && len(item.lines) > 1 || item.lines[0].isBold()) {
-		item.kind = ParagraphSidebar
+// insertInsets adds the blocks, sorted from top to bottom, that the text wraps around. In a font
+// size of its own one is a pull quote or a box, which is read after the text with its heading.
+func (a *analysis) insertInsets(ordered, insets []*block) []*block {
+	for index, item := range slices.Backward(insets) {
+		isBoxHeading := index+1 < len(insets) && insets[index+1].kind == ParagraphSidebar &&
+			item.getGap(insets[index+1].rectangle) <= maxBoxGapEms*item.fontSize
+		if item.kind != ParagraphCaption && (isBoxHeading || len(item.lines) > 1 && !a.isBodySize(item.lines)) {
+			item.kind = ParagraphSidebar
+		}
 	}
-	return insertBeside(ordered, item)
+	for _, item := range insets {
+		ordered = insertBeside(ordered, item)
+	}
+	return ordered
 }
 
 // isInset reports whether item lies within the boxes of larger blocks.

@@ -52,7 +52,7 @@ func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
 			row := a.newEdgeRow(rows[index], rows[index+1], kind)
 			number := findPageNumber(row.parts)
 			isRunning := a.isRunningRow(row, number, index)
-			if !isRunning && (row.edgeShare > pageMarginShare || a.isLargePrint(row.fontSize)) {
+			if !isRunning && (row.edgeShare > pageMarginShare || a.isLargePrint(row.fontSize) || slices.ContainsFunc(row.parts, startsCaption)) {
 				break
 			}
 			if isRunning {
@@ -75,12 +75,12 @@ func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
 // a logo or the page's edge, which would hide the header or footer behind them.
 func (a *analysis) removeStamps(rows [][]*textLine) [][]*textLine {
 	const maxStampLength = 3
-	isText := func(l *textLine) bool {
+	isPrinted := func(l *textLine) bool {
 		share := l.getImageBox().getBounds().getCenterY() / a.page.Height
 		return l.countCharacters() > maxStampLength || loneNumberPattern.MatchString(l.text) || min(share, 1-share) > pageMarginShare
 	}
 	for range 2 {
-		for !a.page.IsTextLayer && len(rows) > 1 && !slices.ContainsFunc(rows[0], isText) {
+		for !a.page.IsTextLayer && len(rows) > 1 && !slices.ContainsFunc(rows[0], isPrinted) {
 			a.leaveOut(LeftOutFragment, rows[0]...)
 			rows = rows[1:]
 		}
@@ -120,6 +120,7 @@ func (a *analysis) newEdgeRow(parts, innerParts []*textLine, kind LeftOutKind) e
 // or a footer.
 func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount int) bool {
 	isDetached := row.fontSize-row.getOverlapY(row.inner.rectangle) >= minRunningPitchRatio*a.linePitchEms*min(row.fontSize, a.bodySize)
+	// OCR takes a short title for bold too often for that to outweigh a page number.
 	isProminent := a.isLargePrint(row.fontSize) || a.page.IsTextLayer && row.isBold() && !a.isSmallPrint(row.fontSize)
 	isSentence := endsSentence(row.text) && !isUpperCase(row.text)
 	isInMargin := row.edgeShare <= pageMarginShare
@@ -145,7 +146,7 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 		return !isProminent && (isInMargin && (!isSentence || isNotice(row.text)) ||
 			row.isInZone && a.isSmallPrint(row.fontSize) && (isNotice(row.text) || len(row.parts) > 1))
 	default:
-		return a.isUnnumberedHeader(row, isProminent, isSentence)
+		return a.isUnnumberedHeader(row, isProminent || row.isBold() && !a.isSmallPrint(row.fontSize), isSentence)
 	}
 }
 
@@ -176,13 +177,21 @@ func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool)
 }
 
 // isTableRow reports whether row is the first or last row of a table: the next row is close, and
-// each part of row stands over or under a part of it that is as short.
+// each part of row stands over or under one part of it. A number beside words is not a column: it
+// is the page number above a margin note.
 func (a *analysis) isTableRow(row edgeRow) bool {
-	if len(row.parts) < 2 || row.edgeShare <= pageMarginShare || -row.getOverlapY(row.inner.rectangle) > 2*row.fontSize {
+	isTwoLineHeader := len(row.parts) == 2 && row.edgeShare <= pageMarginShare
+	if len(row.parts) < 2 || len(row.innerParts) != len(row.parts) || isTwoLineHeader || -row.getOverlapY(row.inner.rectangle) > 2*row.fontSize {
 		return false
 	}
-	return slices.ContainsFunc(row.innerParts, func(l *textLine) bool { return l.getWidthInEms() < minProseLineEms }) &&
-		len(groupIntoColumns(slices.Concat(row.parts, row.innerParts))) == len(row.parts) && len(row.innerParts) == len(row.parts)
+	columns := groupIntoColumns(slices.Concat(row.parts, row.innerParts))
+	for index, inner := range sortBy(row.innerParts, getLeft) {
+		if numberPattern.MatchString(row.parts[index].text) && hasLetter(inner.text) {
+			return false
+		}
+	}
+	return len(columns) == len(row.parts) &&
+		slices.ContainsFunc(row.innerParts, func(l *textLine) bool { return l.getWidthInEms() < minProseLineEms })
 }
 
 // isFootnoteRow tells "49 See Smith, 17." from "220 Arthur Smith".

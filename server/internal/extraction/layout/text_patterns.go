@@ -60,3 +60,5 @@ func trimPunctuation(text string) string {
 func hasCodeSyntax(line *textLine) bool { return codeLinePattern.MatchString(line.text) }
 
 func startsCaption(line *textLine) bool { return captionStartPattern.MatchString(line.text) }
+
+func isFormula(line *textLine) bool { return strings.ContainsAny(line.text, "=≈≤≥→") }

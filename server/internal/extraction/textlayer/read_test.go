@@ -65,6 +65,8 @@ func lower(character *pdfdocument.Character) {
 	character.Origin.Y += 0.2 * fontSize
 }
 
+func markGenerated(character *pdfdocument.Character) { character.IsGenerated = true }
+
 func scaleHeight(factor float64) func(*pdfdocument.Character) {
 	return func(character *pdfdocument.Character) { character.InkHeight *= factor }
 }
@@ -103,6 +105,7 @@ func TestRead_BuildsWords(t *testing.T) {
 		"the 19th century":      newPageBuilder().write("the 19").write("th", raise).write(" century"),
 		"³ See the table":       newPageBuilder().write("3", raise).write("See the table"),
 		"no space stated":       newPageBuilder().write("no").move(5).write("space").move(5).write("stated"),
+		"wall of muscle":        newPageBuilder().write("wall of").write(" ", markGenerated).move(-advance).write("muscle"),
 		"PART ONE":              tracked,
 		"The first floor":       newPageBuilder().write("\x0fe \x1crst \x1door"),
 		"a null \ufffdqq code":  newPageBuilder().write("a null \x00qq code"),

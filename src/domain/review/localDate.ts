@@ -15,7 +15,7 @@ export interface LocalTime {
 
 export const getLocalTime = (now: Date): LocalTime => ({
   localDate: moment(now).format('YYYY-MM-DD'),
-  utcOffsetMinutes: moment(now).utcOffset(),
+  utcOffsetMinutes: 0 - now.getTimezoneOffset(),
   createdAt: now.toISOString(),
 });
 

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/Toast';
 import { useRecordState } from '../../hooks/useRecords';
 import { useUserServices } from '../../services/appServices';
 import { isSourceChanged } from '../../store/practiceSelectors';
-import { layoutStyles } from '../practice/layoutStyles';
+import { spacing } from '../../theme';
 import type { MistakeGroup } from './groupMistakes';
 
 interface MistakeActionsProps {
@@ -42,15 +43,17 @@ export const MistakeActions = ({ group: { itemId, isResolved }, size }: MistakeA
         size={size}
         label={t(isResolved ? 'notebook.reopen' : 'practice.result.markResolved')}
         onPress={toggleResolved}
-        style={layoutStyles.fill}
+        style={styles.button}
       />
       <Button
         size={size}
         label={t(canPractise ? 'notebook.practiseAgain' : 'practice.sourceChanged')}
         disabled={!canPractise}
         onPress={() => navigation.navigate('PracticeSession', { itemIds: [itemId] })}
-        style={layoutStyles.fill}
+        style={styles.button}
       />
     </>
   );
 };
+
+const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: spacing.xs } });

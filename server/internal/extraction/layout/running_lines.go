@@ -159,7 +159,8 @@ func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool)
 	case len(row.parts) > 1 && row.edgeShare <= runningZoneShare && a.isSmallPrint(row.fontSize):
 		return true
 	case isSentence:
-		return false
+		// A browser prints the page's address in the header.
+		return row.isInZone && isNotice(row.text) && a.isSmallPrint(row.fontSize)
 	case interruptsSentence && !a.isLargePrint(row.fontSize/bodySizeTolerance):
 		return true
 	case startsInLowerCase(row.text) && row.isInZone && pitchRatio >= minUnmarkedPitchRatio && !isCode(row.textLine):

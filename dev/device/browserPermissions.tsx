@@ -5,7 +5,7 @@ import type {
 } from '../../src/services/device';
 import { showSystemDialog } from './showSystemDialog';
 
-const permissionNames: PermissionName[] = ['camera', 'photos'];
+const permissionNames: PermissionName[] = ['camera', 'photos', 'microphone'];
 
 const getStorageKey = (name: PermissionName) => `preview-permission:${name}`;
 

@@ -9,6 +9,7 @@ import { createFileName, getFileOwnerId } from '../../src/services/device/fileNa
 import { sendMultipart } from '../../src/services/device/sendMultipart';
 import { callDevRoute } from '../preview/devApi';
 import { samplePdfs, samplePhotos } from '../samples';
+import { startBrowserRecording } from './browserAudio';
 import { browserPermissions } from './browserPermissions';
 import { compressBlob } from './compressBlob';
 import { openBlobStore, type BlobStore } from './openBlobStore';
@@ -38,7 +39,7 @@ export const createBrowserDevice = async (): Promise<DeviceAdapters> => {
   const documents = await openBlobStore('documents');
 
   const storeFile = async (userId: string, blob: Blob): Promise<StoredFile> => {
-    const fileName = createFileName(userId, blob.type === 'application/pdf' ? 'pdf' : 'jpg');
+    const fileName = createFileName(userId, blob.type);
     await documents.putBlob(fileName, blob);
     return { fileName, mimeType: blob.type, byteCount: blob.size };
   };
@@ -94,6 +95,21 @@ export const createBrowserDevice = async (): Promise<DeviceAdapters> => {
         sendMultipart(request, body => body.append('file', readFile(request.file))),
     },
     media: createMediaAdapter(await openBlobStore('media')),
+    recorder: {
+      async startRecording(userId, onProgress) {
+        const stopRecording = await startBrowserRecording(onProgress);
+        return { stop: async () => storeFile(userId, await stopRecording()) };
+      },
+    },
+    player: {
+      async startPlayback(file, { onProgress, onEnd }) {
+        const audio = new Audio(documents.getUri(file.fileName));
+        audio.ontimeupdate = () => onProgress(audio.currentTime * 1000);
+        audio.onended = onEnd;
+        await audio.play();
+        return { stop: async () => audio.pause() };
+      },
+    },
     permissions: browserPermissions,
     oauth: {
       async requestGoogleIdToken() {

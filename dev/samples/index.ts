@@ -23,3 +23,9 @@ export const samplePdfs = [
   createSample('Workbook, 60 pages', 'workbook.pdf'),
   createSample('Locked, password “dogear”', 'locked.pdf'),
 ];
+
+/** The speech is synthesised, and quotes the first page of the-heart.pdf. */
+export const sampleRecordings = [
+  createSample('Sample: “The septum is a wall of muscle…”', 'septum.ogg'),
+  createSample('Sample: silence', 'silence.ogg'),
+];

@@ -627,6 +627,93 @@ paths:
         '200': { $ref: '#/components/responses/ReviewState' }
         default: { $ref: '#/components/responses/Error' }
 
+  /transcribe:
+    post:
+      operationId: createTranscription
+      tags: [transcription]
+      description: Queues the transcription of a recording of up to 3 minutes and 10 MB. The fields precede the file.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [chapterId, purpose, file]
+              properties:
+                chapterId: { $ref: '#/components/schemas/Id' }
+                purpose: { $ref: '#/components/schemas/TranscriptionPurpose' }
+                file: { type: string, format: binary }
+      responses:
+        '200':
+          description: The pending transcription.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Transcription' }
+        default: { $ref: '#/components/responses/Error' }
+  /transcribe/status:
+    get:
+      operationId: getSpeechStatus
+      tags: [transcription]
+      responses:
+        '200':
+          description: Whether the server has the programs that transcription needs.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SpeechStatus' }
+        default: { $ref: '#/components/responses/Error' }
+  /transcriptions/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    get:
+      operationId: getTranscription
+      tags: [transcription]
+      responses:
+        '200':
+          description: The transcription, for up to an hour after its upload.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Transcription' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteTranscription
+      tags: [transcription]
+      description: Stops the transcription if it is pending.
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Error' }
+  /handwriting:
+    post:
+      operationId: recognizeHandwriting
+      tags: [peninput]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PenInput' }
+      responses:
+        '200':
+          description: The written words.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Handwriting' }
+        default: { $ref: '#/components/responses/Error' }
+  /drawings:
+    post:
+      operationId: createDrawing
+      tags: [peninput]
+      description: The image is deleted unless an attempt names its `drawingKey` within 30 days.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PenInput' }
+      responses:
+        '200':
+          description: The stored image and the labels in it.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Drawing' }
+        default: { $ref: '#/components/responses/Error' }
+
   /media/{key}:
     get:
       operationId: getMedia
@@ -768,6 +855,11 @@ components:
         - extraction_failed
         - page_not_approved
         - tutor_failed
+        - speech_unavailable
+        - recording_too_long
+        - recording_unreadable
+        - transcription_failed
+        - ink_limit_reached
 
     User:
       type: object
@@ -1382,6 +1474,55 @@ components:
             changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
 
     PdfPassword: { type: string, maxLength: 256, description: Never stored or logged. }
+    TranscriptionPurpose:
+      type: string
+      description: A `recitation` favours the chapter's phrases, an `answer` only its words.
+      enum: [answer, recitation]
+    TranscriptionStatus:
+      type: string
+      enum: [pending, done, failed]
+    Transcription:
+      type: object
+      required: [id, status, text]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/TranscriptionStatus' }
+        text: { type: string, description: 'Empty until `done`, and for silence.' }
+        errorCode: { $ref: '#/components/schemas/ErrorCode' }
+    SpeechStatus:
+      type: object
+      required: [isAvailable]
+      properties:
+        isAvailable: { type: boolean }
+    PenInput:
+      type: object
+      required: [chapterId, strokes]
+      properties:
+        chapterId: { $ref: '#/components/schemas/Id' }
+        strokes:
+          type: array
+          description: In writing order. A stroke lists `[x, y]` in screen points, with y growing downwards.
+          minItems: 1
+          items:
+            type: array
+            minItems: 1
+            items:
+              type: array
+              minItems: 2
+              maxItems: 2
+              items: { type: number, format: double, minimum: 0, maximum: 100000 }
+    Handwriting:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string }
+    Drawing:
+      type: object
+      required: [drawingKey, labels]
+      properties:
+        drawingKey: { $ref: '#/components/schemas/MediaKey' }
+        labels: { type: array, items: { type: string } }
+
     PdfOutline:
       type: object
       required: [pageLabels]

@@ -21,9 +21,11 @@ import (
 	"dogear/server/internal/config"
 	"dogear/server/internal/database"
 	"dogear/server/internal/extraction"
+	"dogear/server/internal/handwriting"
 	"dogear/server/internal/httpserver"
 	"dogear/server/internal/logging"
 	"dogear/server/internal/pdfdocument"
+	"dogear/server/internal/speech"
 	"dogear/server/migrations"
 )
 
@@ -105,10 +107,12 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	environment.apiOptions.Handwriting = handwriting.NewReader(engine.GetRecognizer(), engine.GetLexicon())
 	workerOptions := application.WorkerOptions{
 		Settings:     settings.Worker,
 		Extraction:   engine,
 		PDFs:         pdfs,
+		Transcriber:  speech.NewTranscriber(settings.Worker.Speech),
 		StudyEngines: environment.apiOptions.StudyEngines,
 	}
 

@@ -9,6 +9,7 @@ import { createApiClient, type ApiConnection, type ApiError, type Schemas } from
 import type { DeviceAdapters } from './device';
 import { GradingQueue } from './grading/GradingQueue';
 import { createMediaLoader, PageCache } from './media';
+import { RecordingQueue } from './speech';
 import type { UserStorage } from './storage';
 import { removeDraftsOfDeletedRecords } from './storage/removeDraftsOfDeletedRecords';
 import { LiveConnection, SyncEngine } from './sync';
@@ -52,6 +53,14 @@ export const startUserServices = async (options: UserServiceOptions) => {
     sync,
     storage: storage.drafts,
   });
+  const recordings = await RecordingQueue.open({
+    connection,
+    api,
+    files: device.files,
+    storage: storage.drafts,
+    records,
+    sync,
+  });
   const live = new LiveConnection({
     apiUrl,
     token: session.token,
@@ -62,6 +71,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
   const resumeWork = () => {
     sync.requestSync();
     uploads.queue.resume();
+    recordings.resume();
     live.connect();
   };
   const unsubscribeFromNetwork = onlineManager.subscribe(isOnline => isOnline && resumeWork());
@@ -96,6 +106,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
     practice,
     grading,
     tutor,
+    recordings,
     library: createLibraryActions(records),
     pages: createPageActions({ api, records, sync, uploads }),
 
@@ -109,7 +120,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
       sync.stop();
       pageCache.stop();
       grading.stop();
-      await Promise.all([uploads.queue.stop(), tutor.stop(), records.close()]);
+      await Promise.all([uploads.queue.stop(), tutor.stop(), recordings.stop(), records.close()]);
     },
   };
 };

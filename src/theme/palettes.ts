@@ -48,6 +48,8 @@ export const lightPalette = {
   onImageOverlay: WHITE,
   imageHighlight: 'rgba(255, 215, 0, 0.35)',
   imageOutline: INK,
+  /** Behind a stored sketch, which is black on white. */
+  paper: WHITE,
 };
 
 export type Palette = typeof lightPalette;

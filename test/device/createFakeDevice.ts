@@ -4,6 +4,8 @@ import {
   type DeviceAdapters,
   type PermissionName,
   type PermissionStatus,
+  type PlaybackListeners,
+  type RecordingProgress,
   type StoredFile,
   type UploadRequest,
 } from '../../src/services/device';
@@ -27,6 +29,7 @@ export const createFakeDevice = () => {
   const permissionStatuses: Record<PermissionName, PermissionStatus> = {
     camera: 'granted',
     photos: 'granted',
+    microphone: 'granted',
   };
   let createdFileCount = 0;
 
@@ -93,6 +96,18 @@ export const createFakeDevice = () => {
         cachedMediaKeys.delete(cacheKey);
       }),
       clearMedia: jest.fn(async () => cachedMediaKeys.clear()),
+    },
+    recorder: {
+      startRecording: jest.fn(
+        async (userId: string, _onProgress: (progress: RecordingProgress) => void) => ({
+          stop: async () => createFile(userId, 'audio/mp4'),
+        }),
+      ),
+    },
+    player: {
+      startPlayback: jest.fn(async (_file: StoredFile, _listeners: PlaybackListeners) => ({
+        stop: async () => {},
+      })),
     },
     permissions: {
       checkPermission: jest.fn(async (name: PermissionName) => permissionStatuses[name]),

@@ -10,6 +10,7 @@ import { createLibraryRoutes } from './routes/createLibraryRoutes';
 import { createPageRoutes } from './routes/createPageRoutes';
 import { createPdfRoutes, type PdfContents } from './routes/createPdfRoutes';
 import { createPracticeRoutes, type Grade } from './routes/createPracticeRoutes';
+import { createRecognition, createRecognitionRoutes } from './routes/createRecognitionRoutes';
 import { matchRoute, RouteError, type Routes } from './routing';
 import { ServerPages } from './ServerPages';
 import { ServerRecords } from './ServerRecords';
@@ -37,6 +38,7 @@ export class InMemoryServer {
   };
   pdf: PdfContents = { pageCount: 3 };
   grade: Grade = { score: 90, feedback: 'You covered the key points.' };
+  readonly recognition = createRecognition();
   readonly catalog: Schemas['CatalogEntry'][] = [];
   readonly records = new ServerRecords(() => this.notifySockets());
   readonly pages = new ServerPages(this.records);
@@ -49,6 +51,7 @@ export class InMemoryServer {
     ...createPageRoutes(this.records, this.pages),
     ...createPdfRoutes(this.pages, () => this.pdf),
     ...createPracticeRoutes(this.records, () => this.grade),
+    ...createRecognitionRoutes(this.recognition),
     ...this.tutor.routes,
     'DELETE /account/data': () =>
       this.records.list('books').forEach(book => this.records.delete('books', book.id)),

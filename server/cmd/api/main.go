@@ -12,6 +12,8 @@ import (
 	"dogear/server/internal/application"
 	"dogear/server/internal/command"
 	"dogear/server/internal/config"
+	"dogear/server/internal/extraction"
+	"dogear/server/internal/handwriting"
 	"dogear/server/internal/httpserver"
 	"dogear/server/internal/lexicon"
 	"dogear/server/internal/pdfdocument"
@@ -25,6 +27,7 @@ type settings struct {
 	API         config.API
 	PDF         config.PDF
 	StudyEngine config.StudyEngine
+	Extraction  extraction.Config
 }
 
 func main() {
@@ -53,11 +56,18 @@ func serveAPI(ctx context.Context, settings settings) error {
 		return err
 	}
 
+	handwritingReader, err := handwriting.OpenReader(settings.Extraction, dictionary)
+	if err != nil {
+		return err
+	}
+	defer handwritingReader.Close()
+
 	api, err := application.NewAPI(ctx, backends, application.APIOptions{
 		Settings:        settings.API,
 		GoogleTransport: http.DefaultTransport,
 		PDFs:            pdfs,
 		StudyEngines:    studyEngines,
+		Handwriting:     handwritingReader,
 		RequestLogger:   slog.Default(),
 		Now:             time.Now,
 	})

@@ -27,9 +27,11 @@ type run struct {
 }
 
 var jobs = map[string]func(context.Context, run) error{
-	"extraction": evaluateExtraction,
-	"grading":    evaluateGrading,
-	"tutor":      evaluateTutor,
+	"extraction":  evaluateExtraction,
+	"grading":     evaluateGrading,
+	"tutor":       evaluateTutor,
+	"handwriting": evaluateHandwriting,
+	"speech":      evaluateSpeech,
 }
 
 func main() {

@@ -9,6 +9,7 @@ import (
 	"dogear/server/internal/config"
 	"dogear/server/internal/extraction"
 	"dogear/server/internal/pdfdocument"
+	"dogear/server/internal/speech"
 )
 
 type settings struct {
@@ -50,6 +51,7 @@ func runWorker(ctx context.Context, settings settings) error {
 		Settings:     settings.Worker,
 		Extraction:   engine,
 		PDFs:         pdfs,
+		Transcriber:  speech.NewTranscriber(settings.Worker.Speech),
 		StudyEngines: studyEngines,
 	})
 }

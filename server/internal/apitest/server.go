@@ -72,6 +72,7 @@ func Start(t testing.TB, overrides ...func(*application.APIOptions)) *Server {
 		GoogleTransport: server.Google,
 		PDFs:            pdftest.Opener{},
 		StudyEngines:    studyEngines,
+		Handwriting:     stubReader{},
 		RequestLogger:   logging.NewLogger(slog.NewTextHandler(t.Output(), nil)),
 		Now:             func() time.Time { return time.Now().Add(time.Duration(server.clockOffset.Load())) },
 	}

@@ -18,6 +18,7 @@ import (
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfdocument"
 	"dogear/server/internal/pdfdocument/pdftest"
+	"dogear/server/internal/speech"
 )
 
 // StubEngine is a page.Engine whose result the test chooses. A result without an image gets the source image.
@@ -55,13 +56,17 @@ func (s *Server) RunExtractions(ctx context.Context, user *Client, engine page.E
 
 // StartWorker runs the real worker until the test ends. It reconciles the package's whole database, so a test that
 // calls it must not be parallel.
-func (s *Server) StartWorker(t testing.TB, engine page.Engine) {
+func (s *Server) StartWorker(t testing.TB, engine page.Engine, overrides ...func(*application.WorkerOptions)) {
 	t.Helper()
 	options := application.WorkerOptions{
-		Settings:     config.Worker{ExtractionConcurrency: 1},
+		Settings:     config.Worker{ExtractionConcurrency: 1, TranscriptionConcurrency: 1},
 		Extraction:   engine,
 		PDFs:         pdftest.Opener{},
 		StudyEngines: s.studyEngines,
+	}
+	options.Transcriber = speech.NewTranscriber(config.Speech{})
+	for _, override := range overrides {
+		override(&options)
 	}
 	stopped := make(chan error)
 	go func() { stopped <- application.RunWorker(t.Context(), s.Backends, options) }()

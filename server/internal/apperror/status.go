@@ -46,6 +46,12 @@ var statusByCode = map[api.ErrorCode]int{
 
 	api.ErrorCodePageNotApproved: http.StatusConflict,
 	api.ErrorCodeTutorFailed:     http.StatusBadGateway,
+
+	api.ErrorCodeSpeechUnavailable:   http.StatusConflict,
+	api.ErrorCodeRecordingTooLong:    http.StatusRequestEntityTooLarge,
+	api.ErrorCodeRecordingUnreadable: http.StatusUnprocessableEntity,
+	api.ErrorCodeTranscriptionFailed: http.StatusBadGateway,
+	api.ErrorCodeInkLimitReached:     http.StatusUnprocessableEntity,
 }
 
 // GetHTTPStatus returns the response status for code.

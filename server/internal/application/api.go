@@ -22,7 +22,9 @@ import (
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfdocument"
 	"dogear/server/internal/pdfimport"
+	"dogear/server/internal/peninput"
 	"dogear/server/internal/practice"
+	"dogear/server/internal/transcription"
 	"dogear/server/internal/tutor"
 )
 
@@ -33,6 +35,7 @@ type APIOptions struct {
 	GoogleTransport http.RoundTripper
 	PDFs            pdfdocument.Opener
 	StudyEngines    StudyEngines
+	Handwriting     peninput.Reader
 	RequestLogger   *slog.Logger
 	Now             func() time.Time
 }
@@ -63,14 +66,18 @@ func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, 
 			health.Check{Name: "Redis", Ping: backends.pingRedis},
 			health.Check{Name: "the object store", Ping: backends.Objects.Ping},
 		),
-		AccountHandler:    account.NewHandler(accounts),
-		ChangeFeedHandler: changefeed.NewHandler(changefeed.NewService(backends.DB)),
-		LibraryHandler:    library.NewHandler(library.NewService(backends.DB, backends.Objects)),
-		PageHandler:       page.NewHandler(pages),
-		PDFImportHandler:  pdfimport.NewHandler(pdfimport.NewService(backends.DB, backends.Media, pages, options.PDFs)),
-		TutorHandler:      tutor.NewHandler(tutorService),
-		MediaHandler:      media.NewHandler(backends.Media),
-		PracticeHandler:   practice.NewHandler(practice.NewService(backends.DB, backends.Limiter, options.StudyEngines.Grader)),
+		AccountHandler:       account.NewHandler(accounts),
+		ChangeFeedHandler:    changefeed.NewHandler(changefeed.NewService(backends.DB)),
+		LibraryHandler:       library.NewHandler(library.NewService(backends.DB, backends.Objects)),
+		PageHandler:          page.NewHandler(pages),
+		PDFImportHandler:     pdfimport.NewHandler(pdfimport.NewService(backends.DB, backends.Media, pages, options.PDFs)),
+		TutorHandler:         tutor.NewHandler(tutorService),
+		MediaHandler:         media.NewHandler(backends.Media),
+		PracticeHandler:      practice.NewHandler(practice.NewService(backends.DB, backends.Limiter, options.StudyEngines.Grader)),
+		TranscriptionHandler: transcription.NewHandler(newTranscriptionService(backends)),
+		PenInputHandler: peninput.NewHandler(&peninput.Service{
+			DB: backends.DB, Files: backends.Media, Limiter: backends.Limiter, Reader: options.Handwriting,
+		}),
 	}
 
 	hub := liveupdate.StartHub(ctx, backends.Redis)

@@ -3,6 +3,7 @@ package application
 import (
 	"context"
 	"errors"
+	"log/slog"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -13,6 +14,7 @@ import (
 	"dogear/server/internal/pdfdocument"
 	"dogear/server/internal/pdfimport"
 	"dogear/server/internal/practice"
+	"dogear/server/internal/transcription"
 )
 
 // reconciliationInterval bounds how long a lost job or a due file deletion waits.
@@ -24,6 +26,7 @@ type WorkerOptions struct {
 	Extraction   page.Engine
 	PDFs         pdfdocument.Opener
 	StudyEngines StudyEngines
+	Transcriber  transcription.Transcriber
 }
 
 // RunWorker runs the background jobs until ctx ends. Each kind of job has a pool of its own.
@@ -31,7 +34,12 @@ func RunWorker(ctx context.Context, backends *Backends, options WorkerOptions) e
 	if err := backends.pingRedis(ctx); err != nil {
 		return err
 	}
+	if err := options.Transcriber.CheckAvailability(); err != nil {
+		slog.WarnContext(ctx, "the Speaking mode is off", "error", err)
+	}
+	transcriptions := newTranscriptionService(backends)
 	pools := []jobqueue.Pool{
+		transcriptions.NewPool(options.Transcriber, options.Settings.TranscriptionConcurrency),
 		page.NewExtractor(backends.DB, backends.Media, options.Extraction, options.PDFs).NewPool(options.Settings.ExtractionConcurrency),
 		practice.NewDrafter(backends.DB, backends.Limiter, options.StudyEngines.ItemDrafter).NewPool(),
 	}
@@ -41,7 +49,7 @@ func RunWorker(ctx context.Context, backends *Backends, options WorkerOptions) e
 	}
 	group.Go(func() error {
 		jobqueue.RunPeriodically(ctx, "reconciliation", reconciliationInterval, func(ctx context.Context) error {
-			return Reconcile(ctx, backends, time.Now())
+			return errors.Join(transcriptions.PublishAvailability(ctx, options.Transcriber), Reconcile(ctx, backends, time.Now()))
 		})
 		return nil
 	})
@@ -54,8 +62,14 @@ func Reconcile(ctx context.Context, backends *Backends, now time.Time) error {
 		newPageService(backends).EnqueuePendingExtractions(ctx),
 		practice.NewDraftQueue(backends.Jobs).EnqueuePendingDrafts(ctx, backends.DB),
 		pdfimport.DeleteUnusedPDFs(ctx, backends.DB, now),
+		newTranscriptionService(backends).Reconcile(ctx, now),
+		backends.Media.DetachExpiredDrawings(ctx, now),
 		backends.Media.DeleteDueFiles(ctx),
 	)
+}
+
+func newTranscriptionService(backends *Backends) *transcription.Service {
+	return &transcription.Service{DB: backends.DB, Files: backends.Media, Limiter: backends.Limiter, Jobs: backends.Jobs, Redis: backends.Redis}
 }
 
 func newPageService(backends *Backends) *page.Service {

@@ -112,9 +112,20 @@ type PDF struct {
 	CacheDirectory string `env:"PDF_CACHE_DIRECTORY"`
 }
 
+// Speech configures transcription. Without EndpointURL, pocketsphinx transcribes.
+type Speech struct {
+	// EndpointURL is the whole address of a route like whisper.cpp's /inference.
+	EndpointURL    string `env:"TRANSCRIPTION_URL"`
+	EndpointAPIKey string `env:"TRANSCRIPTION_API_KEY"`
+	// ModelDirectory holds en-us.lm.bin. Empty selects the model installed with pocketsphinx.
+	ModelDirectory string `env:"POCKETSPHINX_MODEL_DIRECTORY"`
+}
+
 // Worker holds the settings that only the worker needs.
 type Worker struct {
-	ExtractionConcurrency int `env:"EXTRACTION_CONCURRENCY" envDefault:"2"`
+	ExtractionConcurrency    int `env:"EXTRACTION_CONCURRENCY" envDefault:"2"`
+	TranscriptionConcurrency int `env:"TRANSCRIPTION_CONCURRENCY" envDefault:"2"`
+	Speech                   Speech
 }
 
 // Load reads T from the process environment. Its error names every missing or invalid variable.

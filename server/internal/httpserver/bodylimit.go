@@ -20,9 +20,10 @@ type bodyLimit struct {
 }
 
 var (
-	jsonBodyLimit  = bodyLimit{megabyte, time.Minute, api.ErrorCodeRequestTooLarge}
-	imageBodyLimit = bodyLimit{15*megabyte + multipartOverheadBytes, 10 * time.Minute, api.ErrorCodeImageTooLarge}
-	pdfBodyLimit   = bodyLimit{200*megabyte + multipartOverheadBytes, time.Hour, api.ErrorCodePdfTooLarge}
+	jsonBodyLimit      = bodyLimit{megabyte, time.Minute, api.ErrorCodeRequestTooLarge}
+	imageBodyLimit     = bodyLimit{15*megabyte + multipartOverheadBytes, 10 * time.Minute, api.ErrorCodeImageTooLarge}
+	recordingBodyLimit = bodyLimit{10*megabyte + multipartOverheadBytes, 10 * time.Minute, api.ErrorCodeRecordingTooLong}
+	pdfBodyLimit       = bodyLimit{200*megabyte + multipartOverheadBytes, time.Hour, api.ErrorCodePdfTooLarge}
 )
 
 // uploadBodyLimits is keyed by method and OpenAPI path. Any other operation has jsonBodyLimit.
@@ -30,6 +31,7 @@ var uploadBodyLimits = map[string]bodyLimit{
 	"POST /pages":            imageBodyLimit,
 	"POST /pages/{id}/image": imageBodyLimit,
 	"POST /imports":          pdfBodyLimit,
+	"POST /transcribe":       recordingBodyLimit,
 }
 
 func getBodyLimit(methodAndPath string) bodyLimit {

@@ -8,7 +8,9 @@ import (
 	"dogear/server/internal/media"
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfimport"
+	"dogear/server/internal/peninput"
 	"dogear/server/internal/practice"
+	"dogear/server/internal/transcription"
 	"dogear/server/internal/tutor"
 )
 
@@ -21,6 +23,8 @@ type Handlers struct {
 	*tutor.TutorHandler
 	*page.PageHandler
 	*pdfimport.PDFImportHandler
+	*transcription.TranscriptionHandler
+	*peninput.PenInputHandler
 	*media.MediaHandler
 	*practice.PracticeHandler
 }

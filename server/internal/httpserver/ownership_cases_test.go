@@ -28,19 +28,22 @@ var operationsWithoutRecordID = []string{
 	"DELETE /account",
 	"DELETE /account/data",
 	"GET /changes",
+	"GET /transcribe/status",
 	"GET /books/lookup",
 	"GET /covers/{isbn}",
 }
 
 // fixture is a user with one record of each type.
 type fixture struct {
-	t            *testing.T
-	client       *apitest.Client
-	bookID       uuid.UUID
-	chapterID    uuid.UUID
-	correctionID uuid.UUID
-	page         api.Page
-	importID     uuid.UUID
+	t               *testing.T
+	client          *apitest.Client
+	bookID          uuid.UUID
+	chapterID       uuid.UUID
+	correctionID    uuid.UUID
+	page            api.Page
+	importID        uuid.UUID
+	transcriptionID uuid.UUID
+	drawingKey      string
 	// turn is an answered turn about a second page, which is approved.
 	turn          api.TutorTurnRequest
 	itemID        uuid.UUID
@@ -77,6 +80,8 @@ func createFixture(t *testing.T, server *apitest.Server) fixture {
 	f.attemptID = client.CreateAttempt(f.itemID, "The membrane.").ID
 	f.errorEntryID = client.CreateErrorEntry(f.attemptID).ID
 	f.reviewStateID = client.CreateReviewState(f.itemID).ID
+	f.transcriptionID = client.CreateTranscription(f.chapterID, []byte("audio")).ID
+	f.drawingKey = client.CreateDrawing(f.chapterID)
 	return f
 }
 
@@ -199,6 +204,25 @@ var ownershipCases = []ownershipCase{
 	}},
 	{operation: "POST /imports/{id}/pages", field: "id", buildRequest: func(target, _ fixture) request {
 		return request{target.importID, api.PdfRange{PageCount: 1}}
+	}},
+
+	{operation: "POST /transcribe", field: "chapterId", buildRequest: func(target, _ fixture) request {
+		return request{body: apitest.BuildRecordingForm(target.t, target.chapterID, []byte("audio"))}
+	}},
+	{operation: "GET /transcriptions/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{pathValue: target.transcriptionID}
+	}},
+	{operation: "DELETE /transcriptions/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{pathValue: target.transcriptionID}
+	}},
+	{operation: "POST /handwriting", field: "chapterId", buildRequest: func(target, _ fixture) request {
+		return request{body: apitest.BuildPenInput(target.chapterID)}
+	}},
+	{operation: "POST /drawings", field: "chapterId", buildRequest: func(target, _ fixture) request {
+		return request{body: apitest.BuildPenInput(target.chapterID)}
+	}},
+	{operation: "GET /media/{key}", field: "drawingKey", buildRequest: func(target, _ fixture) request {
+		return request{pathValue: target.drawingKey}
 	}},
 
 	{operation: "POST /tutor/turn", field: "turnId", buildRequest: func(target, sender fixture) request {

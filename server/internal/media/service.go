@@ -75,7 +75,7 @@ func (s *Service) DetachFile(tx *database.UserTransaction, key string) error {
 	return deleteFile(tx.Query(), tx.UserID, key)
 }
 
-// OpenImage streams one of the user's page images. Any other key is not_found.
+// OpenImage streams one of the user's page images or drawings. Any other key is not_found.
 func (s *Service) OpenImage(ctx context.Context, userID uuid.UUID, key string) (objectstore.Object, error) {
 	if err := checkOwnership(selectImages(s.db.Query(ctx)), userID, key); err != nil {
 		return objectstore.Object{}, err

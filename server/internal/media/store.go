@@ -64,7 +64,7 @@ func deleteFile(query *gorm.DB, userID uuid.UUID, key string) error {
 }
 
 func selectImages(query *gorm.DB) *gorm.DB {
-	return query.Where("page_id IS NOT NULL")
+	return query.Where("COALESCE(page_id, chapter_id, attempt_id) IS NOT NULL")
 }
 
 func checkOwnership(query *gorm.DB, userID uuid.UUID, key string) error {

@@ -13,12 +13,19 @@ type MediaType string
 const (
 	MediaTypeJPEG MediaType = "image/jpeg"
 	MediaTypePDF  MediaType = "application/pdf"
+	// MediaTypeRecording is audio in whichever container the device recorded.
+	MediaTypeRecording MediaType = "application/octet-stream"
 )
 
-// MediaOwner names the record whose deletion deletes a file. Exactly one field is set.
+// MediaOwner names the record whose deletion deletes a file. Exactly one id is set.
 type MediaOwner struct {
-	PageID      *uuid.UUID
-	PDFImportID *uuid.UUID `gorm:"column:pdf_import_id"`
+	PageID          *uuid.UUID
+	PDFImportID     *uuid.UUID `gorm:"column:pdf_import_id"`
+	TranscriptionID *uuid.UUID
+	// ChapterID owns a drawing until ExpiresAt, unless an attempt takes it over as AttemptID.
+	ChapterID *uuid.UUID
+	ExpiresAt *time.Time
+	AttemptID *uuid.UUID
 }
 
 // MediaFile ties an object in the bucket to its owner. Deleting the row queues the object's deletion.

@@ -12,6 +12,7 @@ import (
 	"dogear/server/internal/api"
 	"dogear/server/internal/apperror"
 	"dogear/server/internal/database"
+	"dogear/server/internal/media"
 	"dogear/server/internal/model"
 	"dogear/server/internal/ratelimit"
 	"dogear/server/internal/studyengine"
@@ -112,9 +113,27 @@ func (s *Service) CreateAttempt(ctx context.Context, userID uuid.UUID, input api
 			return err
 		}
 		attempt.ChapterID = item.ChapterID
-		return tx.CreateRecord(&attempt)
+		return createAttemptRecord(tx, &attempt)
 	})
 	return attempt, err
+}
+
+// createAttemptRecord keeps the answer, without a drawing, if its drawing has expired or is not the user's.
+func createAttemptRecord(tx *database.UserTransaction, attempt *model.Attempt) error {
+	if attempt.DrawingKey == "" {
+		return tx.CreateRecord(attempt)
+	}
+	hasDrawing, err := media.HasUnsubmittedDrawing(tx, attempt.DrawingKey)
+	if err != nil {
+		return err
+	}
+	if !hasDrawing {
+		attempt.DrawingKey = ""
+	}
+	if err := tx.CreateRecord(attempt); err != nil {
+		return err
+	}
+	return media.AttachDrawing(tx, *attempt)
 }
 
 func normalizeDiff(diff []api.DiffToken) []api.DiffToken {

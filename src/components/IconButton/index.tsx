@@ -12,6 +12,8 @@ interface IconButtonProps {
   color?: ColorName;
   fill?: ColorName;
   iconSize?: number;
+  /** Set on each button of a group in which one is chosen. */
+  isSelected?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +25,7 @@ export const IconButton = ({
   color = 'text',
   fill,
   iconSize = 22,
+  isSelected,
   disabled,
   style,
 }: IconButtonProps) => {
@@ -30,6 +33,8 @@ export const IconButton = ({
   return (
     <Touchable
       aria-label={label}
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}

@@ -1,12 +1,13 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import Mic from 'lucide-react-native/icons/mic';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PermissionPrompt } from '../../hooks/usePermission';
 import { ConfirmDialog } from '../ConfirmDialog';
 
-const icons = { camera: Camera, photos: Images };
+const icons = { camera: Camera, photos: Images, microphone: Mic };
 
 const confirmLabelKeys = {
   undetermined: 'common.continue',

@@ -4,6 +4,7 @@ import chapter from './chapter.json';
 import common from './common.json';
 import errors from './errors.json';
 import importing from './import.json';
+import inputs from './inputs.json';
 import library from './library.json';
 import notebook from './notebook.json';
 import permissions from './permissions.json';
@@ -26,6 +27,7 @@ export const en = {
   common,
   errors,
   import: importing,
+  inputs,
   library,
   notebook,
   permissions,

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
+import { useRecordings } from '../../hooks/useRecordings';
 import { useDueItems } from '../../hooks/useReview';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { spacing } from '../../theme';
 import { layoutStyles } from '../practice/layoutStyles';
+import { WaitingRecordingsCard } from '../practice/speaking/WaitingRecordingsCard';
 import { DueChapterCard } from './DueChapterCard';
 import { DueSummaryCard } from './DueSummaryCard';
 import { NothingDue } from './NothingDue';
@@ -22,6 +24,8 @@ export const ReviewScreen = () => {
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
   const dueItems = useDueItems();
+  const hasRecordings = useRecordings().length > 0;
+  const hasDueItems = dueItems.items.length > 0;
   const notebookButton = (
     <IconButton
       icon={NotebookPen}
@@ -32,7 +36,7 @@ export const ReviewScreen = () => {
 
   return (
     <Screen header={<TitleBar size="large" title={t('tabs.Review')} actions={notebookButton} />}>
-      {dueItems.items.length === 0 ? (
+      {!hasDueItems && !hasRecordings ? (
         <NothingDue next={dueItems.next} />
       ) : (
         <FlatList
@@ -43,7 +47,13 @@ export const ReviewScreen = () => {
           )}
           initialNumToRender={INITIAL_CARD_COUNT}
           windowSize={5}
-          ListHeaderComponent={<DueSummaryCard {...dueItems} />}
+          ListHeaderComponent={
+            <View style={layoutStyles.stack}>
+              {hasDueItems && <DueSummaryCard {...dueItems} />}
+              <WaitingRecordingsCard />
+            </View>
+          }
+          ListEmptyComponent={<NothingDue next={dueItems.next} />}
           contentContainerStyle={[
             layoutStyles.content,
             { paddingBottom: tabBarInset + spacing.lg },

@@ -22,7 +22,7 @@ export interface StoredPdf extends StoredFile {
 /** Clockwise. */
 export type RotationDegrees = 0 | 90 | 180 | 270;
 
-export type PermissionName = 'camera' | 'photos';
+export type PermissionName = 'camera' | 'photos' | 'microphone';
 
 /**
  * `undetermined`: the system prompt can be shown. `denied`: only Settings can change the answer.
@@ -103,6 +103,35 @@ export interface MediaAdapter {
   clearMedia(): Promise<void>;
 }
 
+export interface RecordingProgress {
+  durationMs: number;
+  /** From 0 for a quiet room to 1 for full scale. */
+  level: number;
+}
+
+export interface ActiveRecording {
+  /** Call once. */
+  stop(): Promise<StoredFile>;
+}
+
+export interface RecorderAdapter {
+  /** Needs the microphone permission. Calls `onProgress` about ten times a second. */
+  startRecording(
+    userId: string,
+    onProgress: (progress: RecordingProgress) => void,
+  ): Promise<ActiveRecording>;
+}
+
+export interface PlaybackListeners {
+  onProgress: (positionMs: number) => void;
+  onEnd: () => void;
+}
+
+export interface PlayerAdapter {
+  /** Call `stop` also after `onEnd`, to free the player. */
+  startPlayback(file: StoredFile, listeners: PlaybackListeners): Promise<{ stop(): Promise<void> }>;
+}
+
 export interface PermissionsAdapter {
   checkPermission(name: PermissionName): Promise<PermissionStatus>;
   /** Shows the system prompt where the status is `undetermined`. */
@@ -123,6 +152,8 @@ export interface DeviceAdapters {
   resizer: ResizerAdapter;
   files: FilesAdapter;
   media: MediaAdapter;
+  recorder: RecorderAdapter;
+  player: PlayerAdapter;
   permissions: PermissionsAdapter;
   oauth: OAuthAdapter;
 }

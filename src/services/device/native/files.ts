@@ -12,7 +12,7 @@ export const storeTemporaryFile = async (
   temporaryUri: string,
   mimeType: string,
 ): Promise<StoredFile> => {
-  const fileName = createFileName(userId, mimeType === 'application/pdf' ? 'pdf' : 'jpg');
+  const fileName = createFileName(userId, mimeType);
   await createDirectory(getAbsolutePath(userId));
   await fs.mv(convertUriToPath(temporaryUri), getAbsolutePath(fileName));
   const { size } = await fs.stat(getAbsolutePath(fileName));

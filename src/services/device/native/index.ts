@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../types';
+import { player, recorder } from './audio';
 import { files } from './files';
 import { media } from './media';
 import { createOAuthAdapter } from './oauth';
@@ -15,6 +16,8 @@ export const createNativeDevice = (googleClientId: string | undefined): DeviceAd
   resizer,
   files,
   media,
+  recorder,
+  player,
   permissions,
   oauth: createOAuthAdapter(googleClientId),
 });

@@ -12,8 +12,16 @@ import type { PermissionName, PermissionsAdapter, PermissionStatus } from '../ty
 /** Returns null where no permission exists: Android's photo picker runs outside the app. */
 const getPermission = (name: PermissionName): Permission | null =>
   (Platform.OS === 'ios'
-    ? { camera: PERMISSIONS.IOS.CAMERA, photos: PERMISSIONS.IOS.PHOTO_LIBRARY }
-    : { camera: PERMISSIONS.ANDROID.CAMERA, photos: null })[name];
+    ? {
+        camera: PERMISSIONS.IOS.CAMERA,
+        photos: PERMISSIONS.IOS.PHOTO_LIBRARY,
+        microphone: PERMISSIONS.IOS.MICROPHONE,
+      }
+    : {
+        camera: PERMISSIONS.ANDROID.CAMERA,
+        photos: null,
+        microphone: PERMISSIONS.ANDROID.RECORD_AUDIO,
+      })[name];
 
 // The library's `denied` means that the prompt can still be shown.
 const statusByLibraryStatus: Record<LibraryStatus, PermissionStatus> = {

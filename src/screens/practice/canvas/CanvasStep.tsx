@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import { spacing } from '../../../theme';
+import { RecognitionBar } from '../inputs/RecognitionBar';
+import type { AnswerInputProps } from '../inputs/types';
+import { layoutStyles } from '../layoutStyles';
+import { InkBoard } from './InkBoard';
+import type { PaperKind } from './Paper';
+import type { Ink } from './useInk';
+import type { PenReading } from './usePenReading';
+
+interface CanvasStepProps extends AnswerInputProps {
+  kind: PaperKind;
+  ink: Ink;
+  reading: PenReading;
+}
+
+export const CanvasStep = (props: CanvasStepProps) => {
+  const { header, kind, ink, reading, onSubmit } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isEmpty = ink.strokes.length === 0;
+
+  // On iOS, a stroke to the right would otherwise swipe the screen away.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
+  return (
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.header}
+        contentContainerStyle={[layoutStyles.content, styles.headerContent]}
+      >
+        {header}
+      </ScrollView>
+      <InkBoard kind={kind} ink={ink} isEnabled={!reading.isReading} />
+      {reading.isReading ? (
+        <RecognitionBar message={t(`inputs.${kind}.reading`)} onStop={reading.stopReading} />
+      ) : (
+        <ActionBar
+          accessory={
+            reading.errorCode && (
+              <Notice tone="error" message={getErrorMessage(reading.errorCode)} />
+            )
+          }
+        >
+          {isEmpty && (
+            <Button
+              label={t('practice.answer.giveUp')}
+              variant="secondary"
+              onPress={() => onSubmit({ rawInput: '', confirmedText: '' })}
+            />
+          )}
+          <Button
+            label={t(reading.errorCode ? 'common.retry' : 'common.continue')}
+            disabled={isEmpty}
+            onPress={() => void reading.startReading()}
+            style={layoutStyles.fill}
+          />
+        </ActionBar>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { flexGrow: 0, maxHeight: '36%' },
+  headerContent: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { readData } from '../../../services/api';
+import { useUserServices } from '../../../services/appServices';
+import { ConfirmStep, WordsField } from '../inputs/ConfirmStep';
+import type { AnswerInputProps } from '../inputs/types';
+import { CanvasStep } from './CanvasStep';
+import { InkPreview } from './InkPreview';
+import { useInk } from './useInk';
+import { usePenReading } from './usePenReading';
+
+export const HandwritingInput = (props: AnswerInputProps) => {
+  const { item, header, onSubmit } = props;
+  const { t } = useTranslation();
+  const { api } = useUserServices();
+  const ink = useInk(item.id);
+  const [editedText, setEditedText] = useState('');
+  const reading = usePenReading(item.chapterId, ink.strokes, {
+    sendRequest: request => readData(api.POST('/handwriting', request)),
+    onResult: ({ text }) => setEditedText(text),
+  });
+
+  if (!reading.result) {
+    return <CanvasStep {...props} kind="writing" ink={ink} reading={reading} />;
+  }
+  const rawInput = reading.result.text;
+  return (
+    <ConfirmStep
+      text={editedText}
+      backAction={{ label: t('inputs.writing.back'), onPress: reading.closeResult }}
+      onSubmit={() => {
+        onSubmit({ rawInput, confirmedText: editedText.trim() });
+        void ink.clearDraft();
+      }}
+    >
+      {header}
+      <WordsField
+        label={t('inputs.confirmWords')}
+        hint={t(rawInput ? 'inputs.writing.confirmHint' : 'inputs.writing.noWords')}
+        value={editedText}
+        onChangeText={setEditedText}
+      />
+      <InkPreview strokes={ink.strokes} label={t('inputs.writing.preview')} />
+    </ConfirmStep>
+  );
+};

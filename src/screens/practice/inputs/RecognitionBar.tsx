@@ -1,0 +1,24 @@
+import Square from 'lucide-react-native/icons/square';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { useTheme } from '../../../theme';
+import { layoutStyles } from '../layoutStyles';
+
+/** Replaces an input's buttons while the server recognises the answer. */
+export const RecognitionBar = ({ message, onStop }: { message: string; onStop: () => void }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <ActionBar>
+      <ActivityIndicator color={colors.primary} />
+      <AppText aria-live="polite" style={layoutStyles.fill}>
+        {message}
+      </AppText>
+      <Button label={t('inputs.stop')} variant="secondary" icon={Square} onPress={onStop} />
+    </ActionBar>
+  );
+};

@@ -1,0 +1,64 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { showToast } from '../../../components/Toast';
+import { useDevice } from '../../../services/device';
+import type { Recording } from '../../../services/speech';
+import { spacing } from '../../../theme';
+import { layoutStyles } from '../layoutStyles';
+import { formatDuration } from './formatDuration';
+
+export const PlaybackCard = ({ recording: { file, durationMs } }: { recording: Recording }) => {
+  const { t } = useTranslation();
+  const { player } = useDevice();
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [positionMs, setPositionMs] = useState(0);
+
+  useEffect(() => {
+    if (!isPlaying) {
+      return;
+    }
+    const playback = player
+      .startPlayback(file, { onProgress: setPositionMs, onEnd: () => setIsPlaying(false) })
+      .catch(() => {
+        setIsPlaying(false);
+        showToast({ message: t('inputs.speaking.playbackFailed') });
+      });
+    return () => void playback.then(active => active?.stop());
+  }, [isPlaying, player, file, t]);
+
+  return (
+    <Card style={[layoutStyles.row, styles.card]}>
+      <IconButton
+        icon={isPlaying ? Square : Play}
+        label={t(isPlaying ? 'inputs.speaking.stopPlayback' : 'inputs.speaking.play')}
+        fill="primary"
+        color="iconOnPrimary"
+        iconSize={18}
+        onPress={() => {
+          setPositionMs(0);
+          setIsPlaying(!isPlaying);
+        }}
+      />
+      <ProgressBar
+        label={t('inputs.speaking.position')}
+        fraction={isPlaying ? Math.min(positionMs / Math.max(durationMs, 1), 1) : 0}
+        style={layoutStyles.fill}
+      />
+      <AppText variant="label" color="textSecondary">
+        {formatDuration(isPlaying ? positionMs : durationMs)}
+      </AppText>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm, paddingLeft: spacing.sm },
+});

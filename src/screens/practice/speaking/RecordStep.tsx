@@ -1,0 +1,83 @@
+import Check from 'lucide-react-native/icons/check';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { PermissionDialog } from '../../../components/PermissionDialog';
+import { usePermission } from '../../../hooks/usePermission';
+import { useIsSpeechAvailable } from '../../../hooks/useRecordings';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { AnswerInputProps } from '../inputs/types';
+import { layoutStyles } from '../layoutStyles';
+import { ScrollBody } from '../parts/ScrollBody';
+import { RecorderCard } from './RecorderCard';
+import { useRecorder } from './useRecorder';
+
+export const RecordStep = ({ item, header, onSubmit }: AnswerInputProps) => {
+  const { t } = useTranslation();
+  const { ensurePermission, permissionPrompt } = usePermission();
+  const isAvailable = useIsSpeechAvailable();
+  const { status, durationMs, levels, startRecording, endRecording } = useRecorder(item.id);
+  const isRecording = status === 'recording';
+
+  const requestRecording = async () => {
+    if (await ensurePermission('microphone')) {
+      await startRecording();
+    }
+  };
+
+  return (
+    <>
+      <ScrollBody>
+        {header}
+        {isAvailable || isRecording ? (
+          <RecorderCard isRecording={isRecording} durationMs={durationMs} levels={levels} />
+        ) : (
+          <Notice tone="warning" icon={MicOff} message={getErrorMessage('speech_unavailable')} />
+        )}
+      </ScrollBody>
+      {isRecording ? (
+        <ActionBar>
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            onPress={() => void endRecording('discard')}
+          />
+          <Button
+            label={t('inputs.speaking.finish')}
+            icon={Check}
+            onPress={() => void endRecording('keep')}
+            style={layoutStyles.fill}
+          />
+        </ActionBar>
+      ) : (
+        <ActionBar
+          accessory={
+            status === 'failed' && (
+              <Notice tone="error" icon={MicOff} message={t('inputs.speaking.recorderFailed')} />
+            )
+          }
+        >
+          <Button
+            label={t('practice.answer.giveUp')}
+            variant="secondary"
+            disabled={status === 'busy'}
+            onPress={() => onSubmit({ rawInput: '', confirmedText: '' })}
+          />
+          <Button
+            label={t('inputs.speaking.record')}
+            icon={Mic}
+            disabled={!isAvailable}
+            isLoading={status === 'busy'}
+            onPress={() => void requestRecording()}
+            style={layoutStyles.fill}
+          />
+        </ActionBar>
+      )}
+      <PermissionDialog prompt={permissionPrompt} />
+    </>
+  );
+};

@@ -1,0 +1,1 @@
+export { RecordingQueue, type Recording } from './RecordingQueue';

@@ -68,7 +68,7 @@ func (b *AnswerBuffer) AddCitation(citation Citation) { b.Citations = append(b.C
 
 var (
 	citationMarkerPattern = regexp.MustCompile(` ?\[\^\d+\]`)
-	leadingMarkupPattern  = regexp.MustCompile(`^(\d*)([#.-])( |#)`)
+	leadingMarkupPattern  = regexp.MustCompile(`^(?:(\d+)(\. )|(#|- ))`)
 	inlineMarkupEscaper   = strings.NewReplacer(`\`, `\\`, `*`, `\*`, `[^`, `[\^`)
 )
 

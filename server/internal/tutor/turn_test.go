@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
 	"net/http"
 	"strings"
 	"testing"
@@ -21,7 +20,6 @@ import (
 	"dogear/server/internal/model"
 	"dogear/server/internal/ratelimit"
 	"dogear/server/internal/studyengine"
-	"dogear/server/internal/studyengine/studyenginetest"
 )
 
 func newOsmosisFixture(t *testing.T, overrides ...func(*application.APIOptions)) *fixture {
@@ -251,26 +249,4 @@ func TestTurn_PastTheRateLimitRefusesANewTurnButResumesAStoredOne(t *testing.T) 
 
 	f.user.Post("/tutor/turn", f.newRequest("Why?")).RequireError(api.ErrorCodeRateLimited)
 	f.user.Post("/tutor/turn", stored).RequireStatus(http.StatusOK)
-}
-
-// BenchmarkFirstToken measures from sending the request to reading the first token event.
-func BenchmarkFirstToken(b *testing.B) {
-	for _, pageCount := range []int{5, 50, 500} {
-		for name, question := range map[string]string{"fact": "Why can't glucose cross the membrane?", "summary": "Summarise these pages"} {
-			b.Run(fmt.Sprintf("pages=%d/%s", pageCount, name), func(b *testing.B) {
-				f := newFixture(b, func(options *application.APIOptions) { options.RequestLogger = slog.New(slog.DiscardHandler) })
-				for _, page := range studyenginetest.BuildLongChapter(pageCount) {
-					f.addPage(api.PageStatusApproved, page.Text)
-				}
-				for b.Loop() {
-					stream := f.openStream(f.server, f.newRequest(question))
-					stream.readToken()
-					b.StopTimer()
-					stream.readToEnd()
-					require.NoError(b, f.server.Backends.Redis.FlushAll(b.Context()).Err())
-					b.StartTimer()
-				}
-			})
-		}
-	}
 }

@@ -1,5 +1,4 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
@@ -55,9 +54,7 @@ export const Composer = ({
   };
 
   const message = isTooLong ? t('tutor.composer.tooLong') : disabledReason;
-  const notice = message && (
-    <Notice message={message} icon={CircleSlash} tone={isTooLong ? 'error' : 'neutral'} />
-  );
+  const notice = message && <Notice message={message} tone={isTooLong ? 'error' : 'neutral'} />;
 
   return (
     <ActionBar accessory={notice}>

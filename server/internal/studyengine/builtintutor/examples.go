@@ -32,10 +32,14 @@ func (c *composer) composeExamples(query retrieval.Query) answer {
 	}
 	composed := answer{boldStems: c.selectBoldStems(found)}
 	if len(examples) == 0 {
-		composed.title = "No example given"
+		mentions := c.removeDefinitions(ranked)
+		if len(mentions) == 0 {
+			return newNoteAnswer("No example given", "The chosen pages give no example of this.")
+		}
+		composed.title = "Where it appears"
 		composed.addSection(section{
-			note:            "The chosen pages don’t mark anything as an example of this. The closest they come is:",
-			sentenceIndexes: c.addAntecedents(takeFirst(c.moveCitedLast(ranked), c.getCount(exampleCounts))),
+			note:            "The chosen pages don’t call anything an example of this, but they mention it here:",
+			sentenceIndexes: c.addAntecedents(takeFirst(c.moveCitedLast(mentions), c.getCount(exampleCounts))),
 		})
 		return composed
 	}
@@ -46,4 +50,12 @@ func (c *composer) composeExamples(query retrieval.Query) answer {
 	}
 	composed.addSection(section{sentenceIndexes: c.addAntecedents(examples)})
 	return composed
+}
+
+func (c *composer) removeDefinitions(sentenceIndexes []int) []int {
+	var definitionIndexes []int
+	for _, definition := range c.getDefinitions() {
+		definitionIndexes = append(definitionIndexes, definition.SentenceIndex)
+	}
+	return removeAll(sentenceIndexes, definitionIndexes)
 }

@@ -16,6 +16,7 @@ const (
 	intentFact intent = iota
 	intentGreeting
 	intentThanks
+	intentPractice
 	intentSummary
 	intentKeyTerms
 	intentSimpler
@@ -55,6 +56,7 @@ var intentRules = []struct {
 }{
 	{intentGreeting, compileRule(`(?:hi|hello|hey|help|what can you do|who are you)(?: there)?$`)},
 	{intentThanks, compileRule(`(?:(?:ok|okay|great|thanks|thank you|cheers|got it|i see|that helps|a lot)[, ]*)+$`)},
+	{intentPractice, compileRule(`(?:test|quiz) me\b|(?:ask|give|make) me (?:an? |some )?(?:questions?|quiz|flashcards)\b`)},
 	{intentKeyTerms, compileRule(`(?:what are |list |give me |show me |define )?(?:all )?(?:the )?` +
 		`(?:(?:key|main|important) (?:terms|words|concepts|definitions)|keywords|vocabulary|glossary)` + topicPattern)},
 	{intentSummary, compileRule(`(?:(?:give me |write |i need )?(?:an? |the )?(?:short |brief |quick )?` +
@@ -72,19 +74,20 @@ var intentRules = []struct {
 	{intentMore, compileRule(`(?:(?:tell me |say |explain |give me |go into )?more(?: details?)?|go on|go deeper|continue|elaborate|expand|` +
 		`what else|anything else)(?: (?:about|on) (?P<topic>.+))?$`)},
 	{intentExample, compileRule(`(?:(?:give|show)(?: me)? |what(?: is| are|'s) |is there |are there |name |list |for )?` +
-		`(?:an? |another |some |any |one |the )?examples?(?: (?:of|for) (?P<topic>.+))?$`)},
+		`(?:(?:an? |another |some |any |one |the )?examples?|another(?: one)?)(?: (?:of|for) (?P<topic>.+))?$`)},
 	{intentComparison, compileRule(`(?:.*\b(?:differences?|similarit(?:y|ies)) between|compare(?: and contrast)?|contrast|distinguish(?: between)?)` +
 		` (?P<first>.+?) (?:and|with|to|from|vs\.?|versus) (?P<second>.+)$`)},
 	{intentComparison, compileRule(`how (?:is|are|does|do) (?P<first>.+?) (?:differ|different|compare|similar) (?:from|to|with|than) (?P<second>.+)$`)},
 	{intentComparison, compileRule(`how (?:are|do) (?P<first>.+?) and (?P<second>.+?) (?:differ|different|compare|similar)$`)},
 	{intentComparison, compileRule(`(?P<first>\S+(?: \S+){0,2}) (?:vs\.?|versus) (?P<second>\S+(?: \S+){0,2})$`)},
 	{intentList, compileRule(`(?:list|enumerate|name (?:all|the))(?: all)? (?P<topic>.+)$`)},
+	{intentList, compileRule(`(?:name|what are|which are) (?P<topic>them|they)$`)},
 	{intentList, compileRule(`(?:what|which) (?:are|were) (?:all )?(?:the )?(?:\w+ ){0,2}` +
 		`(?:types|kinds|stages|steps|phases|parts|components|factors|ways|causes|features|properties|functions|uses)\b`)},
 	{intentWhy, compileRule(`(?:explain |tell me )?(?:why|how come|what causes)\b`)},
 	{intentHow, compileRule(`how (?:does|do) (?P<topic>.+) work$`)},
 	{intentHow, compileRule(`(?:explain |describe |tell me )?(?:how(?: (?:do|does|did|is|are|was|were|can|to)\b|$)|what happens)`)},
-	{intentDefinition, compileRule(`what (?:does|do) (?P<topic>.+) mean$`)},
+	{intentDefinition, compileRule(`what (?:does|do) (?P<topic>.+) (?:mean|do)$`)},
 	{intentDefinition, compileRule(`(?:define|explain|describe|(?:tell|teach) me about|(?:what|how) about|i (?:don'?t|do not) (?:understand|get)|` +
 		`what (?:do|does) ` + materialPattern + ` say about|(?:what(?: is|'s) the )?(?:meaning|definition) of|what(?: is|'s) meant by|` +
 		`(?:what|who)(?: is| are| was| were|'s|s)) (?P<topic>.+)$`)},

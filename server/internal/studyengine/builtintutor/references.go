@@ -14,6 +14,9 @@ const (
 	maxFollowUpTermCount = 3
 )
 
+// subjectlessIntents leave the subject of the conversation as it was.
+var subjectlessIntents = []intent{intentGreeting, intentThanks, intentPractice}
+
 // resolvedQuestion is a question whose query includes what it refers to in earlier turns.
 type resolvedQuestion struct {
 	question
@@ -28,7 +31,7 @@ func (c *composer) resolveReferences(asked question) resolvedQuestion {
 	if asked.hasPronoun || len(asked.query.Terms) <= 1 {
 		history := c.request.History
 		for _, turn := range history[max(0, len(history)-maxContextTurnCount):] {
-			if earlier := parseQuestion(turn.Question); earlier.intent != intentGreeting && earlier.intent != intentThanks {
+			if earlier := parseQuestion(turn.Question); !slices.Contains(subjectlessIntents, earlier.intent) {
 				previous = c.resolveAgainst(earlier, previous)
 			}
 		}

@@ -2,13 +2,16 @@ package builtintutor
 
 import (
 	"fmt"
+	"slices"
 
 	"dogear/server/internal/studyengine"
+	"dogear/server/internal/studyengine/textanalysis"
 )
 
 const (
-	maxNamedTermCount = 3
-	maxTopicCount     = 4
+	maxNamedTermCount  = 3
+	minNamedTermRarity = 0.6
+	maxTopicCount      = 4
 )
 
 // composeRefusal says that the pages do not cover the query, which words they lack, and what they
@@ -18,17 +21,29 @@ func (c *composer) composeRefusal(found finding) answer {
 		return c.composeInvitation("What would you like to know?")
 	}
 	note := "I couldn’t find the answer in the chosen pages, and I won’t guess."
-	var absentWords []string
-	for _, term := range found.AbsentTerms {
-		if !aspectWords[term.Folded] {
+	var absentWords, presentWords []string
+	for _, term := range found.query.Terms {
+		// Naming an everyday word, such as "lower", would explain nothing.
+		isDistinctive := len(found.query.Terms) == 1 || term.IsCapitalized() ||
+			textanalysis.MeasureRarity(term, c.dictionary) >= minNamedTermRarity
+		switch {
+		case !isDistinctive || aspectWords[term.Folded]:
+		case slices.Contains(found.AbsentTerms, term):
 			absentWords = append(absentWords, term.Text)
+		default:
+			presentWords = append(presentWords, term.Text)
 		}
 	}
 	if len(absentWords) > 0 {
 		note += " They don’t mention " + formatBoldList(takeFirst(absentWords, maxNamedTermCount), "or") + "."
 	}
 	composed := newNoteAnswer("Not in your pages", note)
-	composed.addSection(section{note: c.describeTopics()})
+	if len(absentWords) == 0 && len(presentWords) > 0 {
+		composed.addSection(section{note: "They do mention " + formatBoldList(takeFirst(presentWords, maxNamedTermCount), "and") +
+			". Try asking about that by itself, or in the words of your pages."})
+	} else {
+		composed.addSection(section{note: c.describeTopics()})
+	}
 	return composed
 }
 

@@ -22,7 +22,7 @@ func (t *Tutor) SuggestQuestions(pages []studyengine.Page) []string {
 		questions = []string{"Summarise this page"}
 	}
 	suggestedStems := map[string]bool{}
-	for _, term := range composer.getKeyTerms() {
+	for _, term := range composer.listSuggestibleTerms() {
 		stems := strings.Fields(term.Key)
 		if len(questions) == maxSuggestionCount {
 			break
@@ -39,6 +39,19 @@ func (t *Tutor) SuggestQuestions(pages []studyengine.Page) []string {
 		}
 	}
 	return questions
+}
+
+// listSuggestibleTerms returns the defined key terms, then the others that recur.
+func (c *composer) listSuggestibleTerms() []textanalysis.KeyTerm {
+	var defined, recurring []textanalysis.KeyTerm
+	for _, term := range takeFirst(c.getKeyTerms(), maxSummaryTerms) {
+		if _, isDefined := c.findDefinition(term.Key); isDefined {
+			defined = append(defined, term)
+		} else if len(term.SentenceIndexes) > 1 && !strings.HasSuffix(term.Text, "ing") {
+			recurring = append(recurring, term)
+		}
+	}
+	return append(defined, recurring...)
 }
 
 // phraseQuestion asks "What is…?" only where a definition shows the term's article and number.

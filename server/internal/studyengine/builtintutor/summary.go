@@ -34,29 +34,39 @@ var (
 // composeSummary lists the main points of the pages, or of one topic if the query names one.
 func (c *composer) composeSummary(query retrieval.Query, excluded []int) answer {
 	composed := answer{title: "Summary of " + c.describePages()}
-	candidates := c.document.Sentences
+	candidates, pointCount := c.document.Sentences, c.getCount(summaryCounts)
 	if len(query.Terms) > 0 {
 		found := c.findAnswer(query)
 		if !found.isCovered {
 			return c.composeRefusal(found)
 		}
-		composed.title, composed.boldStems, candidates = "Summary", c.selectBoldStems(found), nil
-		for _, match := range found.Matches {
-			if match.Coverage >= found.Matches[0].Coverage/2 {
-				candidates = append(candidates, c.document.Sentences[match.SentenceIndex])
-			}
-		}
-	}
-	// A longer selection gets a longer summary: twice the points for 16 times the pages.
-	pointCount := int(float64(c.getCount(summaryCounts)) * math.Pow(float64(len(c.document.Pages)), 0.25))
-	points := c.selectSummaryPoints(candidates, excluded, pointCount)
-	for _, term := range takeFirst(c.getKeyTerms(), pointCount) {
-		if len(query.Terms) == 0 {
+		composed.title, composed.boldStems, candidates = "Summary", c.selectBoldStems(found), c.listTopicSentences(found)
+	} else {
+		// A longer selection gets a longer summary: twice the points for 16 times the pages.
+		pointCount = int(float64(pointCount) * math.Pow(float64(len(c.document.Pages)), 0.25))
+		for _, term := range takeFirst(c.getKeyTerms(), pointCount) {
 			composed.boldKeys = append(composed.boldKeys, term.Key)
 		}
 	}
+	points := c.selectSummaryPoints(candidates, excluded, pointCount)
 	c.addPointSections(&composed, c.addAntecedents(points))
 	return composed
+}
+
+// listTopicSentences returns the sentences that name the topic or lie under a heading that does,
+// from its introduction on. Under "Diffusion and osmosis", the text before that is about diffusion.
+func (c *composer) listTopicSentences(found finding) []textanalysis.Sentence {
+	introduction := c.document.Sentences[c.rankSentences(found, intentDefinition)[0]]
+	var sentences []textanalysis.Sentence
+	for _, match := range found.Matches {
+		sentence := c.document.Sentences[match.SentenceIndex]
+		isBefore := sentence.Heading == introduction.Heading && sentence.ParagraphIndex < introduction.ParagraphIndex
+		isInTopic := match.Coverage >= found.Matches[0].Coverage/2 || sentence.ParagraphIndex == introduction.ParagraphIndex
+		if isInTopic && (!isBefore || found.countMatchedStems(sentence.Words) > 0) {
+			sentences = append(sentences, sentence)
+		}
+	}
+	return sentences
 }
 
 // selectSummaryPoints greedily picks the sentences that hold the most key terms not yet covered.

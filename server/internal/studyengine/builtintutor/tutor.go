@@ -100,6 +100,8 @@ func (c *composer) composeForIntent(asked resolvedQuestion) answer {
 		return c.composeInvitation("Ask me about your pages")
 	case intentThanks:
 		return c.composeInvitation("You’re welcome")
+	case intentPractice:
+		return newNoteAnswer("Ready to test yourself?", "The Practise tab asks you questions from these pages, and marks your answers.")
 	case intentSummary:
 		return c.composeSummary(asked.query, nil)
 	case intentKeyTerms:

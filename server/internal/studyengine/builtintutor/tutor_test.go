@@ -181,5 +181,22 @@ func TestAnswerQuestion_QuotesOnlyThePagesForAnyInput(t *testing.T) {
 func TestSuggestQuestions_AsksForASummaryThenAboutDefinedTerms(t *testing.T) {
 	questions := builtintutor.New(lexicontest.Load(t)).SuggestQuestions(studyenginetest.MembranePages)
 
-	assert.Equal(t, []string{"Summarise these pages", "What are aquaporins?", "What is diffusion?", "What is osmosis?"}, questions)
+	assert.Equal(t, "Summarise these pages", questions[0])
+	assert.ElementsMatch(t, []string{"What are aquaporins?", "What is diffusion?", "What is osmosis?"}, questions[1:])
+}
+
+func TestAnswerQuestion_AddsTheSentenceThatAReferenceDependsOn(t *testing.T) {
+	answer := askText(t, "Oxygen slips through the membrane. Sodium ions cannot do this because of their charge.", "Why can't sodium ions pass?")
+
+	assert.Contains(t, answer.Text, "Oxygen slips through the membrane. **Sodium ions** cannot")
+}
+
+func TestAnswerQuestion_ListsTheTermsThatAreDefinedAsKindsOfTheTopic(t *testing.T) {
+	text := "An artery is a vessel that carries blood away.\n\nBlood is red.\n\nA vein is a vessel that returns blood."
+
+	assert.Regexp(t, `- An artery.*\n- A vein`, askText(t, text, "What are the types of blood vessel?").Text)
+}
+
+func TestAnswerQuestion_PointsARequestForATestToPractice(t *testing.T) {
+	assert.Contains(t, askChapter(t, "Quiz me on osmosis").Text, "Practise tab")
 }

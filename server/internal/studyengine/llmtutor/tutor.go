@@ -20,7 +20,7 @@ const (
 	regenerationTemperature = 0.8
 	// maxAttemptCount includes the retries with a halved prompt, for an endpoint whose context
 	// window is smaller than configured.
-	maxAttemptCount = 3
+	maxAttemptCount = 5
 )
 
 var errEmptyAnswer = errors.New("completion has no text")

@@ -2,6 +2,7 @@ package textanalysis
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 )
 
@@ -29,29 +30,29 @@ const (
 )
 
 // definitionRule matches one way of wording a definition. Its pattern runs only on sentences
-// that hold one of triggerWords, which is far cheaper to test.
+// that hold one of cues, which is far cheaper to test.
 type definitionRule struct {
-	triggerWords map[string]bool
-	pattern      *regexp.Regexp
+	cues    []string
+	pattern *regexp.Regexp
 }
 
 var definitionRules = []definitionRule{
 	{
 		// "Osmosis is the diffusion of water."
-		triggerWords: NewWordSet(`is are refers refer means describes`),
+		cues: []string{" is a ", " is an ", " is any ", " is the ", " is when ", " are a ", " are an ", " are any ", " are the ", " are when ", " defined as ", " refer", " means ", " describes "},
 		pattern: regexp.MustCompile(openingGroup + articleGroup + termGroup + asideGroup +
 			` (?:(?:is|are) defined as |refers? to |means |describes |(?:is|are) (?P<opening>an? |the |any |when ))` +
 			`(?P<meaning>.{8,})`),
 	},
 	{
 		// "Enzymes are proteins that speed up reactions."
-		triggerWords: NewWordSet(`that which`),
+		cues: []string{" that ", " which "},
 		pattern: regexp.MustCompile(openingGroup + articleGroup + termGroup + asideGroup +
 			` (?:is|are) (?P<meaning>(?:[\pL-]+,? ){1,3}(?:that|which|in which) .{8,})`),
 	},
 	{
 		// "The diffusion of water is called osmosis."
-		triggerWords: NewWordSet(`called known termed referred`),
+		cues: []string{" called ", " known as ", " termed ", " referred to as "},
 		pattern: regexp.MustCompile(`^(?P<meaning>.{4,}?),? (?:(?:is|are) )?(?:also |often |sometimes |commonly )?` +
 			`(?:called|known as|termed|referred to as) ` + articleGroup + termGroup +
 			`(?:[.,;:]| \(| (?:or|and|that|which|because|in|is|are|to) |$)`),
@@ -90,15 +91,13 @@ func MakePhraseKey(words []Word) string {
 
 func listCandidatePatterns(sentence Sentence) []*regexp.Regexp {
 	var patterns []*regexp.Regexp
+	hasCue := func(cue string) bool { return strings.Contains(sentence.Text, cue) }
 	for _, rule := range definitionRules {
-		for _, word := range sentence.Words {
-			if rule.triggerWords[word.Folded] {
-				patterns = append(patterns, rule.pattern)
-				break
-			}
+		if slices.ContainsFunc(rule.cues, hasCue) {
+			patterns = append(patterns, rule.pattern)
 		}
 	}
-	if sentence.IsParagraphStart || sentence.IsListItem {
+	if (sentence.IsParagraphStart || sentence.IsListItem) && strings.ContainsAny(sentence.Text, ":–—") {
 		patterns = append(patterns, glossaryEntryPattern)
 	}
 	return patterns

@@ -38,11 +38,13 @@ type Sentence struct {
 	IsParagraphStart bool
 	// IsContinuation marks the rest of a sentence that began on the previous page.
 	IsContinuation bool
+	refersBack     bool
 }
 
-// RefersBack reports whether the sentence opens with a word such as "It" or "However".
+// RefersBack reports whether the sentence depends on the one before it, as one does that opens
+// with "It" or "As a result", or that says "cannot do this".
 func (s Sentence) RefersBack() bool {
-	return referringWords[s.Words[0].Folded]
+	return s.refersBack
 }
 
 // GetProse returns Text without the footnote marker that may follow its full stop.
@@ -50,11 +52,11 @@ func (s Sentence) GetProse() string {
 	return trailingFootnotePattern.ReplaceAllString(s.Text, "$1")
 }
 
-// IsStatement reports whether the sentence is a whole statement: not a heading, a question, a
-// caption or a fragment.
+// IsStatement reports whether the sentence is a whole statement: not a heading, a question, an
+// exclamation, a caption or a fragment.
 func (s Sentence) IsStatement() bool {
 	return !s.IsHeading && len(s.Words) >= minStatementWordCount && !startsInLowerCase(s.Text) &&
-		hasSentenceEnd(s.Text) && !strings.HasSuffix(s.Text, "?") && !captionPattern.MatchString(s.Text)
+		hasSentenceEnd(s.Text) && !strings.ContainsAny(s.Text[len(s.Text)-1:], "?!") && !captionPattern.MatchString(s.Text)
 }
 
 // Document is the analysis of a list of pages.
@@ -181,6 +183,7 @@ func (b *documentBuilder) classifySentence(index int, isPageStart bool) {
 		b.heading = sentence.Text
 	}
 	sentence.Heading = b.heading
+	sentence.refersBack = detectBackReference(sentence.Words)
 	sentence.IsContinuation = isPageStart && index > 0 && startsInLowerCase(sentence.Text) &&
 		!hasSentenceEnd(b.sentences[index-1].Text)
 }

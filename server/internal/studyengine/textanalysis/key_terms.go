@@ -12,8 +12,8 @@ import (
 const (
 	maxKeyTermWordCount = 3
 	// A heading or a definition counts as this many further occurrences of a term.
-	headingOccurrenceBonus    = 2
-	definitionOccurrenceBonus = 4
+	headingOccurrenceBonus    = 3
+	definitionOccurrenceBonus = 2
 	// minSingleUseRarity admits a term that occurs once only if it is a specialist word.
 	minSingleUseRarity = 0.8
 	// maxNestedShare drops a term that mostly occurs inside one longer term, as "plasma" does
@@ -94,14 +94,20 @@ type phrase struct {
 
 func (d *Document) collectPhrases() map[string]*phrase {
 	phrases := map[string]*phrase{}
-	for _, sentence := range d.Sentences {
+	for sentenceIndex := range d.Sentences {
+		sentence := &d.Sentences[sentenceIndex]
 		for start := range sentence.Words {
+			key := sentence.Words[start].Stem
 			for end := start + 1; end <= start+maxKeyTermWordCount && extendsPhrase(sentence, start, end-1); end++ {
-				key := MakePhraseKey(sentence.Words[start:end])
-				if phrases[key] == nil {
-					phrases[key] = &phrase{}
+				if end > start+1 {
+					key += " " + sentence.Words[end-1].Stem
 				}
-				phrases[key].addOccurrence(sentence, start, end)
+				candidate := phrases[key]
+				if candidate == nil {
+					candidate = &phrase{}
+					phrases[key] = candidate
+				}
+				candidate.addOccurrence(sentence, start, end)
 			}
 		}
 	}
@@ -109,7 +115,7 @@ func (d *Document) collectPhrases() map[string]*phrase {
 }
 
 // extendsPhrase reports whether the word at wordIndex belongs to the phrase that begins at start.
-func extendsPhrase(sentence Sentence, start, wordIndex int) bool {
+func extendsPhrase(sentence *Sentence, start, wordIndex int) bool {
 	if wordIndex >= len(sentence.Words) {
 		return false
 	}
@@ -124,7 +130,7 @@ func extendsPhrase(sentence Sentence, start, wordIndex int) bool {
 	return separator == " " || separator == "-"
 }
 
-func (p *phrase) addOccurrence(sentence Sentence, start, end int) {
+func (p *phrase) addOccurrence(sentence *Sentence, start, end int) {
 	words := sentence.Words[start:end]
 	if !p.hasReliableCase {
 		p.words, p.text = words, sentence.Text[words[0].ByteStart:words[len(words)-1].ByteEnd]
@@ -172,7 +178,7 @@ func (p *phrase) calculateScore(dictionary *lexicon.Lexicon) float64 {
 	if p.countOccurrences() == 1 && (rarity < minSingleUseRarity || len(p.words) > 1) {
 		return 0
 	}
-	return rarity * math.Sqrt(float64(len(p.words))) * math.Log(0.5+float64(p.countOccurrences()))
+	return rarity * math.Cbrt(float64(len(p.words))) * math.Log(0.5+float64(p.countOccurrences()))
 }
 
 func (p *phrase) formatText(dictionary *lexicon.Lexicon) string {

@@ -26,11 +26,6 @@ var stopWords = NewWordSet(`
 // acronymStopWords are stop words that name something when written in capitals.
 var acronymStopWords = NewWordSet(`us who it`)
 
-// referringWords open a sentence that depends on the sentence before it.
-var referringWords = NewWordSet(`
-	it its this these those that they their them he his she her such both however but thus therefore hence so
-	instead also then here yet consequently nevertheless furthermore moreover otherwise another`)
-
 // nounPrecedingWords are usually followed by a noun phrase.
 var nounPrecedingWords = NewWordSet(`
 	a an the of in on by for with from into through across between its their each every called as`)

@@ -55,7 +55,7 @@ func ListContentStems(words []Word) []string {
 type wordCache map[string]Word
 
 func (cache wordCache) splitWords(text string) []Word {
-	var words []Word
+	words := make([]Word, 0, strings.Count(text, " ")+1)
 	for start := 0; start < len(text); {
 		first, size := utf8.DecodeRuneInString(text[start:])
 		if !isWordRune(first) {

@@ -11,8 +11,9 @@ import (
 	"dogear/server/internal/database"
 )
 
-// MaxChangeCount keeps a response of typical pages, at 3 kB of text each, under 1 MB.
-const MaxChangeCount = 250
+// MaxChangeCount keeps a response of typical pages, at 3 kB of text each, near 3 MB before compression, and
+// a first sync of a large library to about 50 requests.
+const MaxChangeCount = 1000
 
 // Service reads the change feed.
 type Service struct {

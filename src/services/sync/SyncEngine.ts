@@ -1,16 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { selectRefusedEntries, type RecordState, type RecordStore } from '../../store/records';
 import { findSendableEntry, removeEntry } from '../../store/records/outbox';
-import { applyChangeSet } from '../../store/records/serverRecords';
-import {
-  getErrorCode,
-  readData,
-  type ApiClient,
-  type ApiConnection,
-  type AppErrorCode,
-} from '../api';
+import { getErrorCode, type ApiClient, type ApiConnection, type AppErrorCode } from '../api';
 import { RetryTimer } from '../RetryTimer';
 import { SerialTask } from '../SerialTask';
+import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 
 /** Keystrokes within this delay share one request. */
@@ -110,7 +104,7 @@ export class SyncEngine {
     this.state.setState({ isSyncing: true });
     try {
       await pushOutbox(this.connection, this.records, () => this.isStopped);
-      await this.pullChanges();
+      await pullChanges(this.api, this.records, () => this.isStopped);
     } catch (error) {
       this.state.setState({ isSyncing: false, errorCode: getErrorCode(error) });
       if (!this.isStopped) {
@@ -122,20 +116,6 @@ export class SyncEngine {
     this.state.setState({ isSyncing: false, hasSynced: true, errorCode: undefined });
     if (!this.isStopped && findSendableEntry(this.records.state.getState().outbox)) {
       this.schedulePush();
-    }
-  }
-
-  private async pullChanges(): Promise<void> {
-    let hasMore = true;
-    while (hasMore && !this.isStopped) {
-      const { cursor } = this.records.state.getState();
-      const changeSet = await readData(this.api.GET('/changes', { params: { query: { cursor } } }));
-      this.records.update(state => ({
-        ...applyChangeSet(state, changeSet),
-        // A cursor that was reset during the request stays reset.
-        cursor: state.cursor === cursor ? changeSet.cursor : state.cursor,
-      }));
-      hasMore = changeSet.hasMore;
     }
   }
 }

@@ -57,13 +57,21 @@ export const removeServerRecords = (
 };
 
 /** Deletions come last, so that a record that moved away from a deleted parent survives. */
-export const applyChangeSet = (
+export const applyChangeSets = (
   current: ServerRecords,
-  changeSet: Schemas['ChangeSet'],
+  changeSets: Schemas['ChangeSet'][],
 ): ServerRecords => {
   const stored = recordTypes.reduce(
-    (records, recordType) => storeServerRecords(records, recordType, changeSet[recordType] ?? []),
+    (records, recordType) =>
+      storeServerRecords(
+        records,
+        recordType,
+        changeSets.flatMap<Fields>(set => set[recordType] ?? []),
+      ),
     current,
   );
-  return removeServerRecords(stored, changeSet.deletions ?? []);
+  return removeServerRecords(
+    stored,
+    changeSets.flatMap(set => set.deletions ?? []),
+  );
 };

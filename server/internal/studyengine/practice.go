@@ -20,6 +20,9 @@ const (
 	ItemModeExact    ItemMode = "exact"
 )
 
+// ListSeparator joins the entries of an answer key that is a list, such as a drawing's labels.
+const ListSeparator = "; "
+
 // Item is a practice prompt about one page.
 type Item struct {
 	Mode   ItemMode

@@ -3,7 +3,6 @@ package builtindrafter
 import (
 	"cmp"
 	"slices"
-	"strconv"
 	"strings"
 
 	"dogear/server/internal/studyengine"
@@ -31,6 +30,7 @@ func (s *source) findWrongTerms(answer phrase, about sentence) []string {
 		score float64
 	}
 	var ranked []rankedTerm
+	takesArticle := s.takesArticle(answer)
 	isSeen := map[string]bool{}
 	for _, other := range s.sentences {
 		for _, chunk := range findNounChunks(other.tokens) {
@@ -39,7 +39,7 @@ func (s *source) findWrongTerms(answer phrase, about sentence) []string {
 				continue
 			}
 			isSeen[key] = true
-			if s.isQuizTerm(term) && !s.mayAlsoBeRight(term, answer, about) {
+			if s.isQuizTerm(term) && s.takesArticle(term) == takesArticle && !s.mayAlsoBeRight(term, answer, about) {
 				ranked = append(ranked, rankedTerm{term, s.measurePlausibility(term, answer)})
 			}
 		}
@@ -55,16 +55,18 @@ func (s *source) findWrongTerms(answer phrase, about sentence) []string {
 	return texts
 }
 
-// mayAlsoBeRight is true for a term of the same sentence, a longer or shorter form of answer, and
+// mayAlsoBeRight is true for a term of the same statement, a longer or shorter form of answer, and
 // a term that is defined through answer or the reverse, as osmosis is through diffusion.
 func (s *source) mayAlsoBeRight(term, answer phrase, about sentence) bool {
-	if isNested(term, answer) || containsTerm(splitTokens(about.Text), term) {
+	termHead, answerHead := term[len(term)-1].lower, answer[len(answer)-1].lower
+	// "forest" and "rainforest"
+	isCompoundOfOther := termHead != answerHead && (strings.HasSuffix(termHead, answerHead) || strings.HasSuffix(answerHead, termHead))
+	if isCompoundOfOther || isNested(term, answer) || containsTerm(about.tokens, term) {
 		return true
 	}
-	return slices.ContainsFunc(s.definitions, func(other definition) bool {
-		tokens := s.sentences[other.SentenceIndex].tokens
-		return other.Key == answer.getKey() && containsTerm(tokens, term) || other.Key == term.getKey() && containsTerm(tokens, answer)
-	})
+	termDefinition, _ := s.getDefinition(term)
+	answerDefinition, _ := s.getDefinition(answer)
+	return containsTerm(termDefinition.getMeaningOpening(), answer) || containsTerm(answerDefinition.getMeaningOpening(), term)
 }
 
 func containsTerm(tokens, term phrase) bool {
@@ -79,13 +81,16 @@ func isNested(first, second phrase) bool {
 func (s *source) measurePlausibility(term, answer phrase) float64 {
 	const suffixLength = 3
 	termHead, answerHead := term[len(term)-1].lower, answer[len(answer)-1].lower
+	termDefinition, isDefined := s.getDefinition(term)
+	answerDefinition, _ := s.getDefinition(answer)
 	score := s.termWeights[term.getKey()]
 	for _, isAlike := range []bool{
 		containsAnyStem(term.listStems(), answer.listStems()),
 		strings.HasSuffix(termHead, answerHead[max(0, len(answerHead)-suffixLength):]),
 		len(term) == len(answer),
-		s.takesArticle(term) == s.takesArticle(answer),
-		s.takesArticle(term) == s.takesArticle(answer) && slices.ContainsFunc(s.definitions, func(other definition) bool { return other.Key == term.getKey() }),
+		isDefined,
+		containsAnyStem(termDefinition.meaning.listStems(), answerDefinition.meaning.listStems()),
+		containsAnyStem(termDefinition.getMeaningOpening().listStems(), answerDefinition.getMeaningOpening().listStems()),
 	} {
 		if isAlike {
 			score++
@@ -96,6 +101,9 @@ func (s *source) measurePlausibility(term, answer phrase) float64 {
 
 // takesArticle tells countable things ("the aorta") from processes and substances ("osmosis").
 func (s *source) takesArticle(term phrase) bool {
+	if defined, isDefined := s.getDefinition(term); isDefined {
+		return len(defined.subject) > len(defined.term)
+	}
 	words, balance := term.joinLower(), 0
 	for _, other := range s.sentences {
 		if index := other.tokens.findWords(words); other.tokens.getToken(index-1).hasTag("DT", "PRP$") {
@@ -105,24 +113,4 @@ func (s *source) takesArticle(term phrase) bool {
 		}
 	}
 	return balance > 0
-}
-
-// listWrongQuantities returns multiples of number. Which ones depends on the number, so that the
-// right choice is not always the middle value.
-func listWrongQuantities(number string, unit token) []string {
-	const maxPercentage = 100
-	value, err := strconv.ParseFloat(number, 64)
-	if err != nil {
-		return nil
-	}
-	_, decimals, _ := strings.Cut(number, ".")
-	isPercentage := unit.text == "%" || strings.HasPrefix(unit.lower, "per")
-	var quantities []string
-	for _, factor := range studyengine.ShuffleChoices(number, []float64{0.2, 0.4, 0.6, 1.5, 2, 3}) {
-		text := strconv.FormatFloat(value*factor, 'f', len(decimals), 64)
-		if value*factor >= 1.5 && text != number && !slices.Contains(quantities, text) && (!isPercentage || value*factor < maxPercentage) {
-			quantities = append(quantities, text)
-		}
-	}
-	return quantities
 }

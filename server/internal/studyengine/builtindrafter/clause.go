@@ -26,7 +26,8 @@ type clause struct {
 }
 
 var (
-	settingPrepositions = textanalysis.NewWordSet(`in during at on under within inside throughout after before by`)
+	settingPrepositions = textanalysis.NewWordSet(`in during at on under within inside throughout after before by around`)
+	articles            = textanalysis.NewWordSet(`a an the`)
 	beForms             = textanalysis.NewWordSet(`is are was were`)
 	clauseJoiners       = textanalysis.NewWordSet(`, ; : — – but while whereas although though which because if when`)
 )
@@ -34,11 +35,16 @@ var (
 // parseClause reports false unless tokens open with a simple subject and its verb.
 func parseClause(tokens phrase) (clause, bool) {
 	var parsed clause
-	if setting, rest, hasComma := tokens.cutAround(","); hasComma && settingPrepositions[setting.getToken(0).lower] {
-		if len(setting) > maxSettingLength || slices.ContainsFunc(setting, token.isVerb) {
+	if settingPrepositions[tokens.getToken(0).lower] {
+		// The setting ends at a comma, or at the subject's article: "during exercise the heart".
+		end := 2
+		for end < len(tokens) && tokens[end].text != "," && (!articles[tokens[end].lower] || !tokens[end-1].hasTag("NN", "NNS", "NNP", "CD")) {
+			end++
+		}
+		if end >= min(len(tokens), maxSettingLength+1) || slices.ContainsFunc(tokens[:end], token.isVerb) {
 			return parsed, false
 		}
-		parsed.setting, tokens = setting, rest
+		parsed.setting, tokens = tokens[:end], tokens[end:].trimPunctuation()
 	}
 	verbIndex := slices.IndexFunc(tokens, token.isFiniteVerb)
 	if verbIndex < 1 {
@@ -50,11 +56,13 @@ func parseClause(tokens phrase) (clause, bool) {
 	}
 	if parsed.subject.getToken(len(parsed.subject)-1).text == "," {
 		// An apposition, as in "the aorta, the largest artery, carries".
-		if name, aside, _ := parsed.subject.cutAround(","); aside.findWords(",") < 0 && len(aside) > 1 {
+		if name, aside, _ := parsed.subject.cutAround(","); aside.findWords(",") < 0 && len(aside) > 1 && name.findWords("and") < 0 {
 			parsed.subject = name
 		}
 	}
-	return parsed, len(parsed.subject) <= maxSubjectLength && isNounPhrase(parsed.subject)
+	// A verb that disagrees with its subject shows that one of them was tagged wrongly.
+	disagrees := parsed.verb.tag == "VBZ" && len(findNounChunks(parsed.subject)) == 1 && parsed.subject.isPlural() && parsed.verb.lower != "is"
+	return parsed, len(parsed.subject) <= maxSubjectLength && isNounPhrase(parsed.subject) && !disagrees
 }
 
 func isNounPhrase(tokens phrase) bool {
@@ -66,7 +74,9 @@ func isNounPhrase(tokens phrase) bool {
 		isPreposition := token.tag == "IN" && !subordinators[token.lower]
 		isArticle := token.tag == "DT" && !tokens.getToken(index-1).isNoun()
 		isAbbreviationStop := token.text == "." && tokens.getToken(index-1).isCapitalized()
-		if !isNominal && !isPreposition && !isArticle && !isAbbreviationStop {
+		// In "strings transmit tension", a verb was tagged as a noun.
+		followsPlural := token.isNoun() && tokens.getToken(index-1).tag == "NNS" && !token.isCapitalized()
+		if followsPlural || !isNominal && !isPreposition && !isArticle && !isAbbreviationStop {
 			return false
 		}
 	}
@@ -109,7 +119,7 @@ func hasCoordinatedVerb(parsed clause) bool {
 
 // isSimple reports whether the clause holds no second clause.
 func (c clause) isSimple() bool {
-	return !c.rest.containsAny(clauseJoiners) && !slices.ContainsFunc(c.rest, token.isFiniteVerb)
+	return !c.rest.containsAny(clauseJoiners) && (!slices.ContainsFunc(c.rest, token.isFiniteVerb) || c.rest.findWords("that") > 0)
 }
 
 var invariantPastForms = textanalysis.NewWordSet(`put set cut let hit cost spread split shut`)

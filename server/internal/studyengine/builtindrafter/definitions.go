@@ -4,81 +4,96 @@ import (
 	"slices"
 	"strings"
 
+	"dogear/server/internal/studyengine"
 	"dogear/server/internal/studyengine/textanalysis"
 )
 
-// definition is a textanalysis.Definition whose term is a noun phrase that names a concept.
+const (
+	// meaningOpeningLength is how many tokens of a meaning hold its head noun and that noun's modifiers.
+	meaningOpeningLength = 4
+	// maxNamingLength is the length past which "called X" is an aside and not the point of its sentence.
+	maxNamingLength = 26
+)
+
+// definition is a statement that says what a concept is.
 type definition struct {
-	textanalysis.Definition
-	term phrase
+	statement sentence
+	key       string
+	term      phrase
 	// subject is term with its article.
 	subject phrase
-	// isSubject is true for "Osmosis is ...", and false for "... is called osmosis".
-	isSubject bool
-	isOnPage  bool
+	// meaning is set for "Osmosis is ...", and empty for "... is called osmosis".
+	meaning phrase
 }
 
 // opinionWords show that "X is a ..." judges or ranks X and does not define it.
 var opinionWords = textanalysis.NewWordSet(`
 	important good great bad major key main only same very most more less critical crucial essential big huge serious
-	example result reason problem issue challenge bit little lot matter must subject`)
+	example result reason issue challenge bit little lot matter must subject common popular significant`)
 
-// meaningOpeningLength is how many tokens of a meaning hold its head noun and that noun's modifiers.
-const meaningOpeningLength = 4
-
-func (s *source) collectDefinitions(found []textanalysis.Definition, pageIndex int) {
-	for _, plain := range found {
-		sentence := s.sentences[plain.SentenceIndex]
-		termTokens := splitTokens(strings.ToLower(plain.Term))
-		start := sentence.tokens.findWords(termTokens.joinLower())
-		if start < 0 {
-			continue
-		}
-		end := start + len(termTokens)
-		next := definition{
-			Definition: plain,
-			term:       sentence.tokens[start:end],
-			subject:    sentence.tokens[start:end],
-			isSubject:  strings.Index(sentence.Text, plain.Term) < strings.Index(sentence.Text, plain.Meaning),
-			isOnPage:   sentence.PageIndex == pageIndex,
-		}
-		if sentence.tokens.getToken(start-1).tag == "DT" {
-			next.subject = sentence.tokens[start-1 : end]
-		}
-		if s.isConceptDefinition(next, sentence.tokens[end:]) {
-			s.definitions = append(s.definitions, next)
-		}
+// findDefinition applies the definition patterns of textanalysis to one clause, and checks the match against its grammar.
+func (s *source) findDefinition(statement sentence) (definition, bool) {
+	page := studyengine.Page{Text: formatSentence(statement.tokens)}
+	matches := textanalysis.AnalyzePages([]studyengine.Page{page}).FindDefinitions()
+	if len(matches) == 0 {
+		return definition{}, false
 	}
+	tokens, termTokens := statement.tokens, splitTokens(matches[0].Term)
+	start, meaningStart := tokens.findWords(termTokens.joinLower()), tokens.findWords(splitTokens(matches[0].Meaning).joinLower())
+	if start < 0 || meaningStart < 0 {
+		return definition{}, false
+	}
+	end := start + len(termTokens)
+	found := definition{statement: statement, key: matches[0].Key, term: tokens[start:end], subject: tokens[start:end]}
+	if tokens.getToken(start-1).tag == "DT" {
+		found.subject = tokens[start-1 : end]
+	}
+	if meaningStart < end {
+		return found, found.isNaming(tokens.getToken(end))
+	}
+	found.meaning = tokens[meaningStart:]
+	return found, s.isConceptDefinition(found)
 }
 
-func (s *source) isConceptDefinition(candidate definition, rest phrase) bool {
-	if !candidate.isSubject {
-		// "known as a centre of trade" describes, and names nothing.
-		return !candidate.term.containsAny(vagueNouns) && !candidate.term.containsAny(opinionWords) &&
-			candidate.term[len(candidate.term)-1].isNoun() && !candidate.term.isName()
-	}
-	opening := rest[:min(len(rest), meaningOpeningLength+1)]
+// isNaming rejects "known as a centre of trade", which describes, and "called A and B", which names two things.
+func (d definition) isNaming(next token) bool {
+	tokens := d.statement.tokens
+	return d.term[len(d.term)-1].isNoun() && !d.term.isName() && next.lower != "and" && len(tokens) <= maxNamingLength &&
+		!d.term.containsAny(vagueNouns) && !d.term.containsAny(opinionWords) &&
+		!tokens.containsAny(contextWords) && !pronouns[tokens[0].lower] && tokens[0].lower != "such"
+}
+
+func (s *source) isConceptDefinition(d definition) bool {
+	opening := d.getMeaningOpening()
 	isRanking := slices.ContainsFunc(opening, func(token token) bool { return token.hasTag("JJS", "RBS", "JJR") })
-	isGerund := len(candidate.term) == 1 && candidate.term[0].tag == "VBG"
-	return (isGerund || isNounPhrase(candidate.term)) && s.isSpecific(candidate.subject) && !isRanking &&
-		!opening.containsAny(opinionWords) && !rest.containsAny(contextWords)
+	isGerund := len(d.term) == 1 && strings.HasSuffix(d.term[0].lower, "ing")
+	isVague := len(d.term) == 1 && vagueNouns[d.term[0].lower] && d.subject[0].lower != "a" && d.subject[0].lower != "an"
+	isIdentified := d.subject[0].lower != "the" || s.isSpecific(d.subject) && (len(d.term) > 1 || s.isSpecialistTerm(d.term))
+	// "Scholars refer to X as Y" does not define scholars.
+	isReport := d.statement.tokens.findWords("refer to") > 0 && d.meaning.findWords("as") > 0
+	return !isReport && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
+		!opening.containsAny(opinionWords) && !d.meaning.containsAny(contextWords) && !d.term.containsAny(sequenceWords)
+}
+
+func (d definition) getMeaningOpening() phrase {
+	return d.meaning[:min(len(d.meaning), meaningOpeningLength)]
 }
 
 // listPageDefinitions returns the page's first definition of each term.
 func (s *source) listPageDefinitions() []definition {
 	var definitions []definition
 	for _, next := range s.definitions {
-		if next.isOnPage && !slices.ContainsFunc(definitions, func(other definition) bool { return other.Key == next.Key }) {
+		if next.statement.PageIndex == s.pageIndex && !slices.ContainsFunc(definitions, func(other definition) bool { return other.key == next.key }) {
 			definitions = append(definitions, next)
 		}
 	}
 	return definitions
 }
 
-func (p phrase) joinLower() string {
-	words := make([]string, len(p))
-	for index, token := range p {
-		words[index] = token.lower
+func (s *source) getDefinition(term phrase) (definition, bool) {
+	key := term.getKey()
+	if index := slices.IndexFunc(s.definitions, func(other definition) bool { return other.key == key }); index >= 0 {
+		return s.definitions[index], true
 	}
-	return strings.Join(words, " ")
+	return definition{}, false
 }

@@ -7,6 +7,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/jdkato/prose/v3/tag"
 
@@ -22,7 +23,7 @@ var modeRules = []struct {
 	draft        func(*source) []candidate
 	maxItemCount int
 }{
-	{draftOpenQuestions, 5},
+	{draftOpenQuestions, 6},
 	{draftQuizItems, 4},
 	{draftTeachingPrompts, 2},
 	{draftApplyPrompts, 2},
@@ -80,7 +81,9 @@ func selectBestCandidates(candidates []candidate, maxCount int) []candidate {
 	var selected []candidate
 	for _, next := range candidates {
 		isRepeated := slices.ContainsFunc(selected, func(other candidate) bool {
-			return other.Prompt == next.Prompt || other.Passage == next.Passage || next.topic != "" && other.topic == next.topic
+			isSamePassage := other.Passage == next.Passage ||
+				next.Mode == studyengine.ItemModeTeaching && (strings.Contains(other.Passage, next.Passage) || strings.Contains(next.Passage, other.Passage))
+			return isSamePassage || other.Prompt == next.Prompt || next.topic != "" && other.topic == next.topic
 		})
 		if !isRepeated && len(selected) < maxCount {
 			selected = append(selected, next)

@@ -15,8 +15,6 @@ const (
 	maxInlineEntryLength = 6
 )
 
-var countByWord = map[string]int{"two": 2, "three": 3, "four": 4, "five": 5, "six": 6, "seven": 7}
-
 // countedList is a list whose introduction says how many entries it has.
 type countedList struct {
 	sentence     sentence
@@ -30,18 +28,18 @@ type countedList struct {
 // findCountedLists finds "X has three parts:" followed by three entries, in its sentence or as list items.
 func (s *source) findCountedLists() []countedList {
 	var lists []countedList
-	for _, sentence := range s.pageSentences {
+	for _, sentence := range s.pageStatements {
 		introduction, rest, _ := sentence.tokens.cutAround(":")
-		countIndex := slices.IndexFunc(introduction, func(word token) bool { return countByWord[word.lower] > 0 })
+		countIndex := slices.IndexFunc(introduction, func(word token) bool { return parseCount(word) > 0 })
 		if countIndex < 0 || introduction.containsAny(contextWords) || introduction.containsAny(pronouns) || len(introduction) > maxQuestionLength {
 			continue
 		}
 		entries, lastIndex := splitInlineList(rest), sentence.Index
-		for len(rest) == 0 && lastIndex < s.pageSentences[len(s.pageSentences)-1].Index && s.sentences[lastIndex+1].IsListItem {
+		for len(rest) == 0 && lastIndex < s.pageStatements[len(s.pageStatements)-1].Index && s.sentences[lastIndex+1].IsListItem {
 			lastIndex++
 			entries = append(entries, strings.TrimRight(s.sentences[lastIndex].Text, ".,;"))
 		}
-		if len(entries) == countByWord[introduction[countIndex].lower] {
+		if len(entries) == parseCount(introduction[countIndex]) {
 			lists = append(lists, countedList{sentence, introduction, countIndex, entries, s.getPassage(sentence.passageStartIndex, lastIndex)})
 		}
 	}
@@ -84,7 +82,7 @@ func draftListQuestions(s *source) []candidate {
 		next := s.newCandidate(list.sentence, definitionPriority, studyengine.Item{
 			Mode:      studyengine.ItemModeTyping,
 			Prompt:    prompt,
-			AnswerKey: textanalysis.Capitalize(strings.Join(list.entries, "; ")),
+			AnswerKey: textanalysis.Capitalize(strings.Join(list.entries, studyengine.ListSeparator)),
 		})
 		next.Passage = list.passage
 		candidates = append(candidates, next)

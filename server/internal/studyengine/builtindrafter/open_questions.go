@@ -3,14 +3,13 @@ package builtindrafter
 import (
 	"fmt"
 	"slices"
-	"strings"
 
 	"dogear/server/internal/studyengine"
 	"dogear/server/internal/studyengine/textanalysis"
 )
 
 const (
-	definitionPriority  = 3
+	definitionPriority  = 2.3
 	explanationPriority = 2
 	factPriority        = 1
 	// An answer outside these bounds is too thin or too long to recall.
@@ -32,13 +31,19 @@ var questionRules = []struct {
 	{askForReason, explanationPriority},
 	{askForMethod, explanationPriority},
 	{askForOutcome, explanationPriority},
+	{askForCondition, explanationPriority},
+	{askForClaim, explanationPriority},
+	{askForIdentity, explanationPriority},
+	{askForMeansOrPlace, factPriority},
+	{askForAchievement, factPriority},
+	{askForEffect, factPriority},
 	{askForComplement, factPriority},
 	{askForFunction, factPriority},
 }
 
 func draftOpenQuestions(s *source) []candidate {
 	candidates := slices.Concat(draftDefinitionQuestions(s), draftListQuestions(s))
-	for _, sentence := range s.pageSentences {
+	for _, sentence := range s.pageStatements {
 		for _, rule := range questionRules {
 			if asked, isAsked := rule.ask(s, sentence.tokens); isAsked && asked.isAnswerable() {
 				candidates = append(candidates, s.newCandidate(sentence, rule.priority, asked.toItem(studyengine.ItemModeTyping)))
@@ -50,30 +55,24 @@ func draftOpenQuestions(s *source) []candidate {
 }
 
 func (q question) isAnswerable() bool {
-	return addsInformation(q.prompt, q.answer, minAnswerStemCount) && len(q.answer) <= maxAnswerLength && !q.answer.containsAny(contextWords)
+	return addsInformation(q.prompt, q.answer, minAnswerStemCount) && len(q.answer) <= maxAnswerLength &&
+		!q.answer.containsAny(contextWords) && !q.answer.startsWith("no")
 }
 
 func (q question) toItem(mode studyengine.ItemMode) studyengine.Item {
-	return studyengine.Item{Mode: mode, Prompt: q.prompt, AnswerKey: textanalysis.Capitalize(q.answer.String()) + "."}
+	return studyengine.Item{Mode: mode, Prompt: q.prompt, AnswerKey: formatSentence(q.answer)}
 }
 
 func draftDefinitionQuestions(s *source) []candidate {
 	var candidates []candidate
-	for _, definition := range s.listPageDefinitions() {
-		item := studyengine.Item{Mode: studyengine.ItemModeTyping, Prompt: fmt.Sprintf("What is meant by “%s”?", definition.term)}
-		if definition.isSubject {
-			item.Prompt = fmt.Sprintf("What %s %s?", selectBeForm(definition.term), definition.subject)
-			item.AnswerKey = textanalysis.Capitalize(definition.Meaning) + "."
+	for _, defined := range s.listPageDefinitions() {
+		asked := question{prompt: fmt.Sprintf("What is meant by “%s”?", defined.term), answer: defined.statement.tokens}
+		if defined.meaning != nil {
+			asked = question{prompt: fmt.Sprintf("What %s %s?", selectBeForm(defined.term), defined.subject), answer: cutAtClauseEnd(defined.meaning)}
 		}
-		sentence := s.sentences[definition.SentenceIndex]
-		// "This is called osmosis" has its meaning in the sentence before.
-		if !definition.isSubject && sentence.RefersBack() {
-			if sentence.IsParagraphStart {
-				continue
-			}
-			sentence.passageStartIndex = sentence.Index - 1
+		if asked.isAnswerable() {
+			candidates = append(candidates, s.newCandidate(defined.statement, definitionPriority, asked.toItem(studyengine.ItemModeTyping)))
 		}
-		candidates = append(candidates, s.newCandidate(sentence, definitionPriority, item))
 	}
 	return candidates
 }
@@ -106,11 +105,16 @@ func askForReason(s *source, tokens phrase) (question, bool) {
 		return s.buildQuestion("Why", result, reason)
 	}
 	if reason, result, isFound := tokens.cutAround(", so"); isFound && result.findWords("that") != 0 {
+		if cause, isParsed := parseClause(reason); isParsed && result.startsWith("it") && len(findNounChunks(reason)) == 1 {
+			result = slices.Concat(cause.subject, result[1:])
+		}
 		return s.buildQuestion("Why", result, reason)
 	}
 	for _, marker := range reasonMarkers {
 		if index := tokens.findWords(marker); index > 0 && !hedgeWords[tokens[index-1].lower] {
-			return s.buildQuestion("Why", tokens[:index].trimPunctuation(), tokens[index:].trimPunctuation())
+			if asked, isAsked := s.buildQuestion("Why", tokens[:index].trimPunctuation(), cutAtClauseEnd(tokens[index:].trimPunctuation())); isAsked {
+				return asked, true
+			}
 		}
 	}
 	return question{}, false
@@ -126,10 +130,44 @@ func askForMethod(s *source, tokens phrase) (question, bool) {
 
 func askForOutcome(s *source, tokens phrase) (question, bool) {
 	condition, outcome, isFound := s.splitConditional(tokens, "when")
-	return question{prompt: fmt.Sprintf("What happens when %s?", condition), answer: outcome}, isFound
+	verb := "happens"
+	if slices.ContainsFunc(condition, func(word token) bool { return word.tag == "VBD" }) {
+		verb = "happened"
+	}
+	return question{prompt: fmt.Sprintf("What %s when %s?", verb, condition), answer: cutAtClauseEnd(outcome)}, isFound
 }
 
-// splitConditional splits "When A, B" if A is self-contained and both are in the present tense.
+func askForCondition(s *source, tokens phrase) (question, bool) {
+	index := tokens.findWords("when")
+	if parsed, _ := parseClause(tokens); index < 1 || !parsed.verb.hasTag("VBZ", "VBP") || tokens[index-1].hasTag(",", "RB") {
+		return question{}, false
+	}
+	return s.buildQuestion("When", tokens[:index], cutAtClauseEnd(tokens[index:]))
+}
+
+var claimVerbs = textanalysis.NewWordSet(`
+	argue assert believe claim conclude demonstrate discover hold observe predict propose prove realise realize say show
+	state suggest`)
+
+// askForClaim turns "Harvey showed that ..." into "What did Harvey show about ...?".
+func askForClaim(s *source, tokens phrase) (question, bool) {
+	opening, claim, isFound := tokens.cutAround("that")
+	parsed, isParsed := parseClause(opening)
+	if !isFound || !isParsed || !claimVerbs[findBaseForm(parsed.verb, s.dictionary)] || len(parsed.rest) > 0 && parsed.rest[0].tag != "IN" {
+		return question{}, false
+	}
+	claimed, hasSubject := parseClause(claim)
+	if hasSubject && s.isSpecific(claimed.subject) && !claimed.subject.containsAny(quantifiers) && parsed.subject.isName() {
+		opening = slices.Concat(opening, phrase{newToken("about", "IN")}, claimed.subject)
+	} else if isDated := len(parsed.setting)+len(parsed.rest) > 0 && isPersonName(parsed.subject); !isDated && !parsed.subject.containsAny(doctrineNouns) {
+		return question{}, false
+	}
+	return s.buildQuestion("What", opening, claim)
+}
+
+var doctrineNouns = textanalysis.NewWordSet(`law principle theorem theory hypothesis conjecture rule doctrine postulate`)
+
+// splitConditional splits "When A, B" if A is self-contained.
 func (s *source) splitConditional(tokens phrase, conjunction string) (condition, outcome phrase, isFound bool) {
 	opening, outcome, hasComma := tokens.cutAround(",")
 	if !hasComma || opening.findWords(conjunction) != 0 || len(opening) > maxQuestionLength {
@@ -140,72 +178,9 @@ func (s *source) splitConditional(tokens phrase, conjunction string) (condition,
 		outcome = outcome[1:]
 	}
 	parsed, _ := parseClause(condition)
+	isHypothetical := conjunction == "if" && parsed.verb.tag == "VBD"
 	_, hasNounSubject := parseClause(outcome)
 	isClause := hasNounSubject || outcome.getToken(0).tag == "PRP"
 	isNaming := outcome.findWords("called") >= 0 || outcome.findWords("said to") >= 0
-	return condition, outcome, isClause && !isNaming && parsed.verb.hasTag("VBZ", "VBP") && s.isSelfContained(condition)
-}
-
-// relationEndings close a predicate whose complement is worth recalling: "What does X depend on?"
-var relationEndings = []string{
-	"consists of", "consist of", "consisted of", "composed of", "made up of", "made of", "depends on", "depend on",
-	"caused by", "determined by", "characterized by", "characterised by", "responsible for", "used for", "divided into",
-	"converted into", "leads to", "lead to", "led to", "results in", "resulted in", "based on", "derived from",
-	"requires", "require", "contains", "contain", "measures", "states", "needs",
-}
-
-// maxRelationOffset admits "is usually made of", and no ending that belongs to a later verb.
-const maxRelationOffset = 2
-
-func askForComplement(s *source, tokens phrase) (question, bool) {
-	parsed, isParsed := parseClause(tokens)
-	if !isParsed {
-		return question{}, false
-	}
-	predicate := slices.Concat(phrase{parsed.verb}, parsed.rest)
-	for _, ending := range relationEndings {
-		offset := predicate.findWords(ending)
-		isMainVerb := offset == 0 || offset > 0 && offset <= maxRelationOffset && beForms[parsed.verb.lower] && !predicate[offset].hasTag("VBZ", "VBP")
-		if isMainVerb && !predicate[:offset].containsAny(hedgeWords) {
-			end := len(tokens) - len(predicate) + offset + len(strings.Fields(ending))
-			return s.buildQuestion("What", tokens[:end], cutAtClauseEnd(tokens[end:].trimPunctuation()))
-		}
-	}
-	return question{}, false
-}
-
-// cutAtClauseEnd drops a following clause, which the question does not ask for.
-func cutAtClauseEnd(tokens phrase) phrase {
-	for _, boundary := range []string{";", ", but", ", which", ", while", ", whereas", ", although", ", so"} {
-		tokens, _, _ = tokens.cutAround(boundary)
-	}
-	for index := range tokens {
-		if tokens[index:].findWords(", and") != 0 {
-			continue
-		}
-		if _, isClause := parseClause(tokens[index+2:]); isClause || tokens.getToken(index+2).tag == "PRP" {
-			return tokens[:index]
-		}
-	}
-	return tokens
-}
-
-// functionVerbs say what their subject is for.
-var functionVerbs = textanalysis.NewWordSet(`
-	absorb allow carry catalyse catalyze collect connect control convert detect digest enable ensure filter generate
-	help keep link maintain prevent produce protect provide pump receive reduce regulate release remove secrete send
-	separate stop store supply support transfer transmit transport`)
-
-func askForFunction(s *source, tokens phrase) (question, bool) {
-	parsed, isParsed := parseClause(tokens)
-	if !isParsed || !parsed.verb.hasTag("VBZ", "VBP") || !functionVerbs[findBaseForm(parsed.verb, s.dictionary)] {
-		return question{}, false
-	}
-	isTerm := s.termWeights[parsed.subject.getKey()] > 0 || s.isSpecialistTerm(parsed.subject) && len(findNounChunks(parsed.subject)) == 1
-	if !isTerm || !s.isSelfContained(tokens[:len(tokens)-len(parsed.rest)]) {
-		return question{}, false
-	}
-	subject := strings.TrimSpace(parsed.subject.String() + " " + parsed.setting.String())
-	answer := slices.Concat(parsed.subject, phrase{parsed.verb}, cutAtClauseEnd(parsed.rest))
-	return question{prompt: fmt.Sprintf("What is the role of %s?", subject), answer: answer}, true
+	return condition, outcome, isClause && !isNaming && !isHypothetical && s.isSelfContained(condition)
 }

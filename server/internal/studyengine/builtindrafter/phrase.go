@@ -17,6 +17,12 @@ type token struct {
 	// tag is a Penn Treebank part of speech, such as NNS for a plural noun.
 	tag            string
 	hasSpaceBefore bool
+	// byteStart is the token's offset in the text that was split.
+	byteStart int
+}
+
+func newToken(word, tag string) token {
+	return token{text: word, lower: word, tag: tag, hasSpaceBefore: true}
 }
 
 func (t token) isNoun() bool       { return strings.HasPrefix(t.tag, "NN") }
@@ -34,14 +40,15 @@ func (t token) isCapitalized() bool {
 // phrase is a sequence of tokens from one sentence.
 type phrase []token
 
-var tokenPattern = regexp.MustCompile(`['’]s\b|\pN+(?:[.,]\pN+)+|[\pL\pN\pM]+(?:[-–/][\pL\pN\pM]+)*[⁺⁻]?|\S`)
+var tokenPattern = regexp.MustCompile(`['’]s\b|\pN+(?:[.,]\pN+)+\pL*|[\pL\pN\pM]+(?:[-–/][\pL\pN\pM]+)*[⁺⁻]?|\S`)
 
 func splitTokens(text string) phrase {
 	var tokens phrase
 	previousEnd := 0
 	for _, span := range tokenPattern.FindAllStringIndex(text, -1) {
 		word := text[span[0]:span[1]]
-		tokens = append(tokens, token{text: word, lower: strings.ToLower(word), hasSpaceBefore: span[0] > previousEnd || span[0] == 0})
+		hasSpaceBefore := span[0] > previousEnd || span[0] == 0
+		tokens = append(tokens, token{text: word, lower: strings.ToLower(word), hasSpaceBefore: hasSpaceBefore, byteStart: span[0]})
 		previousEnd = span[1]
 	}
 	return tokens
@@ -75,6 +82,19 @@ func (p phrase) findWords(words string) int {
 		}
 	}
 	return -1
+}
+
+func (p phrase) startsWith(words string) bool {
+	return p[:min(len(p), strings.Count(words, " ")+1)].findWords(words) == 0
+}
+
+// joinLower returns the phrase in the form that findWords takes.
+func (p phrase) joinLower() string {
+	words := make([]string, len(p))
+	for index, token := range p {
+		words[index] = token.lower
+	}
+	return strings.Join(words, " ")
 }
 
 // cutAround splits the phrase at the first occurrence of words.
@@ -141,4 +161,8 @@ func (p phrase) isName() bool {
 
 func containsAnyStem(stems, others []string) bool {
 	return slices.ContainsFunc(others, func(stem string) bool { return slices.Contains(stems, stem) })
+}
+
+func formatSentence(tokens phrase) string {
+	return textanalysis.Capitalize(tokens.String()) + "."
 }

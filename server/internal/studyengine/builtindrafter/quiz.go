@@ -2,12 +2,10 @@ package builtindrafter
 
 import (
 	"fmt"
-	"regexp"
 	"slices"
 	"strings"
 
 	"dogear/server/internal/studyengine"
-	"dogear/server/internal/studyengine/textanalysis"
 )
 
 const (
@@ -21,38 +19,53 @@ const (
 
 func draftQuizItems(s *source) []candidate {
 	candidates := draftDefinitionQuizItems(s)
-	for _, sentence := range s.pageSentences {
-		tokens := cutAtClauseEnd(sentence.tokens)
+	for _, sentence := range s.pageStatements {
+		candidates = append(candidates, draftCountQuestions(s, sentence)...)
+		tokens := cutAtAfterthought(cutAtClauseEnd(sentence.tokens))
 		isListIntroduction := strings.HasSuffix(sentence.Text, ":")
-		if len(tokens) < minGapSentenceLength || len(tokens) > maxGapSentenceLength || isListIntroduction || !s.isSelfContained(tokens) {
+		if len(tokens) < minGapSentenceLength || len(tokens) > maxGapSentenceLength || isListIntroduction || sentence.isExample || !s.isSelfContained(tokens) {
 			continue
 		}
-		candidates = slices.Concat(candidates, draftTermGaps(s, sentence, tokens), draftNumberGaps(s, sentence, tokens))
+		candidates = slices.Concat(candidates, draftTermGaps(s, sentence, tokens), draftNumberGaps(s, sentence, tokens), draftNameGaps(s, sentence, tokens))
 	}
 	return candidates
+}
+
+// cutAtAfterthought drops a trailing phrase such as ", causing floods" or ": one of them".
+func cutAtAfterthought(tokens phrase) phrase {
+	parsed, _ := parseClause(tokens)
+	for index := len(tokens) - len(parsed.rest); index < len(tokens); index++ {
+		next := tokens.getToken(index + 1)
+		if tokens[index].text == ":" || tokens[index].text == "," && (next.hasTag("VBG", "WRB", "WP") || next.lower == "as") {
+			return tokens[:index]
+		}
+	}
+	return tokens
 }
 
 // draftDefinitionQuizItems asks for each defined term: with choices and as a short answer in turn.
 func draftDefinitionQuizItems(s *source) []candidate {
 	var candidates []candidate
-	for index, definition := range s.listPageDefinitions() {
-		sentence := s.sentences[definition.SentenceIndex]
-		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, AnswerKey: definition.term.String()}
-		clue := cutAtClauseEnd(splitTokens(definition.Meaning))
-		if definition.isSubject && !definition.term.isName() {
-			item.Prompt = fmt.Sprintf("Which term means “%s”?", clue)
-		} else if s.isSelfContained(sentence.tokens) {
-			start := sentence.tokens.findWords(definition.term.joinLower())
-			item.Prompt = formatGapPrompt(sentence.tokens, start, start+len(definition.term))
+	for index, defined := range s.listPageDefinitions() {
+		tokens, clue := defined.statement.tokens, cutAtClauseEnd(defined.meaning)
+		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, AnswerKey: defined.term.String()}
+		if clue.containsAny(pronouns) && defined.statement.clauseStart > 0 {
+			continue
 		}
-		if item.Prompt == "" || len(clue) > maxGapSentenceLength || revealsAnswer(item.Prompt, definition.term) {
+		if len(clue) > 0 && !defined.term.isName() {
+			item.Prompt = fmt.Sprintf("Which term means “%s”?", clue)
+		} else if s.isSelfContained(tokens) {
+			start := tokens.findWords(defined.term.joinLower())
+			item.Prompt = formatGapPrompt(tokens, start, start+len(defined.term))
+		}
+		if item.Prompt == "" || len(clue) > maxGapSentenceLength || revealsAnswer(item.Prompt, defined.term) {
 			continue
 		}
 		if index%2 == 0 {
-			item.Choices = arrangeChoices(item, s.findWrongTerms(definition.term, sentence))
+			item.Choices = arrangeChoices(item, s.findWrongTerms(defined.term, defined.statement))
 		}
-		next := s.newCandidate(sentence, definitionPriority, item)
-		next.topic = definition.Key
+		next := s.newCandidate(defined.statement, definitionPriority, item)
+		next.topic = defined.key
 		candidates = append(candidates, next)
 	}
 	return candidates
@@ -88,13 +101,14 @@ func draftTermGaps(s *source, sentence sentence, tokens phrase) []candidate {
 // a person from a place, so its wrong choices would not be plausible.
 func (s *source) isQuizTerm(term phrase) bool {
 	key := term.getKey()
-	if term.isName() || term.containsAny(sequenceWords) || len(term.listStems()) < len(term) {
+	if term.isName() || term.containsAny(sequenceWords) || term.containsAny(opinionWords) || len(term.listStems()) < len(term) {
 		return false
 	}
-	if slices.ContainsFunc(s.definitions, func(other definition) bool { return other.Key == key }) {
+	if _, isDefined := s.getDefinition(term); isDefined {
 		return true
 	}
-	return s.repeatedTerms[key] && !vagueNouns[term[len(term)-1].lower] && (len(term) > 1 || s.isSpecialistTerm(term))
+	isTechnical := len(term) > 1 && s.termCounts[key] > 1 || s.isSpecialistTerm(term) && s.termCounts[key] > 2
+	return isTechnical && !vagueNouns[term[len(term)-1].lower]
 }
 
 // isWholeNounPhrase rejects part of a longer phrase, and an entry of a list, where other terms would fit too.
@@ -112,37 +126,6 @@ func (s *source) hasClue(tokens phrase) bool {
 	})
 }
 
-var (
-	yearPattern     = regexp.MustCompile(`^(?:1\d|20)\d\d$`)
-	quantityPattern = regexp.MustCompile(`^[1-9]\d{0,2}(?:\.\d)?$`)
-)
-
-// draftNumberGaps asks for the year or the quantity in a sentence that has one number and is about a key term.
-func draftNumberGaps(s *source, sentence sentence, tokens phrase) []candidate {
-	isNumber := func(word token) bool { return strings.ContainsAny(word.text, "0123456789") }
-	index := slices.IndexFunc(tokens, isNumber)
-	parsed, _ := parseClause(tokens)
-	isAboutTerm := s.repeatedTerms[parsed.subject.getKey()] || parsed.subject.isName()
-	if index < 1 || slices.ContainsFunc(tokens[index+1:], isNumber) || !isAboutTerm {
-		return nil
-	}
-	number, previous, next := tokens[index], tokens[index-1], tokens.getToken(index+1)
-	item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: formatGapPrompt(tokens, index, index+1), AnswerKey: number.text}
-	switch {
-	case yearPattern.MatchString(number.text) && previous.lower == "in" && !next.isNoun():
-		item.Prompt = strings.Replace(item.Prompt, gapInstruction, "Fill in the year: ", 1)
-	case quantityPattern.MatchString(number.text) && !previous.isNoun() && number.hasSpaceBefore && !next.isCapitalized() && (next.isNoun() || next.text == "%"):
-		if item.Choices = arrangeChoices(item, listWrongQuantities(number.text, next)); item.Choices == nil {
-			return nil
-		}
-	default:
-		return nil
-	}
-	gap := s.newCandidate(sentence, 0, item)
-	gap.topic = "number " + parsed.subject.getKey()
-	return []candidate{gap}
-}
-
 const gapInstruction = "Fill in the gap: "
 
 func formatGapPrompt(tokens phrase, start, end int) string {
@@ -150,5 +133,5 @@ func formatGapPrompt(tokens phrase, start, end int) string {
 	if article := gapped.getToken(start - 1).lower; article == "a" || article == "an" {
 		gapped[start-1].text = "a(n)"
 	}
-	return gapInstruction + textanalysis.Capitalize(gapped.String()) + "."
+	return gapInstruction + formatSentence(gapped)
 }

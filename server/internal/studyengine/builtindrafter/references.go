@@ -13,20 +13,22 @@ const minTopicWeight = 0.5
 var (
 	// contextWords point outside their sentence: at earlier text, a figure, the author or the reader.
 	contextWords = textanalysis.NewWordSet(`
-		this these those here above below former latter aforementioned following previous previously earlier respectively
-		i we us our my me you your figure fig table chapter section page appendix exercise shown
-		" “ ” ‘ ? = … www http https`)
+		this these those here former latter aforementioned following previous previously earlier respectively
+		i we us our my me you your figure fig table chapter section page appendix shown
+		? = … www http https`)
 	// sequenceWords tie a sentence to the one before it.
 	sequenceWords = textanalysis.NewWordSet(`
 		however therefore thus hence instead again then later now another other others same similar further meanwhile
-		subsequently afterwards eventually finally too both either neither rest remaining next`)
-	pronouns = textanalysis.NewWordSet(`it its they them their he him his she her itself themselves`)
+		subsequently afterwards eventually finally too remaining next`)
+	quantifiers = textanalysis.NewWordSet(`some many most several few all each every any no such various certain`)
+	monthNames  = textanalysis.NewWordSet(`january february march april may june july august september october november december`)
+	pronouns    = textanalysis.NewWordSet(`it its they them their he him his she her itself themselves`)
 	// vagueNouns name nothing without the text around them.
 	vagueNouns = textanalysis.NewWordSet(`
-		result results process method approach system study studies report author authors paper book term terms word name
+		result results process method methods symptoms approach system study studies report author authors paper book term terms word name
 		problem question answer reason idea point case cases example examples situation thing things way ways time times
 		year years day days number numbers part parts type types kind kinds form forms use fact issue issues area areas
-		group groups city town country region building project program programme company team model data value values
+		group groups city town country region building project program programme company team government model data value values
 		step steps stage effect effects difference change changes people person work total majority amount level end
 		event period side sides order goal purpose aim one ones lot others`)
 )
@@ -37,17 +39,32 @@ func (s *source) isSelfContained(tokens phrase) bool {
 	if !isParsed || tokens.containsAny(contextWords) || tokens.containsAny(sequenceWords) || !s.isSpecific(parsed.subject) {
 		return false
 	}
+	if strings.Count(tokens.String(), `"`)%2 == 1 || strings.Count(tokens.String(), "“") != strings.Count(tokens.String(), "”") {
+		return false
+	}
 	for index, word := range tokens {
 		next := tokens.getToken(index + 1)
 		isDemonstrative := word.lower == "that" && (word.tag == "DT" || tokens.getToken(index-1).tag == "IN" && next.isNoun()) ||
-			word.lower == "such" && next.lower != "as" || word.lower == "there" && word.tag != "EX"
-		isContraction := next.text == "'" || next.text == "’"
+			word.lower == "such" && next.lower != "as" || word.lower == "there" && word.tag != "EX" ||
+			(word.lower == "above" || word.lower == "below") && !next.hasTag("DT", "CD", "NN", "JJ")
+		isContraction := (next.text == "'" || next.text == "’") && !tokens.getToken(index+2).hasSpaceBefore
 		isDangling := pronouns[word.lower] && !refersToSubject(word, tokens.getToken(index-1), parsed.subject)
-		if isDemonstrative || isContraction || isDangling {
+		if isDemonstrative || isContraction || isDangling || isBareReference(tokens[index:]) {
 			return false
 		}
 	}
 	return true
+}
+
+// isBareReference reports whether tokens open with a phrase such as "the method" or "the three forms", with nothing to say which.
+func isBareReference(tokens phrase) bool {
+	nounIndex := 1
+	if tokens.getToken(1).tag == "CD" {
+		nounIndex++
+	}
+	next := tokens.getToken(nounIndex + 1)
+	isQualified := next.isNoun() || next.hasTag("IN", "WDT", "TO", "VBN")
+	return tokens[0].lower == "the" && !isQualified && (vagueNouns[tokens.getToken(nounIndex).lower] || nounIndex > 1 && tokens.getToken(nounIndex).tag == "NNS")
 }
 
 // refersToSubject reports whether pronoun can stand for subject. An object pronoun never does.
@@ -58,8 +75,8 @@ func refersToSubject(pronoun, previous token, subject phrase) bool {
 	case "their", "themselves":
 		return subject.isPlural()
 	case "it", "they":
-		return subordinators[previous.lower] && subject.isPlural() == (pronoun.lower == "they")
-	case "his", "her":
+		return (subordinators[previous.lower] || previous.tag == "WRB") && subject.isPlural() == (pronoun.lower == "they")
+	case "he", "she", "his", "her":
 		return subject.isName()
 	default:
 		return false
@@ -83,11 +100,13 @@ func (s *source) isSpecific(nounPhrase phrase) bool {
 		case chunk.words.isName():
 			return true
 		case isVague:
-			return isCompound && s.repeatedTerms[key]
+			return isCompound && s.termCounts[key] > 1 || len(chunk.words) > 2
 		case nounPhrase.getToken(chunk.start-1).lower == "the":
-			return s.termWeights[key] >= minTopicWeight || isCompound && s.termWeights[key] > 0 || s.isSpecialistTerm(chunk.words)
+			headKey := chunk.words[len(chunk.words)-1:].getKey()
+			return s.termWeights[headKey] >= minTopicWeight || isCompound && s.termWeights[key] > 0 || s.isSpecialistTerm(chunk.words)
 		default:
-			return s.termWeights[key] > 0 || isCompound || s.isSpecialistTerm(chunk.words)
+			// Without "the", a plural or a mass noun speaks of things in general.
+			return s.termWeights[key] > 0 || isCompound || s.isSpecialistTerm(chunk.words) || len(nounPhrase) == 1
 		}
 	})
 }

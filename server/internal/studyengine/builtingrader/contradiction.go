@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 
+	"dogear/server/internal/studyengine"
 	"dogear/server/internal/studyengine/textanalysis"
 )
 
@@ -14,13 +15,17 @@ var (
 	negators = textanalysis.NewWordSet(`not no never cannot cant dont doesnt didnt isnt arent wont neither none nothing false untrue`)
 	// implicitNegators can stand for "not" in a paraphrase, so a clause that has one has no clear polarity.
 	implicitNegators = textanalysis.NewWordSet(`
-		without lack lacks lacking avoid avoids avoiding prevent prevents preventing stop stops block blocks blocked unable
+		without lack lacks lacking avoid avoids avoiding prevent prevents preventing stop stops stopped block blocks blocked unable
 		fail fails failed free instead rather unless except only too impossible absent absence missing non nor eliminates
 		eliminate zero little few hardly rarely until unlike`)
 )
 
 // findContradiction returns a source clause that an answer clause matches in words and reverses in meaning.
 func (a *assessment) findContradiction() (clause, bool) {
+	// "Suppose X stopped working" is rightly answered by negating what X does.
+	if a.request.Item.Mode == studyengine.ItemModeApply && containsAnyWord(a.prompt.words, implicitNegators) {
+		return clause{}, false
+	}
 	for _, stated := range a.answer.clauses {
 		aligned := a.listAlignedClauses(stated)
 		if len(aligned) > 0 && !slices.ContainsFunc(aligned, func(source clause) bool { return !a.reversesMeaning(stated, source) }) {
@@ -37,7 +42,7 @@ func (a *assessment) listAlignedClauses(stated clause) []clause {
 	for _, source := range a.source.clauses {
 		statedShare, sourceShare := measureTopicShare(stated.terms, source.terms), measureTopicShare(source.terms, stated.terms)
 		contextShare := measureTopicShare(stated.terms, slices.Concat(source.terms, a.prompt.terms))
-		isAligned := sourceShare >= minAlignedShare && contextShare >= minAlignedShare/2 || sourceShare >= minAlignedShare/2 && contextShare == 1
+		isAligned := sourceShare >= minAlignedShare && contextShare >= minAlignedShare || statedShare == 1 && len(stated.terms) > 1
 		switch overlap := statedShare + sourceShare; {
 		case !isAligned || overlap < bestOverlap:
 		case overlap > bestOverlap:
@@ -70,7 +75,7 @@ func (a *assessment) reversesMeaning(stated, source clause) bool {
 	if isNegative(stated, source) {
 		positive = source
 	}
-	if isNegated && slices.ContainsFunc(positive.words, func(word textanalysis.Word) bool { return implicitNegators[word.Folded] }) {
+	if isNegated && containsAnyWord(positive.words, implicitNegators) {
 		return false
 	}
 	// "not small" agrees with "large".

@@ -5,26 +5,34 @@ package builtingrader
 import (
 	"context"
 	"math"
-	"slices"
 
 	"dogear/server/internal/lexicon"
 	"dogear/server/internal/studyengine"
 )
 
 const (
-	// passingEvidence and fullEvidence are the values of assessment.measureEvidence that score 70 and 100.
-	// A right answer in the learner's own words shares only part of its vocabulary with the expected one.
-	passingEvidence = 0.25
-	fullEvidence    = 0.7
-	// precisionWeight is the part of the evidence that rewards an answer for keeping to the subject.
-	precisionWeight = 0.3
+	// passingEvidence and fullEvidence are the values of measureEvidence that score 70 and 100. A right
+	// answer in the learner's own words shares only part of its vocabulary with the expected one.
+	passingEvidence = 0.31
+	fullEvidence    = 0.75
+	// The evidence is recall, except for these two parts.
+	precisionWeight = 0.25
+	trigramWeight   = 0.2
+	// maxPrecisionRatio keeps precision from rewarding an answer that is on the subject and says nothing.
+	maxPrecisionRatio = 3
+	// promptTermWeight is what an expected word counts for when the prompt has it too.
+	promptTermWeight = 0.25
+	// passingPointShare is the share of a list's entries, or of a page's main sentences, that scores 70.
+	passingPointShare = 0.6
 	// minPointCoverage is the share of a key point's words from which the point counts as covered.
 	minPointCoverage = 0.3
 	// minCoveredShare is the share of key points without which no answer passes.
 	minCoveredShare = 0.5
 	// maxFaultyScore caps an answer that has a fault.
 	maxFaultyScore = 40
-	maxScore       = 100
+	// maxIncompleteScore caps an answer that covers too few key points.
+	maxIncompleteScore = 65
+	maxScore           = 100
 )
 
 // Grader implements studyengine.Grader. It is safe for concurrent use.
@@ -94,21 +102,42 @@ func (a *assessment) countCoveredPoints() int {
 	return count
 }
 
-func (a *assessment) measureRecall() float64 {
+// listExpectedTerms returns the words of all the key points.
+func (a *assessment) listExpectedTerms() []term {
 	var terms []term
 	for _, point := range a.rubric.points {
 		terms = append(terms, point.terms...)
 	}
-	return measureMatchedShare(removeRepeats(terms), a.answer.terms)
+	return removeRepeats(terms)
 }
 
-func (a *assessment) measurePrecision() float64 {
-	return measureMatchedShare(a.answer.terms, slices.Concat(a.source.terms, a.prompt.terms))
+func (a *assessment) measureRecall() float64 {
+	terms := a.listExpectedTerms()
+	for _, given := range subtractTerms(a.prompt.terms, terms) {
+		if containsStem(a.source.terms, given.Stem) {
+			given.weight *= promptTermWeight
+			terms = append(terms, given)
+		}
+	}
+	return measureMatchedShare(terms, a.answer.terms)
+}
+
+// measureTrigramRecall gives credit for parts of words, such as "runtime" for "running time".
+func (a *assessment) measureTrigramRecall() float64 {
+	expected, stated := collectTrigrams(a.listExpectedTerms()), collectTrigrams(a.answer.terms)
+	matchCount := 0
+	for trigram := range expected {
+		if stated[trigram] {
+			matchCount++
+		}
+	}
+	return float64(matchCount) / float64(max(1, len(expected)))
 }
 
 func (a *assessment) measureEvidence() float64 {
 	recall := a.measureRecall()
-	return (1-precisionWeight)*recall + precisionWeight*min(a.measurePrecision(), 2*recall)
+	precision := min(measureMatchedShare(a.answer.terms, a.source.terms), maxPrecisionRatio*recall)
+	return (1-precisionWeight-trigramWeight)*recall + precisionWeight*precision + trigramWeight*a.measureTrigramRecall()
 }
 
 func (a *assessment) calculateScore() int {
@@ -118,7 +147,7 @@ func (a *assessment) calculateScore() int {
 	coveredShare := float64(a.countCoveredPoints()) / float64(len(a.rubric.points))
 	score := mapToScore(a.measureEvidence(), passingEvidence, fullEvidence)
 	if a.rubric.isCountedByPoint {
-		score = mapToScore(coveredShare, 0.6, 1)
+		score = mapToScore(coveredShare, passingPointShare, 1)
 	}
 	switch {
 	case a.fault.kind == faultRepeatedQuestion:
@@ -126,7 +155,7 @@ func (a *assessment) calculateScore() int {
 	case a.fault.kind != faultNone:
 		return min(score, maxFaultyScore)
 	case coveredShare < minCoveredShare:
-		return min(score, studyengine.PassingScore-5)
+		return min(score, maxIncompleteScore)
 	}
 	return score
 }

@@ -80,7 +80,7 @@ var (
 	entrySeparatorPattern = regexp.MustCompile(`\s*(?:[;\n]|, )\s*(?:and )?`)
 	// Outside a drawing's labels, a list without semicolons may end in "and" without a comma.
 	proseSeparatorPattern = regexp.MustCompile(`\s*[;\n]\s*|,? and |, `)
-	clauseWords           = textanalysis.NewWordSet(`is are was were it they because that which when if by can to`)
+	clauseWords           = textanalysis.NewWordSet(`is are was were it they because that which when if by can to then`)
 )
 
 // splitList returns the entries of an expected answer that is a list, or nil.

@@ -11,7 +11,7 @@ import (
 
 const (
 	// relatedMatch is the credit for a synonym, or for a word of the same family.
-	relatedMatch = 0.8
+	relatedMatch = 0.6
 	// minFamilyPrefixLength is the shared beginning that makes "reusable" and "reusability" one family.
 	minFamilyPrefixLength = 5
 	// minMisspeltLength is the length from which a word one edit away is taken for a misspelling.
@@ -155,4 +155,15 @@ func isOneEditApart(first, second string) bool {
 
 func containsAnyWord(words []textanalysis.Word, set map[string]bool) bool {
 	return slices.ContainsFunc(words, func(word textanalysis.Word) bool { return set[word.Folded] })
+}
+
+func collectTrigrams(terms []term) map[[3]rune]bool {
+	trigrams := map[[3]rune]bool{}
+	for _, next := range terms {
+		letters := []rune(" " + next.Folded + " ")
+		for index := 3; index <= len(letters); index++ {
+			trigrams[[3]rune(letters[index-3:index])] = true
+		}
+	}
+	return trigrams
 }

@@ -1,0 +1,164 @@
+package builtindrafter
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"dogear/server/internal/studyengine/textanalysis"
+)
+
+// These close a predicate whose complement is worth recalling: "What does X depend on?"
+var (
+	activeRelations = []string{
+		"consists of", "consist of", "consisted of", "depends on", "depend on", "leads to", "lead to", "led to",
+		"results in", "result in", "resulted in", "requires", "require", "measures", "involves",
+	}
+	passiveRelations = []string{
+		"composed of", "made up of", "made of", "caused by", "determined by", "characterized by", "characterised by",
+		"responsible for", "used for", "used to", "divided into", "converted into", "based on", "derived from", "due to",
+	}
+	// listRelations are asked about only when several things follow.
+	listRelations = []string{"contains", "contain", "includes", "include", "comprises", "comprise"}
+)
+
+func askForComplement(s *source, tokens phrase) (question, bool) {
+	parsed, isParsed := parseClause(tokens)
+	if !isParsed || parsed.subject.containsAny(quantifiers) {
+		return question{}, false
+	}
+	start, relations := len(tokens)-len(parsed.rest)-1, activeRelations
+	if complementStart, isPassive := findBeComplement(tokens, parsed); isPassive {
+		start, relations = complementStart, passiveRelations
+	} else if len(splitInlineList(parsed.rest)) >= minLabelCount && len(parsed.subject) > 1 {
+		relations = slices.Concat(relations, listRelations)
+	}
+	for _, relation := range relations {
+		end := start + len(strings.Fields(relation))
+		if !tokens[start:].startsWith(relation) {
+			continue
+		}
+		stem := tokens[:end]
+		if relation == "used to" {
+			stem, end = slices.Concat(tokens[:end-1], phrase{newToken("for", "IN")}), end-1
+		}
+		return s.buildQuestion("What", stem, cutAtClauseEnd(tokens[end:].trimPunctuation()))
+	}
+	return question{}, false
+}
+
+// findBeComplement returns the index in tokens of what follows "is", "is usually" or "can be".
+func findBeComplement(tokens phrase, parsed clause) (int, bool) {
+	index, hasBe := len(tokens)-len(parsed.rest), beForms[parsed.verb.lower]
+	for ; tokens.getToken(index).lower == "be" || tokens.getToken(index).tag == "RB" && tokens[index].lower != "not"; index++ {
+		hasBe = hasBe || tokens[index].lower == "be"
+	}
+	return index, hasBe
+}
+
+var (
+	meansParticiples = textanalysis.NewWordSet(`
+		produced formed made measured calculated obtained created controlled detected treated transmitted prevented estimated
+		determined extracted generated regulated elected chosen appointed funded`)
+	meansPrepositions = textanalysis.NewWordSet(`by through using from when via`)
+	placeParticiples  = textanalysis.NewWordSet(`found located situated stored produced made formed absorbed digested`)
+	placePrepositions = textanalysis.NewWordSet(`in inside within near beneath between`)
+)
+
+// askForMeansOrPlace asks "How is X produced?" or "Where is X stored?".
+func askForMeansOrPlace(s *source, tokens phrase) (question, bool) {
+	parsed, isParsed := parseClause(tokens)
+	index, isPassive := findBeComplement(tokens, parsed)
+	if !isParsed || !isPassive || parsed.verb.tag == "VBD" || parsed.subject.containsAny(quantifiers) {
+		return question{}, false
+	}
+	switch participle, preposition := tokens.getToken(index).lower, tokens.getToken(index+1).lower; {
+	case meansParticiples[participle] && meansPrepositions[preposition]:
+		return s.buildQuestion("How", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
+	case placeParticiples[participle] && placePrepositions[preposition] && tokens.getToken(index+2).hasTag("DT", "NNP", "NNS"):
+		return s.buildQuestion("Where", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
+	default:
+		return question{}, false
+	}
+}
+
+// relationalNouns head a subject that reads as a question: "What is the purpose of X?"
+var relationalNouns = textanalysis.NewWordSet(`
+	purpose function role aim goal objective cause causes source effect result advantage advantages disadvantage benefit
+	drawback difference unit basis reason consequence feature characteristic property task`)
+
+// askForIdentity asks for the complement of "The purpose of X is", "The largest X is" or "Name was a".
+func askForIdentity(s *source, tokens phrase) (question, bool) {
+	parsed, isParsed := parseClause(tokens)
+	if !isParsed || !beForms[parsed.verb.lower] || !parsed.rest.getToken(0).hasTag("DT", "TO", "NN", "NNP", "NNS") && !parsed.rest.startsWith("that") {
+		return question{}, false
+	}
+	subject, questionWord := parsed.subject, "What"
+	chunks := findNounChunks(subject)
+	head := chunks[0].words[len(chunks[0].words)-1]
+	isRelational := len(chunks) > 1 && (relationalNouns[head.lower] || subject.getToken(1).hasTag("JJS", "RBS"))
+	isNamed := len(chunks) == 1 && subject.isName() && parsed.verb.lower == "was" && (parsed.rest.startsWith("a") || parsed.rest.startsWith("an"))
+	if isNamed && isPersonName(subject) {
+		questionWord = "Who"
+	}
+	opening := tokens[:len(tokens)-len(parsed.rest)]
+	inverted, isInverted := s.formatInverted(clause{setting: parsed.setting, subject: subject, verb: parsed.verb})
+	isAsked := (isRelational && subject[0].lower == "the" || isNamed && len(subject) > 1) && isInverted && s.isSelfContained(opening)
+	return question{prompt: questionWord + " " + inverted + "?", answer: cutAtClauseEnd(parsed.rest)}, isAsked
+}
+
+var achievementVerbs = textanalysis.NewWordSet(`announce build create design develop discover establish introduce invent propose publish`)
+
+// askForAchievement asks what a named subject discovered or introduced.
+func askForAchievement(s *source, tokens phrase) (question, bool) {
+	parsed, isParsed := parseClause(tokens)
+	isPastAction := isParsed && parsed.verb.tag == "VBD" && achievementVerbs[findBaseForm(parsed.verb, s.dictionary)]
+	// Without a setting, nothing says which of the subject's achievements is meant.
+	if !isPastAction || !parsed.subject.isName() || len(parsed.setting) == 0 || !parsed.rest.getToken(0).hasTag("DT", "JJ", "NN", "NNS") {
+		return question{}, false
+	}
+	return s.buildQuestion("What", tokens[:len(tokens)-len(parsed.rest)], cutAtClauseEnd(parsed.rest))
+}
+
+var effectVerbs = textanalysis.NewWordSet(`cause increase decrease lower raise enlarge weaken strengthen damage destroy stimulate inhibit improve encourage`)
+
+func askForEffect(s *source, tokens phrase) (question, bool) {
+	parsed, isEffect := s.parseFunction(tokens, effectVerbs)
+	if !isEffect || !parsed.rest.getToken(0).hasTag("DT", "JJ", "NN", "NNS") {
+		return question{}, false
+	}
+	inverted, _ := s.formatInverted(clause{setting: parsed.setting, subject: parsed.subject, verb: newToken("has", parsed.verb.tag)})
+	return question{prompt: "What effect " + inverted + "?", answer: cutAtClauseEnd(tokens)}, true
+}
+
+// cutAtClauseEnd drops a following clause, which the question does not ask for.
+func cutAtClauseEnd(tokens phrase) phrase {
+	for _, boundary := range []string{";", ", but", ", which", ", while", ", whereas", ", although", ", though", ", so"} {
+		tokens, _, _ = tokens.cutAround(boundary)
+	}
+	return tokens
+}
+
+// functionVerbs say what their subject is for.
+var functionVerbs = textanalysis.NewWordSet(`
+	absorb allow carry catalyse catalyze collect connect control convert detect digest enable ensure filter generate
+	help keep link maintain prevent produce protect provide pump receive reduce regulate release remove secrete send
+	separate stop store supply support transfer transmit transport`)
+
+// parseFunction reports false unless tokens say what a named thing does, with one of verbs.
+func (s *source) parseFunction(tokens phrase, verbs map[string]bool) (clause, bool) {
+	parsed, isParsed := parseClause(tokens)
+	if !isParsed || !parsed.verb.hasTag("VBZ", "VBP") || !verbs[findBaseForm(parsed.verb, s.dictionary)] || parsed.rest.getToken(0).tag == "VBG" {
+		return parsed, false
+	}
+	isTerm := s.termWeights[parsed.subject.getKey()] > 0 || len(findNounChunks(parsed.subject)) == 1
+	return parsed, isTerm && !parsed.subject.containsAny(quantifiers) && !parsed.subject.isName() &&
+		s.isSelfContained(tokens[:len(tokens)-len(parsed.rest)])
+}
+
+func askForFunction(s *source, tokens phrase) (question, bool) {
+	parsed, isFunction := s.parseFunction(tokens, functionVerbs)
+	subject := strings.TrimSpace(parsed.subject.String() + " " + parsed.setting.String())
+	answer := slices.Concat(parsed.subject, parsed.adverb, phrase{parsed.verb}, cutAtClauseEnd(parsed.rest))
+	return question{prompt: fmt.Sprintf("What is the role of %s?", subject), answer: answer}, isFunction
+}

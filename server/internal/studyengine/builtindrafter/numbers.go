@@ -1,0 +1,115 @@
+package builtindrafter
+
+import (
+	"fmt"
+	"regexp"
+	"slices"
+	"strconv"
+	"strings"
+
+	"dogear/server/internal/studyengine"
+)
+
+var (
+	yearPattern     = regexp.MustCompile(`^(?:1\d|20)\d\d$`)
+	quantityPattern = regexp.MustCompile(`^(?:[3-9]|[1-9]\d{1,2})(?:\.\d)?$`)
+	// countWords has each number's word at the index of its value.
+	countWords = strings.Fields(`zero one two three four five six seven eight nine ten eleven twelve`)
+)
+
+// parseCount returns the value of a word from "two" to "twelve", or 0.
+func parseCount(word token) int {
+	if count := slices.Index(countWords, word.lower); count > 1 {
+		return count
+	}
+	return 0
+}
+
+// draftCountQuestions turns "The heart has four chambers" into "How many chambers does the heart have?".
+func draftCountQuestions(s *source, statement sentence) []candidate {
+	introduction, _, _ := statement.tokens.cutAround(":")
+	parsed, isParsed := parseClause(introduction)
+	count := parseCount(parsed.rest.getToken(0))
+	if !isParsed || count == 0 || beForms[parsed.verb.lower] || !s.isSelfContained(introduction) {
+		return nil
+	}
+	chunks := findNounChunks(parsed.rest)
+	if len(chunks) != 1 || chunks[0].start != 1 || len(chunks[0].words) != len(parsed.rest)-1 {
+		return nil
+	}
+	parsed.rest = nil
+	inverted, isInverted := s.formatInverted(parsed)
+	item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: fmt.Sprintf("How many %s %s?", chunks[0].words, inverted), AnswerKey: countWords[count]}
+	nearbyCounts := slices.Concat(countWords[max(2, count-2):count], countWords[count+1:min(len(countWords), count+4)])
+	if item.Choices = arrangeChoices(item, studyengine.ShuffleChoices(item.Prompt, nearbyCounts)); !isInverted || item.Choices == nil {
+		return nil
+	}
+	return []candidate{s.newCandidate(statement, factPriority, item)}
+}
+
+// draftNumberGaps asks for the only year, or the only quantity, of a statement about a key term or a name.
+func draftNumberGaps(s *source, statement sentence, tokens phrase) []candidate {
+	parsed, _ := parseClause(tokens)
+	if s.termWeights[parsed.subject.getKey()] == 0 && !slices.ContainsFunc(parsed.subject, token.isCapitalized) {
+		return nil
+	}
+	item := studyengine.Item{Mode: studyengine.ItemModeQuiz}
+	if index := findOnlyMatch(tokens, yearPattern); index > 0 && introducesYear(tokens[:index]) && !tokens.getToken(index+1).hasTag("NN", "NNS", "CC") {
+		item.Prompt = strings.Replace(formatGapPrompt(tokens, index, index+1), gapInstruction, "Fill in the year: ", 1)
+		item.AnswerKey = tokens[index].text
+	} else if index := findOnlyMatch(tokens, digitPattern); isQuantity(tokens, index) {
+		item.Prompt, item.AnswerKey = formatGapPrompt(tokens, index, index+1), tokens[index].text
+		if item.Choices = arrangeChoices(item, listWrongQuantities(item.AnswerKey, tokens[index+1])); item.Choices == nil {
+			return nil
+		}
+	} else {
+		return nil
+	}
+	gap := s.newCandidate(statement, 0, item)
+	gap.topic = "number " + parsed.subject.getKey()
+	return []candidate{gap}
+}
+
+var digitPattern = regexp.MustCompile(`\d`)
+
+// findOnlyMatch returns the index of the token that matches pattern, or -1 unless exactly one does.
+func findOnlyMatch(tokens phrase, pattern *regexp.Regexp) int {
+	isMatch := func(word token) bool { return pattern.MatchString(word.text) }
+	index := slices.IndexFunc(tokens, isMatch)
+	if slices.ContainsFunc(tokens[index+1:], isMatch) {
+		return -1
+	}
+	return index
+}
+
+// introducesYear is true after "in" or "in March". A year after "by" or "since" dates a statistic, and no event.
+func introducesYear(before phrase) bool {
+	last := before[len(before)-1]
+	return last.lower == "in" || monthNames[last.lower] && before.getToken(len(before)-2).lower == "in"
+}
+
+func isQuantity(tokens phrase, index int) bool {
+	number, unit := tokens.getToken(index), tokens.getToken(index+1)
+	return index > 0 && quantityPattern.MatchString(number.text) && number.hasSpaceBefore && !tokens[index-1].isNoun() &&
+		!unit.isCapitalized() && (unit.tag == "NNS" || unit.text == "%" || unit.lower == "percent")
+}
+
+// listWrongQuantities returns multiples of number. Which ones depends on the number, so that the
+// right choice is not always the middle value.
+func listWrongQuantities(number string, unit token) []string {
+	const maxPercentage = 100
+	value, err := strconv.ParseFloat(number, 64)
+	if err != nil {
+		return nil
+	}
+	_, decimals, _ := strings.Cut(number, ".")
+	isPercentage := unit.text == "%" || strings.HasPrefix(unit.lower, "per")
+	var quantities []string
+	for _, factor := range studyengine.ShuffleChoices(number, []float64{0.2, 0.4, 0.6, 1.5, 2, 3}) {
+		text := strconv.FormatFloat(value*factor, 'f', len(decimals), 64)
+		if value*factor >= 1.5 && text != number && !slices.Contains(quantities, text) && (!isPercentage || value*factor < maxPercentage) {
+			quantities = append(quantities, text)
+		}
+	}
+	return quantities
+}

@@ -1,6 +1,8 @@
 package application
 
 import (
+	"time"
+
 	"dogear/server/internal/config"
 	"dogear/server/internal/lexicon"
 	"dogear/server/internal/llm"
@@ -8,7 +10,17 @@ import (
 	"dogear/server/internal/studyengine/builtindrafter"
 	"dogear/server/internal/studyengine/builtingrader"
 	"dogear/server/internal/studyengine/builtintutor"
+	"dogear/server/internal/studyengine/llmdrafter"
+	"dogear/server/internal/studyengine/llmgrader"
 	"dogear/server/internal/studyengine/llmtutor"
+)
+
+// After these, the built-in engine takes over from the language model.
+const (
+	// draftingTimeout leaves the fallback time within a job's timeout.
+	draftingTimeout = 4 * time.Minute
+	// gradingTimeout is shorter than the app's timeout for a request.
+	gradingTimeout = 25 * time.Second
 )
 
 // StudyEngines holds one implementation of each study job.
@@ -38,5 +50,7 @@ func NewStudyEngines(settings config.LanguageModel, dictionary *lexicon.Lexicon)
 		return StudyEngines{}, err
 	}
 	engines.Tutor = llmtutor.New(client, dictionary)
+	engines.ItemDrafter = studyengine.FallbackDrafter{Primary: llmdrafter.New(client), Fallback: engines.ItemDrafter, Timeout: draftingTimeout}
+	engines.Grader = studyengine.FallbackGrader{Primary: llmgrader.New(client), Fallback: engines.Grader, Timeout: gradingTimeout}
 	return engines, nil
 }

@@ -77,8 +77,9 @@ func applyWording(item *model.PracticeItem, update api.PracticeItemUpdate) error
 			item.Choices = append(item.Choices, usertext.Normalize(choice))
 		}
 	}
-	if len(item.Choices) > 0 && !slices.Contains(item.Choices, item.AnswerKey) {
-		return apperror.New(api.ErrorCodeInvalidRequest, "answerKey is none of the %d choices", len(item.Choices))
+	wrongChoices := slices.DeleteFunc(slices.Clone(item.Choices), func(choice string) bool { return choice == item.AnswerKey })
+	if matchCount := len(item.Choices) - len(wrongChoices); len(item.Choices) > 0 && matchCount != 1 {
+		return apperror.New(api.ErrorCodeInvalidRequest, "answerKey equals %d of the %d choices, expected 1", matchCount, len(item.Choices))
 	}
 	return nil
 }

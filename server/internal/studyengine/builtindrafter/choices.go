@@ -22,95 +22,109 @@ func arrangeChoices(item studyengine.Item, wrongChoices []string) []string {
 	return studyengine.ShuffleChoices(item.Prompt, choices)
 }
 
-// findWrongTerms returns the pages' terms that fit the grammar of answer and cannot also be right,
-// most plausible first.
-func (s *source) findWrongTerms(answer phrase, about sentence) []string {
-	type rankedTerm struct {
-		term  phrase
-		score float64
+// quizTerm is a term with what comparing it with another needs.
+type quizTerm struct {
+	words phrase
+	key   string
+	// articleBalance is its uses with an article minus those without. It tells countable things
+	// ("the aorta") from processes and substances ("osmosis").
+	articleBalance int
+	// meaningStems and classStems come from its definition, and from that definition's opening.
+	meaningStems, classStems []string
+}
+
+func (s *source) newQuizTerm(words phrase) quizTerm {
+	term := quizTerm{words: words, key: words.getKey()}
+	if defined, isDefined := s.definitionByKey[term.key]; isDefined {
+		term.articleBalance = len(defined.subject) - len(defined.term)
+		term.meaningStems, term.classStems = defined.meaning.listStems(), defined.getMeaningOpening().listStems()
 	}
-	var ranked []rankedTerm
-	takesArticle := s.takesArticle(answer)
-	isSeen := map[string]bool{}
+	return term
+}
+
+func (s *source) collectQuizTerms() []quizTerm {
+	var terms []quizTerm
+	indexByText := map[string]int{}
 	for _, other := range s.sentences {
 		for _, chunk := range findNounChunks(other.tokens) {
-			term, key := chunk.words, chunk.words.getKey()
-			if isSeen[key] || term.isPlural() != answer.isPlural() || answer.isName() {
+			if !s.isQuizTerm(chunk.words) {
 				continue
 			}
-			isSeen[key] = true
-			if s.isQuizTerm(term) && s.takesArticle(term) == takesArticle && !s.mayAlsoBeRight(term, answer, about) {
-				ranked = append(ranked, rankedTerm{term, s.measurePlausibility(term, answer)})
+			text := chunk.words.joinLower()
+			if _, isSeen := indexByText[text]; !isSeen {
+				indexByText[text], terms = len(terms), append(terms, s.newQuizTerm(chunk.words))
+			}
+			switch term := &terms[indexByText[text]]; {
+			case term.meaningStems != nil: // Its definition shows the usage.
+			case other.tokens.getToken(chunk.start-1).hasTag("DT", "PRP$"):
+				term.articleBalance++
+			default:
+				term.articleBalance--
 			}
 		}
 	}
-	slices.SortStableFunc(ranked, func(first, second rankedTerm) int { return cmp.Compare(second.score, first.score) })
+	return terms
+}
+
+// findWrongTerms returns the pages' terms that fit the grammar of answerWords and cannot also be
+// right, most plausible first.
+func (s *source) findWrongTerms(answerWords phrase, about sentence) []string {
+	if answerWords.isName() {
+		return nil
+	}
+	answer, text := s.newQuizTerm(answerWords), answerWords.joinLower()
+	if index := slices.IndexFunc(s.quizTerms, func(term quizTerm) bool { return term.key == answer.key && term.words.joinLower() == text }); index >= 0 {
+		answer = s.quizTerms[index]
+	}
+	statementKey := about.tokens.getKey()
+	var ranked []quizTerm
+	scoreByKey := map[string]float64{}
+	for _, term := range s.quizTerms {
+		fitsGrammar := term.words.isPlural() == answerWords.isPlural() && (term.articleBalance > 0) == (answer.articleBalance > 0)
+		if fitsGrammar && !containsKey(statementKey, term.key) && !mayAlsoBeRight(term, answer) {
+			ranked, scoreByKey[term.key] = append(ranked, term), s.termWeights[term.key]+countSimilarities(term, answer)
+		}
+	}
+	slices.SortStableFunc(ranked, func(first, second quizTerm) int { return cmp.Compare(scoreByKey[second.key], scoreByKey[first.key]) })
 	var selected []phrase
 	var texts []string
 	for _, next := range ranked {
-		if !slices.ContainsFunc(selected, func(other phrase) bool { return isNested(other, next.term) }) {
-			selected, texts = append(selected, next.term), append(texts, next.term.String())
+		if len(selected) < maxWrongChoiceCount && !slices.ContainsFunc(selected, func(other phrase) bool { return isNested(other, next.words) }) {
+			selected, texts = append(selected, next.words), append(texts, next.words.String())
 		}
 	}
 	return texts
 }
 
-// mayAlsoBeRight is true for a term of the same statement, a longer or shorter form of answer, and
-// a term that is defined through answer or the reverse, as osmosis is through diffusion.
-func (s *source) mayAlsoBeRight(term, answer phrase, about sentence) bool {
-	termHead, answerHead := term[len(term)-1].lower, answer[len(answer)-1].lower
-	// "forest" and "rainforest"
-	isCompoundOfOther := termHead != answerHead && (strings.HasSuffix(termHead, answerHead) || strings.HasSuffix(answerHead, termHead))
-	if isCompoundOfOther || isNested(term, answer) || containsTerm(about.tokens, term) {
-		return true
+func (t quizTerm) getHead() string {
+	return t.words[len(t.words)-1].lower
+}
+
+// mayAlsoBeRight is true for a longer or shorter form of answer ("forest", "rainforest"), and for a
+// term that is defined as a kind of answer or the reverse, as osmosis is a kind of diffusion.
+func mayAlsoBeRight(term, answer quizTerm) bool {
+	includes := func(whole, part quizTerm) bool {
+		isCompound := whole.getHead() != part.getHead() && strings.HasSuffix(whole.getHead(), part.getHead())
+		return isCompound || containsKey(whole.key, part.key) || containsKey(strings.Join(whole.classStems, " "), part.key)
 	}
-	termDefinition, _ := s.getDefinition(term)
-	answerDefinition, _ := s.getDefinition(answer)
-	return containsTerm(termDefinition.getMeaningOpening(), answer) || containsTerm(answerDefinition.getMeaningOpening(), term)
+	return includes(term, answer) || includes(answer, term)
 }
 
-func containsTerm(tokens, term phrase) bool {
-	return strings.Contains(" "+tokens.getKey()+" ", " "+term.getKey()+" ")
-}
-
-func isNested(first, second phrase) bool {
-	return containsTerm(first, second) || containsTerm(second, first)
-}
-
-// measurePlausibility counts the signs that term is the same kind of thing as answer.
-func (s *source) measurePlausibility(term, answer phrase) float64 {
+// countSimilarities counts the signs that term is the same kind of thing as answer.
+func countSimilarities(term, answer quizTerm) float64 {
 	const suffixLength = 3
-	termHead, answerHead := term[len(term)-1].lower, answer[len(answer)-1].lower
-	termDefinition, isDefined := s.getDefinition(term)
-	answerDefinition, _ := s.getDefinition(answer)
-	score := s.termWeights[term.getKey()]
+	count := 0.0
 	for _, isAlike := range []bool{
-		containsAnyStem(term.listStems(), answer.listStems()),
-		strings.HasSuffix(termHead, answerHead[max(0, len(answerHead)-suffixLength):]),
-		len(term) == len(answer),
-		isDefined,
-		containsAnyStem(termDefinition.meaning.listStems(), answerDefinition.meaning.listStems()),
-		containsAnyStem(termDefinition.getMeaningOpening().listStems(), answerDefinition.getMeaningOpening().listStems()),
+		containsAnyStem(term.words.listStems(), answer.words.listStems()),
+		strings.HasSuffix(term.getHead(), answer.getHead()[max(0, len(answer.getHead())-suffixLength):]),
+		len(term.words) == len(answer.words),
+		term.meaningStems != nil,
+		containsAnyStem(term.meaningStems, answer.meaningStems),
+		containsAnyStem(term.classStems, answer.classStems),
 	} {
 		if isAlike {
-			score++
+			count++
 		}
 	}
-	return score
-}
-
-// takesArticle tells countable things ("the aorta") from processes and substances ("osmosis").
-func (s *source) takesArticle(term phrase) bool {
-	if defined, isDefined := s.getDefinition(term); isDefined {
-		return len(defined.subject) > len(defined.term)
-	}
-	words, balance := term.joinLower(), 0
-	for _, other := range s.sentences {
-		if index := other.tokens.findWords(words); other.tokens.getToken(index-1).hasTag("DT", "PRP$") {
-			balance++
-		} else if index >= 0 {
-			balance--
-		}
-	}
-	return balance > 0
+	return count
 }

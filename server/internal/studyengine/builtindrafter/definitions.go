@@ -90,10 +90,9 @@ func (s *source) listPageDefinitions() []definition {
 	return definitions
 }
 
-func (s *source) getDefinition(term phrase) (definition, bool) {
-	key := term.getKey()
-	if index := slices.IndexFunc(s.definitions, func(other definition) bool { return other.key == key }); index >= 0 {
-		return s.definitions[index], true
+func (s *source) addDefinition(found definition) {
+	s.definitions = append(s.definitions, found)
+	if _, isDefined := s.definitionByKey[found.key]; !isDefined {
+		s.definitionByKey[found.key] = found
 	}
-	return definition{}, false
 }

@@ -17,6 +17,8 @@ type token struct {
 	// tag is a Penn Treebank part of speech, such as NNS for a plural noun.
 	tag            string
 	hasSpaceBefore bool
+	// stems are those of its content words: none for "the", two for "long-term".
+	stems []string
 	// byteStart is the token's offset in the text that was split.
 	byteStart int
 }
@@ -47,8 +49,12 @@ func splitTokens(text string) phrase {
 	previousEnd := 0
 	for _, span := range tokenPattern.FindAllStringIndex(text, -1) {
 		word := text[span[0]:span[1]]
+		stems := textanalysis.ListContentStems(textanalysis.SplitWords(word))
+		if word == "'s" || word == "’s" {
+			stems = nil
+		}
 		hasSpaceBefore := span[0] > previousEnd || span[0] == 0
-		tokens = append(tokens, token{text: word, lower: strings.ToLower(word), hasSpaceBefore: hasSpaceBefore, byteStart: span[0]})
+		tokens = append(tokens, token{text: word, lower: strings.ToLower(word), hasSpaceBefore: hasSpaceBefore, stems: stems, byteStart: span[0]})
 		previousEnd = span[1]
 	}
 	return tokens
@@ -140,7 +146,11 @@ func (p phrase) removeBrackets() (phrase, bool) {
 }
 
 func (p phrase) listStems() []string {
-	return textanalysis.ListContentStems(textanalysis.SplitWords(p.String()))
+	var stems []string
+	for _, token := range p {
+		stems = append(stems, token.stems...)
+	}
+	return stems
 }
 
 // getKey returns the key under which textanalysis knows the phrase as a term.
@@ -165,4 +175,16 @@ func containsAnyStem(stems, others []string) bool {
 
 func formatSentence(tokens phrase) string {
 	return textanalysis.Capitalize(tokens.String()) + "."
+}
+
+func containsKey(outerKey, innerKey string) bool {
+	return strings.Contains(" "+outerKey+" ", " "+innerKey+" ")
+}
+
+func containsTerm(tokens, term phrase) bool {
+	return containsKey(tokens.getKey(), term.getKey())
+}
+
+func isNested(first, second phrase) bool {
+	return containsTerm(first, second) || containsTerm(second, first)
 }

@@ -104,7 +104,7 @@ func (s *source) isQuizTerm(term phrase) bool {
 	if term.isName() || term.containsAny(sequenceWords) || term.containsAny(opinionWords) || len(term.listStems()) < len(term) {
 		return false
 	}
-	if _, isDefined := s.getDefinition(term); isDefined {
+	if _, isDefined := s.definitionByKey[key]; isDefined {
 		return true
 	}
 	isTechnical := len(term) > 1 && s.termCounts[key] > 1 || s.isSpecialistTerm(term) && s.termCounts[key] > 2

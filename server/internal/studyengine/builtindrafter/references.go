@@ -105,8 +105,9 @@ func (s *source) isSpecific(nounPhrase phrase) bool {
 			headKey := chunk.words[len(chunk.words)-1:].getKey()
 			return s.termWeights[headKey] >= minTopicWeight || isCompound && s.termWeights[key] > 0 || s.isSpecialistTerm(chunk.words)
 		default:
-			// Without "the", a plural or a mass noun speaks of things in general.
-			return s.termWeights[key] > 0 || isCompound || s.isSpecialistTerm(chunk.words) || len(nounPhrase) == 1
+			// Without "the", a noun speaks of things in general.
+			return s.termWeights[key] > 0 || isCompound || s.isSpecialistTerm(chunk.words) ||
+				len(nounPhrase) == 1 || len(nounPhrase) == 2 && articles[nounPhrase[0].lower]
 		}
 	})
 }

@@ -18,8 +18,12 @@ type source struct {
 	// sentences and definitions cover every page.
 	sentences   []sentence
 	definitions []definition
+	// definitionByKey has the first definition of each term.
+	definitionByKey map[string]definition
 	// pageStatements are the independent clauses of the page that items are drafted from.
 	pageStatements []sentence
+	// quizTerms has each term that can be a choice once.
+	quizTerms []quizTerm
 	// termWeights rates each key term, by its key, from 0 to 1.
 	termWeights map[string]float64
 	// termCounts has the number of occurrences of each key term.
@@ -31,12 +35,13 @@ type source struct {
 func analyzeSource(pages []studyengine.Page, pageIndex int, dictionary *lexicon.Lexicon, tagger *tag.Tagger) *source {
 	document := textanalysis.AnalyzePages(pages)
 	s := &source{
-		dictionary:     dictionary,
-		pageText:       pages[pageIndex].Text,
-		pageIndex:      pageIndex,
-		termWeights:    map[string]float64{},
-		termCounts:     map[string]int{},
-		innerSpellings: listInnerSpellings(document),
+		dictionary:      dictionary,
+		pageText:        pages[pageIndex].Text,
+		pageIndex:       pageIndex,
+		definitionByKey: map[string]definition{},
+		termWeights:     map[string]float64{},
+		termCounts:      map[string]int{},
+		innerSpellings:  listInnerSpellings(document),
 	}
 	terms := document.FindKeyTerms(document.FindDefinitions(), dictionary)
 	for _, term := range terms {
@@ -49,13 +54,14 @@ func analyzeSource(pages []studyengine.Page, pageIndex int, dictionary *lexicon.
 	for _, whole := range s.sentences {
 		for _, statement := range splitStatements(whole) {
 			if found, isFound := s.findDefinition(statement); isFound {
-				s.definitions = append(s.definitions, found)
+				s.addDefinition(found)
 			}
 			if statement.PageIndex == pageIndex {
 				s.addPageStatement(statement)
 			}
 		}
 	}
+	s.quizTerms = s.collectQuizTerms()
 	return s
 }
 

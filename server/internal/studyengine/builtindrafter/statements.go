@@ -27,7 +27,8 @@ var (
 	exampleOpenings   = []string{"for example ,", "for instance ,"}
 	discourseOpenings = []string{
 		"however ,", "in addition ,", "in fact ,", "moreover ,", "furthermore ,", "in general ,", "in contrast ,",
-		"by contrast ,", "on the other hand ,", "also ,", "additionally ,", "similarly ,", "indeed ,", "of course ,", "but",
+		"by contrast ,", "on the other hand ,", "also ,", "additionally ,", "similarly ,", "indeed ,", "of course ,",
+		"in short ,", "in summary ,", "in other words ,", "in turn ,", "in particular ,", "in practice ,", "after all ,", "but",
 	}
 )
 
@@ -80,11 +81,12 @@ func (s *source) tagTokens(tokens phrase, tagger *tag.Tagger) {
 			tokens[index].tag = "NN"
 		}
 	}
-	// A statement does not open with a finite verb: "Stroke volume is".
-	if tokens[0].isFiniteVerb() || tokens[0].tag == "VBG" && tokens.getToken(1).tag == "VBZ" ||
-		tokens[0].tag == "VB" && s.termWeights[tokens[:min(2, len(tokens))].getKey()] > 0 {
+	// A statement opens with its subject: "Stroke volume is", "Training enlarges".
+	isBareSubject := tokens.getToken(1).isFiniteVerb() && tokens[0].hasTag("JJ", "VB", "VBG", "RB") && len(tokens[0].stems) > 0
+	if isBareSubject || tokens[0].isFiniteVerb() || tokens[0].tag == "VB" && s.termWeights[tokens[:min(2, len(tokens))].getKey()] > 0 {
 		tokens[0].tag = "NN"
 	}
+	hasFiniteVerb := slices.ContainsFunc(tokens, token.isFiniteVerb)
 	for index, token := range tokens {
 		if token.isFiniteVerb() || subordinators[token.lower] && index > 0 {
 			return
@@ -95,8 +97,11 @@ func (s *source) tagTokens(tokens phrase, tagger *tag.Tagger) {
 		case token.tag == "NNS" && previous.hasTag("NN", "NNP") && next.hasTag("DT", "JJ", "NN", "NNS", "PRP$", "RB", "RBR", "JJR", "RP") && next.lower != "also":
 			tokens[index].tag = "VBZ"
 		// "Valves stop the blood"
-		case token.hasTag("NN", "VB", "RB", "JJ") && previous.tag == "NNS" && len(tokens[index:index+1].listStems()) > 0 && next.hasTag("DT", "PRP$"):
+		case token.hasTag("NN", "VB", "RB", "JJ") && previous.tag == "NNS" && len(token.stems) > 0 && next.hasTag("DT", "PRP$"):
 			tokens[index].tag = "VBP"
+		// "The Romans built aqueducts"
+		case token.tag == "VBN" && previous.isNoun() && next.hasTag("DT", "NN", "NNS", "JJ") && !hasFiniteVerb:
+			tokens[index].tag = "VBD"
 		default:
 			continue
 		}

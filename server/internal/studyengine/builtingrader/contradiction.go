@@ -1,6 +1,7 @@
 package builtingrader
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 
@@ -12,7 +13,9 @@ import (
 const minAlignedShare = 0.6
 
 var (
-	negators = textanalysis.NewWordSet(`not no never cannot cant dont doesnt didnt isnt arent wont neither none nothing false untrue`)
+	negators    = textanalysis.NewWordSet(`not no never cannot cant dont doesnt didnt isnt arent wont neither none nothing false untrue`)
+	denialWords = textanalysis.NewWordSet(`false untrue`)
+	truthWords  = textanalysis.NewWordSet(`true case`)
 	// implicitNegators can stand for "not" in a paraphrase, so a clause that has one has no clear polarity.
 	implicitNegators = textanalysis.NewWordSet(`
 		without lack lacks lacking avoid avoids avoiding prevent prevents preventing stop stops stopped block blocks blocked unable
@@ -39,7 +42,7 @@ func (a *assessment) findContradiction() (clause, bool) {
 func (a *assessment) listAlignedClauses(stated clause) []clause {
 	var aligned []clause
 	bestOverlap := 0.0
-	for _, source := range a.source.clauses {
+	for _, source := range a.listCandidateClauses(stated) {
 		statedShare, sourceShare := measureTopicShare(stated.terms, source.terms), measureTopicShare(source.terms, stated.terms)
 		contextShare := measureTopicShare(stated.terms, slices.Concat(source.terms, a.prompt.terms))
 		isAligned := sourceShare >= minAlignedShare && contextShare >= minAlignedShare || statedShare == 1 && len(stated.terms) > 1
@@ -52,6 +55,35 @@ func (a *assessment) listAlignedClauses(stated clause) []clause {
 		}
 	}
 	return aligned
+}
+
+// maxCandidateCount bounds the full comparisons of a clause with a long source.
+const maxCandidateCount = 6
+
+// listCandidateClauses returns the source clauses that share the most stems with stated.
+func (a *assessment) listCandidateClauses(stated clause) []clause {
+	if len(a.source.clauses) <= maxCandidateCount {
+		return a.source.clauses
+	}
+	isStated := map[string]bool{}
+	for _, next := range stated.terms {
+		isStated[next.Stem] = true
+	}
+	overlaps, indexes := make([]float64, len(a.source.clauses)), make([]int, len(a.source.clauses))
+	for index, source := range a.source.clauses {
+		indexes[index] = index
+		for _, next := range source.terms {
+			if isStated[next.Stem] {
+				overlaps[index] += 1/float64(len(source.terms)) + 1/float64(len(stated.terms))
+			}
+		}
+	}
+	slices.SortStableFunc(indexes, func(first, second int) int { return cmp.Compare(overlaps[second], overlaps[first]) })
+	candidates := make([]clause, maxCandidateCount)
+	for rank := range candidates {
+		candidates[rank] = a.source.clauses[indexes[rank]]
+	}
+	return candidates
 }
 
 // measureTopicShare returns the share of terms that others match or oppose.
@@ -87,21 +119,27 @@ const negationScopeLength = 6
 
 // isNegative reports whether target negates something that other also speaks of. "X, not Y" does not negate X.
 func isNegative(target, other clause) bool {
-	isNegated := false
+	isNegated, isDenied := false, false
 	for index, word := range target.words {
 		scope := target.words[index+1 : min(len(target.words), index+1+negationScopeLength)]
 		isNegator := negators[word.Folded] || strings.HasSuffix(word.Folded, "n't")
-		if !isNegator || len(scope) > 0 && (scope[0].Folded == "only" || scope[0].Folded == "just") {
-			continue
-		}
-		if len(scope) == 0 || slices.ContainsFunc(target.terms, func(next term) bool {
-			isInScope := slices.ContainsFunc(scope, func(scoped textanalysis.Word) bool { return scoped.Stem == next.Stem })
-			return isInScope && (findBestMatch(next, other.terms) > 0 || hasOpposite(next, other.terms))
-		}) {
-			isNegated = !isNegated
+		switch {
+		case !isNegator || len(scope) > 0 && (scope[0].Folded == "only" || scope[0].Folded == "just"):
+		// "It is false that", "It is not the case that" and "... is not true" deny the whole clause.
+		case denialWords[word.Folded] || len(scope) == 0 || containsAnyWord(scope[:min(2, len(scope))], truthWords):
+			isDenied = true
+		default:
+			isNegated = isNegated || negatesSharedTerm(scope, target, other)
 		}
 	}
-	return isNegated
+	return isNegated != isDenied
+}
+
+func negatesSharedTerm(scope []textanalysis.Word, target, other clause) bool {
+	return slices.ContainsFunc(target.terms, func(next term) bool {
+		isInScope := slices.ContainsFunc(scope, func(scoped textanalysis.Word) bool { return scoped.Stem == next.Stem })
+		return isInScope && (findBestMatch(next, other.terms) > 0 || hasOpposite(next, subtractTerms(other.terms, target.terms)))
+	})
 }
 
 // replacesWithOpposite reports whether stated has the opposite of a source word in place of that word.

@@ -61,8 +61,10 @@ func (a *assessment) findFault() fault {
 const minRepeatedShare = 0.75
 
 func (a *assessment) repeatsQuestion() bool {
-	return len(a.answer.terms) > 0 && len(subtractTerms(a.answer.terms, a.prompt.terms)) == 0 &&
-		measureMatchedShare(a.prompt.terms, a.answer.terms) >= minRepeatedShare && a.measureCopiedShare() < 1
+	isOnlyPrompt := len(a.answer.terms) > 0 && len(subtractTerms(a.answer.terms, a.prompt.terms)) == 0
+	// The answer to "Does A come before B?" may rightly be a sentence of the prompt's words.
+	isExpectedSentence := len(subtractTerms(a.source.terms, a.prompt.terms)) == 0 && a.measureCopiedShare() == 1
+	return isOnlyPrompt && !isExpectedSentence && measureMatchedShare(a.prompt.terms, a.answer.terms) >= minRepeatedShare
 }
 
 const (

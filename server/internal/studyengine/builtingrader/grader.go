@@ -13,7 +13,7 @@ import (
 const (
 	// passingEvidence and fullEvidence are the values of measureEvidence that score 70 and 100. A right
 	// answer in the learner's own words shares only part of its vocabulary with the expected one.
-	passingEvidence = 0.31
+	passingEvidence = 0.325
 	fullEvidence    = 0.75
 	// The evidence is recall, except for these two parts.
 	precisionWeight = 0.25
@@ -89,7 +89,8 @@ func (g *Grader) assessAnswer(request studyengine.GradingRequest) *assessment {
 }
 
 func (a *assessment) isCovered(pointIndex int) bool {
-	return a.coverages[pointIndex] >= minPointCoverage && !a.fault.rejectsPoint(a.rubric.points[pointIndex])
+	isVague := len(a.rubric.points) == 1 && a.restsOnOneWord()
+	return a.coverages[pointIndex] >= minPointCoverage && !isVague && !a.fault.rejectsPoint(a.rubric.points[pointIndex])
 }
 
 func (a *assessment) countCoveredPoints() int {
@@ -137,7 +138,19 @@ func (a *assessment) measureTrigramRecall() float64 {
 func (a *assessment) measureEvidence() float64 {
 	recall := a.measureRecall()
 	precision := min(measureMatchedShare(a.answer.terms, a.source.terms), maxPrecisionRatio*recall)
-	return (1-precisionWeight-trigramWeight)*recall + precisionWeight*precision + trigramWeight*a.measureTrigramRecall()
+	return (1-precisionWeight-trigramWeight)*recall + precisionWeight*precision + trigramWeight*max(recall, a.measureTrigramRecall())
+}
+
+// restsOnOneWord is true for "something to do with blood" against "a chamber that receives blood".
+func (a *assessment) restsOnOneWord() bool {
+	const maxOneWordTermCount = 2
+	expected, matchCount := a.listExpectedTerms(), 0
+	for _, next := range expected {
+		if findBestMatch(next, a.answer.terms) > 0 {
+			matchCount++
+		}
+	}
+	return matchCount == 1 && len(expected) > maxOneWordTermCount
 }
 
 func (a *assessment) calculateScore() int {
@@ -154,7 +167,7 @@ func (a *assessment) calculateScore() int {
 		return 0
 	case a.fault.kind != faultNone:
 		return min(score, maxFaultyScore)
-	case coveredShare < minCoveredShare:
+	case coveredShare < minCoveredShare || a.restsOnOneWord():
 		return min(score, maxIncompleteScore)
 	}
 	return score

@@ -49,11 +49,14 @@ type quantity struct {
 	clause         clause
 }
 
+// maxQuantityCount bounds the comparisons for a table of numbers.
+const maxQuantityCount = 60
+
 func listQuantities(analyzed text) []quantity {
 	var quantities []quantity
 	for _, clause := range analyzed.clauses {
 		for index, word := range clause.words {
-			if !isNumber(word) {
+			if !isNumber(word) || len(quantities) == maxQuantityCount {
 				continue
 			}
 			found := quantity{word: word, clause: clause}
@@ -69,41 +72,48 @@ func listQuantities(analyzed text) []quantity {
 	return quantities
 }
 
-// countSharedNeighbors returns on how many sides the two numbers have the same word.
-func (q quantity) countSharedNeighbors(other quantity) int {
-	count := 0
-	if q.previous != "" && q.previous == other.previous {
-		count++
-	}
-	if q.next != "" && q.next == other.next {
-		count++
-	}
-	return count
+func (q quantity) hasPositionOf(other quantity) bool {
+	return q.previous+q.next != "" && q.previous == other.previous && q.next == other.next
 }
 
 // findWrongNumber returns the source clause with a number in whose position the answer has another.
 func (a *assessment) findWrongNumber() (clause, bool) {
-	statedQuantities, sourceQuantities := listQuantities(a.answer), listQuantities(a.source)
-	for _, stated := range statedQuantities {
-		// bestAgreement is -1 when neither the source nor the prompt has the value at all.
-		bestAgreement := -1
-		for _, source := range slices.Concat(sourceQuantities, listQuantities(a.prompt)) {
-			if source.word.Stem == stated.word.Stem {
-				bestAgreement = max(bestAgreement, stated.countSharedNeighbors(source))
-			}
-		}
+	sourceQuantities := listQuantities(a.source)
+	for _, stated := range listQuantities(a.answer) {
+		isGiven := containsValue(a.source, stated) || containsValue(a.prompt, stated)
 		for _, source := range sourceQuantities {
-			sharedCount := stated.countSharedNeighbors(source)
-			isOmitted := !slices.ContainsFunc(statedQuantities, func(other quantity) bool { return other.word.Stem == source.word.Stem })
-			// "one" is often a pronoun, so only its position can show that it is a count.
-			isAboutSameThing := stated.word.Folded != "one" && source.word.Folded != "one" &&
-				(len(stated.clause.terms) <= 2 || measureTopicShare(stated.clause.terms, slices.Concat(source.clause.terms, a.prompt.terms)) >= minAlignedShare/2)
-			isReplaced := bestAgreement < 0 && isOmitted && (isAboutSameThing || stated.next != "" && stated.next == source.next)
-			isSwapped := bestAgreement >= 0 && sharedCount > bestAgreement && stated.next == source.next && source.word.Stem != stated.word.Stem && sharedCount == 2
-			if isReplaced || isSwapped {
+			if !isGiven && a.replacesNumber(stated, source) || isGiven && movesNumber(stated, source, sourceQuantities) {
 				return source.clause, true
 			}
 		}
 	}
 	return clause{}, false
+}
+
+func containsValue(analyzed text, number quantity) bool {
+	return slices.ContainsFunc(analyzed.words, func(word textanalysis.Word) bool { return word.Stem == number.word.Stem })
+}
+
+// replacesNumber reports whether stated, which the source lacks, stands for source, which the answer lacks.
+func (a *assessment) replacesNumber(stated, source quantity) bool {
+	const maxBareNumberTermCount = 2
+	switch {
+	case containsValue(a.answer, source):
+		return false
+	case stated.next != "" && stated.next == source.next:
+		return true
+	// "one" is often a pronoun, so only its position can show that it is a count.
+	case stated.word.Folded == "one" || source.word.Folded == "one":
+		return false
+	default:
+		return len(stated.clause.terms) <= maxBareNumberTermCount ||
+			measureMatchedShare(stated.clause.terms, slices.Concat(source.clause.terms, a.prompt.terms)) >= minAlignedShare/2
+	}
+}
+
+// movesNumber reports whether stated has exactly the position of a source number with another value.
+func movesNumber(stated, source quantity, sourceQuantities []quantity) bool {
+	return stated.hasPositionOf(source) && !slices.ContainsFunc(sourceQuantities, func(other quantity) bool {
+		return other.word.Stem == stated.word.Stem && (stated.hasPositionOf(other) || stated.next == other.next)
+	})
 }

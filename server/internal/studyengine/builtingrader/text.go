@@ -25,6 +25,8 @@ type term struct {
 	weight float64
 	// isListed is false for a word that the dictionary lacks, which may be misspelt.
 	isListed bool
+	// groups are the word's thesaurus groups.
+	groups []int
 }
 
 // clause is a part of a sentence that states one thing.
@@ -71,7 +73,12 @@ func (g *Grader) analyzeClause(raw string) clause {
 			word.Stem = value
 		}
 		if !word.IsStopWord {
-			analyzed.terms = append(analyzed.terms, term{*word, textanalysis.MeasureRarity(*word, g.dictionary), g.dictionary.Contains(word.Folded)})
+			analyzed.terms = append(analyzed.terms, term{
+				Word:     *word,
+				weight:   textanalysis.MeasureRarity(*word, g.dictionary),
+				isListed: g.dictionary.Contains(word.Folded),
+				groups:   groupsByStem[word.Stem],
+			})
 		}
 	}
 	analyzed.terms = removeRepeats(analyzed.terms)
@@ -120,11 +127,9 @@ func findBestMatch(target term, others []term) float64 {
 }
 
 func isRelated(first, second term) bool {
-	if isNumber(first.Word) || isNumber(second.Word) || areOpposites(first.Stem, second.Stem) {
-		return false
-	}
 	isMisspelling := (!first.isListed || !second.isListed) && len(first.Folded) >= minMisspeltLength && isOneEditApart(first.Folded, second.Folded)
-	return areSynonyms(first.Stem, second.Stem) || isSameFamily(first.Stem, second.Stem) || isMisspelling
+	isAlike := isMisspelling || sharesGroup(first.groups, second.groups) || isSameFamily(first.Stem, second.Stem)
+	return isAlike && !isNumber(first.Word) && !isNumber(second.Word) && !areOpposites(first.Stem, second.Stem)
 }
 
 // isSameFamily reports whether the shorter stem, but for its last letter, begins the longer.

@@ -31,7 +31,11 @@ func parseThesaurus(lines string) map[string][]int {
 }
 
 func areSynonyms(firstStem, secondStem string) bool {
-	return slices.ContainsFunc(groupsByStem[firstStem], func(group int) bool { return slices.Contains(groupsByStem[secondStem], group) })
+	return sharesGroup(groupsByStem[firstStem], groupsByStem[secondStem])
+}
+
+func sharesGroup(first, second []int) bool {
+	return slices.ContainsFunc(first, func(group int) bool { return slices.Contains(second, group) })
 }
 
 // opposingPrefixes turn a word into its opposite when one replaces the other.

@@ -1,0 +1,156 @@
+package builtindrafter_test
+
+import (
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dogear/server/internal/lexicon/lexicontest"
+	"dogear/server/internal/studyengine"
+	"dogear/server/internal/studyengine/builtindrafter"
+	"dogear/server/internal/studyengine/builtingrader"
+	"dogear/server/internal/studyengine/studyenginetest"
+)
+
+func draftItems(t testing.TB, pages []studyengine.Page, pageIndex int) []studyengine.Item {
+	t.Helper()
+	items, err := builtindrafter.New(lexicontest.Load(t)).DraftItems(t.Context(), studyengine.ItemRequest{Page: pages[pageIndex], ChapterPages: pages})
+	require.NoError(t, err)
+	return items
+}
+
+func draftChapter(t *testing.T) []studyengine.Item {
+	t.Helper()
+	var items []studyengine.Item
+	for index := range studyenginetest.MembranePages {
+		items = append(items, draftItems(t, studyenginetest.MembranePages, index)...)
+	}
+	return items
+}
+
+func draftAnswerKeys(t *testing.T, text string) map[string]string {
+	t.Helper()
+	answerKeyByPrompt := map[string]string{}
+	for _, item := range draftItems(t, []studyengine.Page{{Text: text}}, 0) {
+		answerKeyByPrompt[item.Prompt] = item.AnswerKey
+	}
+	return answerKeyByPrompt
+}
+
+func TestDraftItems_AsksEachKindOfQuestion(t *testing.T) {
+	for _, next := range []struct{ text, prompt, answerKey string }{
+		{"Inflation is a general rise in prices.", "What is inflation?", "A general rise in prices."},
+		{"An anode is an electrode that attracts anions, and a cathode is an electrode that attracts cations.", "What is a cathode?", "An electrode that attracts cations."},
+		{"Glucose cannot cross the bilayer because it is large and polar.", "Why can glucose not cross the bilayer?", "Because it is large and polar."},
+		{"During exercise the diaphragm moves faster because muscles need more oxygen.", "Why does the diaphragm move faster during exercise?", "Because muscles need more oxygen."},
+		{"The Romans built aqueducts in order to supply clean water.", "Why did the Romans build aqueducts?", "In order to supply clean water."},
+		{"Enzymes accelerate reactions by lowering the activation energy.", "How do enzymes accelerate reactions?", "By lowering the activation energy."},
+		{"When interest rates rise, households borrow less money.", "What happens when interest rates rise?", "Households borrow less money."},
+		{"Glycogen is stored in the liver and muscles.", "Where is glycogen stored?", "In the liver and muscles."},
+		{"The purpose of a tariff is to protect domestic producers.", "What is the purpose of a tariff?", "To protect domestic producers."},
+		{"William Harvey showed in 1628 that blood travels in a circuit.", "What did William Harvey show in 1628?", "Blood travels in a circuit."},
+		{"There are three types of rock: igneous, sedimentary and metamorphic.", "There are three types of rock. Name all three.", "Igneous; sedimentary; metamorphic"},
+		{"A stanza is a group of lines. It consists of rhymed or unrhymed verses.", "What does a stanza consist of?", "Rhymed or unrhymed verses."},
+		{"An insect has six legs.", "How many legs does an insect have?", "six"},
+		{"Alexander Fleming discovered penicillin in London in 1928.", "Fill in the year: Alexander Fleming discovered penicillin in London in _____.", "1928"},
+		{"If interest rates rise, households borrow less money.", "Suppose that interest rates rise. What would you expect to follow?", "Households borrow less money."},
+		{"A neuron consists of a cell body, dendrites and an axon.", "Draw a diagram of a neuron and label the main parts.", "a cell body; dendrites; an axon"},
+	} {
+		assert.Subset(t, draftAnswerKeys(t, next.text), map[string]string{next.prompt: next.answerKey})
+	}
+}
+
+func TestDraftItems_AsksNothingThatNeedsThePage(t *testing.T) {
+	for _, text := range []string{
+		"It rises because warm air is less dense.",
+		"This process stops because the enzyme is denatured.",
+		"The method failed because the samples were contaminated.",
+		"Bacteria resist them because of a thick capsule.",
+		"The curve in Figure 3 flattens because the substrate runs out.",
+		"We chose copper because of its low resistance.",
+		"Inflation is an important topic for students.",
+		"Modern scholars refer to the policy as the Pax Mongolica.",
+	} {
+		assert.Empty(t, draftAnswerKeys(t, text), text)
+	}
+}
+
+func TestDraftItems_AcceptsTextWithoutProse(t *testing.T) {
+	for _, text := range []string{"", " \n\n", "12 34 56", "(a) [b] ((", "细胞膜控制物质进出细胞。", "A , , , is the , and .", "(All of it is an aside.)", "In the by of, if when."} {
+		assert.Empty(t, draftAnswerKeys(t, text), text)
+	}
+}
+
+func TestDraftItems_CoversEveryModeOnATextbookPage(t *testing.T) {
+	var modes []studyengine.ItemMode
+	for _, item := range draftItems(t, studyenginetest.MembranePages, 0) {
+		modes = append(modes, item.Mode)
+	}
+
+	assert.Equal(t, []studyengine.ItemMode{"typing", "quiz", "teaching", "apply", "drawing"}, slices.Compact(modes))
+}
+
+func TestDraftItems_QuotesPassagesFromTheRequestedPage(t *testing.T) {
+	for index, page := range studyenginetest.MembranePages {
+		for _, item := range draftItems(t, studyenginetest.MembranePages, index) {
+			assert.NotEmpty(t, item.Passage)
+			assert.Contains(t, page.Text, item.Passage)
+		}
+	}
+}
+
+func TestDraftItems_IsRepeatable(t *testing.T) {
+	first := draftChapter(t)
+
+	assert.Equal(t, first, draftChapter(t))
+}
+
+func TestDraftItems_HasOneRightChoiceInVariedPositions(t *testing.T) {
+	positions := map[int]bool{}
+	for _, item := range draftChapter(t) {
+		if len(item.Choices) > 0 {
+			assert.Contains(t, item.Choices, item.AnswerKey)
+			assert.Len(t, slices.Compact(slices.Sorted(slices.Values(item.Choices))), len(item.Choices))
+			assert.NotContains(t, strings.ToLower(item.Prompt), item.AnswerKey)
+			positions[slices.Index(item.Choices, item.AnswerKey)] = true
+		}
+	}
+
+	assert.Greater(t, len(positions), 1)
+}
+
+func TestDraftItems_OffersNoBroaderTermAsAWrongChoice(t *testing.T) {
+	items := draftChapter(t)
+	index := slices.IndexFunc(items, func(item studyengine.Item) bool { return item.AnswerKey == "osmosis" })
+
+	require.NotEmpty(t, items[index].Choices)
+	assert.NotContains(t, items[index].Choices, "diffusion")
+}
+
+func TestDraftItems_WritesPromptsThatFailAsTheirOwnAnswer(t *testing.T) {
+	grader := builtingrader.New(lexicontest.Load(t))
+	for _, item := range draftChapter(t) {
+		grade, err := grader.GradeAnswer(t.Context(), studyengine.GradingRequest{Item: item, Answer: item.Prompt})
+
+		require.NoError(t, err)
+		assert.Less(t, grade.Score, studyengine.PassingScore, item.Prompt)
+	}
+}
+
+func BenchmarkDraftItems(b *testing.B) {
+	chapter := studyenginetest.BuildLongChapter(50)
+	var longText strings.Builder
+	for _, page := range chapter[:17] {
+		longText.WriteString(page.Text + "\n\n")
+	}
+	for name, pages := range map[string][]studyengine.Page{"page in a chapter": chapter, "page at the limit": {{Text: longText.String()}}} {
+		b.Run(name, func(b *testing.B) {
+			for b.Loop() {
+				draftItems(b, pages, len(pages)/2)
+			}
+		})
+	}
+}

@@ -53,14 +53,15 @@ export const locateOnCanvas = (framePoint: Point, { x, y, scale }: Viewport): Po
 const getScaleToFitWidth = (bounds: Bounds, frame: Size): number =>
   (frame.width - 2 * FRAME_MARGIN) / (bounds.right - bounds.left);
 
-/** Shows the top of `bounds` across the frame's width. */
+/** Shows the top of `bounds` across the frame's width, or larger if that leaves the frame unfilled. */
 export const fitBoundsWidth = (bounds: Bounds, canvas: Size, frame: Size): Viewport =>
   anchorViewport(
-    { x: (bounds.left + bounds.right) / 2, y: bounds.top },
-    { x: frame.width / 2, y: FRAME_MARGIN },
+    { x: bounds.left, y: bounds.top },
+    { x: FRAME_MARGIN, y: FRAME_MARGIN },
     // A page with a few words is not blown up past twice its width.
     Math.max(
       frame.width / canvas.width,
+      frame.height / canvas.height,
       Math.min(getScaleToFitWidth(bounds, frame), (2 * frame.width) / canvas.width),
     ),
     canvas,

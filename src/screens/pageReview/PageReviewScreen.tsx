@@ -104,7 +104,6 @@ export const PageReviewScreen = ({ route, navigation }: SignedInScreenProps<'Pag
 
   return (
     <>
-      {' '}
       <PageView
         key={pageId}
         page={page}

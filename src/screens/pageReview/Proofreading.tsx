@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Screen } from '../../components/Screen';
 import {
@@ -67,6 +68,8 @@ export const Proofreading = (props: ProofreadingProps) => {
   const { words, flaggedWords } = proofreader;
   const newReading = useNewReading(page, proofreader);
   const wordCheck = useWordCheck(proofreader);
+  // Above the keyboard, the header's room goes to the panes.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [openSheet, setOpenSheet] = useState<'options' | 'conflict' | null>(null);
   const panes = useLinkedSelection(
     proofreader,
@@ -124,11 +127,13 @@ export const Proofreading = (props: ProofreadingProps) => {
       background="flat"
       showsOfflineStrip={!editor.isEditing}
       header={
-        <PageHeader
-          page={page}
-          subtitle={props.subtitle}
-          onOpenMenu={editor.isEditing ? undefined : () => setOpenSheet('options')}
-        />
+        !(editor.isEditing && isKeyboardVisible) && (
+          <PageHeader
+            page={page}
+            subtitle={props.subtitle}
+            onOpenMenu={editor.isEditing ? undefined : () => setOpenSheet('options')}
+          />
+        )
       }
     >
       <SplitPanes
@@ -138,6 +143,7 @@ export const Proofreading = (props: ProofreadingProps) => {
             proofreader={proofreader}
             selectionStore={panes.store}
             pageImage={pageImage}
+            isEnlargeable={!editor.isEditing}
             onPressPoint={pressPointInImage}
           />
         }
@@ -191,7 +197,6 @@ export const Proofreading = (props: ProofreadingProps) => {
         />
       ) : (
         <>
-          {' '}
           <ReviewBar
             page={page}
             proofreader={proofreader}

@@ -13,7 +13,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import type { PageImageState } from '../../../hooks/usePageImage';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
-import { useImageShare } from './paneLayoutStore';
+import { useImageShare, usePaneArrangement } from './paneLayoutStore';
 
 type MarkProps = Pick<
   PageViewerProps,
@@ -49,12 +49,13 @@ export const ImagePane = memo(
     const { colors } = useTheme();
     const styles = useStyles();
     const { image, extraction, isLoading, error, retry } = pageImage;
+    const { isSideBySide } = usePaneArrangement();
     const textBoxes = useMemo(() => extraction?.words.flatMap(word => word.boxes), [extraction]);
 
     if (image) {
       return (
         <PageViewer
-          key={extraction?.id}
+          key={`${extraction?.id} ${isSideBySide}`}
           image={image}
           accessibilityLabel={t('pageReview.imageLabel')}
           textBoxes={textBoxes}

@@ -22,6 +22,7 @@ interface LinkedImagePaneProps {
   proofreader: Proofreader;
   selectionStore: SelectionStore;
   pageImage: PageImageState;
+  isEnlargeable: boolean;
   onPressPoint: (point: Point) => void;
   ref: Ref<PageViewerHandle>;
 }

@@ -179,3 +179,8 @@ textarea:focus {
     }
   }
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

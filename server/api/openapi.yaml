@@ -441,6 +441,99 @@ paths:
         '204': { description: The pages are in the change feed. }
         default: { $ref: '#/components/responses/Error' }
 
+  /memory-aids/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: createMemoryAid
+      tags: [memoryAid]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewMemoryAid' }
+      responses:
+        '200':
+          description: The stored aid.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemoryAid' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteMemoryAid
+      tags: [memoryAid]
+      responses:
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /memory-aids/{id}/text:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: saveMemoryAidText
+      tags: [memoryAid]
+      description: A stale `baseRevision` is `revision_conflict` unless the text equals the stored text.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemoryAidTextWrite' }
+      responses:
+        '200':
+          description: The stored aid.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemoryAid' }
+        default: { $ref: '#/components/responses/Error' }
+  /memory-aid-terms:
+    post:
+      operationId: suggestMemoryAidTerms
+      tags: [memoryAid]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemoryAidTermsRequest' }
+      responses:
+        '200':
+          description: What an aid could be about.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemoryAidTerms' }
+        default: { $ref: '#/components/responses/Error' }
+  /memory-aid-drafts/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    put:
+      operationId: startMemoryAidDraft
+      tags: [memoryAid]
+      description: Starts a drafting job. A draft is kept for 15 minutes, and never becomes an aid by itself.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemoryAidDraftRequest' }
+      responses:
+        '200':
+          description: The draft.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemoryAidDraft' }
+        default: { $ref: '#/components/responses/Error' }
+    get:
+      operationId: getMemoryAidDraft
+      tags: [memoryAid]
+      responses:
+        '200':
+          description: The draft.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemoryAidDraft' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteMemoryAidDraft
+      tags: [memoryAid]
+      responses:
+        '204': { description: The draft is deleted and its job stops. }
+        default: { $ref: '#/components/responses/Error' }
+
   /tutor/turn:
     post:
       operationId: streamTutorTurn
@@ -854,6 +947,7 @@ components:
         - pdf_range_invalid
         - extraction_failed
         - page_not_approved
+        - draft_failed
         - tutor_failed
         - speech_unavailable
         - recording_too_long
@@ -885,6 +979,7 @@ components:
         - wordCorrections
         - tutorSessions
         - tutorMessages
+        - memoryAids
         - practiceItems
         - attempts
         - errorEntries
@@ -913,6 +1008,7 @@ components:
         reviewStates: { type: array, items: { $ref: '#/components/schemas/ReviewState' } }
         wordCorrections: { type: array, items: { $ref: '#/components/schemas/WordCorrection' } }
         pages: { type: array, items: { $ref: '#/components/schemas/Page' } }
+        memoryAids: { type: array, items: { $ref: '#/components/schemas/MemoryAid' } }
         tutorSessions: { type: array, items: { $ref: '#/components/schemas/TutorSession' } }
         tutorMessages: { type: array, items: { $ref: '#/components/schemas/TutorMessage' } }
 
@@ -1148,6 +1244,111 @@ components:
         ocrText: { type: string, description: A blank line separates paragraphs. }
         words: { type: array, items: { $ref: '#/components/schemas/ExtractedWord' } }
         leftOutLines: { type: array, items: { $ref: '#/components/schemas/LeftOutLine' } }
+
+    MemoryAidType:
+      type: string
+      enum: [mnemonic, story, association, palace]
+    MemoryAidLine: { type: string, maxLength: 200 }
+    MemoryAidParagraph: { type: string, maxLength: 1000 }
+    MemoryAidPair:
+      type: object
+      required: [term, cue, meaning]
+      properties:
+        term: { $ref: '#/components/schemas/MemoryAidLine' }
+        cue: { $ref: '#/components/schemas/MemoryAidParagraph' }
+        meaning: { $ref: '#/components/schemas/MemoryAidParagraph' }
+    Locus:
+      type: object
+      required: [order, place, item]
+      properties:
+        order: { $ref: '#/components/schemas/SortOrder' }
+        place: { $ref: '#/components/schemas/MemoryAidLine' }
+        item: { $ref: '#/components/schemas/MemoryAidParagraph' }
+    MemoryAidText:
+      type: object
+      description: A mnemonic or a story uses `body` and `terms`, an association `pairs`, and a palace `loci`.
+      required: [title, body, terms, pairs, loci, isGenerated]
+      properties:
+        title: { $ref: '#/components/schemas/MemoryAidLine' }
+        body: { type: string, maxLength: 10000 }
+        terms: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/MemoryAidLine' } }
+        pairs: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/MemoryAidPair' } }
+        loci: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/Locus' } }
+        isGenerated: { type: boolean, description: The text began as a study engine's draft. }
+    NewMemoryAid:
+      type: object
+      required: [chapterId, type, text]
+      properties:
+        chapterId: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/MemoryAidType' }
+        text: { $ref: '#/components/schemas/MemoryAidText' }
+    MemoryAidTextWrite:
+      type: object
+      required: [baseRevision, text]
+      properties:
+        baseRevision: { type: integer, minimum: 0 }
+        text: { $ref: '#/components/schemas/MemoryAidText' }
+    MemoryAid:
+      allOf:
+        - $ref: '#/components/schemas/MemoryAidText'
+        - type: object
+          required: [id, chapterId, type, revision, createdAt, updatedAt, changeSequence]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            chapterId: { $ref: '#/components/schemas/Id' }
+            type: { $ref: '#/components/schemas/MemoryAidType' }
+            revision:
+              { type: integer, description: Starts at 1 and counts the changes to the text. }
+            createdAt: { $ref: '#/components/schemas/Timestamp' }
+            updatedAt: { $ref: '#/components/schemas/Timestamp' }
+            changeSequence: { $ref: '#/components/schemas/ChangeSequence' }
+    MemoryAidPassage:
+      type: string
+      maxLength: 10000
+      description: Must occur in an approved page of the chapter, or the request is `page_not_approved`.
+    MemoryAidTermsRequest:
+      type: object
+      required: [chapterId]
+      properties:
+        chapterId: { $ref: '#/components/schemas/Id' }
+        passage: { $ref: '#/components/schemas/MemoryAidPassage' }
+    MemoryAidTerms:
+      type: object
+      required: [terms, lists]
+      properties:
+        terms: { type: array, description: Key terms in reading order., items: { type: string } }
+        lists:
+          type: array
+          description: Bulleted lists and enumerations, best first.
+          items: { type: array, items: { type: string } }
+    MemoryAidDraftRequest:
+      type: object
+      required: [chapterId, type, terms, variation]
+      properties:
+        chapterId: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/MemoryAidType' }
+        terms: { type: array, minItems: 2, maxItems: 10, items: { type: string, maxLength: 60 } }
+        passage: { $ref: '#/components/schemas/MemoryAidPassage' }
+        places:
+          type: array
+          description: The learner's own loci, which start a palace's route.
+          maxItems: 50
+          items: { $ref: '#/components/schemas/MemoryAidLine' }
+        variation:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+          description: Consecutive values give different drafts.
+    MemoryAidDraftStatus:
+      type: string
+      enum: [pending, complete, failed]
+    MemoryAidDraft:
+      type: object
+      required: [status]
+      properties:
+        status: { $ref: '#/components/schemas/MemoryAidDraftStatus' }
+        text: { $ref: '#/components/schemas/MemoryAidText' }
+        failureCode: { $ref: '#/components/schemas/ErrorCode' }
 
     StudyEngine:
       type: string

@@ -4,6 +4,9 @@ import { BookScreen } from '../screens/book/BookScreen';
 import { ChapterScreen } from '../screens/chapter/ChapterScreen';
 import { ReorderPagesScreen } from '../screens/chapter/ReorderPagesScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { MemoryAidEditorScreen } from '../screens/memoryAid/editor/MemoryAidEditorScreen';
+import { MemoryAidScreen } from '../screens/memoryAid/reading/MemoryAidScreen';
+import { PalaceWalkScreen } from '../screens/memoryAid/reading/PalaceWalkScreen';
 import { ErrorNotebookScreen } from '../screens/notebook/ErrorNotebookScreen';
 import { MistakesScreen } from '../screens/notebook/MistakesScreen';
 import { PageReviewScreen } from '../screens/pageReview/PageReviewScreen';
@@ -29,6 +32,9 @@ export const SignedInNavigator = () => (
     <Stack.Screen name="PracticeItems" component={PracticeItemsScreen} />
     <Stack.Screen name="PracticeSession" component={PracticeSessionScreen} />
     <Stack.Screen name="RecallPassage" component={RecallPassageScreen} />
+    <Stack.Screen name="MemoryAid" component={MemoryAidScreen} />
+    <Stack.Screen name="MemoryAidEditor" component={MemoryAidEditorScreen} />
+    <Stack.Screen name="PalaceWalk" component={PalaceWalkScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="ErrorNotebook" component={ErrorNotebookScreen} />
     <Stack.Screen name="Mistakes" component={MistakesScreen} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AidType } from '../domain/memoryAid/aidText';
 import type { PracticeMode } from '../domain/practice/practiceRules';
 import type { ChapterTabName } from '../screens/chapter/chapterTabs';
 
@@ -33,6 +34,10 @@ export type SignedInParamList = {
   PracticeItems: { chapterId: string };
   /** Without `itemId` it writes a new item, starting from `mode` and `pageId`. */
   PracticeItemEditor: { chapterId: string; itemId?: string; mode?: PracticeMode; pageId?: string };
+  MemoryAid: { aidId: string };
+  /** Without `aidId` it writes a new aid. */
+  MemoryAidEditor: { chapterId: string; type: AidType; aidId?: string };
+  PalaceWalk: { aidId: string };
   Import:
     { bookId?: string; chapterId?: string; source?: ImportSource; uploadId?: string } | undefined;
   /** `matchStart` and `matchEnd` are UTF-16 offsets into the page's text. */

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { createLibraryActions } from '../store/actions/createLibraryActions';
+import { createMemoryAidActions } from '../store/actions/createMemoryAidActions';
 import { createPageActions } from '../store/actions/createPageActions';
 import { createPracticeActions } from '../store/actions/createPracticeActions';
 import { RecordStore } from '../store/records';
@@ -108,6 +109,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
     tutor,
     recordings,
     library: createLibraryActions(records),
+    memoryAids: createMemoryAidActions({ api, records, sync }),
     pages: createPageActions({ api, records, sync, uploads }),
 
     /** Resolves once nothing more will be written to the user's storage. */

@@ -7,6 +7,7 @@ import type { PageReading } from './createExtraction';
 import { createStreamingRequestClass } from './createStreamingRequestClass';
 import { createAccountRoutes } from './routes/createAccountRoutes';
 import { createLibraryRoutes } from './routes/createLibraryRoutes';
+import { createMemoryAidRoutes, type AidEngine } from './routes/createMemoryAidRoutes';
 import { createPageRoutes } from './routes/createPageRoutes';
 import { createPdfRoutes, type PdfContents } from './routes/createPdfRoutes';
 import { createPracticeRoutes, type Grade } from './routes/createPracticeRoutes';
@@ -39,6 +40,10 @@ export class InMemoryServer {
   pdf: PdfContents = { pageCount: 3 };
   grade: Grade = { score: 90, feedback: 'You covered the key points.' };
   readonly recognition = createRecognition();
+  readonly aidEngine: AidEngine = {
+    suggestions: { terms: [], lists: [] },
+    draft: { status: 'pending' },
+  };
   readonly catalog: Schemas['CatalogEntry'][] = [];
   readonly records = new ServerRecords(() => this.notifySockets());
   readonly pages = new ServerPages(this.records);
@@ -48,6 +53,7 @@ export class InMemoryServer {
   readonly routes: Routes = {
     ...createAccountRoutes(() => this.createSession()),
     ...createLibraryRoutes(this.records, this.catalog),
+    ...createMemoryAidRoutes(this.records, this.aidEngine),
     ...createPageRoutes(this.records, this.pages),
     ...createPdfRoutes(this.pages, () => this.pdf),
     ...createPracticeRoutes(this.records, () => this.grade),

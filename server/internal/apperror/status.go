@@ -46,6 +46,7 @@ var statusByCode = map[api.ErrorCode]int{
 
 	api.ErrorCodePageNotApproved: http.StatusConflict,
 	api.ErrorCodeTutorFailed:     http.StatusBadGateway,
+	api.ErrorCodeDraftFailed:     http.StatusBadGateway,
 
 	api.ErrorCodeSpeechUnavailable:   http.StatusConflict,
 	api.ErrorCodeRecordingTooLong:    http.StatusRequestEntityTooLarge,

@@ -19,6 +19,7 @@ import (
 	"dogear/server/internal/liveupdate"
 	"dogear/server/internal/mail"
 	"dogear/server/internal/media"
+	"dogear/server/internal/memoryaid"
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfdocument"
 	"dogear/server/internal/pdfimport"
@@ -60,6 +61,7 @@ func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, 
 		Engine:    options.StudyEngines.Tutor,
 		Suggester: options.StudyEngines.BuiltInTutor,
 	})
+	aidDrafts := &memoryaid.DraftService{DB: backends.DB, Limiter: backends.Limiter, Jobs: backends.Jobs, Terms: options.StudyEngines.AidTerms}
 	handlers := httpserver.Handlers{
 		HealthHandler: health.NewHandler(
 			health.Check{Name: "PostgreSQL", Ping: backends.DB.Ping},
@@ -78,6 +80,7 @@ func NewAPI(ctx context.Context, backends *Backends, options APIOptions) (*API, 
 		PenInputHandler: peninput.NewHandler(&peninput.Service{
 			DB: backends.DB, Files: backends.Media, Limiter: backends.Limiter, Reader: options.Handwriting,
 		}),
+		MemoryAidHandler: memoryaid.NewHandler(memoryaid.NewService(backends.DB), aidDrafts),
 	}
 
 	hub := liveupdate.StartHub(ctx, backends.Redis)

@@ -7,9 +7,12 @@ import (
 	"dogear/server/internal/lexicon"
 	"dogear/server/internal/llm"
 	"dogear/server/internal/studyengine"
+	"dogear/server/internal/studyengine/aidterms"
+	"dogear/server/internal/studyengine/builtinaid"
 	"dogear/server/internal/studyengine/builtindrafter"
 	"dogear/server/internal/studyengine/builtingrader"
 	"dogear/server/internal/studyengine/builtintutor"
+	"dogear/server/internal/studyengine/llmaid"
 	"dogear/server/internal/studyengine/llmdrafter"
 	"dogear/server/internal/studyengine/llmgrader"
 	"dogear/server/internal/studyengine/llmtutor"
@@ -25,7 +28,10 @@ const (
 
 // StudyEngines holds one implementation of each study job.
 type StudyEngines struct {
-	Tutor studyengine.Tutor
+	Tutor      studyengine.Tutor
+	AidDrafter studyengine.AidDrafter
+	// AidTerms suggests terms, whichever engine drafts from them.
+	AidTerms *aidterms.Finder
 	// BuiltInTutor suggests first questions, whichever engine answers them.
 	BuiltInTutor *builtintutor.Tutor
 	ItemDrafter  studyengine.ItemDrafter
@@ -39,6 +45,8 @@ func NewStudyEngines(settings config.LanguageModel, dictionary *lexicon.Lexicon)
 	engines := StudyEngines{
 		Tutor:        builtInTutor,
 		BuiltInTutor: builtInTutor,
+		AidDrafter:   builtinaid.Drafter{},
+		AidTerms:     aidterms.NewFinder(dictionary),
 		ItemDrafter:  builtindrafter.New(dictionary),
 		Grader:       builtingrader.New(dictionary),
 	}
@@ -49,6 +57,7 @@ func NewStudyEngines(settings config.LanguageModel, dictionary *lexicon.Lexicon)
 	if err != nil {
 		return StudyEngines{}, err
 	}
+	engines.AidDrafter = llmaid.New(client)
 	engines.Tutor = llmtutor.New(client, dictionary)
 	engines.ItemDrafter = studyengine.FallbackDrafter{Primary: llmdrafter.New(client), Fallback: engines.ItemDrafter, Timeout: draftingTimeout}
 	engines.Grader = studyengine.FallbackGrader{Primary: llmgrader.New(client), Fallback: engines.Grader, Timeout: gradingTimeout}

@@ -10,6 +10,7 @@ import (
 
 	"dogear/server/internal/config"
 	"dogear/server/internal/jobqueue"
+	"dogear/server/internal/memoryaid"
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfdocument"
 	"dogear/server/internal/pdfimport"
@@ -40,6 +41,7 @@ func RunWorker(ctx context.Context, backends *Backends, options WorkerOptions) e
 	transcriptions := newTranscriptionService(backends)
 	pools := []jobqueue.Pool{
 		transcriptions.NewPool(options.Transcriber, options.Settings.TranscriptionConcurrency),
+		memoryaid.NewDrafter(backends.DB, options.StudyEngines.AidDrafter).NewPool(),
 		page.NewExtractor(backends.DB, backends.Media, options.Extraction, options.PDFs).NewPool(options.Settings.ExtractionConcurrency),
 		practice.NewDrafter(backends.DB, backends.Limiter, options.StudyEngines.ItemDrafter).NewPool(),
 	}
@@ -61,6 +63,7 @@ func Reconcile(ctx context.Context, backends *Backends, now time.Time) error {
 	return errors.Join(
 		newPageService(backends).EnqueuePendingExtractions(ctx),
 		practice.NewDraftQueue(backends.Jobs).EnqueuePendingDrafts(ctx, backends.DB),
+		memoryaid.ReconcileDrafts(ctx, backends.DB, backends.Jobs, now),
 		pdfimport.DeleteUnusedPDFs(ctx, backends.DB, now),
 		newTranscriptionService(backends).Reconcile(ctx, now),
 		backends.Media.DetachExpiredDrawings(ctx, now),

@@ -12,6 +12,7 @@ var sources = []source{
 	newSource(model.Chapter.ToAPI, func(set *api.ChangeSet, list *[]api.Chapter) { set.Chapters = list }),
 	newSource(model.WordCorrection.ToAPI, func(set *api.ChangeSet, list *[]api.WordCorrection) { set.WordCorrections = list }),
 	newSource(model.Page.ToAPI, func(set *api.ChangeSet, list *[]api.Page) { set.Pages = list }),
+	newSource(model.MemoryAid.ToAPI, func(set *api.ChangeSet, list *[]api.MemoryAid) { set.MemoryAids = list }),
 	newSource(model.TutorSession.ToAPI, func(set *api.ChangeSet, list *[]api.TutorSession) { set.TutorSessions = list }),
 	newSource(model.TutorMessage.ToAPI, func(set *api.ChangeSet, list *[]api.TutorMessage) { set.TutorMessages = list }),
 	newSource(model.PracticeItem.ToAPI, func(set *api.ChangeSet, list *[]api.PracticeItem) { set.PracticeItems = list }),

@@ -6,6 +6,7 @@ import (
 	"dogear/server/internal/health"
 	"dogear/server/internal/library"
 	"dogear/server/internal/media"
+	"dogear/server/internal/memoryaid"
 	"dogear/server/internal/page"
 	"dogear/server/internal/pdfimport"
 	"dogear/server/internal/peninput"
@@ -20,6 +21,7 @@ type Handlers struct {
 	*account.AccountHandler
 	*changefeed.ChangeFeedHandler
 	*library.LibraryHandler
+	*memoryaid.MemoryAidHandler
 	*tutor.TutorHandler
 	*page.PageHandler
 	*pdfimport.PDFImportHandler

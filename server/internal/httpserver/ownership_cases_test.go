@@ -44,6 +44,8 @@ type fixture struct {
 	importID        uuid.UUID
 	transcriptionID uuid.UUID
 	drawingKey      string
+	aidID           uuid.UUID
+	aidDraftID      uuid.UUID
 	// turn is an answered turn about a second page, which is approved.
 	turn          api.TutorTurnRequest
 	itemID        uuid.UUID
@@ -75,6 +77,7 @@ func createFixture(t *testing.T, server *apitest.Server) fixture {
 		Question:  "What controls entry?",
 	}
 	client.Post("/tutor/turn", f.turn).RequireStatus(http.StatusOK)
+	f.aidID, f.aidDraftID = client.CreateMemoryAid(f.chapterID).ID, client.StartAidDraft(f.chapterID)
 
 	f.itemID = client.CreatePracticeItem(apitest.BuildPracticeItem(f.chapterID)).ID
 	f.attemptID = client.CreateAttempt(f.itemID, "The membrane.").ID
@@ -223,6 +226,34 @@ var ownershipCases = []ownershipCase{
 	}},
 	{operation: "GET /media/{key}", field: "drawingKey", buildRequest: func(target, _ fixture) request {
 		return request{pathValue: target.drawingKey}
+	}},
+
+	{operation: "PUT /memory-aids/{id}", field: "id", buildRequest: func(target, sender fixture) request {
+		return request{target.aidID, api.NewMemoryAid{ChapterID: sender.chapterID, Type: api.MemoryAidTypeStory, Text: apitest.BuildAidText("")}}
+	}},
+	{operation: "PUT /memory-aids/{id}", field: "chapterId", buildRequest: func(target, _ fixture) request {
+		return request{uuid.New(), api.NewMemoryAid{ChapterID: target.chapterID, Type: api.MemoryAidTypeStory, Text: apitest.BuildAidText("")}}
+	}},
+	{operation: "PUT /memory-aids/{id}/text", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{target.aidID, api.MemoryAidTextWrite{BaseRevision: 1, Text: apitest.BuildAidText("Edited")}}
+	}},
+	{operation: "DELETE /memory-aids/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{pathValue: target.aidID}
+	}},
+	{operation: "POST /memory-aid-terms", field: "chapterId", buildRequest: func(target, _ fixture) request {
+		return request{body: apitest.JSON{"chapterId": target.chapterID}}
+	}},
+	{operation: "PUT /memory-aid-drafts/{id}", field: "id", buildRequest: func(target, sender fixture) request {
+		return request{target.aidDraftID, apitest.BuildAidDraftRequest(sender.chapterID)}
+	}},
+	{operation: "PUT /memory-aid-drafts/{id}", field: "chapterId", buildRequest: func(target, _ fixture) request {
+		return request{uuid.New(), apitest.BuildAidDraftRequest(target.chapterID)}
+	}},
+	{operation: "GET /memory-aid-drafts/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{pathValue: target.aidDraftID}
+	}},
+	{operation: "DELETE /memory-aid-drafts/{id}", field: "id", buildRequest: func(target, _ fixture) request {
+		return request{pathValue: target.aidDraftID}
 	}},
 
 	{operation: "POST /tutor/turn", field: "turnId", buildRequest: func(target, sender fixture) request {

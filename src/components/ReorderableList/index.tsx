@@ -33,6 +33,7 @@ interface ReorderableListProps<Item> {
   renderRow: (row: ReorderableRow<Item>) => ReactNode;
   onReorder: (orderedIds: string[]) => void;
   header?: ReactElement;
+  footer?: ReactElement;
 }
 
 /** Leaves the edge swipe that goes back to the navigator. */
@@ -45,6 +46,7 @@ export const ReorderableList = <Item,>({
   renderRow,
   onReorder,
   header,
+  footer,
 }: ReorderableListProps<Item>) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -80,6 +82,7 @@ export const ReorderableList = <Item,>({
       }}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       containerStyle={styles.list}
       style={styles.list}
       contentContainerStyle={styles.content}

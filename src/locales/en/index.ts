@@ -6,6 +6,7 @@ import errors from './errors.json';
 import importing from './import.json';
 import inputs from './inputs.json';
 import library from './library.json';
+import memoryAid from './memoryAid.json';
 import notebook from './notebook.json';
 import permissions from './permissions.json';
 import pageReview from './pageReview.json';
@@ -29,6 +30,7 @@ export const en = {
   import: importing,
   inputs,
   library,
+  memoryAid,
   notebook,
   permissions,
   pageReview,

@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
+import { MemoryAidsTab } from '../memoryAid/list/MemoryAidsTab';
 import { ErrorsTab } from '../notebook/ErrorsTab';
 import { PractiseTab } from '../practice/picker/PractiseTab';
 import { ExplainTab } from '../tutor/ExplainTab';
@@ -17,6 +18,7 @@ export const chapterTabs = {
   pages: { labelKey: 'chapter.pagesTab', Content: PagesTab },
   explain: { labelKey: 'tutor.tab', Content: ExplainTab },
   practise: { labelKey: 'practice.tab', Content: PractiseTab },
+  memoryAids: { labelKey: 'memoryAid.tab', Content: MemoryAidsTab },
   errors: { labelKey: 'notebook.tab', Content: ErrorsTab },
 } as const satisfies Record<string, ChapterTab>;
 

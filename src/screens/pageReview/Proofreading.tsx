@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { ConflictSheet } from '../../components/ConflictSheet';
 import { Screen } from '../../components/Screen';
 import {
   findWordAtPoint,
@@ -30,7 +31,6 @@ import { useLinkedSelection } from './panes/useLinkedSelection';
 import { ReviewBar } from './ReviewBar';
 import { selectOffset } from './selection';
 import { CandidateSheet } from './sheets/CandidateSheet';
-import { ConflictSheet } from './sheets/ConflictSheet';
 import { PageOptions } from './sheets/PageOptions';
 import { StatusNotice } from './StatusNotice';
 import type { SeenPage } from './useApproval';

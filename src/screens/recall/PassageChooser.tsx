@@ -1,4 +1,4 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { LucideIcon } from 'lucide-react-native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -28,10 +28,12 @@ export interface Passage {
 interface PassageChooserProps {
   pageId: string;
   unit: SelectionUnit;
+  /** The button that confirms the passage. */
+  action: { label: string; icon: LucideIcon };
   onChoose: (passage: Passage) => void;
 }
 
-export const PassageChooser = ({ pageId, unit, onChoose }: PassageChooserProps) => {
+export const PassageChooser = ({ pageId, unit, action, onChoose }: PassageChooserProps) => {
   const { t } = useTranslation();
   const { text } = usePageText(pageId);
   const [selection, setSelection] = useState<PassageSelection>();
@@ -70,8 +72,7 @@ export const PassageChooser = ({ pageId, unit, onChoose }: PassageChooserProps) 
       </ScrollView>
       <ActionBar accessory={instruction}>
         <Button
-          label={t('recall.start')}
-          icon={EyeOff}
+          {...action}
           disabled={wordCount === 0 || isOpen || isTooLong}
           onPress={() => onChoose({ passageText, passageStart, passageEnd })}
           style={layoutStyles.fill}

@@ -1,3 +1,4 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -101,6 +102,7 @@ export const RecallPassageScreen = ({
         key={`${page.id}:${unit}`}
         pageId={page.id}
         unit={unit}
+        action={{ label: t('recall.start'), icon: EyeOff }}
         onChoose={recallPassage}
       />
     </Screen>

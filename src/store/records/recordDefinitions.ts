@@ -1,3 +1,4 @@
+import { serializeAidText } from '../../domain/memoryAid/aidText';
 import type { paths, Schemas } from '../../services/api';
 
 type RecordType = Schemas['RecordType'];
@@ -69,6 +70,15 @@ export const recordDefinitions = {
     parent: { recordType: 'attempts', field: 'attemptId' },
     detailFields: ['note'],
     getBucket: entry => getIdBucket(entry.id),
+  },
+  memoryAids: {
+    path: '/memory-aids/{id}',
+    parent: { recordType: 'chapters', field: 'chapterId' },
+    detailFields: ['title', 'body', 'terms', 'pairs', 'loci', 'isGenerated', 'revision'],
+    text: {
+      getWrittenFields: (write: Schemas['MemoryAidTextWrite']) => write.text,
+      getContent: serializeAidText,
+    },
   },
   tutorSessions: {
     path: '/tutor/sessions/{id}',

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { ExcerptText } from '../../../components/ExcerptText';
 import { Notice } from '../../../components/Notice';
 import { SkeletonList } from '../../../components/Skeleton';
 import { Touchable } from '../../../components/Touchable';
@@ -22,7 +23,6 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import { sizes, spacing, useTheme } from '../../../theme';
 import type { Proofreader } from '../useProofreader';
-import { ExcerptText } from './ExcerptText';
 
 interface ChangeRowProps {
   text: string;

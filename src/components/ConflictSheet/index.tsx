@@ -2,15 +2,17 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { Button } from '../../../components/Button';
-import { findDifferences, getExcerpt } from '../../../domain/proofreading';
-import type { PageText } from '../../../hooks/usePageText';
-import { createThemedStyles, radii, spacing } from '../../../theme';
-import { ExcerptText } from './ExcerptText';
+import { AppText } from '../AppText';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { findDifferences, getExcerpt } from '../../domain/proofreading';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { ExcerptText } from '../ExcerptText';
 
-type Conflict = NonNullable<PageText['conflict']>;
+interface Conflict {
+  localText: string;
+  serverText: string;
+}
 
 const DifferenceList = ({ localText, serverText }: Conflict) => {
   const { t } = useTranslation();
@@ -23,13 +25,13 @@ const DifferenceList = ({ localText, serverText }: Conflict) => {
     <View key={first.start} style={styles.difference}>
       <View>
         <AppText variant="badge" color="textSecondary">
-          {t('pageReview.conflict.local')}
+          {t('common.conflict.local')}
         </AppText>
         <ExcerptText excerpt={getExcerpt(localText, first)} />
       </View>
       <View>
         <AppText variant="badge" color="textSecondary">
-          {t('pageReview.conflict.server')}
+          {t('common.conflict.server')}
         </AppText>
         <ExcerptText excerpt={getExcerpt(serverText, second)} />
       </View>
@@ -50,13 +52,13 @@ export const ConflictSheet = ({ conflict, onChoose, onClose }: ConflictSheetProp
     <BottomSheet
       isVisible={conflict !== undefined}
       onClose={onClose}
-      title={t('pageReview.conflict.title')}
-      subtitle={t('pageReview.conflict.subtitle')}
+      title={t('common.conflict.title')}
+      subtitle={t('common.conflict.subtitle')}
       footer={
         <>
-          <Button label={t('pageReview.conflict.keepLocal')} onPress={() => onChoose('local')} />
+          <Button label={t('common.conflict.keepLocal')} onPress={() => onChoose('local')} />
           <Button
-            label={t('pageReview.conflict.keepServer')}
+            label={t('common.conflict.keepServer')}
             variant="secondary"
             onPress={() => onChoose('server')}
           />

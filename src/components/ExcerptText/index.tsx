@@ -1,8 +1,8 @@
 import { Text } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import type { Excerpt } from '../../../domain/proofreading';
-import { createThemedStyles } from '../../../theme';
+import { AppText } from '../AppText';
+import type { Excerpt } from '../../domain/proofreading';
+import { createThemedStyles } from '../../theme';
 
 interface ExcerptTextProps {
   excerpt: Excerpt;

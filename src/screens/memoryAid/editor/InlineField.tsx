@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { createThemedStyles, typography, useTheme, type TextVariant } from '../../../theme';
+
+interface InlineFieldProps extends TextInputProps {
+  label: string;
+  variant: TextVariant;
+  value: string;
+  maxLength: number;
+  onChangeText: (text: string) => void;
+  /** The text wraps, but Return ends editing and pasted line breaks become spaces. */
+  isSingleParagraph?: boolean;
+}
+
+/** A field without a box, which grows with its text. Its card is the visible boundary. */
+export const InlineField = ({
+  label,
+  variant,
+  isSingleParagraph,
+  onChangeText,
+  style,
+  ...inputProps
+}: InlineFieldProps) => {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View>
+      <TextInput
+        {...inputProps}
+        multiline
+        scrollEnabled={false}
+        submitBehavior={isSingleParagraph ? 'blurAndSubmit' : 'newline'}
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        cursorColor={colors.text}
+        onChangeText={text => onChangeText(isSingleParagraph ? text.replaceAll('\n', ' ') : text)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[typography[variant], styles.input, isFocused && styles.focused, style]}
+      />
+      {inputProps.value.length >= inputProps.maxLength && (
+        <AppText variant="caption" color="error" role="alert">
+          {t('memoryAid.editor.lengthLimit', { limit: inputProps.maxLength })}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  input: {
+    minHeight: 32,
+    paddingHorizontal: 0,
+    paddingVertical: 5,
+    color: colors.text,
+    textAlignVertical: 'top',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.surface,
+    // The underline shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  focused: { borderBottomColor: colors.borderStrong },
+}));

@@ -1,0 +1,81 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import type { AidRow } from '../../../domain/memoryAid/aidForm';
+import { aidLimits, type AidType } from '../../../domain/memoryAid/aidText';
+import { spacing } from '../../../theme';
+import { InlineField } from './InlineField';
+
+interface RowCardProps {
+  type: AidType;
+  row: AidRow;
+  number: number;
+  /** Names the row for screen readers. */
+  title: string;
+  dragHandle: ReactNode;
+  autoFocus: boolean;
+  onChange: (changes: Partial<AidRow>) => void;
+  onRemove: () => void;
+}
+
+export const RowCard = ({ type, row, number, onChange, ...props }: RowCardProps) => {
+  const { t } = useTranslation();
+  const hasCue = type === 'association' || type === 'palace';
+  return (
+    <Card style={styles.card}>
+      <View style={styles.fields}>
+        <InlineField
+          label={t(`memoryAid.types.${type}.nameLabel`, { number })}
+          placeholder={t(`memoryAid.types.${type}.namePlaceholder`)}
+          variant="subheading"
+          isSingleParagraph
+          autoFocus={props.autoFocus}
+          maxLength={aidLimits.lineLength}
+          value={row.name}
+          onChangeText={name => onChange({ name })}
+        />
+        {hasCue && (
+          <InlineField
+            label={t(`memoryAid.editor.${type}.cueLabel`, { number })}
+            placeholder={t(`memoryAid.editor.${type}.cuePlaceholder`)}
+            variant="excerpt"
+            maxLength={aidLimits.paragraphLength}
+            value={row.cue}
+            onChangeText={cue => onChange({ cue })}
+          />
+        )}
+        {type === 'association' && (
+          <InlineField
+            label={t('memoryAid.editor.meaningLabel', { number })}
+            placeholder={t('memoryAid.editor.meaningPlaceholder')}
+            variant="caption"
+            maxLength={aidLimits.paragraphLength}
+            value={row.meaning}
+            onChangeText={meaning => onChange({ meaning })}
+          />
+        )}
+      </View>
+      <View style={hasCue ? styles.buttonColumn : styles.buttonRow}>
+        {props.dragHandle}
+        <IconButton
+          icon={X}
+          iconSize={20}
+          color="textSecondary"
+          label={t('memoryAid.editor.removeRow', { name: props.title })}
+          onPress={props.onRemove}
+        />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingVertical: 6, paddingRight: spacing.xs },
+  fields: { flex: 1, paddingVertical: 6 },
+  buttonColumn: { justifyContent: 'flex-start' },
+  buttonRow: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,88 @@
+import { usePreventRemove } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Square from 'lucide-react-native/icons/square';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { TitleBar } from '../../../components/TitleBar';
+import type { AidType } from '../../../domain/memoryAid/aidText';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useTheme } from '../../../theme';
+import { layoutStyles } from '../../practice/layoutStyles';
+import { useApprovedPages } from '../../practice/parts/useApprovedPages';
+import { SourceChooser } from './SourceChooser';
+import type { AidGenerator } from './useAidGenerator';
+
+const RunningJob = ({ generator }: { generator: AidGenerator }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <>
+      <EmptyState
+        drawing="cards"
+        icon={Sparkles}
+        title={t('memoryAid.generate.running')}
+        message={generator.choice.terms.join(' · ')}
+      >
+        <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+      </EmptyState>
+      <ActionBar>
+        <Button
+          label={t('memoryAid.generate.stop')}
+          icon={Square}
+          variant="secondary"
+          onPress={generator.stopJob}
+          style={layoutStyles.fill}
+        />
+      </ActionBar>
+    </>
+  );
+};
+
+interface GeneratorViewProps {
+  chapterId: string;
+  type: AidType;
+  generator: AidGenerator;
+}
+
+/** Takes the editor's place until there is a draft. Going back returns to the editor. */
+export const GeneratorView = ({ chapterId, type, generator }: GeneratorViewProps) => {
+  const { t } = useTranslation();
+  const pages = useApprovedPages(chapterId);
+  const isOnline = useIsOnline();
+  usePreventRemove(true, generator.closeGenerator);
+
+  const renderStep = () => {
+    if (generator.isRunning) {
+      return <RunningJob generator={generator} />;
+    }
+    if (isOnline && pages.length > 0) {
+      return <SourceChooser chapterId={chapterId} pages={pages} generator={generator} />;
+    }
+    return (
+      <EmptyState
+        drawing="cards"
+        icon={isOnline ? Lock : WifiOff}
+        title={t(isOnline ? 'errors.page_not_approved' : 'common.needsConnection')}
+        message={t(`memoryAid.generate.${isOnline ? 'approvalMessage' : 'offlineMessage'}`)}
+      >
+        <Button label={t('memoryAid.generate.writeOwn')} onPress={generator.closeGenerator} />
+      </EmptyState>
+    );
+  };
+
+  const header = (
+    <TitleBar
+      title={t('memoryAid.generate.action')}
+      subtitle={t(`memoryAid.types.${type}.name`)}
+      onBack={generator.closeGenerator}
+    />
+  );
+  return <Screen header={header}>{renderStep()}</Screen>;
+};

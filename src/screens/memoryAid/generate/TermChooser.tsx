@@ -1,0 +1,181 @@
+import List from 'lucide-react-native/icons/list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import Quote from 'lucide-react-native/icons/quote';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { Notice } from '../../../components/Notice';
+import { TextField } from '../../../components/TextField';
+import { showToast } from '../../../components/Toast';
+import { aidLimits } from '../../../domain/memoryAid/aidText';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { Schemas } from '../../../services/api';
+import { spacing } from '../../../theme';
+import { layoutStyles } from '../../practice/layoutStyles';
+import { ScrollBody } from '../../practice/parts/ScrollBody';
+import { isDraftableTerm, type AidGenerator } from './useAidGenerator';
+
+const { minDraftTermCount, maxDraftTermCount } = aidLimits;
+const PASSAGE_PREVIEW_LENGTH = 90;
+
+const shortenPassage = (passage: string) =>
+  passage.length > PASSAGE_PREVIEW_LENGTH
+    ? `${passage.slice(0, PASSAGE_PREVIEW_LENGTH).replace(/\s+\S*$/, '')}…`
+    : passage;
+
+const OwnTermField = ({ onAdd }: { onAdd: (term: string) => boolean }) => {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const term = text.trim();
+  const addTerm = () => isDraftableTerm(term) && onAdd(term) && setText('');
+  return (
+    <TextField
+      label={t('memoryAid.generate.ownTerm')}
+      placeholder={t('memoryAid.generate.ownTerm')}
+      isLabelHidden
+      autoCapitalize="none"
+      submitBehavior="submit"
+      maxLength={aidLimits.draftTermLength}
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={addTerm}
+      trailing={
+        <IconButton
+          icon={Plus}
+          label={t('memoryAid.generate.addTerm')}
+          disabled={!isDraftableTerm(term)}
+          onPress={addTerm}
+        />
+      }
+    />
+  );
+};
+
+const SectionTitle = ({ title }: { title: string }) => (
+  <AppText role="heading" variant="subheading" style={styles.sectionTitle}>
+    {title}
+  </AppText>
+);
+
+interface TermChooserProps {
+  suggestions: Schemas['MemoryAidTerms'];
+  generator: AidGenerator;
+  onChangePassage: () => void;
+}
+
+export const TermChooser = ({ suggestions, generator, onChangePassage }: TermChooserProps) => {
+  const { t } = useTranslation();
+  const { terms, passage } = generator.choice;
+  const setTerms = (nextTerms: string[]) => generator.changeChoice({ terms: nextTerms });
+  const canGenerate = terms.length >= minDraftTermCount;
+
+  const preselectPassageTerms = useEffectEvent(() => {
+    if (passage && terms.length === 0) {
+      setTerms(suggestions.lists[0] ?? suggestions.terms);
+    }
+  });
+  useEffect(() => preselectPassageTerms(), []);
+
+  const addTerm = (term: string) => {
+    const hasRoom = terms.length < maxDraftTermCount;
+    if (hasRoom) {
+      setTerms([...new Set([...terms, term])]);
+    } else {
+      showToast({ message: t('memoryAid.generate.termLimit', { count: maxDraftTermCount }) });
+    }
+    return hasRoom;
+  };
+
+  const renderTerm = (term: string) => {
+    const number = terms.indexOf(term) + 1;
+    return (
+      <Chip
+        key={term}
+        label={number > 0 ? `${number}. ${term}` : term}
+        isSelected={number > 0}
+        onPress={() =>
+          number > 0 ? setTerms(terms.filter(other => other !== term)) : addTerm(term)
+        }
+      />
+    );
+  };
+
+  const renderList = (list: string[]) => {
+    const isChosen = list.join() === terms.join();
+    return (
+      <Card key={list.join()} onPress={() => setTerms(list)} style={styles.listCard}>
+        <IconTile
+          icon={isChosen ? ListChecks : List}
+          tone={isChosen ? 'highlight' : 'neutral'}
+          size={36}
+        />
+        <AppText variant="excerpt" style={layoutStyles.fill}>
+          {list.join(' · ')}
+        </AppText>
+      </Card>
+    );
+  };
+
+  const offeredTerms = [...new Set([...suggestions.terms, ...terms])];
+  const status = generator.errorCode ? (
+    <Notice tone="error" message={getErrorMessage(generator.errorCode)} />
+  ) : (
+    <AppText variant="label" align="center" aria-live="polite">
+      {canGenerate
+        ? t('memoryAid.generate.chosen', { count: terms.length })
+        : t('memoryAid.generate.chooseMore', { min: minDraftTermCount, max: maxDraftTermCount })}
+    </AppText>
+  );
+
+  return (
+    <>
+      <ScrollBody>
+        {passage && (
+          <Notice
+            tone="info"
+            icon={Quote}
+            message={shortenPassage(passage)}
+            action={{ label: t('memoryAid.generate.changePassage'), onPress: onChangePassage }}
+          />
+        )}
+        <SectionTitle title={t(`memoryAid.generate.${passage ? 'passageTerms' : 'keyTerms'}`)} />
+        {offeredTerms.length === 0 && <Notice message={t('memoryAid.generate.noTerms')} />}
+        <View style={layoutStyles.wrappingRow}>{offeredTerms.map(renderTerm)}</View>
+        <OwnTermField onAdd={addTerm} />
+        {suggestions.lists.length > 0 && <SectionTitle title={t('memoryAid.generate.lists')} />}
+        {suggestions.lists.map(renderList)}
+      </ScrollBody>
+      <ActionBar accessory={status}>
+        {terms.length > 0 && (
+          <Button
+            label={t('memoryAid.generate.clear')}
+            variant="secondary"
+            onPress={() => setTerms([])}
+          />
+        )}
+        <Button
+          label={t('memoryAid.generate.start')}
+          icon={Sparkles}
+          disabled={!canGenerate}
+          onPress={generator.startJob}
+          style={layoutStyles.fill}
+        />
+      </ActionBar>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  sectionTitle: { marginTop: spacing.xs, marginLeft: spacing.xs },
+  listCard: { ...layoutStyles.row, padding: spacing.md },
+});

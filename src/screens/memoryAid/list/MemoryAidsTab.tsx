@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { ActionMenu } from '../../../components/ActionMenu';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import type { AidType } from '../../../domain/memoryAid/aidText';
+import { useChildRecords } from '../../../hooks/useRecords';
+import { spacing } from '../../../theme';
+import { layoutStyles } from '../../practice/layoutStyles';
+import { aidTypeIcons, aidTypes } from '../aidTypes';
+import { AidCard } from './AidCard';
+
+const FirstAidChoices = ({ onChoose }: { onChoose: (type: AidType) => void }) => {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  return (
+    <ScrollView contentContainerStyle={[layoutStyles.content, { paddingBottom }]}>
+      <View style={styles.introduction}>
+        <AppText role="heading" variant="title">
+          {t('memoryAid.list.emptyTitle')}
+        </AppText>
+        <AppText variant="paragraph" color="textSecondary">
+          {t('memoryAid.list.emptyMessage')}
+        </AppText>
+      </View>
+      {aidTypes.map(type => (
+        <Card key={type} onPress={() => onChoose(type)} style={layoutStyles.row}>
+          <IconTile {...aidTypeIcons[type]} size={52} />
+          <View style={layoutStyles.texts}>
+            <AppText variant="subheading">{t(`memoryAid.types.${type}.name`)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t(`memoryAid.types.${type}.description`)}
+            </AppText>
+            <AppText variant="excerpt">{t(`memoryAid.types.${type}.example`)}</AppText>
+          </View>
+        </Card>
+      ))}
+    </ScrollView>
+  );
+};
+
+export const MemoryAidsTab = ({ chapterId }: { chapterId: string }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const aids = [...useChildRecords('memoryAids', chapterId)].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  const [isChoosingType, setIsChoosingType] = useState(false);
+  const createAid = (type: AidType) => navigation.navigate('MemoryAidEditor', { chapterId, type });
+
+  if (aids.length === 0) {
+    return <FirstAidChoices onChoose={createAid} />;
+  }
+  return (
+    <>
+      <FlatList
+        data={aids}
+        keyExtractor={aid => aid.id}
+        renderItem={({ item }) => <AidCard aidId={item.id} />}
+        contentContainerStyle={layoutStyles.content}
+      />
+      <ActionBar>
+        <Button
+          label={t('memoryAid.list.create')}
+          icon={Plus}
+          onPress={() => setIsChoosingType(true)}
+          style={layoutStyles.fill}
+        />
+      </ActionBar>
+      <ActionMenu
+        isVisible={isChoosingType}
+        onClose={() => setIsChoosingType(false)}
+        title={t('memoryAid.list.create')}
+        actions={aidTypes.map(type => ({
+          label: t(`memoryAid.types.${type}.name`),
+          description: t(`memoryAid.types.${type}.description`),
+          icon: aidTypeIcons[type].icon,
+          onPress: () => createAid(type),
+        }))}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+});

@@ -22,5 +22,11 @@ it('orders due items by score, then new items by page, then the rest', async () 
   const items = [...tables.practiceItems.values()];
   const queue = selectPracticeQueue(tables, items, [first.id, second.id], '2027-01-10');
 
-  expect(queue.map(item => item.id)).toEqual([dueFailed, duePassed, newOnFirst, newOnSecond, scheduled]);
+  expect(queue.map(item => item.id)).toEqual([
+    dueFailed,
+    duePassed,
+    newOnFirst,
+    newOnSecond,
+    scheduled,
+  ]);
 });

@@ -1,9 +1,18 @@
 import { getItemFields, validateItemForm, type ItemForm } from './itemForm';
 
-const quiz: ItemForm = { mode: 'quiz', pageId: 'page', prompt: 'Which?', answer: ' water ', wrongChoices: [] };
+const quiz: ItemForm = {
+  mode: 'quiz',
+  pageId: 'page',
+  prompt: 'Which?',
+  answer: ' water ',
+  wrongChoices: [],
+};
 
 it('lists the trimmed answer among the choices, and drops empty ones', () => {
-  expect(getItemFields({ ...quiz, wrongChoices: ['salt', ' '] }).choices).toEqual(['water', 'salt']);
+  expect(getItemFields({ ...quiz, wrongChoices: ['salt', ' '] }).choices).toEqual([
+    'water',
+    'salt',
+  ]);
 });
 
 it('drops the choices of a quiz that became an open question', () => {

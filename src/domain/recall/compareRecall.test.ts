@@ -1,3 +1,4 @@
+import { diffArrays } from 'diff';
 import fc from 'fast-check';
 import { compareRecall, findWrongRanges } from './compareRecall';
 
@@ -98,6 +99,15 @@ describe('for any passage and answer', () => {
       const { diff } = compareRecall(passage.join(' '), answer.join(' '));
       const answerTokens = diff.filter(({ kind }) => kind !== 'missing');
       expect(answerTokens.map(({ token, answerToken }) => answerToken ?? token)).toEqual(answer);
+    }));
+
+  test('as many words match as in the shortest edit script', () =>
+    assertProperty((passage, answer) => {
+      const commonWords = diffArrays(passage, answer)
+        .filter(({ added, removed }) => !added && !removed)
+        .flatMap(({ value }) => value);
+      const { matchedWordCount } = compareRecall(passage.join(' '), answer.join(' '));
+      expect(matchedWordCount).toBe(commonWords.length);
     }));
 
   test('extra words cost nothing', () =>

@@ -11,26 +11,33 @@ export interface RecallResult {
   score: number;
 }
 
-/** Returns the length of the longest common subsequence of any two suffixes. */
-const measureCommonSuffixes = (passage: RecallWord[], answer: RecallWord[]) => {
-  const rowLength = answer.length + 1;
-  const lengths = new Uint16Array((passage.length + 1) * rowLength);
-  const getLength = (passageIndex: number, answerIndex: number) =>
-    lengths[passageIndex * rowLength + answerIndex] ?? 0;
-  for (let passageIndex = passage.length - 1; passageIndex >= 0; passageIndex -= 1) {
-    const key = passage[passageIndex]?.key;
-    for (let answerIndex = answer.length - 1; answerIndex >= 0; answerIndex -= 1) {
-      lengths[passageIndex * rowLength + answerIndex] =
-        key === answer[answerIndex]?.key
-          ? getLength(passageIndex + 1, answerIndex + 1) + 1
-          : Math.max(
-              getLength(passageIndex + 1, answerIndex),
-              getLength(passageIndex, answerIndex + 1),
-            );
-    }
-  }
-  return getLength;
+/* eslint-disable no-bitwise -- A row of the table is a bit vector. */
+/**
+ * Builds the longest-common-subsequence table of all suffix pairs, a row at a time (Hyyrö, 2004),
+ * since a cell at a time is too slow in an interpreter. The result tells whether the two suffixes
+ * have as many words in common without the passage's first word as with it.
+ */
+const findSkippableWords = (passage: RecallWord[], answer: RecallWord[]) => {
+  const getWordBit = (passageIndex: number) => 1n << BigInt(passage.length - 1 - passageIndex);
+  const bitsByKey = new Map<string, bigint>();
+  passage.forEach(({ key }, passageIndex) => {
+    bitsByKey.set(key, (bitsByKey.get(key) ?? 0n) | getWordBit(passageIndex));
+  });
+
+  const allBits = (1n << BigInt(passage.length)) - 1n;
+  let row = allBits;
+  const rows = [...answer]
+    .reverse()
+    .map(({ key }) => {
+      const matchedBits = row & (bitsByKey.get(key) ?? 0n);
+      row = ((row + matchedBits) | (row - matchedBits)) & allBits;
+      return row;
+    })
+    .reverse();
+  return (passageIndex: number, answerIndex: number) =>
+    ((rows[answerIndex] ?? allBits) & getWordBit(passageIndex)) !== 0n;
 };
+/* eslint-enable no-bitwise */
 
 /** Between two matches, a missing and an extra word pair up as one changed word. */
 const describeGap = (missingWords: RecallWord[], extraWords: RecallWord[]): DiffToken[] => [
@@ -46,7 +53,7 @@ const describeGap = (missingWords: RecallWord[], extraWords: RecallWord[]): Diff
 ];
 
 export const diffWords = (passage: RecallWord[], answer: RecallWord[]): DiffToken[] => {
-  const getLength = measureCommonSuffixes(passage, answer);
+  const isSkippable = findSkippableWords(passage, answer);
   const diff: DiffToken[] = [];
   let [passageIndex, answerIndex, passageGapStart, answerGapStart] = [0, 0, 0, 0];
   while (passageIndex < passage.length && answerIndex < answer.length) {
@@ -58,9 +65,7 @@ export const diffWords = (passage: RecallWord[], answer: RecallWord[]): DiffToke
       passageIndex += 1;
       answerIndex += 1;
       [passageGapStart, answerGapStart] = [passageIndex, answerIndex];
-    } else if (
-      getLength(passageIndex + 1, answerIndex) >= getLength(passageIndex, answerIndex + 1)
-    ) {
+    } else if (isSkippable(passageIndex, answerIndex)) {
       passageIndex += 1;
     } else {
       answerIndex += 1;

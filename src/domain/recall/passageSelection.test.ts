@@ -18,13 +18,21 @@ it.each([
 it('joins two tapped words in either order', () => {
   const first = selectRange(undefined, { start: 10, end: 14 }, 'word');
 
-  expect(selectRange(first, { start: 0, end: 3 }, 'word')).toEqual({ start: 0, end: 14, isOpen: false });
+  expect(selectRange(first, { start: 0, end: 3 }, 'word')).toEqual({
+    start: 0,
+    end: 14,
+    isOpen: false,
+  });
 });
 
 it('starts a new selection on the third tap', () => {
   const passage = { start: 0, end: 14, isOpen: false };
 
-  expect(selectRange(passage, { start: 4, end: 8 }, 'word')).toEqual({ start: 4, end: 8, isOpen: true });
+  expect(selectRange(passage, { start: 4, end: 8 }, 'word')).toEqual({
+    start: 4,
+    end: 8,
+    isOpen: true,
+  });
 });
 
 it.each([

@@ -16,6 +16,9 @@ const SEPARATOR = /[,;:/!?…，。、；：]/;
 const LETTER_OR_NUMBER = /[\p{L}\p{M}\p{N}]/u;
 const DIGIT = /\d/;
 
+/** Most words are of this form, and need none of the rules below. */
+const PLAIN_WORD = /^([A-Za-z]+)[.,]?$/;
+
 const SIGNED_NUMBER = /^[^\p{L}\p{N}]*-\.?\d/u;
 /** A formula such as `HCO3-` or `Cl-`, whose last character is its charge. */
 const ANION = /^\p{P}*(?:[A-Z][a-z]?\d*)+[-\u2212]\p{P}*$/u;
@@ -59,6 +62,16 @@ const isWordEnd = (run: string, wordStart: number, index: number): boolean => {
 export const splitRecallWords = (text: string): RecallWord[] => {
   const words: RecallWord[] = [];
   for (const { 0: run, index: runStart } of text.matchAll(/\S+/g)) {
+    const letters = PLAIN_WORD.exec(run)?.[1];
+    if (letters) {
+      words.push({
+        start: runStart,
+        end: runStart + run.length,
+        text: run,
+        key: letters.toLowerCase(),
+      });
+      continue;
+    }
     let wordStart = 0;
     for (let index = 0; index < run.length; index += 1) {
       const isRunEnd = index === run.length - 1;

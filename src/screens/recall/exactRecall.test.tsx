@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { addApprovedPage, chooseOption, findScore, submitAnswer } from '../../../test/practiceSteps';
+import {
+  addApprovedPage,
+  chooseOption,
+  findScore,
+  submitAnswer,
+} from '../../../test/practiceSteps';
 import { fillField, pressButton } from '../../../test/pressButton';
 import { openScreen, renderApp } from '../../../test/renderApp';
 import { InMemoryServer } from '../../../test/server';
@@ -13,7 +18,11 @@ let app: Awaited<ReturnType<typeof renderApp>>;
 beforeEach(async () => {
   server = new InMemoryServer();
   const chapterId = server.addChapter().id;
-  addApprovedPage(server, chapterId, `In short, the cell membrane controls entry here. ${SENTENCE}`);
+  addApprovedPage(
+    server,
+    chapterId,
+    `In short, the cell membrane controls entry here. ${SENTENCE}`,
+  );
   app = await renderApp(server);
   await openScreen('Chapter', { chapterId, tab: 'practise' });
   await pressButton(/Exact recall/);

@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { addApprovedPage, chooseOption, OSMOSIS_TEXT, submitAnswer } from '../../../../test/practiceSteps';
+import {
+  addApprovedPage,
+  chooseOption,
+  OSMOSIS_TEXT,
+  submitAnswer,
+} from '../../../../test/practiceSteps';
 import { pressButton } from '../../../../test/pressButton';
 import { openScreen, renderApp } from '../../../../test/renderApp';
 import { InMemoryServer } from '../../../../test/server';
@@ -43,7 +48,9 @@ it('runs only the mode’s items whose source is approved and unchanged', async 
 
 it('limits a round to the chosen pages', async () => {
   server.addItem(addApprovedPage(server, chapterId));
-  server.addItem(addApprovedPage(server, chapterId, 'Pumps use ATP.', '85'), { prompt: 'Why ATP?' });
+  server.addItem(addApprovedPage(server, chapterId, 'Pumps use ATP.', '85'), {
+    prompt: 'Why ATP?',
+  });
   await openTab();
 
   await chooseOption('Some pages');

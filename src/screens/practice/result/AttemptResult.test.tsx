@@ -1,6 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addApprovedPage, findScore, OSMOSIS_TEXT, submitAnswer } from '../../../../test/practiceSteps';
+import {
+  addApprovedPage,
+  findScore,
+  OSMOSIS_TEXT,
+  submitAnswer,
+} from '../../../../test/practiceSteps';
 import { fillField, pressButton } from '../../../../test/pressButton';
 import { openScreen, renderApp } from '../../../../test/renderApp';
 import { InMemoryServer } from '../../../../test/server';
@@ -38,9 +43,13 @@ it('shows the score, the key points, the grader and its warning', async () => {
   await submitAnswer('Water diffuses.');
 
   expect(await findScore(75)).toBeOnTheScreen();
-  ['1 of 2 key points covered', 'Mostly right.', 'No energy', 'Built-in grader', /AI can be wrong/].forEach(
-    text => expect(screen.getByText(text)).toBeOnTheScreen(),
-  );
+  [
+    '1 of 2 key points covered',
+    'Mostly right.',
+    'No energy',
+    'Built-in grader',
+    /AI can be wrong/,
+  ].forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
   expect(screen.queryByLabelText('Add to error notebook')).toBeNull();
 });
 

@@ -1,6 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { addApprovedPage, chooseOption, findScore, submitAnswer } from '../../../../test/practiceSteps';
+import {
+  addApprovedPage,
+  chooseOption,
+  findScore,
+  submitAnswer,
+} from '../../../../test/practiceSteps';
 import { fillField, pressButton } from '../../../../test/pressButton';
 import { openScreen, renderApp, restartApp } from '../../../../test/renderApp';
 import { InMemoryServer } from '../../../../test/server';

@@ -25,3 +25,7 @@ export const listInputModes = (itemMode: PracticeMode): PracticeMode[] => {
 /** A spoken exact recall is still an exact recall. */
 export const getAttemptMode = (itemMode: PracticeMode, inputMode: PracticeMode): PracticeMode =>
   itemMode === 'exact' ? itemMode : inputMode;
+
+/** The learner chose "Don't know". */
+export const isEmptyAnswer = (answer: { confirmedText: string; drawingKey?: string }): boolean =>
+  answer.confirmedText === '' && !answer.drawingKey;

@@ -105,7 +105,7 @@ export const RetryRound = ({ passage, diff, onCompare, onCancel }: RetryRoundPro
       </ScrollBody>
       <ActionBar>
         <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
-        <Button label={t('recall.check')} onPress={compareAnswers} style={layoutStyles.fill} />
+        <Button label={t('recall.compare')} onPress={compareAnswers} style={layoutStyles.fill} />
       </ActionBar>
     </>
   );

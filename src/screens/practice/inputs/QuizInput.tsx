@@ -6,8 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 import { layoutStyles } from '../layoutStyles';
-import { ScrollBody } from '../parts/ScrollBody';
-import { SubmitBar } from './SubmitBar';
+import { AnswerForm } from './AnswerForm';
 import { TextAnswerInput } from './TextAnswerInput';
 import type { AnswerInputProps } from './types';
 
@@ -25,8 +24,10 @@ const ChoiceInput = ({ item, header, onSubmit }: AnswerInputProps) => {
   const [chosen, setChosen] = useState('');
 
   return (
-    <>
-      <ScrollBody>
+    <AnswerForm
+        isEmpty={chosen === ''}
+        onSubmit={() => onSubmit({ rawInput: chosen, confirmedText: chosen })}
+      >
         {header}
         <View role="radiogroup" aria-label={t('practice.answer.label')} style={styles.choices}>
           {choices.map(choice => (
@@ -44,12 +45,7 @@ const ChoiceInput = ({ item, header, onSubmit }: AnswerInputProps) => {
             </Touchable>
           ))}
         </View>
-      </ScrollBody>
-      <SubmitBar
-        isEmpty={chosen === ''}
-        onSubmit={() => onSubmit({ rawInput: chosen, confirmedText: chosen })}
-      />
-    </>
+</AnswerForm>
   );
 };
 

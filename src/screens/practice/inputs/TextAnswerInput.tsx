@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components/TextField';
 import { isPracticeTextTooLong } from '../../../domain/practice/practiceRules';
 import { spacing, typography } from '../../../theme';
-import { ScrollBody } from '../parts/ScrollBody';
-import { SubmitBar } from './SubmitBar';
+import { AnswerForm } from './AnswerForm';
 import type { AnswerInputProps } from './types';
 import { unassistedKeyboardProps } from './unassistedKeyboard';
 import { useAnswerDraft } from './useAnswerDraft';
@@ -26,8 +25,7 @@ export const TextAnswerInput = ({ item, header, onSubmit }: AnswerInputProps) =>
   };
 
   return (
-    <>
-      <ScrollBody>
+    <AnswerForm isEmpty={isEmpty} isInvalid={isTooLong} onSubmit={submitText} >
         {header}
         <TextField
           {...((isShortAnswer || mode === 'exact') && unassistedKeyboardProps)}
@@ -41,9 +39,7 @@ export const TextAnswerInput = ({ item, header, onSubmit }: AnswerInputProps) =>
           onSubmitEditing={isShortAnswer && !isEmpty && !isTooLong ? submitText : undefined}
           style={isShortAnswer ? styles.shortAnswer : styles.longAnswer}
         />
-      </ScrollBody>
-      <SubmitBar isEmpty={isEmpty} isInvalid={isTooLong} onSubmit={submitText} />
-    </>
+</AnswerForm>
   );
 };
 
@@ -53,7 +49,7 @@ const styles = StyleSheet.create({
   shortAnswer: { fontFamily, fontSize },
   longAnswer: {
     ...typography.reading,
-    minHeight: 192,
+    minHeight: 164,
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { useTheme } from '../../../theme';
 import { getScoreBand } from './scoreBands';
 
-const SIZE = 84;
+const SIZE = 76;
 const STROKE_WIDTH = 8;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -46,5 +46,5 @@ export const ScoreRing = ({ score }: { score: number }) => {
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  score: { fontSize: 26, lineHeight: 32 },
+  score: { fontSize: 24, lineHeight: 30 },
 });

@@ -30,6 +30,8 @@ const ModeTile = ({
   const isAvailable = isInputAvailable(mode, useIsOnline());
   const count = errorItems?.filter(item => item.mode === getItemMode(mode)).length;
 
+  const isDisabled = !isAvailable || count === 0;
+
   const describeMode = () => {
     if (!isAvailable) {
       return t('common.needsConnection');
@@ -44,17 +46,17 @@ const ModeTile = ({
 
   return (
     <Touchable
-      disabled={!isAvailable || count === 0}
+      disabled={isDisabled}
       aria-busy={mode === startingMode}
       onPress={() => !startingMode && onStart(mode)}
-      style={styles.cell}
+      style={[styles.cell, isDisabled && styles.disabledCell]}
     >
       <Card style={styles.tile}>
-        <View style={styles.iconRow}>
+        <View style={[styles.iconRow, isDisabled && styles.disabledIcon]}>
           <ModeIcon mode={mode} />
           {mode === startingMode && <ActivityIndicator color={colors.primary} />}
         </View>
-        <AppText variant="subheading">{t(`practice.modes.${mode}.name`)}</AppText>
+        <AppText variant="subheading" color={isDisabled ? 'textSecondary' : 'text'}>{t(`practice.modes.${mode}.name`)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {describeMode()}
         </AppText>
@@ -78,6 +80,9 @@ const CELL_PADDING = 5;
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
+  // Only the icon fades, because the caption gives the reason and must stay readable.
+  disabledCell: { opacity: 1 },
+  disabledIcon: { opacity: 0.35 },
   tile: { flexGrow: 1, padding: 14 },
   iconRow: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
 });

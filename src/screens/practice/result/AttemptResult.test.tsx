@@ -123,7 +123,7 @@ it('stops a slow grading, and retries it', async () => {
   await waitFor(() => expect(server.countRequests('POST /grade')).toBe(1));
 
   await pressButton('Stop');
-  expect(screen.getByText(/Checking was stopped/)).toBeOnTheScreen();
+  expect(screen.getByText(/Grading was stopped/)).toBeOnTheScreen();
   server.routes['POST /grade'] = gradeRoute;
   await pressButton('Retry');
 

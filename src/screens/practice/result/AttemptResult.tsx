@@ -8,7 +8,7 @@ import { ScrollBody } from '../parts/ScrollBody';
 import { ComparisonCard } from './ComparisonCard';
 import { FeedbackCard } from './FeedbackCard';
 import { NotebookCard } from './NotebookCard';
-import { GradeOverride, SelfGradingCard } from './OwnGrade';
+import { GradeOverride, SelfGrading } from './OwnGrade';
 import { ScoreCard } from './ScoreCard';
 import type { ResultProps } from './types';
 import { UngradedCard } from './UngradedCard';
@@ -17,14 +17,15 @@ import { useGrading } from './useGrading';
 const AnswerResult = ({ item, attempt, nextLabel, onNext }: ResultProps) => {
   const grading = useGrading(attempt);
   const { score } = attempt;
+  const canSelfGrade = score === null && grading.status !== 'grading';
   return (
     <>
-      <ScrollBody>
+      {/* The key scrolls back to the top when the score arrives. */}
+      <ScrollBody key={score}>
         {score === null ? (
           <>
             <UngradedCard {...grading} />
             <ComparisonCard item={item} attempt={attempt} />
-            {grading.status !== 'grading' && <SelfGradingCard attemptId={attempt.id} />}
           </>
         ) : (
           <>
@@ -36,7 +37,7 @@ const AnswerResult = ({ item, attempt, nextLabel, onNext }: ResultProps) => {
           </>
         )}
       </ScrollBody>
-      <ActionBar>
+      <ActionBar accessory={canSelfGrade && <SelfGrading attemptId={attempt.id} />}>
         <Button label={nextLabel} onPress={onNext} style={layoutStyles.fill} />
       </ActionBar>
     </>

@@ -3,32 +3,50 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { foldText } from '../../../domain/text/foldText';
 import type { Attempt, PracticeItem } from '../../../hooks/usePractice';
 import { createThemedStyles } from '../../../theme';
 import { answerInputs } from '../inputs/answerInputs';
 import { layoutStyles } from '../layoutStyles';
 import { ItemSourceLink } from '../parts/ItemSourceLink';
 import { LabelledText } from '../parts/LabelledText';
+import { QuizAnswers } from './QuizAnswers';
 
-/** The question and the learner's answer, above the expected answer and its source. */
-export const ComparisonCard = ({ item, attempt }: { item: PracticeItem; attempt: Attempt }) => {
+interface ComparisonProps {
+  item: PracticeItem;
+  attempt: Attempt;
+}
+
+const OpenAnswers = ({ item, attempt }: ComparisonProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const Attachment = answerInputs[attempt.mode]?.Attachment;
-  const { answerKey, passageText } = item;
-  const repeatsOtherText = answerKey === passageText || answerKey === attempt.confirmedText;
+  const { answerKey = '', passageText } = item;
+  const isKeyInPassage = foldText(passageText).includes(foldText(answerKey));
   return (
-    <Card style={layoutStyles.stack}>
-      <AppText variant="readingBold">{item.prompt}</AppText>
+    <>
       {Attachment && <Attachment item={item} attempt={attempt} />}
       {attempt.confirmedText ? (
         <LabelledText label={t('practice.answer.label')} text={attempt.confirmedText} />
       ) : null}
       <View style={styles.separator} />
-      {answerKey && !repeatsOtherText ? (
-        <LabelledText label={t('practice.result.expectedAnswer')} text={answerKey} />
-      ) : null}
-      {passageText ? <LabelledText label={t('practice.result.source')} text={passageText} /> : null}
+      {!isKeyInPassage && <LabelledText label={t('practice.result.expectedAnswer')} text={answerKey} />}
+    </>
+  );
+};
+
+/** The question and the learner's answer, above the expected answer and its source. */
+export const ComparisonCard = ({ item, attempt }: ComparisonProps) => {
+  const { t } = useTranslation();
+  return (
+    <Card style={layoutStyles.stack}>
+      <AppText variant="readingBold">{item.prompt}</AppText>
+      {item.mode === 'quiz' ? (
+        <QuizAnswers item={item} answer={attempt.confirmedText} />
+      ) : (
+        <OpenAnswers item={item} attempt={attempt} />
+      )}
+      {item.passageText ? <LabelledText label={t('practice.result.source')} text={item.passageText} /> : null}
       <ItemSourceLink item={item} />
     </Card>
   );

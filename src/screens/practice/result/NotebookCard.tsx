@@ -34,6 +34,7 @@ const ErrorEntryCard = ({ entryId }: { entryId: string }) => {
           aria-label={t('practice.result.addToNotebook')}
           value={!entry.isDismissed}
           trackColor={{ false: colors.borderStrong, true: colors.success }}
+          thumbColor={colors.onInverse}
           onValueChange={isAdded => practice.updateErrorEntry(entryId, { isDismissed: !isAdded })}
         />
       </View>

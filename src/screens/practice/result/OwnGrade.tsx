@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
+import { isEmptyAnswer } from '../../../domain/practice/practiceRules';
 import type { Attempt } from '../../../hooks/usePractice';
 import { useUserServices } from '../../../services/appServices';
 import { isFailedAttempt } from '../../../store/actions/createPracticeActions';
@@ -28,22 +28,25 @@ const OwnGradeButton = ({ attemptId, isCorrect }: { attemptId: string; isCorrect
 };
 
 /** For an attempt that has no score. */
-export const SelfGradingCard = ({ attemptId }: { attemptId: string }) => {
+export const SelfGrading = ({ attemptId }: { attemptId: string }) => {
   const { t } = useTranslation();
   return (
-    <Card style={layoutStyles.stack}>
-      <AppText>{t('practice.result.compare')}</AppText>
+    <>
+      <AppText variant="label" align="center">{t('practice.result.compare')}</AppText>
       <View style={layoutStyles.wrappingRow}>
         <OwnGradeButton attemptId={attemptId} isCorrect={false} />
         <OwnGradeButton attemptId={attemptId} isCorrect />
       </View>
-    </Card>
+    </>
   );
 };
 
 /** Offers the opposite of the attempt's grade. */
 export const GradeOverride = ({ attempt }: { attempt: Attempt }) => {
   const { t } = useTranslation();
+  if (isEmptyAnswer(attempt)) {
+    return null;
+  }
   return (
     <View style={[layoutStyles.wrappingRow, styles.override]}>
       <AppText color="textSecondary">{t('practice.result.disagree')}</AppText>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
+import { isEmptyAnswer } from '../../../domain/practice/practiceRules';
 import { summarizeDiff } from '../../../domain/recall/compareRecall';
 import { countDaysBetween } from '../../../domain/review/localDate';
 import { useLocalTime } from '../../../hooks/useLocalTime';
@@ -17,7 +18,11 @@ import { layoutStyles } from '../layoutStyles';
 import { getScoreBand } from '../parts/scoreBands';
 import { ScoreRing } from '../parts/ScoreRing';
 
-const describeScore = ({ gradedBy, diff, keyPoints = [], mode, score }: Attempt) => {
+const describeScore = (attempt: Attempt) => {
+  const { gradedBy, diff, keyPoints = [], mode, score } = attempt;
+  if (isEmptyAnswer(attempt)) {
+    return i18next.t('practice.result.noAnswer');
+  }
   if (gradedBy === 'learner') {
     return i18next.t('practice.result.ownGrade');
   }
@@ -73,6 +78,6 @@ export const ScoreCard = ({ attempt, score }: { attempt: Attempt; score: number 
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
+  card: { gap: 14 },
   nextReview: { marginTop: spacing.xs },
 });

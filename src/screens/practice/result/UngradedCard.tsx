@@ -1,6 +1,6 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -56,7 +56,7 @@ export const UngradedCard = (grading: ReturnType<typeof useGrading>) => {
       {grading.status !== 'offline' && (
         <Button
           label={t(isGrading ? 'practice.result.stop' : 'common.retry')}
-          icon={isGrading ? Square : RotateCw}
+          icon={isGrading ? CircleStop : RotateCw}
           variant="secondary"
           size="compact"
           onPress={isGrading ? grading.stopGrading : grading.retryGrading}

@@ -10,6 +10,7 @@ import { TitleBar } from '../../../components/TitleBar';
 import type { PracticeMode } from '../../../domain/practice/practiceRules';
 import { usePracticeItem } from '../../../hooks/usePractice';
 import { spacing } from '../../../theme';
+import { useSourcePage } from '../parts/useSourcePage';
 import { AttemptResult } from '../result/AttemptResult';
 import { Question } from './Question';
 import type { Outcome } from './useRounds';
@@ -32,6 +33,8 @@ export const ItemStep = (props: ItemStepProps) => {
   const [attemptId, setAttemptId] = useState<string>();
   const hasOtherItems = itemCount > 1;
   const position = t('practice.session.position', { position: index + 1, count: itemCount });
+  const page = useSourcePage(item);
+  const pageName = page && t('practice.page', { label: page.displayLabel });
   const lastLabel = t(hasOtherItems ? 'practice.session.finish' : 'common.done');
 
   const skipButton = hasOtherItems && !attemptId && (
@@ -47,7 +50,7 @@ export const ItemStep = (props: ItemStepProps) => {
     <Screen
       background={attemptId ? 'wash' : 'flat'}
       header={
-        <TitleBar title={title} subtitle={hasOtherItems ? position : ''} actions={skipButton} />
+        <TitleBar title={title} subtitle={hasOtherItems ? position : pageName} actions={skipButton} />
       }
     >
       {hasOtherItems && (

@@ -74,6 +74,16 @@ it('leaves the eleventh item for the next round', async () => {
   expect(await screen.findByText('Prompt 11')).toBeOnTheScreen();
 });
 
+it('shows the right choice beside a wrong one', async () => {
+  await startSession([choiceQuiz]);
+
+  await chooseOption('salt');
+  await pressButton('Submit');
+
+  expect(await screen.findByText('Right answer')).toBeOnTheScreen();
+  expect(screen.getByText('water')).toBeOnTheScreen();
+});
+
 it('grades a short answer offline, with keyboard suggestions off', async () => {
   await startSession([{ mode: 'quiz', answerKey: 'Osmosis' }], true);
   expect(await screen.findByLabelText('Your answer')).toHaveProp('autoCorrect', false);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { gradeOnDevice } from '../../../domain/practice/gradeOnDevice';
-import { getAttemptMode, type PracticeMode } from '../../../domain/practice/practiceRules';
+import { getAttemptMode, isEmptyAnswer, type PracticeMode } from '../../../domain/practice/practiceRules';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PracticeItem } from '../../../hooks/usePractice';
 import { useUserServices } from '../../../services/appServices';
@@ -35,7 +35,7 @@ export const Question = ({ item, preferredInput, onAnswer, onDefer }: QuestionPr
   const submitAnswer = (answer: Answer) => {
     const grade = gradeOnDevice(item, answer.confirmedText);
     const attemptId = practice.submitAnswer({ itemId: item.id, mode, ...answer, ...grade });
-    if (grade.score === undefined && answer.confirmedText === '' && !answer.drawingKey) {
+    if (grade.score === undefined && isEmptyAnswer(answer)) {
       practice.setOwnGrade(attemptId, false);
     }
     onAnswer(attemptId);

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { layoutStyles } from '../layoutStyles';
+import { ScrollBody } from '../parts/ScrollBody';
+
+interface AnswerFormProps {
+  /** Offers "Don't know", which submits the empty answer. */
+  isEmpty: boolean;
+  isInvalid?: boolean;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+export const AnswerForm = ({ isEmpty, isInvalid, onSubmit, children }: AnswerFormProps) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScrollBody>
+        {children}
+        {/* Not in the bar, where a double tap on the last result's Next would score 0. */}
+        {isEmpty && (
+          <Button label={t('practice.answer.giveUp')} variant="secondary" size="compact" onPress={onSubmit} />
+        )}
+      </ScrollBody>
+      <ActionBar>
+        <Button
+          label={t('practice.answer.submit')}
+          disabled={isEmpty || isInvalid}
+          onPress={onSubmit}
+          style={layoutStyles.fill}
+        />
+      </ActionBar>
+    </>
+  );
+};

@@ -22,7 +22,12 @@ export const AnswerForm = ({ isEmpty, isInvalid, onSubmit, children }: AnswerFor
         {children}
         {/* Not in the bar, where a double tap on the last result's Next would score 0. */}
         {isEmpty && (
-          <Button label={t('practice.answer.giveUp')} variant="secondary" size="compact" onPress={onSubmit} />
+          <Button
+            label={t('practice.answer.giveUp')}
+            variant="secondary"
+            size="compact"
+            onPress={onSubmit}
+          />
         )}
       </ScrollBody>
       <ActionBar>

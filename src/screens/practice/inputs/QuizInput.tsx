@@ -25,27 +25,27 @@ const ChoiceInput = ({ item, header, onSubmit }: AnswerInputProps) => {
 
   return (
     <AnswerForm
-        isEmpty={chosen === ''}
-        onSubmit={() => onSubmit({ rawInput: chosen, confirmedText: chosen })}
-      >
-        {header}
-        <View role="radiogroup" aria-label={t('practice.answer.label')} style={styles.choices}>
-          {choices.map(choice => (
-            <Touchable
-              key={choice}
-              role="radio"
-              aria-checked={choice === chosen}
-              onPress={() => setChosen(choice)}
-              style={[styles.choice, choice === chosen && styles.checkedChoice]}
-            >
-              <View style={[styles.radio, choice === chosen && styles.checkedRadio]} />
-              <AppText variant="reading" style={layoutStyles.fill}>
-                {choice}
-              </AppText>
-            </Touchable>
-          ))}
-        </View>
-</AnswerForm>
+      isEmpty={chosen === ''}
+      onSubmit={() => onSubmit({ rawInput: chosen, confirmedText: chosen })}
+    >
+      {header}
+      <View role="radiogroup" aria-label={t('practice.answer.label')} style={styles.choices}>
+        {choices.map(choice => (
+          <Touchable
+            key={choice}
+            role="radio"
+            aria-checked={choice === chosen}
+            onPress={() => setChosen(choice)}
+            style={[styles.choice, choice === chosen && styles.checkedChoice]}
+          >
+            <View style={[styles.radio, choice === chosen && styles.checkedRadio]} />
+            <AppText variant="reading" style={layoutStyles.fill}>
+              {choice}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </AnswerForm>
   );
 };
 

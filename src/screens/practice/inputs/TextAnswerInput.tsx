@@ -25,21 +25,21 @@ export const TextAnswerInput = ({ item, header, onSubmit }: AnswerInputProps) =>
   };
 
   return (
-    <AnswerForm isEmpty={isEmpty} isInvalid={isTooLong} onSubmit={submitText} >
-        {header}
-        <TextField
-          {...((isShortAnswer || mode === 'exact') && unassistedKeyboardProps)}
-          label={t('practice.answer.label')}
-          placeholder={t(`practice.answer.placeholders.${mode}`)}
-          hint={t(`practice.answer.hints.${mode}`)}
-          error={isTooLong ? t('practice.answer.tooLong') : null}
-          multiline={!isShortAnswer}
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={isShortAnswer && !isEmpty && !isTooLong ? submitText : undefined}
-          style={isShortAnswer ? styles.shortAnswer : styles.longAnswer}
-        />
-</AnswerForm>
+    <AnswerForm isEmpty={isEmpty} isInvalid={isTooLong} onSubmit={submitText}>
+      {header}
+      <TextField
+        {...((isShortAnswer || mode === 'exact') && unassistedKeyboardProps)}
+        label={t('practice.answer.label')}
+        placeholder={t(`practice.answer.placeholders.${mode}`)}
+        hint={t(`practice.answer.hints.${mode}`)}
+        error={isTooLong ? t('practice.answer.tooLong') : null}
+        multiline={!isShortAnswer}
+        value={text}
+        onChangeText={changeText}
+        onSubmitEditing={isShortAnswer && !isEmpty && !isTooLong ? submitText : undefined}
+        style={isShortAnswer ? styles.shortAnswer : styles.longAnswer}
+      />
+    </AnswerForm>
   );
 };
 

@@ -1,6 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ export const ScorePill = ({ score }: { score: number | null }) => {
   const { tone } = getScoreBand(score);
   return (
     <View accessible aria-label={t('practice.result.score', { score })}>
-      <Pill icon={tone === 'success' ? Check : X} tone={tone} label={String(score)} />
+      <Pill icon={tone === 'success' ? CircleCheck : CircleX} tone={tone} label={String(score)} />
     </View>
   );
 };

@@ -56,7 +56,9 @@ const ModeTile = ({
           <ModeIcon mode={mode} />
           {mode === startingMode && <ActivityIndicator color={colors.primary} />}
         </View>
-        <AppText variant="subheading" color={isDisabled ? 'textSecondary' : 'text'}>{t(`practice.modes.${mode}.name`)}</AppText>
+        <AppText variant="subheading" color={isDisabled ? 'textSecondary' : 'text'}>
+          {t(`practice.modes.${mode}.name`)}
+        </AppText>
         <AppText variant="caption" color="textSecondary">
           {describeMode()}
         </AppText>

@@ -30,7 +30,9 @@ const OpenAnswers = ({ item, attempt }: ComparisonProps) => {
         <LabelledText label={t('practice.answer.label')} text={attempt.confirmedText} />
       ) : null}
       <View style={styles.separator} />
-      {!isKeyInPassage && <LabelledText label={t('practice.result.expectedAnswer')} text={answerKey} />}
+      {!isKeyInPassage && (
+        <LabelledText label={t('practice.result.expectedAnswer')} text={answerKey} />
+      )}
     </>
   );
 };
@@ -46,7 +48,9 @@ export const ComparisonCard = ({ item, attempt }: ComparisonProps) => {
       ) : (
         <OpenAnswers item={item} attempt={attempt} />
       )}
-      {item.passageText ? <LabelledText label={t('practice.result.source')} text={item.passageText} /> : null}
+      {item.passageText ? (
+        <LabelledText label={t('practice.result.source')} text={item.passageText} />
+      ) : null}
       <ItemSourceLink item={item} />
     </Card>
   );

@@ -32,7 +32,9 @@ export const SelfGrading = ({ attemptId }: { attemptId: string }) => {
   const { t } = useTranslation();
   return (
     <>
-      <AppText variant="label" align="center">{t('practice.result.compare')}</AppText>
+      <AppText variant="label" align="center">
+        {t('practice.result.compare')}
+      </AppText>
       <View style={layoutStyles.wrappingRow}>
         <OwnGradeButton attemptId={attemptId} isCorrect={false} />
         <OwnGradeButton attemptId={attemptId} isCorrect />

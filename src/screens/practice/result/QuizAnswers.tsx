@@ -9,7 +9,15 @@ import type { PracticeItem } from '../../../hooks/usePractice';
 import { radii, spacing, toneColors, useTheme } from '../../../theme';
 import { layoutStyles } from '../layoutStyles';
 
-const MarkedAnswer = ({ label, text, isCorrect }: { label: string; text: string; isCorrect: boolean }) => {
+const MarkedAnswer = ({
+  label,
+  text,
+  isCorrect,
+}: {
+  label: string;
+  text: string;
+  isCorrect: boolean;
+}) => {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[isCorrect ? 'success' : 'error'];
   const Icon = isCorrect ? CircleCheck : CircleX;
@@ -32,8 +40,16 @@ export const QuizAnswers = ({ item, answer }: { item: PracticeItem; answer: stri
   const isCorrect = gradeQuizAnswer(item, answer) > 0;
   return (
     <View style={styles.answers}>
-      {answer !== '' && <MarkedAnswer label={t('practice.answer.label')} text={answer} isCorrect={isCorrect} />}
-      {!isCorrect && <MarkedAnswer label={t('practice.editor.quizAnswer')} text={item.answerKey ?? ''} isCorrect />}
+      {answer !== '' && (
+        <MarkedAnswer label={t('practice.answer.label')} text={answer} isCorrect={isCorrect} />
+      )}
+      {!isCorrect && (
+        <MarkedAnswer
+          label={t('practice.editor.quizAnswer')}
+          text={item.answerKey ?? ''}
+          isCorrect
+        />
+      )}
     </View>
   );
 };

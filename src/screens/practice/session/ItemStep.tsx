@@ -50,7 +50,11 @@ export const ItemStep = (props: ItemStepProps) => {
     <Screen
       background={attemptId ? 'wash' : 'flat'}
       header={
-        <TitleBar title={title} subtitle={hasOtherItems ? position : pageName} actions={skipButton} />
+        <TitleBar
+          title={title}
+          subtitle={hasOtherItems ? position : pageName}
+          actions={skipButton}
+        />
       }
     >
       {hasOtherItems && (

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { gradeOnDevice } from '../../../domain/practice/gradeOnDevice';
-import { getAttemptMode, isEmptyAnswer, type PracticeMode } from '../../../domain/practice/practiceRules';
+import {
+  getAttemptMode,
+  isEmptyAnswer,
+  type PracticeMode,
+} from '../../../domain/practice/practiceRules';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PracticeItem } from '../../../hooks/usePractice';
 import { useUserServices } from '../../../services/appServices';

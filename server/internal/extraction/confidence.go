@@ -10,7 +10,7 @@ import (
 )
 
 // minConfidence is the probability below which a word is flagged.
-const minConfidence = 0.85
+const minConfidence = 0.9
 
 // formulaPattern matches what the model cannot be trusted with, however sure it is.
 var formulaPattern = regexp.MustCompile(strings.Join([]string{

@@ -16,9 +16,9 @@ const (
 	// linePitch is the width in strip pixels that a character gets. Time is linear in it, and near
 	// two steps a character the model starts to omit letters and commas.
 	linePitch = 17.0
-	// A page whose sample lines stay below minClearLikelihood is small or blurred, and needs more steps.
-	unclearLinePitch   = 19.5
-	minClearLikelihood = 0.985
+	// A page whose sample lines stay below minClearPageLikelihood is small or blurred, and needs more steps.
+	unclearLinePitch       = 19.5
+	minClearPageLikelihood = 0.985
 	// minLinePitch is the pitch below which a line in narrower type than the rest is recognised again.
 	minLinePitch = 14.5
 	// The pitchSampleCount longest lines are recognised first, at sampleStretch, to measure the page's pitch.
@@ -96,7 +96,7 @@ func choosePageStretch(sample []*recognizedLine) float64 {
 		meanPitch += line.naturalPitch / float64(len(sample))
 		meanLikelihood += line.characterLikelihood / float64(len(sample))
 	}
-	if meanLikelihood < minClearLikelihood {
+	if meanLikelihood < minClearPageLikelihood {
 		return computeStretch(meanPitch, unclearLinePitch)
 	}
 	return computeStretch(meanPitch, linePitch)

@@ -2,6 +2,14 @@ package recognition
 
 import "slices"
 
+const (
+	// A line of fewer than minPitchGlyphCount characters is assumed to have typicalPitch.
+	minPitchGlyphCount = 5
+	typicalPitch       = 18
+	// letterDistanceShare is the share of distances between characters that span no space.
+	letterDistanceShare = 0.85
+)
+
 // glyph is a character of the best path, with its steps.
 type glyph struct {
 	character           rune
@@ -58,8 +66,7 @@ func (l Lattice) MeasurePitch() float64 {
 
 // measurePitch averages the shorter distances, which leaves out most spaces.
 func measurePitch(glyphs []glyph) float64 {
-	const minGlyphCount, typicalPitch, keptShare = 5, 18, 0.85
-	if len(glyphs) < minGlyphCount {
+	if len(glyphs) < minPitchGlyphCount {
 		return typicalPitch
 	}
 	distances := make([]float64, len(glyphs)-1)
@@ -67,7 +74,7 @@ func measurePitch(glyphs []glyph) float64 {
 		distances[index] = glyphs[index+1].getCenterX() - glyphs[index].getCenterX()
 	}
 	slices.Sort(distances)
-	distances = distances[:int(keptShare*float64(len(distances)))]
+	distances = distances[:int(letterDistanceShare*float64(len(distances)))]
 	sum := 0.0
 	for _, distance := range distances {
 		sum += distance

@@ -12,11 +12,10 @@ import (
 )
 
 const (
-	// unlistedReadingCost prices the chance that the right spelling is none of the candidates, so
-	// that an implausible word is doubtful even when it has no rival.
-	unlistedReadingCost = 7.0
-	unlistedFloor       = 1.0
-	unlistedSlope       = 0.0
+	// The right spelling may be none of the candidates. That chance has a weight of its own, which
+	// grows as the image gets less clear, so that an implausible word can be doubtful without a rival.
+	clearUnlistedWeight   = 0.0002
+	unclearUnlistedWeight = 0.004
 	// characterBonus offsets, per character, the model's tendency to omit a faint one.
 	characterBonus  = 1.1
 	maxReadingCount = 8
@@ -129,7 +128,7 @@ func (d Decoder) weighReadings(likelihoods map[string]float64, position wordPosi
 	}
 	slices.SortFunc(readings, func(a, b Reading) int { return strings.Compare(a.Text, b.Text) })
 	literal := findLiteralReading(readings)
-	totalWeight := math.Exp(-unlistedReadingCost) * (unlistedFloor + unlistedSlope*max(0, 1-literal.Likelihood))
+	totalWeight := clearUnlistedWeight + unclearUnlistedWeight*max(0, 1-literal.Likelihood)
 	for index, reading := range readings {
 		extraLength := utf8.RuneCountInString(reading.Text) - utf8.RuneCountInString(literal.Text)
 		readings[index].Probability = reading.Likelihood * math.Exp(characterBonus*float64(extraLength)-d.computeCost(reading.Text, position))

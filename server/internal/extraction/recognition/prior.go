@@ -2,6 +2,7 @@ package recognition
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -152,13 +153,19 @@ func (d Decoder) computeSpellingCost(core string, position wordPosition) float64
 	if isKnown {
 		cost = costPerLevel * float64(level-lexicon.LevelMostCommon)
 	}
-	if length := utf8.RuneCountInString(core); (length == 1 && !strings.Contains("aAI", core)) || (length == 2 && cost > 1) {
+	if isShortForm(core, isKnown && level <= lexicon.LevelCommon) {
 		cost = shortWordCost
 	}
 	if (position.isLineEnd && d.Lexicon.HasPrefix(core)) || (position.isLineStart && !startsWithUpper(core) && d.Lexicon.HasSuffix(core)) {
 		cost = min(cost, fragmentCost)
 	}
 	return cost
+}
+
+// isShortForm reports whether core is one or two letters, but not a common word.
+func isShortForm(core string, isCommon bool) bool {
+	length := utf8.RuneCountInString(core)
+	return (length == 1 && !slices.Contains([]string{"a", "A", "I"}, core)) || (length == 2 && !isCommon)
 }
 
 // hasRegularCase reports whether core is in lower case, capitalised, or in upper case.

@@ -4,7 +4,6 @@ import (
 	"image"
 	"math"
 	"slices"
-	"strings"
 	"unicode"
 )
 
@@ -16,15 +15,9 @@ const (
 	spaceGapWeight   = 6.5
 	// Beyond these log odds a gap is decided without the lexicon.
 	certainSpaceLogOdds = 5.0
-	certainJointLogOdds = -4.0
-	// digitGapPenalty allows for the wide gaps around a narrow "1": all digits have one width.
-	digitGapPenalty = 2.5
+	certainJointLogOdds = -6.5
 	// maxJoinedGapCount bounds the search on noise, where every gap is doubtful.
 	maxJoinedGapCount = 8
-
-	openingPunctuation = "(["
-	closingPunctuation = ",.;:!?)]"
-	quotationMarks     = `"'`
 )
 
 // boundary is a gap between two glyphs, or an end of the line, at which a word may start.
@@ -102,52 +95,4 @@ func computeSpaceLogOdds(steps Lattice) float64 {
 		noSpaceProbability *= 1 - step.getProbability(space)
 	}
 	return math.Log((1 - noSpaceProbability) / max(noSpaceProbability, minCandidateProbability))
-}
-
-// applyTypographyRules overrides the model where English typography decides. Old books print a
-// space before ";" and inside quotation marks, which a reader does not count as a word break.
-func applyTypographyRules(glyphs []glyph, gaps []boundary) {
-	isSpace := func(index int) bool { return gaps[index].logOdds > 0 }
-	for index := 1; index < len(glyphs); index++ {
-		left, right := glyphs[index-1].character, glyphs[index].character
-		startsWord := !isSpace(index+1) && isAlphanumeric(glyphs[index+1].character)
-		switch {
-		case strings.ContainsRune(openingPunctuation, left):
-			gaps[index].logOdds = certainJointLogOdds
-		case strings.ContainsRune(closingPunctuation, right) && (right != '.' || !startsWord):
-			gaps[index].logOdds = certainJointLogOdds
-		case unicode.IsDigit(left) && unicode.IsDigit(right):
-			gaps[index].logOdds -= digitGapPenalty
-		case left == '\'' && strings.ContainsRune("st", right) && !startsWord:
-			gaps[index].logOdds = certainJointLogOdds
-		case strings.ContainsRune(",;", left) && unicode.IsLetter(right):
-			gaps[index].logOdds = max(gaps[index].logOdds, 0)
-		case strings.ContainsRune(closingPunctuation+quotationMarks, left) && (unicode.IsLetter(right) || right == '"' || right == '('):
-			gaps[index].logOdds = max(gaps[index].logOdds, -2)
-		}
-	}
-	for index, current := range glyphs {
-		if strings.ContainsRune(quotationMarks, current.character) && isSpace(index) && isSpace(index+1) && len(glyphs) > 1 {
-			gaps[chooseQuotationSide(glyphs, index)].logOdds = certainJointLogOdds
-		}
-	}
-}
-
-// chooseQuotationSide returns the gap to close beside a free-standing quotation mark: the narrower one.
-func chooseQuotationSide(glyphs []glyph, index int) int {
-	if index == 0 {
-		return 1
-	}
-	if index == len(glyphs)-1 {
-		return index
-	}
-	followsPunctuation := strings.ContainsRune(closingPunctuation, glyphs[index-1].character)
-	if followsPunctuation && glyphs[index].firstStep-glyphs[index-1].lastStep < glyphs[index+1].firstStep-glyphs[index].lastStep {
-		return index
-	}
-	return index + 1
-}
-
-func isAlphanumeric(character rune) bool {
-	return unicode.IsLetter(character) || unicode.IsDigit(character)
 }

@@ -1,0 +1,66 @@
+package recognition
+
+import (
+	"strings"
+	"unicode"
+)
+
+const (
+	openingPunctuation = "(["
+	closingPunctuation = ",.;:!?)]"
+	quotationMarks     = `"'`
+
+	// digitGapPenalty allows for the wide gaps around a narrow "1": all digits have one width.
+	digitGapPenalty = 2.5
+	// After punctuation the model often misses a space; these floors leave the choice to the prior.
+	minLogOddsAfterComma       = 0.0
+	minLogOddsAfterPunctuation = -2.0
+)
+
+// applyTypographyRules overrides the model where English typography decides. Old books print a
+// space before ";" and inside quotation marks, which a reader does not count as a word break.
+func applyTypographyRules(glyphs []glyph, gaps []boundary) {
+	isSpace := func(index int) bool { return gaps[index].logOdds > 0 }
+	for index := 1; index < len(glyphs); index++ {
+		left, right := glyphs[index-1].character, glyphs[index].character
+		startsWord := !isSpace(index+1) && isAlphanumeric(glyphs[index+1].character)
+		switch {
+		case strings.ContainsRune(openingPunctuation, left):
+			gaps[index].logOdds = certainJointLogOdds
+		case strings.ContainsRune(closingPunctuation, right) && (right != '.' || !startsWord):
+			gaps[index].logOdds = certainJointLogOdds
+		case unicode.IsDigit(left) && unicode.IsDigit(right):
+			gaps[index].logOdds -= digitGapPenalty
+		case left == '\'' && strings.ContainsRune("st", right) && !startsWord:
+			gaps[index].logOdds = certainJointLogOdds // "cell's", "don't".
+		case strings.ContainsRune(",;", left) && unicode.IsLetter(right):
+			gaps[index].logOdds = max(gaps[index].logOdds, minLogOddsAfterComma)
+		case strings.ContainsRune(closingPunctuation+quotationMarks, left) && (unicode.IsLetter(right) || right == '"' || right == '('):
+			gaps[index].logOdds = max(gaps[index].logOdds, minLogOddsAfterPunctuation)
+		}
+	}
+	for index, current := range glyphs {
+		if strings.ContainsRune(quotationMarks, current.character) && isSpace(index) && isSpace(index+1) && len(glyphs) > 1 {
+			gaps[chooseQuotationSide(glyphs, index)].logOdds = certainJointLogOdds
+		}
+	}
+}
+
+// chooseQuotationSide returns the gap to close beside a free-standing quotation mark: the narrower one.
+func chooseQuotationSide(glyphs []glyph, index int) int {
+	if index == 0 {
+		return 1
+	}
+	if index == len(glyphs)-1 {
+		return index
+	}
+	followsPunctuation := strings.ContainsRune(closingPunctuation, glyphs[index-1].character)
+	if followsPunctuation && glyphs[index].firstStep-glyphs[index-1].lastStep < glyphs[index+1].firstStep-glyphs[index].lastStep {
+		return index
+	}
+	return index + 1
+}
+
+func isAlphanumeric(character rune) bool {
+	return unicode.IsLetter(character) || unicode.IsDigit(character)
+}

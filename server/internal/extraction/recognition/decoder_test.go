@@ -99,6 +99,12 @@ func TestSuggest_PrefersAKnownWordToAnUnknownOne(t *testing.T) {
 	assert.True(t, isFirstLikelier)
 }
 
+func TestSuggest_OffersABookTermThatTheModelDidNotList(t *testing.T) {
+	decoder := Decoder{Lexicon: lexicontest.Load(t).WithTerms([]string{"aquaporin"})}
+	suggestions, _ := decoder.Suggest(decodeLattice(decoder, buildLattice("aquaparin"))[0].Readings)
+	assert.Contains(t, suggestions, "aquaporin")
+}
+
 func TestSuggest_KeepsACommonWordAsTheLikelier(t *testing.T) {
 	readings := []Reading{{Text: "form", Probability: 0.5}, {Text: "from", Probability: 0.3}}
 	suggestions, isFirstLikelier := Decoder{Lexicon: lexicontest.Load(t)}.Suggest(readings)

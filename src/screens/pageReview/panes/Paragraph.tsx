@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo } from 'react';
+import { createContext, memo, useContext, useMemo } from 'react';
 import { Text, View, type LayoutRectangle, type TextStyle } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
@@ -73,6 +73,22 @@ const WordRun = memo(
   hasEqualProps,
 );
 
+/** Marks bypass the paragraph's `Text`, whose own render can render every `Text` inside it. */
+const MarksContext = createContext<MarkProps>({ flaggedIndexes: [], selectedIndexes: [] });
+
+const MarkedWordRun = (props: Omit<WordRunProps, keyof MarkProps>) => {
+  const { flaggedIndexes, selectedIndexes } = useContext(MarksContext);
+  const isInRun = (index: number) =>
+    index >= props.firstIndex && index < props.firstIndex + WORDS_PER_RUN;
+  return (
+    <WordRun
+      {...props}
+      flaggedIndexes={flaggedIndexes.filter(isInRun)}
+      selectedIndexes={selectedIndexes.filter(isInRun)}
+    />
+  );
+};
+
 interface ParagraphProps extends MarkProps {
   text: string;
   index: number;
@@ -84,31 +100,25 @@ interface ParagraphProps extends MarkProps {
 /** Its props hold no page offsets, so an edit or a tap elsewhere does not render it again. */
 export const Paragraph = memo(
   ({ text, index, isHeading, onPressWord, onLayout, ...marks }: ParagraphProps) => {
-    const runs = useMemo(() => text.match(WORD_RUN_PATTERN) ?? [], [text]);
-    const pressWord = useCallback(
-      (wordIndex: number) => onPressWord(index, wordIndex),
-      [index, onPressWord],
-    );
-
-    const renderRun = (runText: string, runIndex: number) => {
-      const isInRun = (wordIndex: number) => Math.floor(wordIndex / WORDS_PER_RUN) === runIndex;
+    const content = useMemo(() => {
+      const pressWord = (wordIndex: number) => onPressWord(index, wordIndex);
       return (
-        <WordRun
-          key={runIndex}
-          text={runText}
-          firstIndex={runIndex * WORDS_PER_RUN}
-          flaggedIndexes={marks.flaggedIndexes.filter(isInRun)}
-          selectedIndexes={marks.selectedIndexes.filter(isInRun)}
-          onPressWord={pressWord}
-        />
+        <View onLayout={event => onLayout(index, event.nativeEvent.layout)}>
+          <AppText variant={isHeading ? 'readingBold' : 'reading'}>
+            {text.match(WORD_RUN_PATTERN)?.map((runText, runIndex) => (
+              <MarkedWordRun
+                key={runIndex}
+                text={runText}
+                firstIndex={runIndex * WORDS_PER_RUN}
+                onPressWord={pressWord}
+              />
+            ))}
+          </AppText>
+        </View>
       );
-    };
+    }, [text, index, isHeading, onPressWord, onLayout]);
 
-    return (
-      <View onLayout={event => onLayout(index, event.nativeEvent.layout)}>
-        <AppText variant={isHeading ? 'readingBold' : 'reading'}>{runs.map(renderRun)}</AppText>
-      </View>
-    );
+    return <MarksContext value={marks}>{content}</MarksContext>;
   },
   hasEqualProps,
 );

@@ -1,5 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { ModalLayer } from '.';
 
@@ -34,4 +35,28 @@ it('presents a modal after an open sibling was unmounted', async () => {
   );
 
   expect(await screen.findByText('second')).toBeOnTheScreen();
+});
+
+describe('a backdrop press', () => {
+  const pressBackdrop = async () => {
+    const onClose = jest.fn();
+    render(
+      <ModalLayer position="bottom" isVisible onClose={onClose}>
+        <Text>Rename</Text>
+      </ModalLayer>,
+    );
+    fireEvent.press(await screen.findByTestId('modal-backdrop'));
+    return onClose;
+  };
+
+  it('closes the modal', async () => {
+    expect(await pressBackdrop()).toHaveBeenCalled();
+  });
+
+  it('only dismisses an open keyboard', async () => {
+    jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+
+    expect(await pressBackdrop()).not.toHaveBeenCalled();
+    expect(KeyboardController.dismiss).toHaveBeenCalled();
+  });
 });

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -62,7 +62,9 @@ export const ModalLayer = ({
   });
 
   // Dismissing the keyboard first keeps a stray tap from discarding typed text.
-  const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+  // React Native's own `Keyboard` watches only the main window, which an Android modal is not.
+  const handleBackdropPress = () =>
+    KeyboardController.isVisible() ? KeyboardController.dismiss() : onClose();
 
   if (!hasLock) {
     return null;
@@ -70,7 +72,7 @@ export const ModalLayer = ({
   return (
     <Modal
       isVisible={isVisible}
-      onBackButtonPress={handleBackdropPress}
+      onBackButtonPress={onClose}
       onModalWillShow={() => {
         isPresented.current = true;
       }}
@@ -104,7 +106,8 @@ export const ModalLayer = ({
             role="none"
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            testID="modal-backdrop"
+            onPress={handleBackdropPress}
             style={StyleSheet.absoluteFill}
           />
           <PresentationLockContext value={childLock}>

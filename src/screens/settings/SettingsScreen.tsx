@@ -6,18 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TitleBar } from '../../components/TitleBar';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { useAppServices } from '../../services/appServices';
 import { setAppearanceMode, spacing, useAppearanceStore } from '../../theme';
 import { AccountCard } from './AccountCard';
 import { DeletionSection } from './DeletionSection';
 import { RefusedChangesSection } from './RefusedChangesSection';
+import { SignOutDialog } from './SignOutDialog';
 import { SyncSection } from './SyncSection';
 
 const APPEARANCE_MODES = ['system', 'light', 'dark'] as const;
@@ -25,13 +24,11 @@ const APPEARANCE_MODES = ['system', 'light', 'dark'] as const;
 export const SettingsScreen = () => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { session } = useAppServices();
   const appearanceMode = useAppearanceStore(state => state.mode);
   const { unsentChangeCount, pendingUploadCount, refusedChanges, hasStorageFailure } =
     useSyncStatus();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const unsentCount = unsentChangeCount + pendingUploadCount;
-  const hasUnsentChanges = unsentCount > 0;
 
   return (
     <Screen header={<TitleBar title={t('settings.title')} />}>
@@ -73,19 +70,10 @@ export const SettingsScreen = () => {
         </RowGroup>
         <DeletionSection />
       </ScrollView>
-      <ConfirmDialog
+      <SignOutDialog
         isVisible={isConfirmingSignOut}
         onClose={() => setIsConfirmingSignOut(false)}
-        isDestructive={hasUnsentChanges}
-        icon={hasUnsentChanges ? TriangleAlert : LogOut}
-        title={t('settings.signOutTitle')}
-        message={
-          hasUnsentChanges
-            ? t('settings.signOutUnsent', { count: unsentCount })
-            : t('settings.signOutMessage')
-        }
-        confirmLabel={t(hasUnsentChanges ? 'settings.signOutAnyway' : 'settings.signOut')}
-        onConfirm={() => session.signOut()}
+        unsentCount={unsentCount}
       />
     </Screen>
   );

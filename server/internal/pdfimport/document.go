@@ -58,14 +58,15 @@ func (s *Service) RenderPreviews(ctx context.Context, userID, importID uuid.UUID
 	return previews, err
 }
 
-// readUpload calls read with the document of an import whose range is not confirmed. Any other is not_found.
+// readUpload calls read with the document of an import whose range is not confirmed.
+// A confirmed one is record_deleted, because not_found makes a device upload the file again.
 func (s *Service) readUpload(ctx context.Context, userID, importID uuid.UUID, password string, read func(*pdfdocument.Document) error) error {
 	record, err := findImport(s.db.Query(ctx), userID, importID)
 	if err != nil {
 		return err
 	}
 	if record.IsConfirmed {
-		return apperror.New(api.ErrorCodeNotFound, "import id=%s is confirmed and its upload is deleted", importID)
+		return apperror.New(api.ErrorCodeRecordDeleted, "import id=%s is confirmed and its upload is deleted", importID)
 	}
 	file, err := s.files.OpenSeekable(ctx, userID, record.FileKey)
 	if err != nil {

@@ -54,6 +54,13 @@ func TestUploadPdf_ExpiresAfter24Hours(t *testing.T) {
 	f.Post(path+"/outline", apitest.JSON{}).RequireError(api.ErrorCodeNotFound)
 }
 
+func TestGetPdfOutline_ReportsConfirmedImportAsDeleted(t *testing.T) {
+	f := newFixture(t)
+	path := f.UploadPDF(f.chapter.ID, buildPDF(1, ""))
+	f.Post(path+"/pages", api.PdfRange{PageCount: 1}).RequireStatus(http.StatusNoContent)
+	f.Post(path+"/outline", apitest.JSON{}).RequireError(api.ErrorCodeRecordDeleted)
+}
+
 func TestGetPdfOutline_ListsLabels(t *testing.T) {
 	f := newFixture(t)
 	path := f.UploadPDF(f.chapter.ID, buildPDF(4, romanThenDecimalLabels))

@@ -149,6 +149,11 @@ export class UploadQueue {
       }
       return true;
     } catch (error) {
+      if (getErrorCode(error) === 'record_deleted') {
+        // Its page or chapter is gone, so no screen could offer Retry.
+        await this.removeUpload(upload.id);
+        return true;
+      }
       return controller.signal.aborted || this.recordFailure(upload, error);
     } finally {
       this.activeTransfer = undefined;

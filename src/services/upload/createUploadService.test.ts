@@ -116,6 +116,15 @@ describe('photos', () => {
   });
 });
 
+test('a retake is discarded when another device has deleted its page', async () => {
+  const page = server.addPage(chapter.id, { text: 'Osmosis' });
+  server.failRequests('POST /pages/{id}/image', 'record_deleted');
+
+  await phone.uploads.enqueueRetake(page, phone.device.createFile(server.user.id));
+
+  await waitUntilQueueIsEmpty();
+});
+
 describe('a PDF', () => {
   test('of 50 pages is imported whole', async () => {
     server.pdf = { pageCount: 50 };
@@ -140,6 +149,24 @@ describe('a PDF', () => {
     await enqueuePdf();
 
     await waitFor(() => expect(getUploads()).toMatchObject([{ stage: 'needsPassword' }]));
+  });
+
+  test('is not uploaded again when the confirmation is lost and its pages are deleted', async () => {
+    server.pdf = { pageCount: 51 };
+    const uploadId = await enqueuePdf();
+    await waitFor(() => expect(getUploads()).toMatchObject([{ stage: 'needsRange' }]));
+    server.failRequests('POST /imports/{id}/pages', 'lostResponse');
+    const confirmation = phone.uploads.confirmPdfRange(uploadId, {
+      firstPageIndex: 0,
+      pageCount: 1,
+    });
+    await expect(confirmation).rejects.toMatchObject({ code: 'network_unavailable' });
+    server.records.delete('pages', server.records.list('pages')[0].id);
+
+    await Promise.allSettled([phone.uploads.getPdfOutline(uploadId)]);
+
+    expect(getUploads()).toEqual([]);
+    expect(server.countRequests('POST /imports')).toBe(1);
   });
 
   test('is uploaded again when the server has discarded it', async () => {

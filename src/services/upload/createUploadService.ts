@@ -89,7 +89,13 @@ export const createUploadService = async (options: UploadServiceOptions) => {
     try {
       return await call;
     } catch (error) {
-      if (getErrorCode(error) === 'not_found' && queue.findUpload(uploadId)) {
+      const errorCode = getErrorCode(error);
+      if (errorCode === 'record_deleted') {
+        // The range was confirmed, and only the response was lost.
+        await finishUpload(uploadId);
+      } else if (errorCode === 'not_found' && queue.findUpload(uploadId)) {
+        // The pull lets `sendPdf` see the pages of a confirmed import that has since expired.
+        await sync.syncNow();
         queue.updateUpload<PdfUpload>(uploadId, { stage: 'uploading' });
         queue.resume();
       }
@@ -134,7 +140,6 @@ export const createUploadService = async (options: UploadServiceOptions) => {
   const sendPdf = async (pdf: PdfUpload, transfer: Transfer) => {
     const { id, chapterId, fileName } = pdf;
     if ([...records.getTable('pages').values()].some(page => page.importId === id)) {
-      // The range was confirmed, and only the response was lost.
       await finishUpload(id);
     } else if (pdf.stage === 'uploading') {
       await sendFile(pdf, '/imports', { id, chapterId, fileName }, transfer);

@@ -12,11 +12,15 @@ type PdfUploadFields = Record<'id' | 'chapterId' | 'fileName', string>;
 
 export const createPdfRoutes = (pages: ServerPages, getPdf: () => PdfContents): Routes => {
   const pdfImports = new Map<string, PdfUploadFields & PdfContents>();
+  const confirmedIds = new Set<string>();
 
   const openPdf = ({ id, body }: RouteRequest<{ password?: string }>) => {
     const pdfImport = pdfImports.get(id);
     if (!pdfImport) {
       throw new RouteError('not_found');
+    }
+    if (confirmedIds.has(id)) {
+      throw new RouteError('record_deleted');
     }
     if (pdfImport.password && pdfImport.password !== body.password) {
       throw new RouteError(body.password ? 'pdf_password_incorrect' : 'pdf_password_required');
@@ -41,7 +45,11 @@ export const createPdfRoutes = (pages: ServerPages, getPdf: () => PdfContents): 
       return request.body.pageIndexes.map(pageIndex => ({ pageIndex, jpeg: '' }));
     },
     'POST /imports/{id}/pages': (request: RouteRequest<Schemas['PdfRange']>) => {
+      if (confirmedIds.has(request.id)) {
+        return;
+      }
       const { id: importId, chapterId, fileName } = openPdf(request);
+      confirmedIds.add(importId);
       const { firstPageIndex, pageCount, firstSortOrder } = request.body;
       for (let offset = 0; offset < pageCount; offset += 1) {
         const pageLabel = `${firstPageIndex + offset + 1}`;

@@ -2,6 +2,7 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 
 const appFiles = ['index.js', 'App.tsx', 'src/**/*.{ts,tsx}'];
 const testFiles = ['**/*.test.{ts,tsx}'];
+const INSIDE_TEXT_SELECTOR = 'JSXElement[openingElement.name.name=/Text$/] *';
 
 const browserGlobals = [
   'window',
@@ -78,6 +79,11 @@ module.exports = [
         {
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'Put platform differences behind DeviceAdapters.',
+        },
+        {
+          // The preview renders such text, and Prettier can insert it as {' '}.
+          selector: `:matches(JSXText[value=/\\S/], JSXExpressionContainer > Literal[value=' ']):not(${INSIDE_TEXT_SELECTOR})`,
+          message: 'Phones render text only inside a Text component.',
         },
       ],
     },

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { selectChapterPages, type ChapterPage } from '../store/chapterPages';
+import { sortBooks, sortChapters } from '../store/libraryOutline';
 import type { Book, Chapter } from '../store/records';
 import { useChildRecords, useRecords } from './useRecords';
 import { useUploads } from './useUploads';
@@ -7,24 +8,12 @@ import { useUploads } from './useUploads';
 /** Newest first. */
 export const useBooks = (): Book[] => {
   const books = useRecords('books');
-  return useMemo(
-    () =>
-      [...books.values()].sort(
-        (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-      ),
-    [books],
-  );
+  return useMemo(() => sortBooks(books.values()), [books]);
 };
 
 export const useChapters = (bookId: string): Chapter[] => {
   const chapters = useChildRecords('chapters', bookId);
-  return useMemo(
-    () =>
-      [...chapters].sort(
-        (first, second) => first.order - second.order || (first.id < second.id ? -1 : 1),
-      ),
-    [chapters],
-  );
+  return useMemo(() => sortChapters(chapters), [chapters]);
 };
 
 export const useChapterPages = (chapterId: string): ChapterPage[] => {

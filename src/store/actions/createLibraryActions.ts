@@ -2,8 +2,6 @@ import { v4 as createUuid } from 'uuid';
 import type { Schemas } from '../../services/api';
 import { selectChildren, type RecordStore } from '../records';
 
-export type LibraryActions = ReturnType<typeof createLibraryActions>;
-
 /** Changes to books, chapters and a book's word corrections. All of them work offline. */
 export const createLibraryActions = (records: RecordStore) => ({
   /** `coverUrl` is the catalogue's, shown until the server has stored the book. */

@@ -18,8 +18,6 @@ export interface PageTextEdit extends Omit<Schemas['PageTextWrite'], 'baseRevisi
   previousText: string;
 }
 
-export type PageActions = ReturnType<typeof createPageActions>;
-
 /** Changes to pages, including photos that are still uploading. Only OCR needs a connection. */
 export const createPageActions = ({ api, records, sync, uploads }: PageActionOptions) => {
   const rerunOcr = async (pageId: string): Promise<void> => {

@@ -18,7 +18,6 @@ export type {
 
 export type Book = RecordSummary<'books'>;
 export type Chapter = RecordSummary<'chapters'>;
-export type WordCorrection = RecordSummary<'wordCorrections'>;
 export type PageSummary = RecordSummary<'pages'>;
 export type ItemSummary = RecordSummary<'practiceItems'>;
 export type AttemptSummary = RecordSummary<'attempts'>;

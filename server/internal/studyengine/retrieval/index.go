@@ -179,9 +179,9 @@ func countSharedPrefix(first, second string) int {
 	return length
 }
 
-// dialectFolder maps the stems of British and American spellings to one form.
-var dialectFolder = strings.NewReplacer("our", "or", "ae", "e", "oe", "e", "ph", "f", "ter", "tr", "ber", "br", "z", "s")
+// dialectReplacer maps the stems of British and American spellings to one form.
+var dialectReplacer = strings.NewReplacer("our", "or", "ae", "e", "oe", "e", "ph", "f", "ter", "tr", "ber", "br", "z", "s")
 
 func foldDialect(stem string) string {
-	return strings.TrimSuffix(dialectFolder.Replace(stem), "is")
+	return strings.TrimSuffix(dialectReplacer.Replace(stem), "is")
 }

@@ -60,9 +60,15 @@ func parseClause(tokens phrase) (clause, bool) {
 			parsed.subject = name
 		}
 	}
-	// A verb that disagrees with its subject shows that one of them was tagged wrongly.
-	disagrees := parsed.verb.tag == "VBZ" && len(findNounChunks(parsed.subject)) == 1 && parsed.subject.isPlural() && parsed.verb.lower != "is"
-	return parsed, len(parsed.subject) <= maxSubjectLength && isNounPhrase(parsed.subject) && !disagrees
+	return parsed, len(parsed.subject) <= maxSubjectLength && isNounPhrase(parsed.subject) && !parsed.disagreesInNumber()
+}
+
+// disagreesInNumber shows that the subject or the verb was tagged wrongly.
+func (c clause) disagreesInNumber() bool {
+	if c.verb.tag == "VBP" {
+		return !c.subject.isPlural()
+	}
+	return c.verb.tag == "VBZ" && c.verb.lower != "is" && len(findNounChunks(c.subject)) == 1 && c.subject.isPlural()
 }
 
 func isNounPhrase(tokens phrase) bool {
@@ -133,17 +139,18 @@ func findBaseForm(verb token, dictionary *lexicon.Lexicon) string {
 		return verb.lower
 	}
 	stem := getStem(verb.lower)
-	baseForm, bestLevel := "", lexicon.LevelRare
+	// The longer form comes first: "secretes" is "secrete", not "secret".
 	for _, form := range []string{
 		strings.TrimSuffix(verb.lower, "s"), strings.TrimSuffix(verb.lower, "es"), strings.TrimSuffix(verb.lower, "ies") + "y",
 		strings.TrimSuffix(verb.lower, "d"), strings.TrimSuffix(verb.lower, "ed"), strings.TrimSuffix(verb.lower, "ied") + "y",
 		stem, stem + "e",
 	} {
-		if level, isWord := dictionary.GetLevel(form); isWord && level < bestLevel && form != verb.lower && getStem(form) == stem {
-			baseForm, bestLevel = form, level
+		level, isWord := dictionary.GetLevel(form)
+		if isWord && level <= lexicon.LevelGeneral && form != verb.lower && getStem(form) == stem && !strings.HasSuffix(form, "sse") {
+			return form
 		}
 	}
-	return baseForm
+	return ""
 }
 
 func getStem(word string) string {

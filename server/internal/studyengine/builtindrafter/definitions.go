@@ -71,7 +71,9 @@ func (s *source) isConceptDefinition(d definition) bool {
 	isIdentified := d.subject[0].lower != "the" || s.isSpecific(d.subject) && (len(d.term) > 1 || s.isSpecialistTerm(d.term))
 	// "Scholars refer to X as Y" does not define scholars.
 	isReport := d.statement.tokens.findWords("refer to") > 0 && d.meaning.findWords("as") > 0
-	return !isReport && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
+	// "X is the oxidant, not the fuel" contrasts.
+	isContrast := d.meaning.findWords(", not") >= 0
+	return !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
 		!opening.containsAny(opinionWords) && !d.meaning.containsAny(contextWords) && !d.term.containsAny(sequenceWords)
 }
 

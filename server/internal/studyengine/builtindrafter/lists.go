@@ -31,7 +31,8 @@ func (s *source) findCountedLists() []countedList {
 	for _, sentence := range s.pageStatements {
 		introduction, rest, _ := sentence.tokens.cutAround(":")
 		countIndex := slices.IndexFunc(introduction, func(word token) bool { return parseCount(word) > 0 })
-		if countIndex < 0 || introduction.containsAny(contextWords) || introduction.containsAny(pronouns) || len(introduction) > maxQuestionLength {
+		if countIndex < 0 || introduction.containsAny(contextWords) || introduction.containsAny(pronouns) ||
+			hasBareReference(introduction) || len(introduction) > maxQuestionLength {
 			continue
 		}
 		entries, lastIndex := splitInlineList(rest), sentence.Index

@@ -3,6 +3,7 @@ package builtindrafter
 import (
 	"fmt"
 	"slices"
+	"strings"
 
 	"dogear/server/internal/studyengine"
 	"dogear/server/internal/studyengine/textanalysis"
@@ -112,7 +113,8 @@ func askForReason(s *source, tokens phrase) (question, bool) {
 	}
 	for _, marker := range reasonMarkers {
 		if index := tokens.findWords(marker); index > 0 && !hedgeWords[tokens[index-1].lower] {
-			if asked, isAsked := s.buildQuestion("Why", tokens[:index].trimPunctuation(), cutAtClauseEnd(tokens[index:].trimPunctuation())); isAsked {
+			asked, isAsked := s.buildQuestion("Why", tokens[:index].trimPunctuation(), cutAtClauseEnd(tokens[index:].trimPunctuation()))
+			if isAsked && !strings.Contains(asked.prompt, "due to") {
 				return asked, true
 			}
 		}
@@ -139,7 +141,8 @@ func askForOutcome(s *source, tokens phrase) (question, bool) {
 
 func askForCondition(s *source, tokens phrase) (question, bool) {
 	index := tokens.findWords("when")
-	if parsed, _ := parseClause(tokens); index < 1 || !parsed.verb.hasTag("VBZ", "VBP") || tokens[index-1].hasTag(",", "RB") {
+	if parsed, _ := parseClause(tokens); index < 1 || !parsed.verb.hasTag("VBZ", "VBP") || parsed.subject.isName() ||
+		tokens[index-1].hasTag(",", "RB", "JJ") {
 		return question{}, false
 	}
 	return s.buildQuestion("When", tokens[:index], cutAtClauseEnd(tokens[index:]))

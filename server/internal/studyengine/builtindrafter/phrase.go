@@ -160,7 +160,10 @@ func (p phrase) getKey() string {
 
 // isPlural reports whether the noun phrase's head is plural.
 func (p phrase) isPlural() bool {
-	head, _, _ := p.cutAround("of")
+	head := p
+	if index := slices.IndexFunc(p, func(word token) bool { return word.tag == "IN" }); index > 0 {
+		head = p[:index]
+	}
 	return head.getToken(len(head)-1).hasTag("NNS", "NNPS") || head.findWords("and") > 0
 }
 

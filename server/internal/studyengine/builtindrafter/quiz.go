@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"dogear/server/internal/lexicon"
 	"dogear/server/internal/studyengine"
 )
 
@@ -107,8 +108,13 @@ func (s *source) isQuizTerm(term phrase) bool {
 	if _, isDefined := s.definitionByKey[key]; isDefined {
 		return true
 	}
-	isTechnical := len(term) > 1 && s.termCounts[key] > 1 || s.isSpecialistTerm(term) && s.termCounts[key] > 2
+	isTechnical := len(term) > 1 && s.termCounts[key] > 1 || s.termCounts[key] > 2 && !s.isEverydayWord(term[0])
 	return isTechnical && !vagueNouns[term[len(term)-1].lower]
+}
+
+func (s *source) isEverydayWord(word token) bool {
+	level, isListed := s.dictionary.GetLevel(word.lower)
+	return isListed && level <= lexicon.LevelGeneral
 }
 
 // isWholeNounPhrase rejects part of a longer phrase, and an entry of a list, where other terms would fit too.

@@ -28,7 +28,7 @@ var (
 		result results process method methods symptoms approach system study studies report author authors paper book term terms word name
 		problem question answer reason idea point case cases example examples situation thing things way ways time times
 		year years day days number numbers part parts type types kind kinds form forms use fact issue issues area areas
-		group groups city town country region building project program programme company team government model data value values
+		group groups city town museum library university college collection school country region building project program programme company team government model data value values
 		step steps stage effect effects difference change changes people person work total majority amount level end
 		event period side sides order goal purpose aim one ones lot others`)
 )
@@ -49,11 +49,20 @@ func (s *source) isSelfContained(tokens phrase) bool {
 			(word.lower == "above" || word.lower == "below") && !next.hasTag("DT", "CD", "NN", "JJ")
 		isContraction := (next.text == "'" || next.text == "’") && !tokens.getToken(index+2).hasSpaceBefore
 		isDangling := pronouns[word.lower] && !refersToSubject(word, tokens.getToken(index-1), parsed.subject)
-		if isDemonstrative || isContraction || isDangling || isBareReference(tokens[index:]) {
+		if isDemonstrative || isContraction || isDangling {
 			return false
 		}
 	}
-	return true
+	return !hasBareReference(tokens)
+}
+
+func hasBareReference(tokens phrase) bool {
+	for index := range tokens {
+		if isBareReference(tokens[index:]) {
+			return true
+		}
+	}
+	return false
 }
 
 // isBareReference reports whether tokens open with a phrase such as "the method" or "the three forms", with nothing to say which.
@@ -76,7 +85,7 @@ func refersToSubject(pronoun, previous token, subject phrase) bool {
 		return subject.isPlural()
 	case "it", "they":
 		return (subordinators[previous.lower] || previous.tag == "WRB") && subject.isPlural() == (pronoun.lower == "they")
-	case "he", "she", "his", "her":
+	case "he", "she":
 		return subject.isName()
 	default:
 		return false
@@ -98,7 +107,7 @@ func (s *source) isSpecific(nounPhrase phrase) bool {
 		isCompound := strings.Contains(key, " ")
 		switch {
 		case chunk.words.isName():
-			return true
+			return !isVague || len(chunk.words) > 1
 		case isVague:
 			return isCompound && s.termCounts[key] > 1 || len(chunk.words) > 2
 		case nounPhrase.getToken(chunk.start-1).lower == "the":

@@ -1,6 +1,7 @@
 package builtindrafter
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -51,6 +52,9 @@ func (s *source) analyzeSentence(plain textanalysis.Sentence, tagger *tag.Tagger
 	return analyzed
 }
 
+// scientificEndingPattern marks a word that the dictionary lacks as a common noun.
+var scientificEndingPattern = regexp.MustCompile(`(?:sis|ase|ose|ide|ism|tion|ium|[^aeiou]{2}in)$`)
+
 func (s *source) opensWithName(tokens phrase) bool {
 	first, second := tokens[0], tokens.getToken(1)
 	words := textanalysis.SplitWords(first.text)
@@ -59,7 +63,7 @@ func (s *source) opensWithName(tokens phrase) bool {
 		return false
 	case textanalysis.Capitalize(first.lower) != first.text || second.isCapitalized() || second.text == ".":
 		return true
-	case s.innerSpellings[first.lower] || second.lower == "are":
+	case s.innerSpellings[first.lower] || second.lower == "are" || scientificEndingPattern.MatchString(first.lower) && second.lower == "is":
 		return false
 	default:
 		return s.innerSpellings[first.text] || !s.dictionary.Contains(words[0].Folded)

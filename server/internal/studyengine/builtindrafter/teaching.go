@@ -36,7 +36,7 @@ func draftTeachingPrompts(s *source) []candidate {
 			continue
 		case next.definition != nil:
 			priority += definitionPriority
-		case len(aspects) < aspectCount:
+		case len(aspects) < aspectCount || next.topic.isName():
 			continue
 		default:
 			// A chapter returns to its topic many times, so the prompt has to say which passage it means.

@@ -22,6 +22,8 @@ import (
 const (
 	// draftingTimeout leaves the fallback time within a job's timeout.
 	draftingTimeout = 4 * time.Minute
+	// aidDraftingTimeout is shorter, because the learner is waiting.
+	aidDraftingTimeout = 2 * time.Minute
 	// gradingTimeout is shorter than the app's timeout for a request.
 	gradingTimeout = 25 * time.Second
 )
@@ -57,7 +59,7 @@ func NewStudyEngines(settings config.LanguageModel, dictionary *lexicon.Lexicon)
 	if err != nil {
 		return StudyEngines{}, err
 	}
-	engines.AidDrafter = llmaid.New(client)
+	engines.AidDrafter = studyengine.FallbackAidDrafter{Primary: llmaid.New(client), Fallback: engines.AidDrafter, Timeout: aidDraftingTimeout}
 	engines.Tutor = llmtutor.New(client, dictionary)
 	engines.ItemDrafter = studyengine.FallbackDrafter{Primary: llmdrafter.New(client), Fallback: engines.ItemDrafter, Timeout: draftingTimeout}
 	engines.Grader = studyengine.FallbackGrader{Primary: llmgrader.New(client), Fallback: engines.Grader, Timeout: gradingTimeout}

@@ -14,13 +14,12 @@ import (
 	"dogear/server/internal/usertext"
 )
 
+const draftingQueue jobqueue.Queue = "aid_drafting"
+
 const (
-	draftingQueue       jobqueue.Queue = "aid_drafting"
-	draftingConcurrency                = 2
+	draftingConcurrency = 2
 	// stopPollInterval bounds how long an engine keeps running after its draft is deleted.
 	stopPollInterval = 250 * time.Millisecond
-	// engineTimeout is below the queue's own timeout, so that a slow engine fails the draft and is not retried.
-	engineTimeout = 3 * time.Minute
 )
 
 // Drafter runs the drafting jobs.
@@ -65,7 +64,7 @@ func (d *Drafter) HandleJob(ctx context.Context, job jobqueue.Job) error {
 }
 
 func (d *Drafter) runEngine(ctx context.Context, draft model.MemoryAidDraft, pages []studyengine.Page) (studyengine.Aid, error) {
-	ctx, cancel := context.WithTimeout(ctx, engineTimeout)
+	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
 	go jobqueue.RunPeriodically(ctx, "draft stop check", stopPollInterval, func(ctx context.Context) error {
 		_, err := findDraft(ctx, d.db, draft.UserID, draft.ID)

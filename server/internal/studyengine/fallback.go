@@ -28,6 +28,17 @@ func (g FallbackGrader) GradeAnswer(ctx context.Context, request GradingRequest)
 	return callWithFallback(ctx, "grade answer", g.Timeout, request, g.Primary.GradeAnswer, g.Fallback.GradeAnswer)
 }
 
+// FallbackAidDrafter drafts with Fallback when Primary fails or exceeds Timeout.
+type FallbackAidDrafter struct {
+	Primary, Fallback AidDrafter
+	Timeout           time.Duration
+}
+
+// DraftAid implements AidDrafter.
+func (d FallbackAidDrafter) DraftAid(ctx context.Context, request AidRequest) (Aid, error) {
+	return callWithFallback(ctx, "draft aid", d.Timeout, request, d.Primary.DraftAid, d.Fallback.DraftAid)
+}
+
 func callWithFallback[Request, Result any](
 	ctx context.Context, operation string, timeout time.Duration, request Request, primary, fallback func(context.Context, Request) (Result, error),
 ) (Result, error) {

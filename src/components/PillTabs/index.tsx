@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -10,6 +11,9 @@ interface PillTabsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** Keeps part of the previous tab in view, which shows that the bar scrolls. */
+const SELECTED_TAB_INSET = 96;
+
 /** Switches between the sections of a screen; scrolls sideways when the labels do not fit. */
 export const PillTabs = <Value extends string>({
   options,
@@ -17,9 +21,18 @@ export const PillTabs = <Value extends string>({
   onChange,
 }: PillTabsProps<Value>) => {
   const styles = useStyles();
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [tabOffsets, setTabOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = tabOffsets[value] ?? 0;
+  useEffect(() => {
+    const x = Math.max(0, selectedOffset - SELECTED_TAB_INSET);
+    scrollView.current?.scrollTo({ x, animated: false });
+  }, [selectedOffset]);
+
   return (
     <View role="tablist" style={styles.bar}>
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         alwaysBounceHorizontal={false}
@@ -33,6 +46,9 @@ export const PillTabs = <Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabOffsets(offsets => ({ ...offsets, [option.value]: layout.x }))
+              }
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
@@ -48,7 +64,7 @@ export const PillTabs = <Value extends string>({
 
 const useStyles = createThemedStyles(colors => ({
   bar: {
-    marginHorizontal: spacing.lg,
+    marginHorizontal: spacing.md,
     marginBottom: spacing.sm,
     overflow: 'hidden',
     borderWidth: 1,
@@ -62,8 +78,8 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.round,
   },
-  selectedTab: { backgroundColor: colors.primary },
+  selectedTab: { paddingHorizontal: spacing.md, backgroundColor: colors.primary },
 }));

@@ -30,10 +30,17 @@ interface PassageChooserProps {
   unit: SelectionUnit;
   /** The button that confirms the passage. */
   action: { label: string; icon: LucideIcon };
+  describeSelection: (wordCount: number) => string;
   onChoose: (passage: Passage) => void;
 }
 
-export const PassageChooser = ({ pageId, unit, action, onChoose }: PassageChooserProps) => {
+export const PassageChooser = ({
+  pageId,
+  unit,
+  action,
+  describeSelection,
+  onChoose,
+}: PassageChooserProps) => {
   const { t } = useTranslation();
   const { text } = usePageText(pageId);
   const [selection, setSelection] = useState<PassageSelection>();
@@ -53,7 +60,7 @@ export const PassageChooser = ({ pageId, unit, action, onChoose }: PassageChoose
     if (wordCount === 0) {
       return t(unit === 'word' ? 'recall.tapFirstWord' : 'recall.tapSentence');
     }
-    return t('recall.chosen', { count: wordCount });
+    return describeSelection(wordCount);
   };
   const instruction = (
     <AppText variant="label" color={isTooLong ? 'error' : 'text'} align="center" aria-live="polite">

@@ -103,6 +103,7 @@ export const RecallPassageScreen = ({
         pageId={page.id}
         unit={unit}
         action={{ label: t('recall.start'), icon: EyeOff }}
+        describeSelection={count => t('recall.chosen', { count })}
         onChoose={recallPassage}
       />
     </Screen>

@@ -74,7 +74,7 @@ func writeLoci(images []image, ownPlaces []string, variation int) []studyengine.
 	for index, image := range images {
 		subject := aidterms.Capitalize(addArticle(image.cue.phrase))
 		loci[index].Item = fmt.Sprintf("%s %s%s: %s", subject, stops[index].action, image.describeProp(variation+index), image.term.Text)
-		if image.term.IsDefined {
+		if image.term.IsDefined && (index == 0 || image.term.Meaning != images[index-1].term.Meaning) {
 			loci[index].Item += "\n“" + image.term.Meaning + "”"
 		}
 	}

@@ -62,7 +62,7 @@ func isVowel(sound byte) bool {
 }
 
 // scoreResemblance measures how well cue recalls word, both spelt by sound. A shared opening counts
-// most; a match from a later syllable needs nearly the whole cue and scores less.
+// most; a match from a later syllable needs nearly the whole cue, exactly, and scores less.
 func scoreResemblance(word, cue string) float64 {
 	bestScore := 0.0
 	for start := range len(word) {
@@ -72,7 +72,7 @@ func scoreResemblance(word, cue string) float64 {
 		score, matchLength := scoreOpening(word[start:], cue)
 		if start == 0 {
 			bestScore = score
-		} else if matchLength >= max(3, len(cue)-1) {
+		} else if matchLength >= max(3, len(cue)-1) && strings.HasPrefix(word[start:], cue[:matchLength]) {
 			bestScore = max(bestScore, score*innerMatchWeight)
 		}
 	}

@@ -86,7 +86,7 @@ export const EditorHeader = ({ editor, onChangeTerms }: EditorHeaderProps) => {
     <View style={styles.header}>
       {hasStorageFailure && <Notice tone="error" message={t('memoryAid.editor.storageFailure')} />}
       {saved && <AidConflict aidId={saved.id} onResolved={editor.reloadForm} />}
-      {editor.isUnsavedDraft && (
+      {editor.showsDraft && (
         <Notice
           tone="info"
           icon={Sparkles}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { createThemedStyles, typography, useTheme, type TextVariant } from '../../../theme';
+import { createThemedStyles, fonts, typography, useTheme, type TextVariant } from '../../../theme';
 
 interface InlineFieldProps extends TextInputProps {
   label: string;
@@ -42,7 +42,13 @@ export const InlineField = ({
         onChangeText={text => onChangeText(isSingleParagraph ? text.replaceAll('\n', ' ') : text)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[typography[variant], styles.input, isFocused && styles.focused, style]}
+        style={[
+          typography[variant],
+          styles.input,
+          isSingleParagraph && inputProps.value === '' && styles.placeholder,
+          isFocused && styles.focused,
+          style,
+        ]}
       />
       {inputProps.value.length >= inputProps.maxLength && (
         <AppText variant="caption" color="error" role="alert">
@@ -66,5 +72,6 @@ const useStyles = createThemedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  placeholder: { fontFamily: fonts.regular },
   focused: { borderBottomColor: colors.borderStrong },
 }));

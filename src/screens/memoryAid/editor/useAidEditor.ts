@@ -21,6 +21,8 @@ interface EditorState {
   form: AidForm;
   /** Absent until there is something to save. */
   saved?: SeenAid;
+  /** `form` began as a draft in this editor. It outlasts the first edit, so that the layout holds still. */
+  showsDraft: boolean;
   /** `form` is a generated draft that the learner has neither edited nor saved. */
   isUnsavedDraft: boolean;
 }
@@ -28,6 +30,7 @@ interface EditorState {
 const createState = (saved?: SeenAid): EditorState => ({
   form: createAidForm(saved?.text ?? emptyAidText),
   saved,
+  showsDraft: false,
   isUnsavedDraft: false,
 });
 
@@ -51,6 +54,7 @@ export const useAidEditor = (chapterId: string, type: AidType, initialAid?: Seen
     const text = convertFormToText(type, form);
     const needsRecord = saved !== undefined || !isBlankAidText(text);
     replaceState({
+      ...latestState.current,
       form,
       saved: needsRecord ? memoryAids.saveAid(chapterId, type, text, saved) : undefined,
       isUnsavedDraft: false,
@@ -74,6 +78,7 @@ export const useAidEditor = (chapterId: string, type: AidType, initialAid?: Seen
       replaceState({
         form: createAidForm({ ...draft, title: target?.text.title || draft.title }),
         saved: target,
+        showsDraft: true,
         isUnsavedDraft: true,
       });
     },

@@ -57,6 +57,7 @@ export const SourceChooser = ({ chapterId, pages, generator }: SourceChooserProp
           pageId={pageId}
           unit="sentence"
           action={{ label: t('memoryAid.generate.usePassage'), icon: Check }}
+          describeSelection={count => t('memoryAid.generate.passageLength', { count })}
           onChoose={({ passageText }) => choosePassage(passageText)}
         />
       );

@@ -17,13 +17,14 @@ import { useRecord } from '../../../hooks/useRecords';
 import type { SignedInScreenProps } from '../../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
 import type { Schemas } from '../../../services/api';
-import { spacing } from '../../../theme';
+import { radii, spacing, useTheme } from '../../../theme';
 import { layoutStyles } from '../../practice/layoutStyles';
 import { getAidTitle, useMemoryAid } from '../useMemoryAid';
 import { Answer } from './Answer';
 
 const LocusCard = ({ place, item }: Schemas['Locus']) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <Card style={styles.card}>
       <View style={styles.place}>
@@ -35,13 +36,15 @@ const LocusCard = ({ place, item }: Schemas['Locus']) => {
           {t(item ? 'memoryAid.walk.question' : 'memoryAid.walk.noItem')}
         </AppText>
       </View>
-      <View style={styles.item}>
-        <Answer name={place} isHidden={item !== ''} coverStyle={layoutStyles.fill}>
-          <AppText variant="reading" align="center">
-            {item}
-          </AppText>
+      {item !== '' && (
+        <Answer name={place} isHidden coverStyle={styles.itemArea}>
+          <View style={[styles.itemArea, { backgroundColor: colors.violetTint }]}>
+            <AppText variant="reading" align="center">
+              {item}
+            </AppText>
+          </View>
         </Answer>
-      </View>
+      )}
     </Card>
   );
 };
@@ -108,5 +111,10 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg },
   card: { flexGrow: 1, gap: spacing.lg },
   place: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  item: { minHeight: '45%', justifyContent: 'center' },
+  itemArea: {
+    minHeight: '45%',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    borderRadius: radii.medium,
+  },
 });

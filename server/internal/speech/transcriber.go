@@ -76,7 +76,7 @@ func (t *Transcriber) Transcribe(ctx context.Context, request Request) (string, 
 	if err != nil {
 		return "", fmt.Errorf("create working directory: %w", err)
 	}
-	defer os.RemoveAll(directory) //nolint:errcheck // The result does not depend on it.
+	defer os.RemoveAll(directory)
 
 	samples, err := decodeRecording(ctx, directory, request.Recording)
 	if err != nil || !containsSpeech(samples) {

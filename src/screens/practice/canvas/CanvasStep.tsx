@@ -64,7 +64,7 @@ export const CanvasStep = (props: CanvasStepProps) => {
           <Button
             label={t(reading.errorCode ? 'common.retry' : 'common.continue')}
             disabled={isEmpty}
-            onPress={() => void reading.startReading()}
+            onPress={() => reading.startReading()}
             style={layoutStyles.fill}
           />
         </ActionBar>

@@ -50,6 +50,7 @@ export const DrawingInput = (props: AnswerInputProps) => {
         onChangeText={setLabelText}
       />
       <WordsField
+        isShort
         label={t('inputs.drawing.description')}
         placeholder={t('inputs.drawing.descriptionPlaceholder')}
         hint={t('inputs.drawing.descriptionHint')}

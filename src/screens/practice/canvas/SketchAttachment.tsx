@@ -56,7 +56,7 @@ export const SketchAttachment = ({ item, attempt }: { item: PracticeItem; attemp
       <Notice
         icon={ImageOff}
         message={t('inputs.drawing.loadFailed', { cause: getErrorMessage(sketch.error) })}
-        action={{ label: t('common.retry'), onPress: () => void sketch.refetch() }}
+        action={{ label: t('common.retry'), onPress: () => sketch.refetch() }}
       />
     );
   }

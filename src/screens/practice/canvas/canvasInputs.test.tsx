@@ -114,11 +114,11 @@ test('keeps corrections after a look at unchanged writing', async () => {
 test('offers Retry when the connection drops', async () => {
   await openCanvas('writing');
   await drawStroke(20);
-  act(() => server.setOffline(true));
+  await act(async () => server.setOffline(true));
   await pressButton('Continue');
   await screen.findByRole('alert');
 
-  act(() => server.setOffline(false));
+  await act(async () => server.setOffline(false));
   await pressButton('Retry');
 
   expect(await screen.findByDisplayValue('Water moves')).toBeOnTheScreen();

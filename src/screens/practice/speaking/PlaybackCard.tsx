@@ -31,7 +31,9 @@ export const PlaybackCard = ({ recording: { file, durationMs } }: { recording: R
         setIsPlaying(false);
         showToast({ message: t('inputs.speaking.playbackFailed') });
       });
-    return () => void playback.then(active => active?.stop());
+    return () => {
+      void playback.then(active => active?.stop());
+    };
   }, [isPlaying, player, file, t]);
 
   return (
@@ -53,7 +55,7 @@ export const PlaybackCard = ({ recording: { file, durationMs } }: { recording: R
         style={layoutStyles.fill}
       />
       <AppText variant="label" color="textSecondary">
-        {formatDuration(isPlaying ? positionMs : durationMs)}
+        {formatDuration(isPlaying ? positionMs : Math.max(durationMs, 1000))}
       </AppText>
     </Card>
   );

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
@@ -12,7 +13,6 @@ import { useIsSpeechAvailable } from '../../../hooks/useRecordings';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { AnswerInputProps } from '../inputs/types';
 import { layoutStyles } from '../layoutStyles';
-import { ScrollBody } from '../parts/ScrollBody';
 import { RecorderCard } from './RecorderCard';
 import { useRecorder } from './useRecorder';
 
@@ -31,25 +31,25 @@ export const RecordStep = ({ item, header, onSubmit }: AnswerInputProps) => {
 
   return (
     <>
-      <ScrollBody>
+      <ScrollView contentContainerStyle={[layoutStyles.content, styles.content]}>
         {header}
         {isAvailable || isRecording ? (
           <RecorderCard isRecording={isRecording} durationMs={durationMs} levels={levels} />
         ) : (
           <Notice tone="warning" icon={MicOff} message={getErrorMessage('speech_unavailable')} />
         )}
-      </ScrollBody>
+      </ScrollView>
       {isRecording ? (
         <ActionBar>
           <Button
             label={t('common.cancel')}
             variant="secondary"
-            onPress={() => void endRecording('discard')}
+            onPress={() => endRecording('discard')}
           />
           <Button
             label={t('inputs.speaking.finish')}
             icon={Check}
-            onPress={() => void endRecording('keep')}
+            onPress={() => endRecording('keep')}
             style={layoutStyles.fill}
           />
         </ActionBar>
@@ -72,7 +72,7 @@ export const RecordStep = ({ item, header, onSubmit }: AnswerInputProps) => {
             icon={Mic}
             disabled={!isAvailable}
             isLoading={status === 'busy'}
-            onPress={() => void requestRecording()}
+            onPress={() => requestRecording()}
             style={layoutStyles.fill}
           />
         </ActionBar>
@@ -81,3 +81,5 @@ export const RecordStep = ({ item, header, onSubmit }: AnswerInputProps) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

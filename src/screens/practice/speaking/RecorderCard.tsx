@@ -77,7 +77,7 @@ export const RecorderCard = ({ isRecording, durationMs, levels }: RecorderCardPr
 };
 
 const useStyles = createThemedStyles(colors => ({
-  card: { minHeight: 184, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   disc: {
     width: 64,
     height: 64,

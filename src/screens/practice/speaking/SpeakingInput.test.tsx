@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../../../test/pressButton';
+import { fillField } from '../../../../test/pressButton';
 import { openScreen, renderApp, restartApp } from '../../../../test/renderApp';
 import { InMemoryServer } from '../../../../test/server';
 
@@ -16,6 +16,12 @@ const openSpeaking = async (itemFields = {}) => {
   const app = await renderApp(server);
   await openScreen('PracticeSession', { itemIds: [item.id], mode: 'speaking' });
   return { ...app, item };
+};
+
+/** Also waits for the device calls that the press starts. */
+const pressButton = async name => {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
 };
 
 const recordAnswer = async () => {
@@ -159,14 +165,14 @@ test('says why the mode is unavailable before any recording', async () => {
 
 test('keeps an offline recording across a restart, to confirm from the Review tab', async () => {
   const app = await openSpeaking();
-  act(() => server.setOffline(true));
+  await act(async () => server.setOffline(true));
   await recordAnswer();
   await pressButton('Continue');
   await restartApp(app);
   fireEvent.press(screen.getByRole('tab', { name: /Review/ }));
   await screen.findByText('Waiting for connection');
 
-  act(() => server.setOffline(false));
+  await act(async () => server.setOffline(false));
   fireEvent.press(await screen.findByText('Ready to confirm'));
 
   await screen.findByDisplayValue(TRANSCRIPT);
@@ -178,7 +184,7 @@ test('deletes the recording of an item that another device deleted', async () =>
   await recordAnswer();
   await screen.findByDisplayValue(TRANSCRIPT);
 
-  act(() => server.records.delete('practiceItems', item.id));
+  await act(async () => server.records.delete('practiceItems', item.id));
 
   await waitFor(() => expect(device.storedFileNames.size).toBe(0));
 });

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Notice } from '../../../components/Notice';
+import { Skeleton } from '../../../components/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRecordings } from '../../../hooks/useRecordings';
 import { getErrorMessage } from '../../../i18n/errorMessages';
@@ -39,12 +41,9 @@ const TranscriptStep = ({ item, header, recording, redoAction, onSubmit }: Recor
   };
 
   return (
-    <ConfirmStep
-      text={recording.editedText}
-      backAction={redoAction}
-      onSubmit={() => void submitWords()}
-    >
+    <ConfirmStep text={recording.editedText} backAction={redoAction} onSubmit={() => submitWords()}>
       {header}
+      <PlaybackCard recording={recording} />
       <WordsField
         {...(item.mode === 'exact' && unassistedKeyboardProps)}
         label={t('inputs.confirmWords')}
@@ -52,7 +51,6 @@ const TranscriptStep = ({ item, header, recording, redoAction, onSubmit }: Recor
         value={recording.editedText}
         onChangeText={text => recordings.editText(item.id, text)}
       />
-      <PlaybackCard recording={recording} />
     </ConfirmStep>
   );
 };
@@ -78,7 +76,7 @@ const PendingBar = (props: RecordingStepProps & { stage: Exclude<RecordingStage,
         <Button
           label={t('inputs.speaking.recordAgain')}
           icon={Mic}
-          onPress={() => void recordings.removeRecording(item.id)}
+          onPress={() => recordings.removeRecording(item.id)}
           style={layoutStyles.fill}
         />
       </ActionBar>
@@ -123,6 +121,13 @@ export const SpeakingInput = (props: AnswerInputProps) => {
         <ScrollBody>
           {props.header}
           <PlaybackCard recording={recording} />
+          {stage === 'transcribing' && (
+            <Card style={layoutStyles.stack}>
+              <Skeleton />
+              <Skeleton />
+              <Skeleton width="60%" />
+            </Card>
+          )}
         </ScrollBody>
         <PendingBar {...stepProps} stage={stage} />
       </>

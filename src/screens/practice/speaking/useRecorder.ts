@@ -58,7 +58,7 @@ export const useRecorder = (itemId: string) => {
     }
   };
 
-  const keepRecording = useEffectEvent(() => void endRecording('keep'));
+  const keepRecording = useEffectEvent(() => endRecording('keep'));
   useEffect(() => {
     isMountedRef.current = true;
     const subscription = AppState.addEventListener(
@@ -68,7 +68,7 @@ export const useRecorder = (itemId: string) => {
     return () => {
       isMountedRef.current = false;
       subscription.remove();
-      keepRecording();
+      void keepRecording();
     };
   }, []);
 

@@ -14,7 +14,7 @@ const getContrastRatio = (...hexColors: [string, string]) => {
 };
 
 const textPairs: [ColorName, ColorName][] = [
-  ['textSecondary', 'washTop'],
+  ['textSecondary', 'gradientTop'],
   ['textSecondary', 'background'],
   ['textSecondary', 'surface'],
   ['text', 'surfaceRaised'],

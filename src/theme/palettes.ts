@@ -4,8 +4,8 @@ const WHITE = '#FFFFFF';
 
 export const lightPalette = {
   background: '#FFFDF7',
-  washTop: '#FFF176',
-  washMiddle: '#FFF9C4',
+  gradientTop: '#FFF176',
+  gradientMiddle: '#FFF9C4',
   surface: WHITE,
   surfaceSubtle: '#F4F2EA',
   /** A surface that lies on `surfaceSubtle`, such as the selected segment. */
@@ -58,8 +58,8 @@ export type ColorName = keyof Palette;
 export const darkPalette: Palette = {
   ...lightPalette,
   background: '#121217',
-  washTop: '#121217',
-  washMiddle: '#121217',
+  gradientTop: '#121217',
+  gradientMiddle: '#121217',
   surface: '#1E1E26',
   surfaceSubtle: '#292933',
   surfaceRaised: '#41414F',

@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme';
 import { OfflineStrip } from '../OfflineStrip';
-import { Wash } from './Wash';
+import { TopGradient } from './TopGradient';
 
 interface ScreenProps {
   /** `flat` is for screens on which the learner reads or writes. */
-  background?: 'wash' | 'flat';
+  background?: 'gradient' | 'flat';
   header?: ReactNode;
   showsOfflineStrip?: boolean;
   children?: ReactNode;
@@ -20,7 +20,7 @@ interface ScreenProps {
  * The bottom safe area belongs to the last child: an `ActionBar` or a list's content padding.
  */
 export const Screen = ({
-  background = 'wash',
+  background = 'gradient',
   header,
   showsOfflineStrip = true,
   children,
@@ -30,7 +30,7 @@ export const Screen = ({
 
   return (
     <View style={styles.screen}>
-      {background === 'wash' && <Wash />}
+      {background === 'gradient' && <TopGradient />}
       {/* The keyboard covers the bottom safe area, so the offset cancels that padding. */}
       <KeyboardAvoidingView
         behavior="padding"

@@ -48,7 +48,7 @@ export const ItemStep = (props: ItemStepProps) => {
 
   return (
     <Screen
-      background={attemptId ? 'wash' : 'flat'}
+      background={attemptId ? 'gradient' : 'flat'}
       header={
         <TitleBar
           title={title}

@@ -4,19 +4,19 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 
-const WASH_HEIGHT = 330;
+const GRADIENT_HEIGHT = 330;
 const MIDDLE_STOP_Y = 150;
 
 /** The yellow gradient at the top of a screen. */
-export const Wash = () => {
+export const TopGradient = () => {
   const { colors } = useTheme();
   const gradientId = useId();
   return (
-    <Svg width="100%" height={WASH_HEIGHT} style={styles.wash} aria-hidden>
+    <Svg width="100%" height={GRADIENT_HEIGHT} style={styles.gradient} aria-hidden>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset={0} stopColor={colors.washTop} />
-          <Stop offset={MIDDLE_STOP_Y / WASH_HEIGHT} stopColor={colors.washMiddle} />
+          <Stop offset={0} stopColor={colors.gradientTop} />
+          <Stop offset={MIDDLE_STOP_Y / GRADIENT_HEIGHT} stopColor={colors.gradientMiddle} />
           <Stop offset={1} stopColor={colors.background} />
         </LinearGradient>
       </Defs>
@@ -26,5 +26,5 @@ export const Wash = () => {
 };
 
 const styles = StyleSheet.create({
-  wash: { position: 'absolute', top: 0, left: 0 },
+  gradient: { position: 'absolute', top: 0, left: 0 },
 });

@@ -125,14 +125,13 @@ test('limits a round to the chosen pages', async ({ page }) => {
 });
 
 test('stops a slow grading and retries it', async ({ page }) => {
-  await page.route('**/grade', () => {});
+  await page.route('**/grade', () => {}, { times: 1 });
   await getButton(page, /^Typing/).click();
-  await submitAnswer(page, 'It pumps blood.');
+  await Promise.all([page.waitForRequest('**/grade'), submitAnswer(page, 'It pumps blood.')]);
   await saveScreenshots(page, 'grading');
 
   await getButton(page, 'Stop').click();
   await saveScreenshots(page, 'grading-stopped');
-  await page.unroute('**/grade');
   await getButton(page, 'Retry').click();
 
   await expect(getScoreRing(page)).toBeVisible();

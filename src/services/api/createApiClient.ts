@@ -26,6 +26,9 @@ export const throwResponseError = (
 
 /** Android's `fetch` has no timeout, and Hermes has no `AbortSignal.timeout`. */
 const fetchWithTimeout = async (request: Request): Promise<Response> => {
+  if (request.signal?.aborted) {
+    throw new ApiError('timeout', `${request.method} ${request.url}: aborted before it was sent`);
+  }
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);

@@ -22,7 +22,7 @@ const OpenAnswers = ({ item, attempt }: ComparisonProps) => {
   const styles = useStyles();
   const Attachment = answerInputs[attempt.mode]?.Attachment;
   const { answerKey = '', passageText } = item;
-  const isKeyInPassage = foldText(passageText).includes(foldText(answerKey));
+  const isKeyInPassage = foldText(passageText).includes(foldText(answerKey).replace(/\.$/, ''));
   return (
     <>
       {Attachment && <Attachment item={item} attempt={attempt} />}

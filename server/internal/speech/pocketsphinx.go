@@ -25,6 +25,8 @@ const (
 	recitationWeight = 0.2
 	// vocabularyWeight is the share of the chapter's single words, which makes its terms recognisable.
 	vocabularyWeight = 0.1
+	// maxActiveModelCount bounds the phone models searched per frame, and so the time that unclear speech takes.
+	maxActiveModelCount = 4000
 )
 
 var sentenceEndPattern = regexp.MustCompile(`[.!?]\s|\n`)
@@ -75,7 +77,8 @@ func (p *pocketsphinx) decodeSpeech(ctx context.Context, directory string, reque
 	}
 	command := exec.CommandContext(ctx, pocketsphinxProgram, //nolint:gosec // modelDirectory is configuration.
 		"-adcin", "yes", "-adchdr", strconv.Itoa(wavHeaderBytes), "-cepdir", ".", "-cepext", "", "-ctl", "recordings.txt",
-		"-hmm", filepath.Join(p.modelDirectory, "en-us"), "-dict", "words.dict", "-lm", "model.arpa", "-hyp", "hypothesis.txt")
+		"-hmm", filepath.Join(p.modelDirectory, "en-us"), "-dict", "words.dict", "-lm", "model.arpa", "-hyp", "hypothesis.txt",
+		"-maxhmmpf", strconv.Itoa(maxActiveModelCount))
 	command.Dir = directory
 	// Its log quotes the recognised words, so it is discarded.
 	if err := command.Run(); err != nil {

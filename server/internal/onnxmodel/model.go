@@ -1,9 +1,11 @@
-// Package onnxmodel runs ONNX models that have one float32 input and one float32 output.
+// Package onnxmodel runs ONNX models that have one input, a batch of three-channel images, and one
+// output, both float32.
 package onnxmodel
 
 import (
 	"errors"
 	"fmt"
+	"os"
 	"sync"
 
 	onnxruntime "github.com/yalue/onnxruntime_go"
@@ -38,8 +40,23 @@ type Model struct {
 	session *onnxruntime.DynamicAdvancedSession
 }
 
-// Open loads a model. Call LoadRuntime first.
+// Open loads a model, and rewrites it in memory to run faster and to accept any image size. Call
+// LoadRuntime first.
 func Open(spec Spec) (*Model, error) {
+	encodedModel, err := os.ReadFile(spec.Path)
+	if err != nil {
+		return nil, fmt.Errorf("read model: %w", err)
+	}
+	modelGraph, err := parseGraph(encodedModel)
+	if err != nil {
+		return nil, fmt.Errorf("parse model: path=%s: %w", spec.Path, err)
+	}
+	modelGraph.declareImageInput(spec.InputName)
+	modelGraph.fuseElementwiseNodes()
+	return createSession(modelGraph.encodeModel(), spec)
+}
+
+func createSession(encodedModel []byte, spec Spec) (*Model, error) {
 	options, err := onnxruntime.NewSessionOptions()
 	if err != nil {
 		return nil, fmt.Errorf("create session options: %w", err)
@@ -55,7 +72,7 @@ func Open(spec Spec) (*Model, error) {
 	); err != nil {
 		return nil, fmt.Errorf("set session options: %w", err)
 	}
-	session, err := onnxruntime.NewDynamicAdvancedSession(spec.Path, []string{spec.InputName}, []string{spec.OutputName}, options)
+	session, err := onnxruntime.NewDynamicAdvancedSessionWithONNXData(encodedModel, []string{spec.InputName}, []string{spec.OutputName}, options)
 	if err != nil {
 		return nil, fmt.Errorf("open model: path=%s: %w", spec.Path, err)
 	}

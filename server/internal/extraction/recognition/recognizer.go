@@ -58,7 +58,7 @@ func (r *Recognizer) Close() error {
 func (r *Recognizer) Recognize(strip *image.Gray) (Lattice, error) {
 	stepCount := (strip.Rect.Dx() + StepWidth - 1) / StepWidth
 	inputWidth := max(stepCount*StepWidth, minInputWidth)
-	output, err := r.model.Run(createInput(strip, inputWidth), 1, 3, StripHeight, int64(inputWidth))
+	output, err := r.model.Run(createInput(strip, inputWidth), 1, 3, int64(strip.Rect.Dy()), int64(inputWidth))
 	if err != nil {
 		return nil, fmt.Errorf("recognize line: %w", err)
 	}
@@ -73,9 +73,9 @@ func (r *Recognizer) Recognize(strip *image.Gray) (Lattice, error) {
 // createInput scales pixels to [-1, 1] in three equal channels. The padding on the right is zero,
 // as in the model's training.
 func createInput(strip *image.Gray, inputWidth int) []float32 {
-	channelLength := StripHeight * inputWidth
+	channelLength := strip.Rect.Dy() * inputWidth
 	input := make([]float32, 3*channelLength)
-	for y := range StripHeight {
+	for y := range strip.Rect.Dy() {
 		for x := range min(strip.Rect.Dx(), inputWidth) {
 			input[y*inputWidth+x] = float32(strip.Pix[y*strip.Stride+x])/127.5 - 1
 		}

@@ -1,0 +1,181 @@
+package onnxmodel
+
+import (
+	"encoding/binary"
+	"errors"
+	"maps"
+	"math"
+	"slices"
+
+	"google.golang.org/protobuf/encoding/protowire"
+)
+
+// Field numbers and enumeration values of https://github.com/onnx/onnx/blob/main/onnx/onnx.proto.
+const (
+	modelGraphField = 7
+
+	graphNodeField        = 1
+	graphInitializerField = 5
+	graphInputField       = 11
+
+	nodeInputField     = 1
+	nodeOutputField    = 2
+	nodeOperatorField  = 4
+	nodeAttributeField = 5
+
+	attributeNameField    = 1
+	attributeFloatField   = 2
+	attributeIntegerField = 3
+	attributeTensorField  = 5
+	attributeTypeField    = 20
+	floatAttributeType    = 1
+	integerAttributeType  = 2
+
+	tensorShapeField    = 1
+	tensorDataTypeField = 2
+	tensorNameField     = 8
+	tensorRawDataField  = 9
+	float32DataType     = 1
+
+	valueNameField         = 1
+	valueTypeField         = 2
+	typeTensorField        = 1
+	typeElementField       = 1
+	typeShapeField         = 2
+	shapeDimensionField    = 1
+	dimensionSizeField     = 1
+	dimensionVariableField = 2
+)
+
+// graph is the editable part of an ONNX model.
+type graph struct {
+	// nodes are in topological order.
+	nodes []*node
+	// constants replace the model's float32 Constant nodes, by output name.
+	constants map[string]tensor
+	// otherModelFields and otherGraphFields are written back unchanged.
+	otherModelFields, otherGraphFields message
+}
+
+type node struct {
+	operator        string
+	inputs, outputs []string
+	// otherFields holds the name and the attributes.
+	otherFields message
+}
+
+type tensor struct {
+	shape  []int
+	values []float32
+}
+
+func parseGraph(encodedModel []byte) (*graph, error) {
+	modelFields, modelErr := parseMessage(encodedModel)
+	graphFields, graphErr := modelFields.parseNested(modelGraphField)
+	if err := errors.Join(modelErr, graphErr); err != nil {
+		return nil, err
+	}
+	parsed := &graph{
+		constants:        map[string]tensor{},
+		otherModelFields: modelFields.omitFields(modelGraphField),
+		otherGraphFields: graphFields.omitFields(graphNodeField),
+	}
+	for _, encodedNode := range graphFields.getValues(graphNodeField) {
+		if err := parsed.addEncodedNode(encodedNode); err != nil {
+			return nil, err
+		}
+	}
+	return parsed, nil
+}
+
+func (g *graph) addEncodedNode(encodedNode []byte) error {
+	fields, nodeErr := parseMessage(encodedNode)
+	tensorFields, tensorErr := fields.parseNested(nodeAttributeField, attributeTensorField)
+	if err := errors.Join(nodeErr, tensorErr); err != nil {
+		return err
+	}
+	operator, rawData := string(fields.getValue(nodeOperatorField)), tensorFields.getValue(tensorRawDataField)
+	isFloat32 := slices.Equal(tensorFields.getIntegers(tensorDataTypeField), []int{float32DataType})
+	if operator == "Constant" && isFloat32 && len(rawData) > 0 {
+		values := make([]float32, len(rawData)/binary.Size(float32(0)))
+		g.constants[string(fields.getValue(nodeOutputField))] = tensor{shape: tensorFields.getIntegers(tensorShapeField), values: values}
+		_, err := binary.Decode(rawData, binary.LittleEndian, values)
+		return err
+	}
+	g.nodes = append(g.nodes, &node{
+		operator:    operator,
+		inputs:      fields.getStrings(nodeInputField),
+		outputs:     fields.getStrings(nodeOutputField),
+		otherFields: fields.omitFields(nodeOperatorField, nodeInputField, nodeOutputField),
+	})
+	return nil
+}
+
+// declareImageInput makes the graph's one input a batch of three-channel images of any size.
+func (g *graph) declareImageInput(name string) {
+	const channelCount = 3
+	shape := newMessageField(typeShapeField,
+		newMessageField(shapeDimensionField, newStringField(dimensionVariableField, "batch")),
+		newMessageField(shapeDimensionField, newIntegerField(dimensionSizeField, channelCount)),
+		newMessageField(shapeDimensionField, newStringField(dimensionVariableField, "height")),
+		newMessageField(shapeDimensionField, newStringField(dimensionVariableField, "width")))
+	tensorType := newMessageField(typeTensorField, newIntegerField(typeElementField, float32DataType), shape)
+	input := newMessageField(graphInputField, newStringField(valueNameField, name), newMessageField(valueTypeField, tensorType))
+	g.otherGraphFields = append(g.otherGraphFields.omitFields(graphInputField), input)
+}
+
+// findConsumers returns the nodes that have the value name as an input.
+func (g *graph) findConsumers(name string) []*node {
+	return slices.DeleteFunc(slices.Clone(g.nodes), func(current *node) bool { return !slices.Contains(current.inputs, name) })
+}
+
+func (g *graph) encodeModel() []byte {
+	graphFields := slices.Clone(g.otherGraphFields)
+	for _, current := range g.nodes {
+		graphFields = append(graphFields, current.encodeField())
+	}
+	for _, name := range slices.Sorted(maps.Keys(g.constants)) {
+		// ONNX Runtime logs a warning for each unused initializer.
+		if len(g.findConsumers(name)) > 0 {
+			graphFields = append(graphFields, g.constants[name].encodeField(name))
+		}
+	}
+	return slices.Concat(g.otherModelFields, message{newMessageField(modelGraphField, graphFields...)}).encode()
+}
+
+func (n *node) encodeField() field {
+	fields := slices.Concat(n.otherFields, message{newStringField(nodeOperatorField, n.operator)})
+	for _, name := range n.inputs {
+		fields = append(fields, newStringField(nodeInputField, name))
+	}
+	for _, name := range n.outputs {
+		fields = append(fields, newStringField(nodeOutputField, name))
+	}
+	return newMessageField(graphNodeField, fields...)
+}
+
+func (t tensor) encodeField(name string) field {
+	var rawData []byte
+	for _, value := range t.values {
+		rawData = binary.LittleEndian.AppendUint32(rawData, math.Float32bits(value))
+	}
+	fields := message{
+		newStringField(tensorNameField, name),
+		newIntegerField(tensorDataTypeField, float32DataType),
+		{number: tensorRawDataField, wireType: protowire.BytesType, value: rawData},
+	}
+	for _, size := range t.shape {
+		fields = append(fields, newIntegerField(tensorShapeField, size))
+	}
+	return newMessageField(graphInitializerField, fields...)
+}
+
+func newIntegerAttribute(name string, value int) field {
+	return newMessageField(nodeAttributeField, newStringField(attributeNameField, name),
+		newIntegerField(attributeTypeField, integerAttributeType), newIntegerField(attributeIntegerField, value))
+}
+
+func newFloatAttribute(name string, value float32) field {
+	return newMessageField(nodeAttributeField, newStringField(attributeNameField, name),
+		newIntegerField(attributeTypeField, floatAttributeType), newFloatField(attributeFloatField, value))
+}

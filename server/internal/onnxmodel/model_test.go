@@ -1,0 +1,98 @@
+package onnxmodel_test
+
+import (
+	"math"
+	"os"
+	"path/filepath"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"dogear/server/internal/extraction"
+	"dogear/server/internal/onnxmodel"
+)
+
+const inputHeight, inputWidth = 48, 320
+
+var modelCases = []struct {
+	fileName, outputName string
+	height               int
+}{
+	{fileName: "ch_PP-OCRv4_rec_infer.onnx", outputName: "softmax_11.tmp_0", height: inputHeight},
+	{fileName: "ch_PP-OCRv4_det_infer.onnx", outputName: "sigmoid_0.tmp_0", height: 2 * inputHeight},
+}
+
+func readModel(t *testing.T, fileName, outputName string) (onnxmodel.Spec, []byte) {
+	t.Helper()
+	config, err := extraction.FindNodeModulesConfig()
+	require.NoError(t, err)
+	require.NoError(t, onnxmodel.LoadRuntime(config.RuntimeLibraryPath))
+	spec := onnxmodel.Spec{Path: filepath.Join(config.ModelDirectory, fileName), InputName: "x", OutputName: outputName, ThreadCount: 1}
+	encodedModel, err := os.ReadFile(spec.Path)
+	require.NoError(t, err)
+	return spec, encodedModel
+}
+
+// runOnText runs model on a line of black "H" shapes on white, and closes it.
+func runOnText(t *testing.T, model *onnxmodel.Model, height int) []float32 {
+	t.Helper()
+	channel := slices.Repeat([]float32{1}, height*inputWidth)
+	for y := 12; y < 36; y++ {
+		for x := range inputWidth {
+			if column := x % 24; column < 18 && (column < 3 || column >= 15 || y/3 == 8) {
+				channel[y*inputWidth+x] = -1
+			}
+		}
+	}
+	output, err := model.Run(slices.Repeat(channel, 3), 1, 3, int64(height), inputWidth)
+	require.NoError(t, err)
+	require.NoError(t, model.Close())
+	return output
+}
+
+func TestOpenPreservesTheOutputOfTheModelFile(t *testing.T) {
+	for _, current := range modelCases {
+		t.Run(current.fileName, func(t *testing.T) {
+			spec, encodedModel := readModel(t, current.fileName, current.outputName)
+			original, err := onnxmodel.CreateSession(encodedModel, spec)
+			require.NoError(t, err)
+			rewritten, err := onnxmodel.Open(spec)
+			require.NoError(t, err)
+
+			expected, actual := runOnText(t, original, current.height), runOnText(t, rewritten, current.height)
+
+			require.Greater(t, slices.Max(expected), float32(0.5))
+			require.Len(t, actual, len(expected))
+			maxDifference := 0.0
+			for index := range expected {
+				maxDifference = max(maxDifference, math.Abs(float64(actual[index]-expected[index])))
+			}
+			require.Less(t, maxDifference, 0.001)
+		})
+	}
+}
+
+func TestFusionReplacesEveryHardSwish(t *testing.T) {
+	for _, current := range modelCases {
+		t.Run(current.fileName, func(t *testing.T) {
+			_, encodedModel := readModel(t, current.fileName, current.outputName)
+
+			counts, err := onnxmodel.CountFusedOperators(encodedModel)
+
+			require.NoError(t, err)
+			require.Positive(t, counts["HardSigmoid"])
+			require.Zero(t, counts["Clip"])
+		})
+	}
+}
+
+func TestOpenNamesATruncatedModelFile(t *testing.T) {
+	spec, encodedModel := readModel(t, modelCases[0].fileName, modelCases[0].outputName)
+	spec.Path = filepath.Join(t.TempDir(), "truncated.onnx")
+	require.NoError(t, os.WriteFile(spec.Path, encodedModel[:len(encodedModel)/2], 0o600))
+
+	_, err := onnxmodel.Open(spec)
+
+	require.ErrorContains(t, err, "truncated.onnx")
+}

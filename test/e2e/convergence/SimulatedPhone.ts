@@ -101,7 +101,7 @@ export class SimulatedPhone {
 
   async readText(pageId: string): Promise<string> {
     await this.records.loadDetails('pages', [pageId]);
-    return this.records.getDetail('pages', pageId).editedText;
+    return this.records.getDetail('pages', pageId)?.editedText ?? '';
   }
 
   async appendText(pageId: string, addition: string, approved: boolean): Promise<void> {
@@ -116,7 +116,7 @@ export class SimulatedPhone {
       const localWords = new Set((await this.readText(pageId)).split(/\s+/));
       const { outbox, serverDetails } = this.records.state.getState();
       if (hasTextConflict(outbox, pageId)) {
-        const serverText = String(serverDetails.get(getDetailKey('pages', pageId)).editedText);
+        const serverText = String(serverDetails.get(getDetailKey('pages', pageId))?.editedText);
         const newWords = serverText.split(/\s+/).filter(word => !localWords.has(word));
         await this.appendText(pageId, newWords.join(' '), false);
         this.records.resolveTextConflict('pages', pageId, 'local');

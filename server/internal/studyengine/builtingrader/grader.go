@@ -5,6 +5,7 @@ package builtingrader
 import (
 	"context"
 	"math"
+	"slices"
 
 	"dogear/server/internal/lexicon"
 	"dogear/server/internal/studyengine"
@@ -13,15 +14,12 @@ import (
 const (
 	// passingEvidence and fullEvidence are the values of measureEvidence that score 70 and 100. A right
 	// answer in the learner's own words shares only part of its vocabulary with the expected one.
-	passingEvidence = 0.325
-	fullEvidence    = 0.75
-	// The evidence is recall, except for these two parts.
-	precisionWeight = 0.25
-	trigramWeight   = 0.2
-	// maxPrecisionRatio keeps precision from rewarding an answer that is on the subject and says nothing.
-	maxPrecisionRatio = 3
+	passingEvidence = 0.17
+	fullEvidence    = 0.65
+	// trigramWeight is the share of recall that is measured on character trigrams.
+	trigramWeight = 0.3
 	// promptTermWeight is what an expected word counts for when the prompt has it too.
-	promptTermWeight = 0.25
+	promptTermWeight = 0.1
 	// passingPointShare is the share of a list's entries, or of a page's main sentences, that scores 70.
 	passingPointShare = 0.6
 	// minPointCoverage is the share of a key point's words from which the point counts as covered.
@@ -80,9 +78,10 @@ func (g *Grader) assessAnswer(request studyengine.GradingRequest) *assessment {
 	if request.Item.AnswerKey != "" {
 		a.source = g.analyzeText(expected + "\n\n" + request.Item.Passage)
 	}
+	a.answer.terms = removeRepeats(slices.Concat(a.answer.terms, listImpliedTerms(a.answer, a.source)))
 	a.rubric = g.buildRubric(request, a.prompt)
 	for _, point := range a.rubric.points {
-		a.coverages = append(a.coverages, measureMatchedShare(point.terms, a.answer.terms))
+		a.coverages = append(a.coverages, measureMatchedShare(a.rubric.discountSharedTerms(point), a.answer.terms))
 	}
 	a.fault = a.findFault()
 	return a
@@ -135,10 +134,12 @@ func (a *assessment) measureTrigramRecall() float64 {
 	return float64(matchCount) / float64(max(1, len(expected)))
 }
 
+// measureEvidence scales recall by relevance, since a long answer on another subject matches some words by chance.
 func (a *assessment) measureEvidence() float64 {
 	recall := a.measureRecall()
-	precision := min(measureMatchedShare(a.answer.terms, a.source.terms), maxPrecisionRatio*recall)
-	return (1-precisionWeight-trigramWeight)*recall + precisionWeight*precision + trigramWeight*max(recall, a.measureTrigramRecall())
+	recall += trigramWeight * max(0, a.measureTrigramRecall()-recall)
+	relevance := measureMatchedShare(a.answer.terms, slices.Concat(a.source.terms, a.prompt.terms))
+	return recall * math.Sqrt(relevance)
 }
 
 // restsOnOneWord is true for "something to do with blood" against "a chamber that receives blood".

@@ -15,6 +15,8 @@ const (
 	maxPointCount = 6
 	// maxEntryWordCount separates an entry of a list from a clause.
 	maxEntryWordCount = 6
+	// sharedTermWeight is what a word counts for in a point when another point has it too.
+	sharedTermWeight = 0.3
 )
 
 // point is a part of the expected answer.
@@ -31,6 +33,17 @@ type rubric struct {
 	isList bool
 	// isCountedByPoint is true when the score is the share of points covered, whatever their length.
 	isCountedByPoint bool
+}
+
+// discountSharedTerms returns the terms of keyPoint, with less weight on those that do not tell it from the other points.
+func (r rubric) discountSharedTerms(keyPoint point) []term {
+	terms := slices.Clone(keyPoint.terms)
+	for index, next := range terms {
+		if slices.ContainsFunc(r.points, func(other point) bool { return other.text != keyPoint.text && containsStem(other.terms, next.Stem) }) {
+			terms[index].weight *= sharedTermWeight
+		}
+	}
+	return terms
 }
 
 func (g *Grader) buildRubric(request studyengine.GradingRequest, prompt text) rubric {

@@ -85,6 +85,21 @@ func (g *Grader) analyzeClause(raw string) clause {
 	return analyzed
 }
 
+// listImpliedTerms returns the terms of source that answer has in a form that is not a term: a compound
+// written as two words ("post-fix"), or "one" for "1".
+func listImpliedTerms(answer, source text) []term {
+	isWritten := map[string]bool{}
+	for index, word := range answer.words {
+		if isNumber(word) {
+			isWritten[word.Stem] = true
+		}
+		if index > 0 {
+			isWritten[answer.words[index-1].Folded+word.Folded] = true
+		}
+	}
+	return slices.DeleteFunc(slices.Clone(source.terms), func(next term) bool { return !isWritten[next.Folded] })
+}
+
 func removeRepeats(terms []term) []term {
 	isSeen := map[string]bool{}
 	return slices.DeleteFunc(slices.Clone(terms), func(next term) bool {

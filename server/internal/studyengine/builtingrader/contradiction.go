@@ -114,6 +114,19 @@ func (a *assessment) reversesMeaning(stated, source clause) bool {
 	return isNegated != (replacesWithOpposite(stated, source) || swapsDirection(stated, source))
 }
 
+func isNegator(word textanalysis.Word) bool {
+	return negators[word.Folded] || strings.HasSuffix(word.Folded, "n't")
+}
+
+// negationTerm stands for every way to say "not", which is part of what a negative source expects.
+var negationTerm = term{Word: textanalysis.Word{Folded: "not", Stem: "not"}, weight: 0.6, isListed: true}
+
+func (t text) hasNegation() bool {
+	return slices.ContainsFunc(t.words, func(word textanalysis.Word) bool {
+		return isNegator(word) || word.Folded == "without" || word.Stem == "avoid"
+	})
+}
+
 // negationScopeLength is how many words after a negator it can apply to.
 const negationScopeLength = 6
 
@@ -122,9 +135,8 @@ func isNegative(target, other clause) bool {
 	isNegated, isDenied := false, false
 	for index, word := range target.words {
 		scope := target.words[index+1 : min(len(target.words), index+1+negationScopeLength)]
-		isNegator := negators[word.Folded] || strings.HasSuffix(word.Folded, "n't")
 		switch {
-		case !isNegator || len(scope) > 0 && (scope[0].Folded == "only" || scope[0].Folded == "just"):
+		case !isNegator(word) || len(scope) > 0 && (scope[0].Folded == "only" || scope[0].Folded == "just"):
 		// "It is false that", "It is not the case that" and "... is not true" deny the whole clause.
 		case denialWords[word.Folded] || len(scope) == 0 || containsAnyWord(scope[:min(2, len(scope))], truthWords):
 			isDenied = true

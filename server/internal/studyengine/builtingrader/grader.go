@@ -50,7 +50,9 @@ type assessment struct {
 	answer  text
 	// source is the expected answer together with the item's passage.
 	source text
-	rubric rubric
+	// expectsNegation is true when the expected answer is negative and the prompt is not.
+	expectsNegation bool
+	rubric          rubric
 	// coverages has the matched share of each of the rubric's points.
 	coverages []float64
 	fault     fault
@@ -75,6 +77,7 @@ func (g *Grader) assessAnswer(request studyengine.GradingRequest) *assessment {
 		answer:  g.analyzeText(request.Answer),
 		source:  g.analyzeText(expected),
 	}
+	a.expectsNegation = a.source.hasNegation() && !a.prompt.hasNegation()
 	if request.Item.AnswerKey != "" {
 		a.source = g.analyzeText(expected + "\n\n" + request.Item.Passage)
 	}
@@ -119,7 +122,14 @@ func (a *assessment) measureRecall() float64 {
 			terms = append(terms, given)
 		}
 	}
-	return measureMatchedShare(terms, a.answer.terms)
+	stated := a.answer.terms
+	if a.expectsNegation {
+		terms = append(terms, negationTerm)
+		if a.answer.hasNegation() {
+			stated = append(slices.Clip(stated), negationTerm)
+		}
+	}
+	return measureMatchedShare(terms, stated)
 }
 
 // measureTrigramRecall gives credit for parts of words, such as "runtime" for "running time".
@@ -142,16 +152,17 @@ func (a *assessment) measureEvidence() float64 {
 	return recall * math.Sqrt(relevance)
 }
 
-// restsOnOneWord is true for "something to do with blood" against "a chamber that receives blood".
+// restsOnOneWord is true for "something to do with blood" against "a chamber that receives blood",
+// and false when the one word is much of the expected answer.
 func (a *assessment) restsOnOneWord() bool {
-	const maxOneWordTermCount = 2
+	const maxOneWordTermCount, minOneWordRecall = 2, 0.4
 	expected, matchCount := a.listExpectedTerms(), 0
 	for _, next := range expected {
 		if findBestMatch(next, a.answer.terms) > 0 {
 			matchCount++
 		}
 	}
-	return matchCount == 1 && len(expected) > maxOneWordTermCount
+	return matchCount == 1 && len(expected) > maxOneWordTermCount && a.measureRecall() < minOneWordRecall
 }
 
 func (a *assessment) calculateScore() int {

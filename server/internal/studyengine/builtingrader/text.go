@@ -16,6 +16,8 @@ const (
 	minFamilyPrefixLength = 5
 	// minMisspeltLength is the length from which a word one edit away is taken for a misspelling.
 	minMisspeltLength = 5
+	// minTwiceMisspeltLength is the same for two edits.
+	minTwiceMisspeltLength = 8
 )
 
 // term is a content word.
@@ -44,8 +46,11 @@ type text struct {
 	clauses []clause
 }
 
+// qualifiers are the stop words that can be the point of an answer.
+var qualifiers = textanalysis.NewWordSet(`once only before after most each both all same`)
+
 var clauseBoundaryPattern = regexp.MustCompile(
-	`[;:] |,? (?:(?:but|whereas|because|so that|although) )|, (?:and|so|while|which|since|then) `)
+	`[;:] |,? (?:(?:but|whereas|because|so that|so it|so they|although) )|, (?:and|so|while|which|since|then) `)
 
 func (g *Grader) analyzeText(raw string) text {
 	var analyzed text
@@ -72,7 +77,7 @@ func (g *Grader) analyzeClause(raw string) clause {
 		if value, isNumber := readNumber(raw, *word); isNumber {
 			word.Stem = value
 		}
-		if !word.IsStopWord {
+		if !word.IsStopWord || qualifiers[word.Folded] {
 			analyzed.terms = append(analyzed.terms, term{
 				Word:     *word,
 				weight:   textanalysis.MeasureRarity(*word, g.dictionary),
@@ -132,7 +137,7 @@ func measureMatchedShare(terms, others []term) float64 {
 }
 
 func findBestMatch(target term, others []term) float64 {
-	if containsStem(others, target.Stem) {
+	if containsStem(others, target.Stem) || slices.ContainsFunc(others, func(other term) bool { return isMisspelling(target, other) }) {
 		return 1
 	}
 	if slices.ContainsFunc(others, func(other term) bool { return isRelated(target, other) }) {
@@ -141,10 +146,24 @@ func findBestMatch(target term, others []term) float64 {
 	return 0
 }
 
+// isMisspelling reports whether one word is in the dictionary and the other is a near miss of it.
+func isMisspelling(first, second term) bool {
+	length, maxEditCount := min(len(first.Folded), len(second.Folded)), 1
+	if length >= minTwiceMisspeltLength {
+		maxEditCount++
+	}
+	return first.isListed != second.isListed && length >= minMisspeltLength &&
+		areWithinEdits(first.Folded, second.Folded, maxEditCount) && canSubstitute(first, second)
+}
+
 func isRelated(first, second term) bool {
-	isMisspelling := (!first.isListed || !second.isListed) && len(first.Folded) >= minMisspeltLength && isOneEditApart(first.Folded, second.Folded)
-	isAlike := isMisspelling || sharesGroup(first.groups, second.groups) || isSameFamily(first.Stem, second.Stem)
-	return isAlike && !isNumber(first.Word) && !isNumber(second.Word) && !areOpposites(first.Stem, second.Stem)
+	// Two words that the dictionary lacks may be a misspelling or two technical terms.
+	isNearMiss := !first.isListed && !second.isListed && len(first.Folded) >= minMisspeltLength && areWithinEdits(first.Folded, second.Folded, 1)
+	return (isNearMiss || sharesGroup(first.groups, second.groups) || isSameFamily(first.Stem, second.Stem)) && canSubstitute(first, second)
+}
+
+func canSubstitute(first, second term) bool {
+	return !isNumber(first.Word) && !isNumber(second.Word) && !areOpposites(first.Stem, second.Stem)
 }
 
 // isSameFamily reports whether the shorter stem, but for its last letter, begins the longer.
@@ -162,15 +181,17 @@ func countCommonPrefix(first, second string) int {
 	return length
 }
 
-// isOneEditApart reports whether one insertion, deletion, substitution or transposition joins the words.
-func isOneEditApart(first, second string) bool {
+// areWithinEdits reports whether at most maxEditCount insertions, deletions, substitutions and transpositions join the words.
+func areWithinEdits(first, second string, maxEditCount int) bool {
 	prefixLength := countCommonPrefix(first, second)
 	first, second = first[prefixLength:], second[prefixLength:]
-	if first == "" || second == "" {
-		return len(first)+len(second) == 1
+	if first == "" || second == "" || maxEditCount == 0 {
+		return len(first)+len(second) <= maxEditCount
 	}
-	isTransposed := len(first) > 1 && len(second) > 1 && first[0] == second[1] && first[1] == second[0] && first[2:] == second[2:]
-	return first[1:] == second[1:] || first[1:] == second || first == second[1:] || isTransposed
+	maxEditCount--
+	isTransposed := len(first) > 1 && len(second) > 1 && first[0] == second[1] && first[1] == second[0]
+	return areWithinEdits(first[1:], second[1:], maxEditCount) || areWithinEdits(first[1:], second, maxEditCount) ||
+		areWithinEdits(first, second[1:], maxEditCount) || isTransposed && areWithinEdits(first[2:], second[2:], maxEditCount)
 }
 
 func containsAnyWord(words []textanalysis.Word, set map[string]bool) bool {

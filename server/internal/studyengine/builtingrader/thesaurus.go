@@ -41,7 +41,7 @@ func sharesGroup(first, second []int) bool {
 // opposingPrefixes turn a word into its opposite when one replaces the other.
 var opposingPrefixes = [][2]string{
 	{"un", ""}, {"non", ""}, {"im", ""}, {"in", ""}, {"ir", ""}, {"dis", ""}, {"de", ""}, {"an", ""},
-	{"hyper", "hypo"}, {"endo", "exo"}, {"intra", "extra"}, {"homo", "hetero"}, {"micro", "macro"},
+	{"hyper", "hypo"}, {"endo", "exo"}, {"intra", "extra"}, {"intra", "inter"}, {"homo", "hetero"}, {"micro", "macro"},
 }
 
 // minPrefixedStemLength keeps "input" from being the opposite of "put".

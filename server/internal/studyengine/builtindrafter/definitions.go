@@ -29,7 +29,7 @@ type definition struct {
 // opinionWords show that "X is a ..." judges or ranks X and does not define it.
 var opinionWords = textanalysis.NewWordSet(`
 	important good great bad major key main only same very most more less critical crucial essential big huge serious
-	example result reason issue challenge bit little lot matter must subject common popular significant`)
+	example result reason issue challenge bit little lot matter must subject member home common popular significant`)
 
 // findDefinition applies the definition patterns of textanalysis to one clause, and checks the match against its grammar.
 func (s *source) findDefinition(statement sentence) (definition, bool) {
@@ -73,7 +73,9 @@ func (s *source) isConceptDefinition(d definition) bool {
 	isReport := d.statement.tokens.findWords("refer to") > 0 && d.meaning.findWords("as") > 0
 	// "X is the oxidant, not the fuel" contrasts.
 	isContrast := d.meaning.findWords(", not") >= 0
-	return !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
+	// "X is a strengthening of that conjecture" points back.
+	isDependent := d.meaning.findWords("of that") >= 0
+	return !isDependent && !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
 		!opening.containsAny(opinionWords) && !d.meaning.containsAny(contextWords) && !d.term.containsAny(sequenceWords)
 }
 

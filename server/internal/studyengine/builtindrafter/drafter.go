@@ -18,6 +18,9 @@ import (
 // contextPageCount is how many pages on either side supply key terms and wrong choices.
 const contextPageCount = 4
 
+// maxSparseItemCount is the item count up to which a page also gets a prompt on a topic sentence.
+const maxSparseItemCount = 2
+
 // modeRules lists each mode's drafting function with its limit per page.
 var modeRules = []struct {
 	draft        func(*source) []candidate
@@ -57,11 +60,16 @@ func (d *Drafter) DraftItems(_ context.Context, request studyengine.ItemRequest)
 	}
 	pages, pageIndex := selectContextPages(request)
 	source := analyzeSource(pages, pageIndex, d.dictionary, tagger)
-	var items []studyengine.Item
+	var selected []candidate
 	for _, rule := range modeRules {
-		for _, selected := range selectBestCandidates(rule.draft(source), rule.maxItemCount) {
-			items = append(items, selected.Item)
-		}
+		selected = append(selected, selectBestCandidates(rule.draft(source), rule.maxItemCount)...)
+	}
+	if len(selected) <= maxSparseItemCount {
+		selected = append(selected, selectBestCandidates(draftTopicSentencePrompts(source, selected), 1)...)
+	}
+	var items []studyengine.Item
+	for _, next := range selected {
+		items = append(items, next.Item)
 	}
 	return items, nil
 }

@@ -57,6 +57,9 @@ func TestDraftItems_AsksEachKindOfQuestion(t *testing.T) {
 		{"A stanza is a group of lines. It consists of rhymed or unrhymed verses.", "What does a stanza consist of?", "Rhymed or unrhymed verses."},
 		{"An insect has six legs.", "How many legs does an insect have?", "six"},
 		{"Alexander Fleming discovered penicillin in London in 1928.", "Fill in the year: Alexander Fleming discovered penicillin in London in _____.", "1928"},
+		{"Unlike veins, arteries have thick muscular walls.", "How do arteries differ from veins?", "Arteries have thick muscular walls."},
+		{"Potato blight destroyed the Irish harvest, causing widespread famine.", "Potato blight destroyed the Irish harvest. What was the result?", "Widespread famine."},
+		{"Ice has an open lattice. As a result, icebergs are buoyant in seawater.", "Why are icebergs buoyant in seawater?", "Ice has an open lattice."},
 		{"If interest rates rise, households borrow less money.", "Suppose that interest rates rise. What would you expect to follow?", "Households borrow less money."},
 		{"A neuron consists of a cell body, dendrites and an axon.", "Draw a diagram of a neuron and label the main parts.", "a cell body; dendrites; an axon"},
 	} {
@@ -80,6 +83,22 @@ func TestDraftItems_AsksNothingThatNeedsThePage(t *testing.T) {
 	} {
 		assert.Empty(t, draftAnswerKeys(t, text), text)
 	}
+}
+
+func TestDraftItems_AsksForNoIncidentalNumber(t *testing.T) {
+	for _, text := range []string{"Henry Ford visited Belgium in 1912.", "Warsaw produces 12% of Poland's national income."} {
+		assert.Empty(t, draftAnswerKeys(t, text), text)
+	}
+}
+
+func TestDraftItems_AsksForTheDetailsBehindATopicSentence(t *testing.T) {
+	text := "Railways transformed daily life in Victorian Britain. Fresh milk reached London overnight. Railways also took workers to the seaside."
+
+	items := draftItems(t, []studyengine.Page{{Text: text}}, 0)
+
+	require.Len(t, items, 1)
+	assert.Contains(t, items[0].Prompt, "“Railways transformed daily life in Victorian Britain.”")
+	assert.Equal(t, text, items[0].Passage)
 }
 
 func TestDraftItems_AcceptsTextWithoutProse(t *testing.T) {

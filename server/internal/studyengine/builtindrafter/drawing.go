@@ -39,14 +39,14 @@ func draftDrawingPrompts(s *source) []candidate {
 	for _, statement := range s.pageStatements {
 		for _, marker := range partMarkers {
 			whole, parts, _ := statement.tokens.cutAround(marker)
-			if labels := splitInlineList(parts); len(labels) >= minLabelCount && isNounPhrase(whole) && s.isSpecific(whole) {
+			if labels := splitInlineList(parts); len(labels) >= minLabelCount && isNounPhrase(whole) && !whole.isName() && s.isSpecific(whole) {
 				prompt := fmt.Sprintf("Draw a diagram of %s and label the main parts.", whole)
 				candidates = append(candidates, s.newCandidate(statement, definitionPriority, buildDrawingItem(prompt, labels)))
 			}
 		}
 	}
 	for _, next := range s.listSections() {
-		if next.definition == nil || slices.ContainsFunc(next.topic, token.isCapitalized) || !next.definition.getMeaningOpening().containsAny(drawableNouns) {
+		if slices.ContainsFunc(next.topic, token.isCapitalized) || !next.definition.getMeaningOpening().containsAny(drawableNouns) {
 			continue
 		}
 		if labels := s.listLabels(next); len(labels) >= minLabelCount {

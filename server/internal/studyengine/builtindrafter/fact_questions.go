@@ -24,13 +24,13 @@ var (
 
 func askForComplement(s *source, tokens phrase) (question, bool) {
 	parsed, isParsed := parseClause(tokens)
-	if !isParsed || parsed.subject.containsAny(quantifiers) {
+	if !isParsed || parsed.subject.containsAny(quantifiers) || beForms[parsed.verb.lower] && parsed.verb.tag == "VBD" && !parsed.subject.isName() {
 		return question{}, false
 	}
 	start, relations := len(tokens)-len(parsed.rest)-1, activeRelations
 	if complementStart, isPassive := findBeComplement(tokens, parsed); isPassive {
 		start, relations = complementStart, passiveRelations
-	} else if len(splitInlineList(parsed.rest)) >= minLabelCount && len(parsed.subject) > 1 {
+	} else if len(splitInlineList(parsed.rest)) >= minLabelCount && len(parsed.subject) > 1 && !parsed.subject.isName() && !parsed.rest.isName() {
 		relations = slices.Concat(relations, listRelations)
 	}
 	for _, relation := range relations {
@@ -98,7 +98,7 @@ func askForIdentity(s *source, tokens phrase) (question, bool) {
 	head := chunks[0].words[len(chunks[0].words)-1]
 	isRelational := len(chunks) > 1 && (relationalNouns[head.lower] || subject.getToken(1).hasTag("JJS", "RBS"))
 	isNamed := len(chunks) == 1 && subject.isName() && parsed.verb.lower == "was" && (parsed.rest.startsWith("a") || parsed.rest.startsWith("an"))
-	if isNamed && isPersonName(subject) {
+	if isNamed && (isPersonName(subject) || parsed.rest.findWords("born") >= 0) {
 		questionWord = "Who"
 	}
 	opening := tokens[:len(tokens)-len(parsed.rest)]

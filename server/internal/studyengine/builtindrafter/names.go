@@ -15,8 +15,11 @@ func (s *source) isAgent(tokens phrase, chunk nounChunk) bool {
 	return isPersonName(chunk.words) && isWholeName && isActing && hasSurname
 }
 
-// draftNameGaps asks who did something, if the pages name enough other people.
+// draftNameGaps asks who achieved a milestone, if the pages name enough other people.
 func draftNameGaps(s *source, statement sentence, tokens phrase) []candidate {
+	if parsed, _ := parseClause(tokens); !isMilestone(parsed) {
+		return nil
+	}
 	var candidates []candidate
 	for _, chunk := range findNounChunks(tokens) {
 		end := chunk.start + len(chunk.words)

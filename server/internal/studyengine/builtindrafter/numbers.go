@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"dogear/server/internal/studyengine"
+	"dogear/server/internal/studyengine/textanalysis"
 )
 
 var (
@@ -47,17 +48,33 @@ func draftCountQuestions(s *source, statement sentence) []candidate {
 	return []candidate{s.newCandidate(statement, factPriority, item)}
 }
 
-// draftNumberGaps asks for the only year, or the only quantity, of a statement about a key term or a name.
+// milestoneStems name the events whose year or author is worth remembering.
+var milestoneStems = textanalysis.ListContentStems(textanalysis.SplitWords(`
+	abolish coin conquer crown discover founded independence invent prove ratify rebellion revolution treaty unify war`))
+
+// isMilestone reports whether the verb or the subject of a clause names such an event.
+func isMilestone(parsed clause) bool {
+	predicate := phrase{parsed.verb}
+	if beForms[parsed.verb.lower] {
+		predicate = parsed.rest[:min(len(parsed.rest), 2)]
+	}
+	isBoundary := parsed.verb.lower == "began" || parsed.verb.lower == "started" || parsed.verb.lower == "ended" || parsed.rest.startsWith("signed")
+	return containsAnyStem(milestoneStems, predicate.listStems()) || isBoundary && containsAnyStem(milestoneStems, parsed.subject.listStems())
+}
+
+// isLastingProperty is true for a present fact about a key term, and false for a statistic about a place or a company.
+func (s *source) isLastingProperty(parsed clause) bool {
+	return parsed.verb.hasTag("VBZ", "VBP") && s.termWeights[parsed.subject.getKey()] > 0 && !slices.ContainsFunc(parsed.subject, token.isCapitalized)
+}
+
+// draftNumberGaps asks for the only year of a milestone, or the only quantity in a property of a key term.
 func draftNumberGaps(s *source, statement sentence, tokens phrase) []candidate {
 	parsed, _ := parseClause(tokens)
-	if s.termWeights[parsed.subject.getKey()] == 0 && !slices.ContainsFunc(parsed.subject, token.isCapitalized) {
-		return nil
-	}
 	item := studyengine.Item{Mode: studyengine.ItemModeQuiz}
-	if index := findOnlyMatch(tokens, yearPattern); index > 0 && introducesYear(tokens[:index]) && !tokens.getToken(index+1).hasTag("NN", "NNS", "CC") {
+	if index := findOnlyMatch(tokens, yearPattern); index > 0 && isMilestone(parsed) && !parsed.rest.startsWith("that") && introducesYear(tokens[:index]) && !tokens.getToken(index+1).hasTag("NN", "NNS", "CC") {
 		item.Prompt = strings.Replace(formatGapPrompt(tokens, index, index+1), gapInstruction, "Fill in the year: ", 1)
 		item.AnswerKey = tokens[index].text
-	} else if index := findOnlyMatch(tokens, digitPattern); isQuantity(tokens, index) {
+	} else if index := findOnlyMatch(tokens, digitPattern); s.isLastingProperty(parsed) && isQuantity(tokens, index) {
 		item.Prompt, item.AnswerKey = formatGapPrompt(tokens, index, index+1), tokens[index].text
 		if item.Choices = arrangeChoices(item, listWrongQuantities(item.AnswerKey, tokens[index+1])); item.Choices == nil {
 			return nil
@@ -66,7 +83,7 @@ func draftNumberGaps(s *source, statement sentence, tokens phrase) []candidate {
 		return nil
 	}
 	gap := s.newCandidate(statement, 0, item)
-	gap.topic = "number " + parsed.subject.getKey()
+	gap.topic = "number" // One for each page.
 	return []candidate{gap}
 }
 

@@ -30,6 +30,8 @@ var questionRules = []struct {
 	priority float64
 }{
 	{askForReason, explanationPriority},
+	{askForResult, explanationPriority},
+	{askForContrast, explanationPriority},
 	{askForMethod, explanationPriority},
 	{askForOutcome, explanationPriority},
 	{askForCondition, explanationPriority},
@@ -43,7 +45,7 @@ var questionRules = []struct {
 }
 
 func draftOpenQuestions(s *source) []candidate {
-	candidates := slices.Concat(draftDefinitionQuestions(s), draftListQuestions(s))
+	candidates := slices.Concat(draftDefinitionQuestions(s), draftListQuestions(s), draftConsequenceQuestions(s))
 	for _, sentence := range s.pageStatements {
 		for _, rule := range questionRules {
 			if asked, isAsked := rule.ask(s, sentence.tokens); isAsked && asked.isAnswerable() {
@@ -97,12 +99,13 @@ func (s *source) buildQuestion(questionWord string, statement, answer phrase) (q
 }
 
 var (
-	reasonMarkers = []string{"because", ", since", "in order to", "so that", "due to", "as a result of"}
-	hedgeWords    = textanalysis.NewWordSet(`partly mainly largely mostly primarily simply only just not perhaps possibly probably`)
+	reasonMarkers  = []string{"because", ", since", "in order to", "so that", "due to", "as a result of"}
+	reasonOpenings = []string{"because", "due to", "owing to", "as a result of", "in order to"}
+	hedgeWords     = textanalysis.NewWordSet(`partly mainly largely mostly primarily simply only just not perhaps possibly probably`)
 )
 
 func askForReason(s *source, tokens phrase) (question, bool) {
-	if reason, result, hasComma := tokens.cutAround(","); hasComma && reason.findWords("because") == 0 {
+	if reason, result, hasComma := tokens.cutAround(","); hasComma && slices.ContainsFunc(reasonOpenings, reason.startsWith) {
 		return s.buildQuestion("Why", result, reason)
 	}
 	if reason, result, isFound := tokens.cutAround(", so"); isFound && result.findWords("that") != 0 {

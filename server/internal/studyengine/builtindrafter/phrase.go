@@ -128,12 +128,15 @@ func (p phrase) trimPunctuation() phrase {
 	return p
 }
 
-// removeBrackets drops asides and reference numbers, and reports false if the brackets are unbalanced.
+// removeBrackets drops asides and reference numbers, and reports false if the brackets are unbalanced
+// or part of a formula, as in "(n + 1)2".
 func (p phrase) removeBrackets() (phrase, bool) {
 	var kept phrase
 	depth := 0
-	for _, token := range p {
+	for index, token := range p {
 		switch {
+		case token.text == ")" && digitPattern.MatchString(p.getToken(index+1).text) && !p[index+1].hasSpaceBefore:
+			return nil, false
 		case token.text == "(" || token.text == "[":
 			depth++
 		case token.text == ")" || token.text == "]":

@@ -55,7 +55,7 @@ func draftDefinitionQuizItems(s *source) []candidate {
 		}
 		if len(clue) > 0 && !defined.term.isName() {
 			item.Prompt = fmt.Sprintf("Which term means “%s”?", clue)
-		} else if s.isSelfContained(tokens) {
+		} else if !defined.term.isName() && s.isSelfContained(tokens) {
 			start := tokens.findWords(defined.term.joinLower())
 			item.Prompt = formatGapPrompt(tokens, start, start+len(defined.term))
 		}
@@ -78,11 +78,18 @@ func revealsAnswer(prompt string, answer phrase) bool {
 	return len(stems) == 0 || slices.Contains(splitTokens(prompt).listStems(), stems[0])
 }
 
+// draftTermGaps blanks a defined term, or the subject, of a general truth. In a narrative, or elsewhere
+// in a sentence, several of the pages' terms tend to fit.
 func draftTermGaps(s *source, sentence sentence, tokens phrase) []candidate {
+	parsed, _ := parseClause(tokens)
+	if parsed.verb.tag == "VBD" {
+		return nil
+	}
 	var candidates []candidate
 	for _, chunk := range findNounChunks(tokens) {
 		key, end := chunk.words.getKey(), chunk.start+len(chunk.words)
-		if !s.isQuizTerm(chunk.words) || s.termWeights[key] < minGapTermWeight || !isWholeNounPhrase(tokens, chunk) {
+		_, isDefined := s.definitionByKey[key]
+		if !isDefined && key != parsed.subject.getKey() || !s.isQuizTerm(chunk.words) || s.termWeights[key] < minGapTermWeight || !isWholeNounPhrase(tokens, chunk) {
 			continue
 		}
 		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: formatGapPrompt(tokens, chunk.start, end), AnswerKey: chunk.words.String()}

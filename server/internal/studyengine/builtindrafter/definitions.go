@@ -58,7 +58,9 @@ func (s *source) findDefinition(statement sentence) (definition, bool) {
 // isNaming rejects "known as a centre of trade", which describes, and "called A and B", which names two things.
 func (d definition) isNaming(next token) bool {
 	tokens := d.statement.tokens
-	return d.term[len(d.term)-1].isNoun() && !d.term.isName() && next.lower != "and" && len(tokens) <= maxNamingLength &&
+	parsed, _ := parseClause(tokens)
+	isNickname := parsed.subject.isName() || tokens.findWords("would") >= 0
+	return !isNickname && d.term[len(d.term)-1].isNoun() && !d.term.isName() && next.lower != "and" && len(tokens) <= maxNamingLength &&
 		!d.term.containsAny(vagueNouns) && !d.term.containsAny(opinionWords) &&
 		!tokens.containsAny(contextWords) && !pronouns[tokens[0].lower] && tokens[0].lower != "such"
 }
@@ -75,7 +77,9 @@ func (s *source) isConceptDefinition(d definition) bool {
 	isContrast := d.meaning.findWords(", not") >= 0
 	// "X is a strengthening of that conjecture" points back.
 	isDependent := d.meaning.findWords("of that") >= 0
-	return !isDependent && !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
+	// "A masterpiece of the period is a 10th-century ewer" gives an instance.
+	isInstance := digitPattern.MatchString(opening.String()) && articles[d.subject[0].lower]
+	return !isInstance && !isDependent && !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
 		!opening.containsAny(opinionWords) && !d.meaning.containsAny(contextWords) && !d.term.containsAny(sequenceWords)
 }
 

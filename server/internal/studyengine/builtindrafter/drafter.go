@@ -18,7 +18,7 @@ import (
 // contextPageCount is how many pages on either side supply key terms and wrong choices.
 const contextPageCount = 4
 
-// maxSparseItemCount is the item count up to which a page also gets a prompt on a topic sentence.
+// maxSparseItemCount is the item count up to which a page also gets one of draftSparsePagePrompts.
 const maxSparseItemCount = 2
 
 // modeRules lists each mode's drafting function with its limit per page.
@@ -65,7 +65,7 @@ func (d *Drafter) DraftItems(_ context.Context, request studyengine.ItemRequest)
 		selected = append(selected, selectBestCandidates(rule.draft(source), rule.maxItemCount)...)
 	}
 	if len(selected) <= maxSparseItemCount {
-		selected = append(selected, selectBestCandidates(draftTopicSentencePrompts(source, selected), 1)...)
+		selected = append(selected, selectBestCandidates(draftSparsePagePrompts(source, selected), 1)...)
 	}
 	var items []studyengine.Item
 	for _, next := range selected {

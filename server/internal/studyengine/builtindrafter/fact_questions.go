@@ -30,7 +30,7 @@ func askForComplement(s *source, tokens phrase) (question, bool) {
 	start, relations := len(tokens)-len(parsed.rest)-1, activeRelations
 	if complementStart, isPassive := findBeComplement(tokens, parsed); isPassive {
 		start, relations = complementStart, passiveRelations
-	} else if len(splitInlineList(parsed.rest)) >= minLabelCount && len(parsed.subject) > 1 && !parsed.subject.isName() && !parsed.rest.isName() {
+	} else if len(splitInlineList(parsed.rest)) >= minLabelCount && s.hasListableMembers(parsed.subject) && !parsed.rest.isName() {
 		relations = slices.Concat(relations, listRelations)
 	}
 	for _, relation := range relations {
@@ -45,6 +45,14 @@ func askForComplement(s *source, tokens phrase) (question, bool) {
 		return s.buildQuestion("What", stem, cutAtClauseEnd(tokens[end:].trimPunctuation()))
 	}
 	return question{}, false
+}
+
+var classNouns = textanalysis.NewWordSet(`
+	advantages applications benefits causes components effects factors features functions methods properties risks sources symptoms types uses`)
+
+// hasListableMembers is true for "the causes of inflation" and for a key term, and false for "items on show".
+func (s *source) hasListableMembers(subject phrase) bool {
+	return len(subject) > 1 && !subject.isName() && (subject.containsAny(classNouns) || s.termWeights[subject.getKey()] > 0)
 }
 
 // findBeComplement returns the index in tokens of what follows "is", "is usually" or "can be".
@@ -75,7 +83,7 @@ func askForMeansOrPlace(s *source, tokens phrase) (question, bool) {
 	switch participle, preposition := tokens.getToken(index).lower, tokens.getToken(index+1).lower; {
 	case meansParticiples[participle] && meansPrepositions[preposition]:
 		return s.buildQuestion("How", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
-	case placeParticiples[participle] && placePrepositions[preposition] && tokens.getToken(index+2).hasTag("DT", "NNP", "NNS"):
+	case placeParticiples[participle] && !parsed.subject.containsName() && placePrepositions[preposition] && tokens.getToken(index+2).hasTag("DT", "NNP", "NNS"):
 		return s.buildQuestion("Where", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
 	default:
 		return question{}, false
@@ -97,19 +105,19 @@ func askForIdentity(s *source, tokens phrase) (question, bool) {
 	chunks := findNounChunks(subject)
 	head := chunks[0].words[len(chunks[0].words)-1]
 	isRelational := len(chunks) > 1 && (relationalNouns[head.lower] || subject.getToken(1).hasTag("JJS", "RBS"))
-	isNamed := len(chunks) == 1 && subject.isName() && parsed.verb.lower == "was" && (parsed.rest.startsWith("a") || parsed.rest.startsWith("an"))
-	if isNamed && (isPersonName(subject) || parsed.rest.findWords("born") >= 0) {
+	isNamed := isPersonName(subject) && s.termCounts[subject.getKey()] > 1 && parsed.verb.lower == "was" && (parsed.rest.startsWith("a") || parsed.rest.startsWith("an"))
+	if isNamed {
 		questionWord = "Who"
 	}
 	opening := tokens[:len(tokens)-len(parsed.rest)]
 	inverted, isInverted := s.formatInverted(clause{setting: parsed.setting, subject: subject, verb: parsed.verb})
-	isAsked := (isRelational && subject[0].lower == "the" || isNamed && len(subject) > 1) && isInverted && s.isSelfContained(opening)
+	isAsked := (isRelational && subject[0].lower == "the" || isNamed) && isInverted && s.isSelfContained(opening)
 	return question{prompt: questionWord + " " + inverted + "?", answer: cutAtClauseEnd(parsed.rest)}, isAsked
 }
 
-var achievementVerbs = textanalysis.NewWordSet(`announce build create design develop discover establish introduce invent propose publish`)
+var achievementVerbs = textanalysis.NewWordSet(`develop discover establish invent propose publish`)
 
-// askForAchievement asks what a named subject discovered or introduced.
+// askForAchievement asks what a named subject discovered or established.
 func askForAchievement(s *source, tokens phrase) (question, bool) {
 	parsed, isParsed := parseClause(tokens)
 	isPastAction := isParsed && parsed.verb.tag == "VBD" && achievementVerbs[findBaseForm(parsed.verb, s.dictionary)]
@@ -152,7 +160,7 @@ func (s *source) parseFunction(tokens phrase, verbs map[string]bool) (clause, bo
 		return parsed, false
 	}
 	isTerm := s.termWeights[parsed.subject.getKey()] > 0 || len(findNounChunks(parsed.subject)) == 1
-	return parsed, isTerm && !parsed.subject.containsAny(quantifiers) && !parsed.subject.isName() &&
+	return parsed, isTerm && !parsed.subject.containsAny(quantifiers) && !parsed.subject.containsName() &&
 		s.isSelfContained(tokens[:len(tokens)-len(parsed.rest)])
 }
 

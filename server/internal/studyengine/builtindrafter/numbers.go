@@ -71,7 +71,7 @@ func (s *source) isLastingProperty(parsed clause) bool {
 func draftNumberGaps(s *source, statement sentence, tokens phrase) []candidate {
 	parsed, _ := parseClause(tokens)
 	item := studyengine.Item{Mode: studyengine.ItemModeQuiz}
-	if index := findOnlyMatch(tokens, yearPattern); index > 0 && isMilestone(parsed) && !parsed.rest.startsWith("that") && introducesYear(tokens[:index]) && !tokens.getToken(index+1).hasTag("NN", "NNS", "CC") {
+	if index := findOnlyMatch(tokens, yearPattern); index > 0 && isMilestone(parsed) && !parsed.rest.startsWith("that") && len(tokens) <= maxQuestionLength && introducesYear(tokens[:index]) && !tokens.getToken(index+1).hasTag("NN", "NNS", "CC") {
 		item.Prompt = strings.Replace(formatGapPrompt(tokens, index, index+1), gapInstruction, "Fill in the year: ", 1)
 		item.AnswerKey = tokens[index].text
 	} else if index := findOnlyMatch(tokens, digitPattern); s.isLastingProperty(parsed) && isQuantity(tokens, index) {

@@ -117,7 +117,7 @@ func askForReason(s *source, tokens phrase) (question, bool) {
 	for _, marker := range reasonMarkers {
 		if index := tokens.findWords(marker); index > 0 && !hedgeWords[tokens[index-1].lower] {
 			asked, isAsked := s.buildQuestion("Why", tokens[:index].trimPunctuation(), cutAtClauseEnd(tokens[index:].trimPunctuation()))
-			if isAsked && !strings.Contains(asked.prompt, "due to") {
+			if isAsked && !strings.Contains(asked.prompt, "due to") && tokens.findWords("was to") < 0 && tokens.findWords("is to") < 0 {
 				return asked, true
 			}
 		}

@@ -175,6 +175,11 @@ func (p phrase) isName() bool {
 	return p.getToken(len(p) - 1).isCapitalized()
 }
 
+// containsName reports whether a word has the capital of a proper noun. An acronym such as "DNA" is not one.
+func (p phrase) containsName() bool {
+	return slices.ContainsFunc(p, func(word token) bool { return word.isCapitalized() && word.text != strings.ToUpper(word.text) })
+}
+
 func containsAnyStem(stems, others []string) bool {
 	return slices.ContainsFunc(others, func(stem string) bool { return slices.Contains(stems, stem) })
 }

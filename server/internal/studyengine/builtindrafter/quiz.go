@@ -89,7 +89,7 @@ func draftTermGaps(s *source, sentence sentence, tokens phrase) []candidate {
 	for _, chunk := range findNounChunks(tokens) {
 		key, end := chunk.words.getKey(), chunk.start+len(chunk.words)
 		_, isDefined := s.definitionByKey[key]
-		if !isDefined && key != parsed.subject.getKey() || !s.isQuizTerm(chunk.words) || s.termWeights[key] < minGapTermWeight || !isWholeNounPhrase(tokens, chunk) {
+		if !isDefined && (key != parsed.subject.getKey() || chunk.words.containsName()) || !s.isQuizTerm(chunk.words) || s.termWeights[key] < minGapTermWeight || !isWholeNounPhrase(tokens, chunk) {
 			continue
 		}
 		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: formatGapPrompt(tokens, chunk.start, end), AnswerKey: chunk.words.String()}

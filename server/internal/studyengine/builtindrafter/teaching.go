@@ -28,10 +28,7 @@ func draftTeachingPrompts(s *source) []candidate {
 	var candidates []candidate
 	for _, next := range s.listSections() {
 		if len(next.sentences) >= minTeachingSentenceCount {
-			candidates = append(candidates, s.newSectionCandidate(next, definitionPriority+s.termWeights[next.topic.getKey()], studyengine.Item{
-				Mode:   studyengine.ItemModeTeaching,
-				Prompt: fmt.Sprintf("A friend who is new to the subject asks you about %s. Explain the main ideas in your own words.", next.topic),
-			}))
+			candidates = append(candidates, s.newTopicCandidate(next, definitionPriority+s.termWeights[next.topic.getKey()]))
 		}
 	}
 	return append(candidates, draftHeadingPrompts(s)...)
@@ -62,6 +59,13 @@ func draftHeadingPrompts(s *source) []candidate {
 		}
 	}
 	return candidates
+}
+
+func (s *source) newTopicCandidate(about section, priority float64) candidate {
+	return s.newSectionCandidate(about, priority, studyengine.Item{
+		Mode:   studyengine.ItemModeTeaching,
+		Prompt: fmt.Sprintf("A friend who is new to the subject asks you about %s. Explain the main ideas in your own words.", about.topic),
+	})
 }
 
 func (s *source) newSectionCandidate(about section, priority float64, item studyengine.Item) candidate {

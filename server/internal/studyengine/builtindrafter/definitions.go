@@ -51,8 +51,22 @@ func (s *source) findDefinition(statement sentence) (definition, bool) {
 	if meaningStart < end {
 		return found, found.isNaming(tokens.getToken(end))
 	}
-	found.meaning = tokens[meaningStart:]
-	return found, s.isConceptDefinition(found)
+	found.meaning = cutAtSecondPredicate(tokens[meaningStart:])
+	return found, s.isConceptDefinition(found) && found.statesClass()
+}
+
+// cutAtSecondPredicate drops "and contains cells" from "the outer layer and contains cells".
+func cutAtSecondPredicate(meaning phrase) phrase {
+	if index := slices.IndexFunc(meaning, token.isFiniteVerb); meaning.getToken(index-1).lower == "and" {
+		return meaning[:index-1].trimPunctuation()
+	}
+	return meaning
+}
+
+// statesClass rejects "is controlled by hormones", "is the next layer" and a value in a worked example.
+func (d definition) statesClass() bool {
+	return !d.meaning.getToken(0).hasTag("VBN", "VBD") &&
+		!d.getMeaningOpening().containsAny(sequenceWords) && d.term[0].lower != "new" && !d.meaning.refersToContext()
 }
 
 // isNaming rejects "known as a centre of trade", which describes, and "called A and B", which names two things.
@@ -80,7 +94,7 @@ func (s *source) isConceptDefinition(d definition) bool {
 	// "A masterpiece of the period is a 10th-century ewer" gives an instance.
 	isInstance := digitPattern.MatchString(opening.String()) && articles[d.subject[0].lower]
 	return !isInstance && !isDependent && !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
-		!opening.containsAny(opinionWords) && !d.meaning.containsAny(contextWords) && !d.term.containsAny(sequenceWords)
+		!opening.containsAny(opinionWords) && !d.term.containsAny(sequenceWords)
 }
 
 func (d definition) getMeaningOpening() phrase {

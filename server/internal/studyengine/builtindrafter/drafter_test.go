@@ -79,6 +79,8 @@ func TestDraftItems_AsksNothingThatNeedsThePage(t *testing.T) {
 		"Oxygen is the oxidant, not the fuel.",
 		"We chose copper because of its low resistance.",
 		"Inflation is an important topic for students.",
+		"The equilibrium price rises because the curve S0 shifts to S1.",
+		"The new equilibrium is an output level of 206.",
 		"Modern scholars refer to the policy as the Pax Mongolica.",
 	} {
 		assert.Empty(t, draftAnswerKeys(t, text), text)

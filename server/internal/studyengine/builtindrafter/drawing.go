@@ -20,7 +20,7 @@ var (
 	// drawableNouns open the definition of something that has a shape or a direction.
 	drawableNouns = textanalysis.NewWordSet(`
 		structure organ organelle vessel tube chamber layer wall membrane cell molecule device machine instrument circuit
-		network graph curve shape polygon triangle line cycle sequence series movement diffusion flow transfer process landform`)
+		network graph curve shape polygon triangle line cycle sequence series movement diffusion flow transfer landform`)
 )
 
 // draftDrawingPrompts asks for a labelled diagram of something whose parts the page lists or describes.

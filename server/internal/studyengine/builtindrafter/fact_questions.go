@@ -159,6 +159,9 @@ func (s *source) parseFunction(tokens phrase, verbs map[string]bool) (clause, bo
 	if !isParsed || !parsed.verb.hasTag("VBZ", "VBP") || !verbs[findBaseForm(parsed.verb, s.dictionary)] || parsed.rest.getToken(0).tag == "VBG" {
 		return parsed, false
 	}
+	if parsed.adverb.startsWith("also") { // A second function is not the subject's role.
+		return parsed, false
+	}
 	isTerm := s.termWeights[parsed.subject.getKey()] > 0 || len(findNounChunks(parsed.subject)) == 1
 	return parsed, isTerm && !parsed.subject.containsAny(quantifiers) && !parsed.subject.containsName() &&
 		s.isSelfContained(tokens[:len(tokens)-len(parsed.rest)])

@@ -59,7 +59,7 @@ func draftOpenQuestions(s *source) []candidate {
 
 func (q question) isAnswerable() bool {
 	return addsInformation(q.prompt, q.answer, minAnswerStemCount) && len(q.answer) <= maxAnswerLength &&
-		!q.answer.containsAny(contextWords) && !q.answer.startsWith("no")
+		!q.answer.refersToContext() && !q.answer.startsWith("no")
 }
 
 func (q question) toItem(mode studyengine.ItemMode) studyengine.Item {
@@ -90,7 +90,7 @@ func selectBeForm(subject phrase) string {
 // buildQuestion puts questionWord before the inverted statement.
 func (s *source) buildQuestion(questionWord string, statement, answer phrase) (question, bool) {
 	parsed, isParsed := parseClause(statement)
-	if !isParsed || !parsed.isSimple() || !s.isSelfContained(statement) || statement[len(statement)-1].hasTag("RB", "CC", "DT") && len(parsed.rest) < 3 {
+	if !isParsed || !parsed.isSimple() || parsed.verb.lower == "would" || !s.isSelfContained(statement) || statement[len(statement)-1].hasTag("RB", "CC", "DT") && len(parsed.rest) < 3 {
 		return question{}, false
 	}
 	inverted, isInverted := s.formatInverted(parsed)
@@ -108,7 +108,7 @@ func askForReason(s *source, tokens phrase) (question, bool) {
 	if reason, result, hasComma := tokens.cutAround(","); hasComma && slices.ContainsFunc(reasonOpenings, reason.startsWith) {
 		return s.buildQuestion("Why", result, reason)
 	}
-	if reason, result, isFound := tokens.cutAround(", so"); isFound && result.findWords("that") != 0 {
+	if reason, result, isFound := tokens.cutAround(", so"); isFound && result.findWords("that") != 0 && !subordinators[reason.getToken(0).lower] {
 		if cause, isParsed := parseClause(reason); isParsed && result.startsWith("it") && len(findNounChunks(reason)) == 1 {
 			result = slices.Concat(cause.subject, result[1:])
 		}

@@ -82,7 +82,7 @@ func revealsAnswer(prompt string, answer phrase) bool {
 // in a sentence, several of the pages' terms tend to fit.
 func draftTermGaps(s *source, sentence sentence, tokens phrase) []candidate {
 	parsed, _ := parseClause(tokens)
-	if parsed.verb.tag == "VBD" {
+	if !parsed.verb.hasTag("VBZ", "VBP") || parsed.rest.startsWith("not") || tokens.findWords("also") >= 0 || parsed.subject.findWords("new") >= 0 {
 		return nil
 	}
 	var candidates []candidate
@@ -133,7 +133,7 @@ func isWholeNounPhrase(tokens phrase, chunk nounChunk) bool {
 
 // hasClue reports whether the words around a gap name something that ties the sentence to its subject matter.
 func (s *source) hasClue(tokens phrase) bool {
-	const minClueStemCount = 4
+	const minClueStemCount = 5
 	return len(tokens.listStems()) >= minClueStemCount && slices.ContainsFunc(findNounChunks(tokens), func(chunk nounChunk) bool {
 		return s.termWeights[chunk.words.getKey()] > 0 || chunk.words.isName()
 	})

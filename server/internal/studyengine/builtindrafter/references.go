@@ -1,6 +1,7 @@
 package builtindrafter
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -19,7 +20,7 @@ var (
 	// sequenceWords tie a sentence to the one before it.
 	sequenceWords = textanalysis.NewWordSet(`
 		however therefore thus hence instead again then later now another other others same similar further meanwhile
-		subsequently afterwards eventually finally too remaining next`)
+		subsequently afterwards eventually finally too remaining next original`)
 	quantifiers = textanalysis.NewWordSet(`some many most several few all each every any no such various certain`)
 	monthNames  = textanalysis.NewWordSet(`january february march april may june july august september october november december`)
 	pronouns    = textanalysis.NewWordSet(`it its they them their he him his she her itself themselves`)
@@ -33,10 +34,18 @@ var (
 		event period side sides order goal purpose aim one ones lot others`)
 )
 
+// diagramLabelPattern matches "S0" and "E1", and spares "O2".
+var diagramLabelPattern = regexp.MustCompile(`^[A-Z][01]$`)
+
+// refersToContext reports whether the phrase has a context word or a label of a diagram.
+func (p phrase) refersToContext() bool {
+	return p.containsAny(contextWords) || slices.ContainsFunc(p, func(word token) bool { return diagramLabelPattern.MatchString(word.text) })
+}
+
 // isSelfContained reports whether tokens, which open a clause, can be understood without the page.
 func (s *source) isSelfContained(tokens phrase) bool {
 	parsed, isParsed := parseClause(tokens)
-	if !isParsed || tokens.containsAny(contextWords) || tokens.containsAny(sequenceWords) || !s.isSpecific(parsed.subject) {
+	if !isParsed || tokens.refersToContext() || tokens.containsAny(sequenceWords) || !s.isSpecific(parsed.subject) {
 		return false
 	}
 	if strings.Count(tokens.String(), `"`)%2 == 1 || strings.Count(tokens.String(), "“") != strings.Count(tokens.String(), "”") {

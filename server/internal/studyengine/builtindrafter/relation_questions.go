@@ -56,7 +56,7 @@ func draftConsequenceQuestions(s *source) []candidate {
 			continue
 		}
 		cause := s.sentences[s.pageStatements[index-1].Index]
-		if sequenceWords[cause.tokens.getToken(0).lower] {
+		if _, isParsed := parseClause(cause.tokens); !isParsed {
 			continue
 		}
 		consequence := statement.tokens[len(strings.Fields(consequenceOpenings[openingIndex])):]

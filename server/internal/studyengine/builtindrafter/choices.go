@@ -67,8 +67,8 @@ func (s *source) collectQuizTerms() []quizTerm {
 }
 
 // findWrongTerms returns the pages' terms that fit the grammar of answerWords and cannot also be
-// right, most plausible first.
-func (s *source) findWrongTerms(answerWords phrase, about sentence) []string {
+// right, most plausible first. minSimilarityCount is a lower bound on countSimilarities.
+func (s *source) findWrongTerms(answerWords phrase, about sentence, minSimilarityCount float64) []string {
 	if answerWords.isName() {
 		return nil
 	}
@@ -81,8 +81,9 @@ func (s *source) findWrongTerms(answerWords phrase, about sentence) []string {
 	scoreByKey := map[string]float64{}
 	for _, term := range s.quizTerms {
 		fitsGrammar := term.words.isPlural() == answerWords.isPlural() && (term.articleBalance > 0) == (answer.articleBalance > 0)
-		if fitsGrammar && !containsKey(statementKey, term.key) && !mayAlsoBeRight(term, answer) {
-			ranked, scoreByKey[term.key] = append(ranked, term), s.termWeights[term.key]+countSimilarities(term, answer)
+		similarityCount := countSimilarities(term, answer)
+		if fitsGrammar && similarityCount >= minSimilarityCount && !containsKey(statementKey, term.key) && !mayAlsoBeRight(term, answer) {
+			ranked, scoreByKey[term.key] = append(ranked, term), s.termWeights[term.key]+similarityCount
 		}
 	}
 	slices.SortStableFunc(ranked, func(first, second quizTerm) int { return cmp.Compare(scoreByKey[second.key], scoreByKey[first.key]) })

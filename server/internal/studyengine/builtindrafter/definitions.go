@@ -49,7 +49,7 @@ func (s *source) findDefinition(statement sentence) (definition, bool) {
 		found.subject = tokens[start-1 : end]
 	}
 	if meaningStart < end {
-		return found, found.isNaming(tokens.getToken(end))
+		return found, found.isNaming(tokens[end:])
 	}
 	found.meaning = cutAtSecondPredicate(tokens[meaningStart:])
 	return found, s.isConceptDefinition(found) && found.statesClass()
@@ -65,18 +65,24 @@ func cutAtSecondPredicate(meaning phrase) phrase {
 
 // statesClass rejects "is controlled by hormones", "is the next layer" and a value in a worked example.
 func (d definition) statesClass() bool {
-	return !d.meaning.getToken(0).hasTag("VBN", "VBD") &&
+	isAdjective := d.meaning.getToken(0).isAdjective() && d.meaning.getToken(1).hasTag(",", "IN", "TO", "")
+	isVagueTerm := vagueNouns[d.term[0].lower] && (d.term.getToken(1).lower == "of" || d.term.isName()) || strings.HasSuffix(d.term.joinLower(), "ied")
+	isArgument := d.meaning.findWords(", because") >= 0
+	// "Tajikistan is the Land of the Tajiks" renames, where "Sheng is a cant" classifies.
+	isRenaming := d.term.isName() && d.term.containsName() && d.meaning.startsWith("the")
+	return !isArgument && !isAdjective && !isVagueTerm && !isRenaming && !d.meaning.getToken(0).hasTag("VBN", "VBD") &&
 		!d.getMeaningOpening().containsAny(sequenceWords) && d.term[0].lower != "new" && !d.meaning.refersToContext()
 }
 
 // isNaming rejects "known as a centre of trade", which describes, and "called A and B", which names two things.
-func (d definition) isNaming(next token) bool {
+func (d definition) isNaming(following phrase) bool {
 	tokens := d.statement.tokens
 	parsed, _ := parseClause(tokens)
+	isOneOfSeveral := following.startsWith("and") || following.startsWith(", the")
 	isNickname := parsed.subject.isName() || tokens.findWords("would") >= 0
-	return !isNickname && d.term[len(d.term)-1].isNoun() && !d.term.isName() && next.lower != "and" && len(tokens) <= maxNamingLength &&
+	return !isNickname && d.term[len(d.term)-1].isNoun() && !d.term.isName() && !isOneOfSeveral && len(tokens) <= maxNamingLength &&
 		!d.term.containsAny(vagueNouns) && !d.term.containsAny(opinionWords) &&
-		!tokens.containsAny(contextWords) && !pronouns[tokens[0].lower] && tokens[0].lower != "such"
+		!tokens.containsAny(contextWords) && !pronouns[tokens[0].lower] && tokens.findWords(", they are") < 0 && tokens.findWords(", which is called") < 0 && tokens[0].lower != "such"
 }
 
 func (s *source) isConceptDefinition(d definition) bool {
@@ -94,7 +100,7 @@ func (s *source) isConceptDefinition(d definition) bool {
 	// "A masterpiece of the period is a 10th-century ewer" gives an instance.
 	isInstance := digitPattern.MatchString(opening.String()) && articles[d.subject[0].lower]
 	return !isInstance && !isDependent && !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
-		!opening.containsAny(opinionWords) && !d.term.containsAny(sequenceWords)
+		!opening.containsAny(opinionWords) && !opinionWords[d.term[0].lower] && !d.term.containsAny(sequenceWords)
 }
 
 func (d definition) getMeaningOpening() phrase {

@@ -81,6 +81,7 @@ func TestDraftItems_AsksNothingThatNeedsThePage(t *testing.T) {
 		"Inflation is an important topic for students.",
 		"The equilibrium price rises because the curve S0 shifts to S1.",
 		"The new equilibrium is an output level of 206.",
+		"If Larry buys a pizza, nobody else can eat the pizza.",
 		"Modern scholars refer to the policy as the Pax Mongolica.",
 	} {
 		assert.Empty(t, draftAnswerKeys(t, text), text)

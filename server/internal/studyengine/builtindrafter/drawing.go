@@ -19,7 +19,7 @@ var (
 	partNouns   = textanalysis.NewWordSet(`parts chambers layers components regions sections zones lobes organs stages phases steps`)
 	// drawableNouns open the definition of something that has a shape or a direction.
 	drawableNouns = textanalysis.NewWordSet(`
-		structure organ organelle vessel tube chamber layer wall membrane cell molecule device machine instrument circuit
+		organ organelle vessel tube chamber layer wall membrane cell molecule circuit
 		network graph curve shape polygon triangle line cycle sequence series movement diffusion flow transfer landform`)
 )
 
@@ -39,7 +39,7 @@ func draftDrawingPrompts(s *source) []candidate {
 	for _, statement := range s.pageStatements {
 		for _, marker := range partMarkers {
 			whole, parts, _ := statement.tokens.cutAround(marker)
-			if labels := splitInlineList(parts); len(labels) >= minLabelCount && isNounPhrase(whole) && !whole.isName() && s.isSpecific(whole) {
+			if labels := splitInlineList(parts); len(labels) >= minLabelCount && parts.findWords(":") < 0 && isNounPhrase(whole) && !whole.isName() && s.isSpecific(whole) {
 				prompt := fmt.Sprintf("Draw a diagram of %s and label the main parts.", whole)
 				candidates = append(candidates, s.newCandidate(statement, definitionPriority, buildDrawingItem(prompt, labels)))
 			}

@@ -38,6 +38,10 @@ func askForComplement(s *source, tokens phrase) (question, bool) {
 		if !tokens[start:].startsWith(relation) {
 			continue
 		}
+		// Without a setting, a past event has led to many things.
+		if (relation == "led to" || relation == "resulted in") && len(parsed.setting) == 0 {
+			break
+		}
 		stem := tokens[:end]
 		if relation == "used to" {
 			stem, end = slices.Concat(tokens[:end-1], phrase{newToken("for", "IN")}), end-1
@@ -115,7 +119,7 @@ func askForIdentity(s *source, tokens phrase) (question, bool) {
 	return question{prompt: questionWord + " " + inverted + "?", answer: cutAtClauseEnd(parsed.rest)}, isAsked
 }
 
-var achievementVerbs = textanalysis.NewWordSet(`develop discover establish invent propose publish`)
+var achievementVerbs = textanalysis.NewWordSet(`develop discover establish invent propose`)
 
 // askForAchievement asks what a named subject discovered or established.
 func askForAchievement(s *source, tokens phrase) (question, bool) {

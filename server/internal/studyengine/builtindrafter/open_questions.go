@@ -49,12 +49,23 @@ func draftOpenQuestions(s *source) []candidate {
 	for _, sentence := range s.pageStatements {
 		for _, rule := range questionRules {
 			if asked, isAsked := rule.ask(s, sentence.tokens); isAsked && asked.isAnswerable() {
-				candidates = append(candidates, s.newCandidate(sentence, rule.priority, asked.toItem(studyengine.ItemModeTyping)))
+				if rule.priority > factPriority || s.hasRecurringSubject(sentence.tokens) {
+					candidates = append(candidates, s.newCandidate(sentence, rule.priority, asked.toItem(studyengine.ItemModeTyping)))
+				}
 				break
 			}
 		}
 	}
 	return candidates
+}
+
+// hasRecurringSubject reports whether a plain fact is about something that matters to the pages.
+func (s *source) hasRecurringSubject(tokens phrase) bool {
+	parsed, _ := parseClause(tokens)
+	return slices.ContainsFunc(findNounChunks(parsed.subject), func(chunk nounChunk) bool {
+		isCode := digitPattern.MatchString(chunk.words.String())
+		return !isCode && (s.termCounts[chunk.words.getKey()] > 1 || !chunk.words.isName() && s.isSpecialistTerm(chunk.words))
+	})
 }
 
 func (q question) isAnswerable() bool {
@@ -115,7 +126,7 @@ func askForReason(s *source, tokens phrase) (question, bool) {
 		return s.buildQuestion("Why", result, reason)
 	}
 	for _, marker := range reasonMarkers {
-		if index := tokens.findWords(marker); index > 0 && !hedgeWords[tokens[index-1].lower] {
+		if index := tokens.findWords(marker); index > 0 && !hedgeWords[tokens[index-1].lower] && (marker != "so that" || tokens[index-1].text != ",") {
 			asked, isAsked := s.buildQuestion("Why", tokens[:index].trimPunctuation(), cutAtClauseEnd(tokens[index:].trimPunctuation()))
 			if isAsked && !strings.Contains(asked.prompt, "due to") && tokens.findWords("was to") < 0 && tokens.findWords("is to") < 0 {
 				return asked, true
@@ -137,14 +148,14 @@ func askForOutcome(s *source, tokens phrase) (question, bool) {
 	condition, outcome, isFound := s.splitConditional(tokens, "when")
 	verb := "happens"
 	if slices.ContainsFunc(condition, func(word token) bool { return word.tag == "VBD" }) {
-		verb = "happened"
+		verb, isFound = "happened", isFound && outcome.getToken(0).tag != "PRP"
 	}
 	return question{prompt: fmt.Sprintf("What %s when %s?", verb, condition), answer: cutAtClauseEnd(outcome)}, isFound
 }
 
 func askForCondition(s *source, tokens phrase) (question, bool) {
 	index := tokens.findWords("when")
-	if parsed, _ := parseClause(tokens); index < 1 || !parsed.verb.hasTag("VBZ", "VBP") || parsed.subject.isName() ||
+	if parsed, _ := parseClause(tokens); index < 1 || !parsed.verb.hasTag("VBZ", "VBP") || parsed.subject.isName() || tokens[:index].findWords("that") >= 0 ||
 		tokens[index-1].hasTag(",", "RB", "JJ") {
 		return question{}, false
 	}
@@ -184,7 +195,7 @@ func (s *source) splitConditional(tokens phrase, conjunction string) (condition,
 		outcome = outcome[1:]
 	}
 	parsed, _ := parseClause(condition)
-	isHypothetical := conjunction == "if" && parsed.verb.tag == "VBD"
+	isHypothetical := conjunction == "if" && (parsed.verb.tag == "VBD" || beForms[parsed.verb.lower] && parsed.rest.startsWith("to"))
 	_, hasNounSubject := parseClause(outcome)
 	isClause := hasNounSubject || outcome.getToken(0).tag == "PRP"
 	isNaming := outcome.findWords("called") >= 0 || outcome.findWords("said to") >= 0

@@ -16,6 +16,8 @@ const (
 	maxGapSentenceLength = 32
 	// minGapTermWeight keeps gaps to terms that matter.
 	minGapTermWeight = 0.25
+	// minGapSimilarityCount keeps out wrong choices that the rest of the sentence rules out at a glance.
+	minGapSimilarityCount = 2
 )
 
 func draftQuizItems(s *source) []candidate {
@@ -63,7 +65,7 @@ func draftDefinitionQuizItems(s *source) []candidate {
 			continue
 		}
 		if index%2 == 0 {
-			item.Choices = arrangeChoices(item, s.findWrongTerms(defined.term, defined.statement))
+			item.Choices = arrangeChoices(item, s.findWrongTerms(defined.term, defined.statement, 1))
 		}
 		next := s.newCandidate(defined.statement, definitionPriority, item)
 		next.topic = defined.key
@@ -89,14 +91,16 @@ func draftTermGaps(s *source, sentence sentence, tokens phrase) []candidate {
 	for _, chunk := range findNounChunks(tokens) {
 		key, end := chunk.words.getKey(), chunk.start+len(chunk.words)
 		_, isDefined := s.definitionByKey[key]
-		if !isDefined && (key != parsed.subject.getKey() || chunk.words.containsName()) || !s.isQuizTerm(chunk.words) || s.termWeights[key] < minGapTermWeight || !isWholeNounPhrase(tokens, chunk) {
+		isSubject := key == parsed.subject.getKey()
+		isFairGap := isSubject && (isDefined || !chunk.words.containsName()) || isDefined && (len(chunk.words) > 1 || !s.isEverydayWord(chunk.words[0]))
+		if !isFairGap || !s.isQuizTerm(chunk.words) || s.termWeights[key] < minGapTermWeight || !isWholeNounPhrase(tokens, chunk) {
 			continue
 		}
 		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: formatGapPrompt(tokens, chunk.start, end), AnswerKey: chunk.words.String()}
 		if revealsAnswer(item.Prompt, chunk.words) || !s.hasClue(slices.Concat(tokens[:chunk.start], tokens[end:])) {
 			continue
 		}
-		if item.Choices = arrangeChoices(item, s.findWrongTerms(chunk.words, sentence)); item.Choices != nil {
+		if item.Choices = arrangeChoices(item, s.findWrongTerms(chunk.words, sentence, minGapSimilarityCount)); item.Choices != nil {
 			next := s.newCandidate(sentence, s.termWeights[key], item)
 			next.topic = key
 			candidates = append(candidates, next)

@@ -20,7 +20,7 @@ var (
 	// sequenceWords tie a sentence to the one before it.
 	sequenceWords = textanalysis.NewWordSet(`
 		however therefore thus hence instead again then later now another other others same similar further meanwhile
-		subsequently afterwards eventually finally too remaining next original`)
+		subsequently afterwards eventually finally too remaining next original final`)
 	quantifiers = textanalysis.NewWordSet(`some many most several few all each every any no such various certain`)
 	monthNames  = textanalysis.NewWordSet(`january february march april may june july august september october november december`)
 	pronouns    = textanalysis.NewWordSet(`it its they them their he him his she her itself themselves`)
@@ -31,21 +31,25 @@ var (
 		year years day days number numbers part parts type types kind kinds form forms use fact issue issues area areas
 		group groups city town museum library university college collection school country region building project program programme company team government model data value values
 		step steps stage effect effects difference change changes people person work total majority amount level end
-		event period side sides order goal purpose aim one ones lot others`)
+		event period side sides order goal purpose aim job rate count counts levels designation one ones lot others`)
 )
 
-// diagramLabelPattern matches "S0" and "E1", and spares "O2".
-var diagramLabelPattern = regexp.MustCompile(`^[A-Z][01]$`)
+// diagramLabelPattern matches "S0" and "point B", and spares "O2".
+var diagramLabelPattern = regexp.MustCompile(`\b(?:[A-Z][01]|(?:point|curve|line|panel)s? [A-Z])\b`)
 
 // refersToContext reports whether the phrase has a context word or a label of a diagram.
 func (p phrase) refersToContext() bool {
-	return p.containsAny(contextWords) || slices.ContainsFunc(p, func(word token) bool { return diagramLabelPattern.MatchString(word.text) })
+	return p.containsAny(contextWords) || diagramLabelPattern.MatchString(p.String())
 }
 
 // isSelfContained reports whether tokens, which open a clause, can be understood without the page.
 func (s *source) isSelfContained(tokens phrase) bool {
 	parsed, isParsed := parseClause(tokens)
 	if !isParsed || tokens.refersToContext() || tokens.containsAny(sequenceWords) || !s.isSpecific(parsed.subject) {
+		return false
+	}
+	// "Larry buys a pizza" belongs to a worked example.
+	if len(parsed.subject) == 1 && parsed.subject.containsName() && parsed.verb.tag == "VBZ" && parsed.verb.lower != "is" && parsed.verb.lower != "has" {
 		return false
 	}
 	if strings.Count(tokens.String(), `"`)%2 == 1 || strings.Count(tokens.String(), "“") != strings.Count(tokens.String(), "”") {

@@ -55,7 +55,7 @@ func draftSubtopicPrompts(s *source) []candidate {
 
 // isSubtopic is true for a technical term, and for a person who is named more than once.
 func (s *source) isSubtopic(term phrase) bool {
-	return s.isQuizTerm(term) || isPersonName(term) && s.termCounts[term.getKey()] > 1
+	return s.isQuizTerm(term) && !term.containsName() || isPersonName(term) && s.termCounts[term.getKey()] > 1
 }
 
 // draftTopicSentencePrompts asks for the details behind a statement that opens a paragraph.
@@ -80,10 +80,10 @@ func draftTopicSentencePrompts(s *source) []candidate {
 
 // generalizationStems show that a sentence sums up, judges or explains, so that details follow it.
 var generalizationStems = textanalysis.ListContentStems(textanalysis.SplitWords(`
-	advance affect argue basis cause challenge change common complex concept consider contribute controversial criticism crucial
+	advance affect argue basis cause challenge change common complex concept contribute controversial criticism crucial
 	decline depend develop differ difference different diverse diversity dominate effect enable essential evidence explain explanation
 	factor framework fundamental grow impact important improve increase influence influential marked necessary numerous observe
-	problem promote realize reason reform regard reject role shape significant struggle suffer theory threaten transform useful
+	promote realize reason reform regard reject role shape significant struggle suffer theory threaten transform useful
 	variety various vary vital widespread`))
 
 // bareFactWords show that a sentence only names, locates or adds something.
@@ -98,7 +98,7 @@ func (s *source) isExplainableClaim(tokens phrase) bool {
 		return digitPattern.MatchString(word.text) && !periodPattern.MatchString(word.text) || monthNames[word.lower] && word.isCapitalized()
 	})
 	isGeneral := slices.ContainsFunc(tokens, func(word token) bool {
-		return word.lower == "many" || !word.isCapitalized() && containsAnyStem(generalizationStems, word.stems)
+		return !word.isCapitalized() && containsAnyStem(generalizationStems, word.stems)
 	})
 	return isGeneral && !hasFigure && !tokens.containsAny(bareFactWords) && tokens.findWords("not only") < 0 && s.isSelfContained(tokens)
 }

@@ -39,6 +39,9 @@ var furnitureWords = textanalysis.NewWordSet(`
 	chapter section part unit lesson book introduction summary conclusion conclusions overview review exercise exercises
 	question questions activity example examples note notes references contents figure table objectives preface`)
 
+// scenarioOpenings start a worked example, whose details are not the section's main ideas.
+var scenarioOpenings = textanalysis.NewWordSet(`consider suppose imagine say let`)
+
 const maxHeadingLength = 7
 
 // draftHeadingPrompts asks for the opening of each section whose text takes up its heading.
@@ -51,7 +54,7 @@ func draftHeadingPrompts(s *source) []candidate {
 		}
 		opening := section{topic: title, sentences: s.listParagraphOpening(heading.Index + 1)}
 		isOnTopic := slices.ContainsFunc(opening.sentences, func(next sentence) bool { return containsAnyStem(next.tokens.listStems(), title.listStems()) })
-		if len(opening.sentences) >= minTeachingSentenceCount && isOnTopic {
+		if len(opening.sentences) >= minTeachingSentenceCount && isOnTopic && !scenarioOpenings[opening.sentences[0].tokens[0].lower] {
 			candidates = append(candidates, s.newSectionCandidate(opening, factPriority, studyengine.Item{
 				Mode:   studyengine.ItemModeTeaching,
 				Prompt: fmt.Sprintf("A friend who is new to the subject missed the lesson on “%s”. Explain the main ideas in your own words.", title),

@@ -16,9 +16,13 @@ const (
 	// linePitch is the width in strip pixels that a character gets. Time is linear in it, and near
 	// two steps a character the model starts to omit letters and commas.
 	linePitch = 17.0
-	// A page whose sample lines stay below minClearPageLikelihood is small or blurred, and needs more steps.
+	// compactHeight is the height in pixels of the model's input. The model halves it four times, so
+	// 32 takes two thirds of the time of 48, and 33 nearly as long as 40.
+	compactHeight = 32
+	// A page whose sample lines stay below minClearPageLikelihood is small or blurred, and needs more
+	// steps and the full height.
 	unclearLinePitch       = 19.5
-	minClearPageLikelihood = 0.985
+	minClearPageLikelihood = 0.975
 	// minLinePitch is the pitch below which a line in narrower type than the rest is recognised again.
 	minLinePitch = 14.5
 	// The pitchSampleCount longest lines are recognised first, at sampleStretch, to measure the page's pitch.
@@ -28,6 +32,12 @@ const (
 	// or a quotation mark.
 	endPaddingRatio = 0.2
 )
+
+// stripScale is the size at which the model sees a line.
+type stripScale struct {
+	stretch float64
+	height  int
+}
 
 // recognizedPage is a page's legible lines before layout analysis.
 type recognizedPage struct {
@@ -80,40 +90,40 @@ func (e *Engine) recognizeLines(ctx context.Context, page detectedPage, decoder 
 	for index, line := range sortLongestFirst(page.lines) {
 		lines[index] = &recognizedLine{TextLine: line}
 	}
-	recognizeBatch := func(batch []*recognizedLine, stretch float64) error {
-		return processLines(ctx, batch, func(line *recognizedLine) error { return e.recognizeLine(page.gray, line, stretch, decoder) })
+	recognizeBatch := func(batch []*recognizedLine, scale stripScale) error {
+		return processLines(ctx, batch, func(line *recognizedLine) error { return e.recognizeLine(page.gray, line, scale, decoder) })
 	}
 	sample := lines[:min(pitchSampleCount, len(lines))]
-	if err := recognizeBatch(sample, sampleStretch); err != nil {
+	if err := recognizeBatch(sample, stripScale{stretch: sampleStretch, height: compactHeight}); err != nil {
 		return nil, err
 	}
-	return lines, recognizeBatch(lines[len(sample):], choosePageStretch(sample))
+	return lines, recognizeBatch(lines[len(sample):], choosePageScale(sample))
 }
 
-func choosePageStretch(sample []*recognizedLine) float64 {
+func choosePageScale(sample []*recognizedLine) stripScale {
 	meanPitch, meanLikelihood := 0.0, 0.0
 	for _, line := range sample {
 		meanPitch += line.naturalPitch / float64(len(sample))
 		meanLikelihood += line.characterLikelihood / float64(len(sample))
 	}
 	if meanLikelihood < minClearPageLikelihood {
-		return computeStretch(meanPitch, unclearLinePitch)
+		return stripScale{stretch: computeStretch(meanPitch, unclearLinePitch), height: recognition.StripHeight}
 	}
-	return computeStretch(meanPitch, linePitch)
+	return stripScale{stretch: computeStretch(meanPitch, linePitch), height: compactHeight}
 }
 
-func (e *Engine) recognizeLine(gray *image.Gray, line *recognizedLine, stretch float64, decoder recognition.Decoder) error {
+func (e *Engine) recognizeLine(gray *image.Gray, line *recognizedLine, scale stripScale, decoder recognition.Decoder) error {
 	padding := endPaddingRatio * line.Height
-	line.window = newStripWindow(line.TextLine, -padding, line.ComputeLength()+padding, stretch)
+	line.window = newStripWindow(line.TextLine, -padding, line.ComputeLength()+padding, scale.stretch)
 	strip := line.window.sampleStrip(gray, line.TextLine)
-	lattice, err := e.recognizer.Recognize(strip)
+	lattice, err := e.recognizer.Recognize(recognition.CompactStrip(strip, scale.height))
 	if err != nil {
 		return err
 	}
 	pitch := lattice.MeasurePitch()
-	line.naturalPitch = pitch / stretch
-	if widerStretch := computeStretch(line.naturalPitch, linePitch); pitch < minLinePitch && widerStretch > stretch {
-		return e.recognizeLine(gray, line, widerStretch, decoder)
+	line.naturalPitch = pitch / scale.stretch
+	if widerStretch := computeStretch(line.naturalPitch, linePitch); pitch < minLinePitch && widerStretch > scale.stretch {
+		return e.recognizeLine(gray, line, stripScale{stretch: widerStretch, height: scale.height}, decoder)
 	}
 	line.characterLikelihood = lattice.MeasureCharacterLikelihood()
 	line.isForeignScript = lattice.IsForeignScript()

@@ -17,19 +17,22 @@ const (
 	graphNodeField        = 1
 	graphInitializerField = 5
 	graphInputField       = 11
+	graphOutputField      = 12
 
 	nodeInputField     = 1
 	nodeOutputField    = 2
 	nodeOperatorField  = 4
 	nodeAttributeField = 5
 
-	attributeNameField    = 1
-	attributeFloatField   = 2
-	attributeIntegerField = 3
-	attributeTensorField  = 5
-	attributeTypeField    = 20
-	floatAttributeType    = 1
-	integerAttributeType  = 2
+	attributeNameField     = 1
+	attributeFloatField    = 2
+	attributeIntegerField  = 3
+	attributeTensorField   = 5
+	attributeIntegersField = 8
+	attributeTypeField     = 20
+	floatAttributeType     = 1
+	integerAttributeType   = 2
+	integersAttributeType  = 7
 
 	tensorShapeField    = 1
 	tensorDataTypeField = 2
@@ -111,19 +114,6 @@ func (g *graph) addEncodedNode(encodedNode []byte) error {
 	return nil
 }
 
-// declareImageInput makes the graph's one input a batch of three-channel images of any size.
-func (g *graph) declareImageInput(name string) {
-	const channelCount = 3
-	shape := newMessageField(typeShapeField,
-		newMessageField(shapeDimensionField, newStringField(dimensionVariableField, "batch")),
-		newMessageField(shapeDimensionField, newIntegerField(dimensionSizeField, channelCount)),
-		newMessageField(shapeDimensionField, newStringField(dimensionVariableField, "height")),
-		newMessageField(shapeDimensionField, newStringField(dimensionVariableField, "width")))
-	tensorType := newMessageField(typeTensorField, newIntegerField(typeElementField, float32DataType), shape)
-	input := newMessageField(graphInputField, newStringField(valueNameField, name), newMessageField(valueTypeField, tensorType))
-	g.otherGraphFields = append(g.otherGraphFields.omitFields(graphInputField), input)
-}
-
 // findConsumers returns the nodes that have the value name as an input.
 func (g *graph) findConsumers(name string) []*node {
 	return slices.DeleteFunc(slices.Clone(g.nodes), func(current *node) bool { return !slices.Contains(current.inputs, name) })
@@ -178,4 +168,12 @@ func newIntegerAttribute(name string, value int) field {
 func newFloatAttribute(name string, value float32) field {
 	return newMessageField(nodeAttributeField, newStringField(attributeNameField, name),
 		newIntegerField(attributeTypeField, floatAttributeType), newFloatField(attributeFloatField, value))
+}
+
+func newIntegersAttribute(name string, values ...int) field {
+	fields := message{newStringField(attributeNameField, name), newIntegerField(attributeTypeField, integersAttributeType)}
+	for _, value := range values {
+		fields = append(fields, newIntegerField(attributeIntegersField, value))
+	}
+	return newMessageField(nodeAttributeField, fields...)
 }

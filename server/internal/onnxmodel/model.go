@@ -33,6 +33,9 @@ type Spec struct {
 	InputName   string
 	OutputName  string
 	ThreadCount int // Threads within one Run call.
+	// SelectClasses, if set, receives each class's bias in the final layer and returns the classes
+	// to compute. The output then holds their probabilities alone, in that order.
+	SelectClasses func(biases []float32) []int
 }
 
 // Model is an inference session. Run is safe for concurrent use.
@@ -52,7 +55,13 @@ func Open(spec Spec) (*Model, error) {
 		return nil, fmt.Errorf("parse model: path=%s: %w", spec.Path, err)
 	}
 	modelGraph.declareImageInput(spec.InputName)
+	modelGraph.padAveragePools()
 	modelGraph.fuseElementwiseNodes()
+	if spec.SelectClasses != nil {
+		if err := modelGraph.restrictClasses(spec.SelectClasses); err != nil {
+			return nil, fmt.Errorf("select classes: path=%s: %w", spec.Path, err)
+		}
+	}
 	return createSession(modelGraph.encodeModel(), spec)
 }
 

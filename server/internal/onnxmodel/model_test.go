@@ -38,9 +38,9 @@ func readModel(t *testing.T, fileName, outputName string) (onnxmodel.Spec, []byt
 func runOnText(t *testing.T, model *onnxmodel.Model, height int) []float32 {
 	t.Helper()
 	channel := slices.Repeat([]float32{1}, height*inputWidth)
-	for y := 12; y < 36; y++ {
+	for y := 8; y < 30; y++ {
 		for x := range inputWidth {
-			if column := x % 24; column < 18 && (column < 3 || column >= 15 || y/3 == 8) {
+			if column := x % 24; column < 18 && (column < 3 || column >= 15 || y/3 == 6) {
 				channel[y*inputWidth+x] = -1
 			}
 		}
@@ -84,6 +84,36 @@ func TestFusionReplacesEveryHardSwish(t *testing.T) {
 			require.Positive(t, counts["HardSigmoid"])
 			require.Zero(t, counts["Clip"])
 		})
+	}
+}
+
+func TestOpenAcceptsALowerInputThanTheModelFileDeclares(t *testing.T) {
+	const stepCount, classCount = inputWidth / 8, 6625
+	spec, _ := readModel(t, modelCases[0].fileName, modelCases[0].outputName)
+	model, err := onnxmodel.Open(spec)
+	require.NoError(t, err)
+
+	output := runOnText(t, model, 32)
+
+	require.Len(t, output, stepCount*classCount)
+	require.Greater(t, slices.Max(output), float32(0.5))
+}
+
+func TestSelectedClassesKeepTheirRelativeProbabilities(t *testing.T) {
+	const blankClass, spaceClass, classCount = 0, 6624, 6625
+	spec, _ := readModel(t, modelCases[0].fileName, modelCases[0].outputName)
+	complete, err := onnxmodel.Open(spec)
+	require.NoError(t, err)
+	spec.SelectClasses = func([]float32) []int { return []int{spaceClass, blankClass} }
+	restricted, err := onnxmodel.Open(spec)
+	require.NoError(t, err)
+
+	completeOutput, restrictedOutput := runOnText(t, complete, inputHeight), runOnText(t, restricted, inputHeight)
+
+	require.Len(t, restrictedOutput, len(completeOutput)/classCount*2)
+	for step := range len(restrictedOutput) / 2 {
+		expectedRatio := completeOutput[step*classCount+spaceClass] / completeOutput[step*classCount+blankClass]
+		require.InEpsilon(t, expectedRatio, restrictedOutput[2*step]/restrictedOutput[2*step+1], 0.001)
 	}
 }
 

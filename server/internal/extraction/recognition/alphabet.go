@@ -1,8 +1,10 @@
 package recognition
 
 import (
+	"cmp"
 	"fmt"
 	"os"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -13,6 +15,10 @@ import (
 // alphabetSymbols are the model's classes, besides ASCII and Latin and Greek letters, that occur
 // in English books.
 const alphabetSymbols = "£¢¥§®°±²×÷—•…‰™←↑→↓⇋∈∑√∞∩∫≈≠≤≥"
+
+// foreignClassCount is the number of classes outside the alphabet that the model still computes.
+// The commonest ones are enough to tell that a line is Chinese.
+const foreignClassCount = 500
 
 // foldedCharacters maps the classes that the model, trained mostly on Chinese, uses for the same
 // printed shape. Quotation marks fold to straight ones because it confuses their directions.
@@ -35,6 +41,20 @@ func loadClassCharacters(keysPath string) ([]rune, error) {
 		characters = append(characters, foldCharacter(character))
 	}
 	return append(characters, space), nil
+}
+
+// selectClasses returns the classes of the alphabet, then the foreign ones with the highest biases.
+func selectClasses(classCharacters []rune, biases []float32) []int {
+	var alphabetClasses, foreignClasses []int
+	for class, character := range classCharacters {
+		if character == foreign {
+			foreignClasses = append(foreignClasses, class)
+		} else {
+			alphabetClasses = append(alphabetClasses, class)
+		}
+	}
+	slices.SortStableFunc(foreignClasses, func(a, b int) int { return cmp.Compare(biases[b], biases[a]) })
+	return slices.Concat(alphabetClasses, foreignClasses[:min(foreignClassCount, len(foreignClasses))])
 }
 
 func foldCharacter(character rune) rune {

@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	// StripHeight is the height in pixels of the images that Recognize reads.
+	// StripHeight is the height in pixels of the images that the model was trained on.
 	StripHeight = 48
 	// StepWidth is the width in strip pixels of one step of a Lattice.
 	StepWidth = 8
@@ -27,7 +27,7 @@ const (
 // run concurrently.
 type Recognizer struct {
 	model *onnxmodel.Model
-	// classCharacters maps each output class to its character, or to zero outside the alphabet.
+	// classCharacters maps each output class to its character, or to foreign outside the alphabet.
 	classCharacters []rune
 }
 
@@ -37,16 +37,24 @@ func NewRecognizer(modelDirectory string) (*Recognizer, error) {
 	if err != nil {
 		return nil, err
 	}
-	model, err := onnxmodel.Open(onnxmodel.Spec{
+	recognizer := &Recognizer{}
+	recognizer.model, err = onnxmodel.Open(onnxmodel.Spec{
 		Path:        filepath.Join(modelDirectory, modelFileName),
 		InputName:   "x",
 		OutputName:  modelOutputName,
 		ThreadCount: 1,
+		SelectClasses: func(biases []float32) []int {
+			classes := selectClasses(classCharacters, biases)
+			for _, class := range classes {
+				recognizer.classCharacters = append(recognizer.classCharacters, classCharacters[class])
+			}
+			return classes
+		},
 	})
 	if err != nil {
 		return nil, err
 	}
-	return &Recognizer{model: model, classCharacters: classCharacters}, nil
+	return recognizer, nil
 }
 
 // Close frees the model.
@@ -54,7 +62,7 @@ func (r *Recognizer) Close() error {
 	return r.model.Close()
 }
 
-// Recognize returns the character probabilities of strip, which is StripHeight pixels high.
+// Recognize returns the character probabilities of strip, which is 32 to StripHeight pixels high.
 func (r *Recognizer) Recognize(strip *image.Gray) (Lattice, error) {
 	stepCount := (strip.Rect.Dx() + StepWidth - 1) / StepWidth
 	inputWidth := max(stepCount*StepWidth, minInputWidth)

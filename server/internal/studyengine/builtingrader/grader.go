@@ -14,7 +14,7 @@ import (
 const (
 	// passingEvidence and fullEvidence are the values of measureEvidence that score 70 and 100. A right
 	// answer in the learner's own words shares only part of its vocabulary with the expected one.
-	passingEvidence = 0.17
+	passingEvidence = 0.16
 	fullEvidence    = 0.65
 	// trigramWeight is the share of recall that is measured on character trigrams.
 	trigramWeight = 0.3
@@ -152,17 +152,16 @@ func (a *assessment) measureEvidence() float64 {
 	return recall * math.Sqrt(relevance)
 }
 
-// restsOnOneWord is true for "something to do with blood" against "a chamber that receives blood",
-// and false when the one word is much of the expected answer.
+// restsOnOneWord is true for "something to do with blood" against "a chamber that receives blood".
 func (a *assessment) restsOnOneWord() bool {
-	const maxOneWordTermCount, minOneWordRecall = 2, 0.4
+	const maxOneWordTermCount = 2
 	expected, matchCount := a.listExpectedTerms(), 0
 	for _, next := range expected {
 		if findBestMatch(next, a.answer.terms) > 0 {
 			matchCount++
 		}
 	}
-	return matchCount == 1 && len(expected) > maxOneWordTermCount && a.measureRecall() < minOneWordRecall
+	return matchCount == 1 && len(expected) > maxOneWordTermCount
 }
 
 func (a *assessment) calculateScore() int {

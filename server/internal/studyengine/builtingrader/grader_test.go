@@ -133,7 +133,7 @@ func TestGradeAnswer_FailsAFaultyAnswerAndSaysWhy(t *testing.T) {
 			{freeRecall, "membrane phospholipids proteins permeable glucose polar diffusion concentration oxygen ions energy"},
 		},
 		"situation of your own": {{example, "Diffusion is the movement of particles from a high concentration to a low concentration."}},
-		"doesn’t match":         {{diffusion, "The heart pumps blood around the body."}, {diffusion, ""}, {atrium, "It has something to do with blood."}, {diffusion, "I don't know"}},
+		"doesn’t match":         {{diffusion, "The heart pumps blood around the body."}, {diffusion, ""}, {atrium, "It has something to do with blood."}, {diffusion, "I don't know"}, {demand, "Consumers get angry."}},
 		"1 of the":              {{factors, "The temperature."}, {drawing, "nucleus"}, {freeRecall, "Diffusion is the net movement of particles."}},
 	} {
 		for _, next := range cases {

@@ -66,7 +66,8 @@ func cutAtSecondPredicate(meaning phrase) phrase {
 // statesClass rejects "is controlled by hormones", "is the next layer" and a value in a worked example.
 func (d definition) statesClass() bool {
 	isAdjective := d.meaning.getToken(0).isAdjective() && d.meaning.getToken(1).hasTag(",", "IN", "TO", "")
-	isVagueTerm := vagueNouns[d.term[0].lower] && (d.term.getToken(1).lower == "of" || d.term.isName()) || strings.HasSuffix(d.term.joinLower(), "ied")
+	isParticiple := strings.HasSuffix(d.term.joinLower(), "ied")
+	isVagueTerm := vagueNouns[d.term[0].lower] && (d.term.getToken(1).lower == "of" || d.term.isName()) || isParticiple
 	isArgument := d.meaning.findWords(", because") >= 0
 	// "Tajikistan is the Land of the Tajiks" renames, where "Sheng is a cant" classifies.
 	isRenaming := d.term.isName() && d.term.containsName() && d.meaning.startsWith("the")
@@ -82,7 +83,8 @@ func (d definition) isNaming(following phrase) bool {
 	isNickname := parsed.subject.isName() || tokens.findWords("would") >= 0
 	return !isNickname && d.term[len(d.term)-1].isNoun() && !d.term.isName() && !isOneOfSeveral && len(tokens) <= maxNamingLength &&
 		!d.term.containsAny(vagueNouns) && !d.term.containsAny(opinionWords) &&
-		!tokens.containsAny(contextWords) && !pronouns[tokens[0].lower] && tokens.findWords(", they are") < 0 && tokens.findWords(", which is called") < 0 && tokens[0].lower != "such"
+		!tokens.containsAny(contextWords) && !pronouns[tokens[0].lower] && tokens.findWords(", they are") < 0 &&
+		tokens.findWords(", which is called") < 0 && tokens[0].lower != "such"
 }
 
 func (s *source) isConceptDefinition(d definition) bool {
@@ -99,7 +101,8 @@ func (s *source) isConceptDefinition(d definition) bool {
 	isDependent := d.meaning.findWords("of that") >= 0
 	// "A masterpiece of the period is a 10th-century ewer" gives an instance.
 	isInstance := digitPattern.MatchString(opening.String()) && articles[d.subject[0].lower]
-	return !isInstance && !isDependent && !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified && !isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
+	return !isInstance && !isDependent && !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified &&
+		!isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
 		!opening.containsAny(opinionWords) && !opinionWords[d.term[0].lower] && !d.term.containsAny(sequenceWords)
 }
 

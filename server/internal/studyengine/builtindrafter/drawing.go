@@ -39,7 +39,8 @@ func draftDrawingPrompts(s *source) []candidate {
 	for _, statement := range s.pageStatements {
 		for _, marker := range partMarkers {
 			whole, parts, _ := statement.tokens.cutAround(marker)
-			if labels := splitInlineList(parts); len(labels) >= minLabelCount && parts.findWords(":") < 0 && isNounPhrase(whole) && !whole.isName() && s.isSpecific(whole) {
+			if labels := splitInlineList(parts); len(labels) >= minLabelCount && parts.findWords(":") < 0 && isNounPhrase(whole) &&
+				!whole.isName() && s.isSpecific(whole) {
 				prompt := fmt.Sprintf("Draw a diagram of %s and label the main parts.", whole)
 				candidates = append(candidates, s.newCandidate(statement, definitionPriority, buildDrawingItem(prompt, labels)))
 			}

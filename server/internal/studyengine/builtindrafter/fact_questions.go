@@ -109,7 +109,8 @@ func askForIdentity(s *source, tokens phrase) (question, bool) {
 	chunks := findNounChunks(subject)
 	head := chunks[0].words[len(chunks[0].words)-1]
 	isRelational := len(chunks) > 1 && (relationalNouns[head.lower] || subject.getToken(1).hasTag("JJS", "RBS"))
-	isNamed := isPersonName(subject) && s.termCounts[subject.getKey()] > 1 && parsed.verb.lower == "was" && (parsed.rest.startsWith("a") || parsed.rest.startsWith("an"))
+	isNamed := isPersonName(subject) && s.termCounts[subject.getKey()] > 1 && parsed.verb.lower == "was" &&
+		(parsed.rest.startsWith("a") || parsed.rest.startsWith("an"))
 	if isNamed {
 		questionWord = "Who"
 	}

@@ -70,8 +70,10 @@ func (s *source) isLastingProperty(parsed clause) bool {
 // draftNumberGaps asks for the only year of a milestone, or the only quantity in a property of a key term.
 func draftNumberGaps(s *source, statement sentence, tokens phrase) []candidate {
 	parsed, _ := parseClause(tokens)
+	isDatedMilestone := isMilestone(parsed) && !parsed.rest.startsWith("that") && len(tokens) <= maxQuestionLength
 	item := studyengine.Item{Mode: studyengine.ItemModeQuiz}
-	if index := findOnlyMatch(tokens, yearPattern); index > 0 && isMilestone(parsed) && !parsed.rest.startsWith("that") && len(tokens) <= maxQuestionLength && introducesYear(tokens[:index]) && !tokens.getToken(index+1).hasTag("NN", "NNS", "CC") {
+	if index := findOnlyMatch(tokens, yearPattern); index > 0 && isDatedMilestone && introducesYear(tokens[:index]) &&
+		!tokens.getToken(index+1).hasTag("NN", "NNS", "CC") {
 		item.Prompt = strings.Replace(formatGapPrompt(tokens, index, index+1), gapInstruction, "Fill in the year: ", 1)
 		item.AnswerKey = tokens[index].text
 	} else if index := findOnlyMatch(tokens, digitPattern); s.isLastingProperty(parsed) && isQuantity(tokens, index) {

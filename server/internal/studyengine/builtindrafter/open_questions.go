@@ -101,7 +101,8 @@ func selectBeForm(subject phrase) string {
 // buildQuestion puts questionWord before the inverted statement.
 func (s *source) buildQuestion(questionWord string, statement, answer phrase) (question, bool) {
 	parsed, isParsed := parseClause(statement)
-	if !isParsed || !parsed.isSimple() || parsed.verb.lower == "would" || !s.isSelfContained(statement) || statement[len(statement)-1].hasTag("RB", "CC", "DT") && len(parsed.rest) < 3 {
+	if !isParsed || !parsed.isSimple() || parsed.verb.lower == "would" || !s.isSelfContained(statement) ||
+		statement[len(statement)-1].hasTag("RB", "CC", "DT") && len(parsed.rest) < 3 {
 		return question{}, false
 	}
 	inverted, isInverted := s.formatInverted(parsed)

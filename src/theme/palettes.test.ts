@@ -17,6 +17,7 @@ const textPairs: [ColorName, ColorName][] = [
   ['textSecondary', 'gradientTop'],
   ['textSecondary', 'background'],
   ['textSecondary', 'surface'],
+  ['textSecondary', 'borderMedium'],
   ['text', 'surfaceRaised'],
   ['error', 'surface'],
   ['onPrimary', 'primary'],

@@ -11,6 +11,8 @@ export const lightPalette = {
   /** A surface that lies on `surfaceSubtle`, such as the selected segment. */
   surfaceRaised: WHITE,
   border: '#ECE9DE',
+  /** The outline of a labelled button or chip, and the fill of a disabled button. */
+  borderMedium: '#E4E0D2',
   /** Outlines that identify a control; at least 3:1 against `surface`. */
   borderStrong: '#8F8D99',
   text: INK,
@@ -64,6 +66,7 @@ export const darkPalette: Palette = {
   surfaceSubtle: '#292933',
   surfaceRaised: '#41414F',
   border: '#2E2E38',
+  borderMedium: '#3C3C49',
   borderStrong: '#74747F',
   text: '#F5F4EF',
   textSecondary: '#A9A9B6',

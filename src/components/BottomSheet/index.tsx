@@ -80,7 +80,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: 20,
     paddingRight: spacing.sm,
   },
-  titles: { flex: 1, gap: 2 },
+  titles: { flex: 1, gap: 2, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

@@ -21,16 +21,22 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const variantColors: Record<
-  ButtonVariant,
-  { content: ColorName; fill?: ColorName; outline?: ColorName }
-> = {
+interface ButtonColors {
+  content: ColorName;
+  fill?: ColorName;
+  outline?: ColorName;
+}
+
+const variantColors: Record<ButtonVariant, ButtonColors> = {
   primary: { content: 'onPrimary', fill: 'primary' },
   accent: { content: 'onAccent', fill: 'accent' },
-  secondary: { content: 'text', fill: 'surface', outline: 'border' },
+  secondary: { content: 'text', fill: 'surface', outline: 'borderMedium' },
   plain: { content: 'text' },
   destructive: { content: 'error', fill: 'errorTint' },
 };
+
+/** Replaces reduced opacity, at which the label of a primary button is illegible. */
+const disabledPrimaryColors: ButtonColors = { content: 'textSecondary', fill: 'borderMedium' };
 
 export const Button = ({
   label,
@@ -44,7 +50,10 @@ export const Button = ({
   style,
 }: ButtonProps) => {
   const { colors } = useTheme();
-  const { content, fill, outline } = variantColors[variant];
+  const isDisabledPrimary = disabled && variant === 'primary';
+  const { content, fill, outline } = isDisabledPrimary
+    ? disabledPrimaryColors
+    : variantColors[variant];
   const isCompact = size === 'compact';
 
   return (
@@ -60,6 +69,7 @@ export const Button = ({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isDisabledPrimary && styles.opaque,
         fill && { backgroundColor: colors[fill] },
         outline && [styles.outlined, { borderColor: colors[outline] }],
         style,
@@ -92,6 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   compact: { minHeight: sizes.touchTarget, borderRadius: 14 },
+  opaque: { opacity: 1 },
   outlined: { borderWidth: 1.5 },
   label: { flexShrink: 1 },
 });

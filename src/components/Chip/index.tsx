@@ -55,9 +55,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.round,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderMedium,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.highlight, backgroundColor: colors.highlight },
+  selected: { borderColor: colors.primary, backgroundColor: colors.highlight },
   label: { flexShrink: 1 },
 }));

@@ -26,7 +26,7 @@ export const Notice = ({
   const { foreground, background } = toneColors[tone];
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
-      <Icon size={18} color={colors[foreground]} />
+      <Icon size={16} color={colors[foreground]} />
       <AppText
         variant="caption"
         color={foreground}
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,
   },

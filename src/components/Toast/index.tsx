@@ -76,6 +76,8 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 16px ${colors.shadowStrong}`,
   },

@@ -48,6 +48,8 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 4px 14px ${colors.shadowStrong}`,
   },

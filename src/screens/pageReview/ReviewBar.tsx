@@ -181,9 +181,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginTop: -spacing.sm,
     marginBottom: -spacing.xs,
-    marginRight: -spacing.sm,
+    marginRight: -spacing.md,
   },
-  status: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  status: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
   mainButton: { flexGrow: 1, flexShrink: 1 },
   sideButton: { flexShrink: 1 },
 });

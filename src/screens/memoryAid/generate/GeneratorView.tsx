@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Square from 'lucide-react-native/icons/square';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -35,7 +35,7 @@ const RunningJob = ({ generator }: { generator: AidGenerator }) => {
       <ActionBar>
         <Button
           label={t('memoryAid.generate.stop')}
-          icon={Square}
+          icon={CircleStop}
           variant="secondary"
           onPress={generator.stopJob}
           style={layoutStyles.fill}

@@ -1,4 +1,4 @@
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,7 +34,7 @@ export const AidConflict = ({ aidId, onResolved }: AidConflictProps) => {
       {conflict && (
         <Notice
           tone="warning"
-          icon={GitCompareArrows}
+          icon={TabletSmartphone}
           message={t('memoryAid.conflict.message')}
           action={{ label: t('memoryAid.conflict.compare'), onPress: () => setIsComparing(true) }}
         />

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -18,7 +18,7 @@ export const RecognitionBar = ({ message, onStop }: { message: string; onStop: (
       <AppText aria-live="polite" style={layoutStyles.fill}>
         {message}
       </AppText>
-      <Button label={t('inputs.stop')} variant="secondary" icon={Square} onPress={onStop} />
+      <Button label={t('inputs.stop')} variant="secondary" icon={CircleStop} onPress={onStop} />
     </ActionBar>
   );
 };

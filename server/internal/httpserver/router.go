@@ -66,7 +66,7 @@ func NewRouter(options Options) (*gin.Engine, error) {
 		writeError(c, apperror.New(api.ErrorCodeNotFound, "no such route"))
 	})
 
-	server := api.NewStrictHandlerWithOptions(options.Handlers, []api.StrictMiddlewareFunc{}, api.StrictGinServerOptions{
+	server := api.NewStrictHandlerWithOptions(options.Handlers, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeMalformedRequestError,
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,
@@ -93,4 +93,10 @@ func useCORS(router *gin.Engine, allowedOrigins []string) error {
 	}
 	router.Use(cors.New(settings))
 	return nil
+}
+
+// copyContext gives the handler a context of its own. Gin reuses the original for a later request,
+// while goroutines of database/sql and net/http may still be reading it.
+func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) { return next(c.Copy(), request) }
 }

@@ -20,3 +20,9 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(clearAllMockStorages);
+
+// Sync and uploads update the screens in the background, between a test's steps, so the tests wait
+// for what they expect instead of wrapping each update in act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});

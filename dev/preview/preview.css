@@ -184,3 +184,9 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, a Text inside a Text is only a styled range. react-native-web positions each one,
+   which gives every word of a page a paint layer of its own. */
+div[dir] span[class] {
+  position: static;
+}

@@ -65,6 +65,7 @@ test('two camera captures reach needs_review with their text', async ({ page, le
 
   await expect(getCheckButton(page, 2)).toBeVisible({ timeout: EXTRACTION_TIMEOUT_MS });
   await expect(page.getByRole('button', { name: /^Page 8[45],/ }).locator('img')).toHaveCount(2);
+  await saveScreenshots(page, 'chapter-pages');
   expect(await learner.listPages()).toMatchObject([
     { status: 'needs_review', editedText: expect.stringContaining('cell membrane controls entry') },
     { status: 'needs_review', editedText: expect.stringContaining('Osmosis is the diffusion') },

@@ -3,10 +3,10 @@ package main
 
 import (
 	"context"
-	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
+	"strconv"
 	"time"
 
 	"dogear/server/internal/application"
@@ -76,7 +76,8 @@ func serveAPI(ctx context.Context, settings settings) error {
 	}
 	defer api.Close()
 
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", fmt.Sprintf(":%d", settings.API.HTTP.Port))
+	address := net.JoinHostPort(settings.API.HTTP.Host, strconv.Itoa(settings.API.HTTP.Port))
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
 		return err
 	}

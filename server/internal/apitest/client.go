@@ -34,6 +34,18 @@ type Client struct {
 	header  http.Header
 }
 
+// NewClient returns a client of the API at baseURL that is not signed in.
+func NewClient(t testing.TB, baseURL string) *Client {
+	return &Client{t: t, baseURL: baseURL}
+}
+
+// WithBaseURL returns a copy of the client that sends its requests to another API process.
+func (c *Client) WithBaseURL(baseURL string) *Client {
+	clone := *c
+	clone.baseURL = baseURL
+	return &clone
+}
+
 // WithHeader returns a copy of the client that also sends a header.
 func (c *Client) WithHeader(name, value string) *Client {
 	clone := *c

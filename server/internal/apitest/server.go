@@ -130,7 +130,7 @@ func (s *Server) AdvanceClock(duration time.Duration) {
 
 // NewClient returns a client that is not signed in.
 func (s *Server) NewClient(t testing.TB) *Client {
-	return &Client{t: t, baseURL: s.URL}
+	return NewClient(t, s.URL)
 }
 
 // SignIn returns a client of a new user.

@@ -55,6 +55,7 @@ func RunWorker(ctx context.Context, backends *Backends, options WorkerOptions) e
 		})
 		return nil
 	})
+	slog.InfoContext(ctx, "waiting for jobs")
 	return group.Wait()
 }
 

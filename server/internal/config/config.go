@@ -67,6 +67,8 @@ type LanguageModel struct {
 
 // HTTP configures the API's listener.
 type HTTP struct {
+	// Host is the address to listen on. Empty selects every interface.
+	Host               string   `env:"LISTEN_HOST"`
 	Port               int      `env:"PORT" envDefault:"8080"`
 	CORSAllowedOrigins []string `env:"CORS_ALLOWED_ORIGINS"`
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`

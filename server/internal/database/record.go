@@ -15,6 +15,8 @@ import (
 	"dogear/server/internal/model"
 )
 
+const maxYear = 9999
+
 // FindRecord loads the user's record with id into record. A deleted id is record_deleted; an unknown
 // id, or another user's, is not_found.
 func (db *DB) FindRecord(ctx context.Context, userID, id uuid.UUID, record model.Record) error {
@@ -33,6 +35,10 @@ func (tx *UserTransaction) CreateRecord(record model.Record) error {
 	if err := checkNotDeleted(tx.connection, tx.UserID, columns.ID, record.GetRecordType()); err != nil {
 		return err
 	}
+	// JSON has no other years, so one such record would fail every later read of the user's feed.
+	if year := columns.CreatedAt.UTC().Year(); year < 0 || year > maxYear {
+		return apperror.New(api.ErrorCodeInvalidRequest, "createdAt has year=%d in UTC, expected 0 to %d", year, maxYear)
+	}
 	columns.UserID = tx.UserID
 	columns.ChangeSequence = tx.changeSequence + 1
 	result := tx.connection.Clauses(clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoNothing: true}).Create(record)
@@ -44,6 +50,17 @@ func (tx *UserTransaction) CreateRecord(record model.Record) error {
 	}
 	tx.allocateChangeSequence()
 	return nil
+}
+
+// CreateChildRecord runs CreateRecord in a transaction of its own. It fails like FindRecord unless the user has
+// parentID, which it loads into parent.
+func (db *DB) CreateChildRecord(ctx context.Context, userID, parentID uuid.UUID, parent, record model.Record) error {
+	return db.RunUserTransaction(ctx, userID, func(tx *UserTransaction) error {
+		if err := tx.FindRecord(parentID, parent); err != nil {
+			return err
+		}
+		return tx.CreateRecord(record)
+	})
 }
 
 // UpdateRecord writes every column of a record that this transaction loaded, zero values included.
@@ -59,38 +76,6 @@ func (tx *UserTransaction) UpdateRecord(record model.Record) error {
 		return explainMissingRecord(tx.connection, tx.UserID, columns.ID, record.GetRecordType())
 	}
 	return nil
-}
-
-// DeleteRecord deletes the record with id from the table of emptyRecord, with its descendants, and
-// adds the deletion to the change feed. Deleting a deleted record succeeds.
-func (tx *UserTransaction) DeleteRecord(id uuid.UUID, emptyRecord model.Record) error {
-	recordType := emptyRecord.GetRecordType()
-	result := tx.connection.Scopes(matchRecord(tx.UserID, id)).Delete(emptyRecord)
-	if result.Error != nil {
-		return fmt.Errorf("delete %s id=%s: %w", recordType, id, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		err := explainMissingRecord(tx.connection, tx.UserID, id, recordType)
-		if apperror.GetCode(err) == api.ErrorCodeRecordDeleted {
-			return nil
-		}
-		return err
-	}
-	result = selectTombstone(tx.connection, tx.UserID, id, recordType).Update("change_sequence", tx.allocateChangeSequence())
-	if result.Error != nil {
-		return fmt.Errorf("publish tombstone of %s id=%s: %w", recordType, id, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return fmt.Errorf("table of %s lacks the trigger insert_tombstone('%s')", recordType, recordType)
-	}
-	return nil
-}
-
-// DeleteRecord runs UserTransaction.DeleteRecord in a transaction of its own.
-func (db *DB) DeleteRecord(ctx context.Context, userID, id uuid.UUID, emptyRecord model.Record) error {
-	return db.RunUserTransaction(ctx, userID, func(tx *UserTransaction) error {
-		return tx.DeleteRecord(id, emptyRecord)
-	})
 }
 
 func findRecord(connection *gorm.DB, userID, id uuid.UUID, record model.Record) error {

@@ -140,3 +140,23 @@ func TestDeletion(t *testing.T) {
 		})
 	}
 }
+
+func TestDeletePage_RefusesUploadThatArrivesLater(t *testing.T) {
+	client := apitest.Start(t).SignIn(t)
+	chapter, pageID := client.CreateChapter(client.CreateBook().ID), uuid.New()
+
+	client.Delete("/pages/" + pageID.String()).RequireStatus(http.StatusNoContent)
+
+	client.SendPhoto(chapter.ID, apitest.BuildJPEG(t, 60, 80), apitest.JSON{"id": pageID}).RequireError(api.ErrorCodeRecordDeleted)
+	assert.Empty(t, client.ListPages())
+}
+
+func TestDeletePage_DoesNotBlockUnknownIDForAnotherUser(t *testing.T) {
+	server := apitest.Start(t)
+	client, pageID := server.SignIn(t), uuid.New()
+	chapter := client.CreateChapter(client.CreateBook().ID)
+
+	server.SignIn(t).Delete("/pages/" + pageID.String()).RequireStatus(http.StatusNoContent)
+
+	client.SendPhoto(chapter.ID, apitest.BuildJPEG(t, 60, 80), apitest.JSON{"id": pageID}).RequireStatus(http.StatusOK)
+}

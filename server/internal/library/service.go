@@ -3,6 +3,7 @@ package library
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -70,7 +71,12 @@ func (s *Service) UpdateBook(ctx context.Context, edit database.Edit, update api
 
 // DeleteBook deletes a book with everything in it.
 func (s *Service) DeleteBook(ctx context.Context, userID, id uuid.UUID) error {
-	return s.db.DeleteRecord(ctx, userID, id, &model.Book{})
+	return s.db.RunUserTransaction(ctx, userID, func(tx *database.UserTransaction) error {
+		if err := deleteMovedPages(tx, "chapter_id IN (SELECT id FROM chapters WHERE book_id = ?)", id); err != nil {
+			return err
+		}
+		return tx.DeleteRecord(id, &model.Book{})
+	})
 }
 
 // CreateChapter stores a chapter in one of the user's books.
@@ -80,7 +86,7 @@ func (s *Service) CreateChapter(ctx context.Context, userID, id uuid.UUID, input
 		return model.Chapter{}, err
 	}
 	chapter := model.Chapter{SyncedRecord: model.SyncedRecord{ID: id}, BookID: input.BookID, Title: title, SortOrder: input.Order}
-	err = s.createInBook(ctx, userID, input.BookID, &chapter)
+	err = s.db.CreateChildRecord(ctx, userID, input.BookID, &model.Book{}, &chapter)
 	return chapter, err
 }
 
@@ -98,7 +104,12 @@ func (s *Service) UpdateChapter(ctx context.Context, edit database.Edit, update 
 
 // DeleteChapter deletes a chapter with everything in it.
 func (s *Service) DeleteChapter(ctx context.Context, userID, id uuid.UUID) error {
-	return s.db.DeleteRecord(ctx, userID, id, &model.Chapter{})
+	return s.db.RunUserTransaction(ctx, userID, func(tx *database.UserTransaction) error {
+		if err := deleteMovedPages(tx, "chapter_id = ?", id); err != nil {
+			return err
+		}
+		return tx.DeleteRecord(id, &model.Chapter{})
+	})
 }
 
 // CreateWordCorrection stores a correction in one of the user's books. It keeps the device's
@@ -115,7 +126,7 @@ func (s *Service) CreateWordCorrection(ctx context.Context, userID, id uuid.UUID
 	if correction.Correction, err = usertext.NormalizeRequiredLine("correction", input.Correction); err != nil {
 		return model.WordCorrection{}, err
 	}
-	err = s.createInBook(ctx, userID, input.BookID, &correction)
+	err = s.db.CreateChildRecord(ctx, userID, input.BookID, &model.Book{}, &correction)
 	return correction, err
 }
 
@@ -124,13 +135,20 @@ func (s *Service) DeleteWordCorrection(ctx context.Context, userID, id uuid.UUID
 	return s.db.DeleteRecord(ctx, userID, id, &model.WordCorrection{})
 }
 
-func (s *Service) createInBook(ctx context.Context, userID, bookID uuid.UUID, record model.Record) error {
-	return s.db.RunUserTransaction(ctx, userID, func(tx *database.UserTransaction) error {
-		if err := tx.FindRecord(bookID, &model.Book{}); err != nil {
+// deleteMovedPages puts the deletion of each moved page that matches condition in the feed. A cascade would not: a
+// device that missed the move has the page under another parent, and would keep it.
+func deleteMovedPages(tx *database.UserTransaction, condition string, parentID uuid.UUID) error {
+	var pageIDs []uuid.UUID
+	err := tx.Query().Model(&model.Page{}).Where("user_id = ? AND was_moved", tx.UserID).Where(condition, parentID).Pluck("id", &pageIDs).Error
+	if err != nil {
+		return fmt.Errorf("list moved pages of parentID=%s: %w", parentID, err)
+	}
+	for _, pageID := range pageIDs {
+		if err := tx.DeleteRecord(pageID, &model.Page{}); err != nil {
 			return err
 		}
-		return tx.CreateRecord(record)
-	})
+	}
+	return nil
 }
 
 func updateTitle(title, newTitle *string) (err error) {

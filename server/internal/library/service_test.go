@@ -156,3 +156,21 @@ func TestCreateWordCorrection_KeepsCreationTimeOfDevice(t *testing.T) {
 
 	assert.Equal(t, createdAt, (*client.ListChanges(0).WordCorrections)[0].CreatedAt)
 }
+
+func TestDelete_ReportsPageThatWasMovedIntoTheParent(t *testing.T) {
+	for name, formatParentPath := range map[string]func(api.Chapter) string{
+		"chapter": func(chapter api.Chapter) string { return formatChapterPath(chapter.ID) },
+		"book":    func(chapter api.Chapter) string { return formatBookPath(chapter.BookID) },
+	} {
+		t.Run(name, func(t *testing.T) {
+			client := apitest.Start(t).SignIn(t)
+			page := client.UploadPhoto(client.CreateChapter(client.CreateBook().ID).ID)
+			target := client.CreateChapter(client.CreateBook().ID)
+			client.Patch("/pages/"+page.ID.String(), apitest.JSON{"chapterId": target.ID}).RequireStatus(http.StatusOK)
+
+			client.Delete(formatParentPath(target)).RequireStatus(http.StatusNoContent)
+
+			assert.Contains(t, *client.ListChanges(page.ChangeSequence).Deletions, api.Deletion{ID: page.ID, RecordType: api.RecordTypePages})
+		})
+	}
+}

@@ -33,12 +33,7 @@ func (s *Service) CreateAid(ctx context.Context, userID, aidID uuid.UUID, newAid
 		Text:         normalizeText(newAid.Text),
 		Revision:     1,
 	}
-	err := s.db.RunUserTransaction(ctx, userID, func(tx *database.UserTransaction) error {
-		if err := tx.FindRecord(newAid.ChapterID, &model.Chapter{}); err != nil {
-			return err
-		}
-		return tx.CreateRecord(&aid)
-	})
+	err := s.db.CreateChildRecord(ctx, userID, newAid.ChapterID, &model.Chapter{}, &aid)
 	return aid, err
 }
 

@@ -19,7 +19,9 @@ const (
 type Page struct {
 	SyncedRecord
 	ChapterID uuid.UUID
-	ImportID  uuid.UUID
+	// WasMoved is true once ChapterID has changed.
+	WasMoved bool
+	ImportID uuid.UUID
 	// PDFPageIndex is the page's index in its import's unlocked copy, and nil for a photo.
 	PDFPageIndex *int `gorm:"column:pdf_page_index"`
 	FileName     string

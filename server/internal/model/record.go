@@ -31,12 +31,12 @@ type Record interface {
 	GetRecordType() api.RecordType
 }
 
-// Tombstone marks a deleted record for good. The insert_tombstone trigger creates it.
+// Tombstone marks a deleted record for good. The insert_tombstone trigger creates that of a stored record.
 type Tombstone struct {
 	UserID     uuid.UUID
 	RecordID   uuid.UUID
 	RecordType api.RecordType
-	// ChangeSequence is nil for a record that was deleted with an ancestor.
+	// ChangeSequence is nil for a record that was deleted with an ancestor, or before it was stored.
 	ChangeSequence *int64
 }
 

@@ -104,7 +104,7 @@ func movePage(tx *database.UserTransaction, page *model.Page, chapterID uuid.UUI
 	if isMissingRecord(err) {
 		return apperror.Wrap(err, api.ErrorCodeInvalidRequest, "target chapter id=%s does not exist", chapterID)
 	}
-	page.ChapterID = chapterID
+	page.ChapterID, page.WasMoved = chapterID, true
 	return err
 }
 

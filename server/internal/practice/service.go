@@ -46,12 +46,7 @@ func (s *Service) CreateItem(ctx context.Context, userID, id uuid.UUID, input ap
 	if err := applyWording(&item, wording); err != nil {
 		return item, err
 	}
-	err := s.db.RunUserTransaction(ctx, userID, func(tx *database.UserTransaction) error {
-		if err := tx.FindRecord(input.ChapterID, &model.Chapter{}); err != nil {
-			return err
-		}
-		return tx.CreateRecord(&item)
-	})
+	err := s.db.CreateChildRecord(ctx, userID, input.ChapterID, &model.Chapter{}, &item)
 	return item, err
 }
 
@@ -197,12 +192,7 @@ func (s *Service) CreateReviewState(ctx context.Context, userID, id uuid.UUID, i
 		Repetitions:  input.Repetitions,
 		DueDate:      input.DueAt,
 	}
-	err := s.db.RunUserTransaction(ctx, userID, func(tx *database.UserTransaction) error {
-		if err := tx.FindRecord(input.ItemID, &model.PracticeItem{}); err != nil {
-			return err
-		}
-		return tx.CreateRecord(&state)
-	})
+	err := s.db.CreateChildRecord(ctx, userID, input.ItemID, &model.PracticeItem{}, &state)
 	return state, err
 }
 

@@ -33,7 +33,9 @@ type DB struct {
 
 // Open connects to PostgreSQL and checks that it answers.
 func Open(ctx context.Context, settings config.Database) (*DB, error) {
-	connection, err := gorm.Open(postgres.Open(settings.URL), &gorm.Config{
+	dialector := outageDialector{postgres.Dialector{Config: &postgres.Config{DSN: settings.URL}}}
+	connection, err := gorm.Open(dialector, &gorm.Config{
+		TranslateError: true,
 		// GORM's log can hold query values, which are users' text. Callers log the returned errors.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,

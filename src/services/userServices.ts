@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { createAnswerDrafts } from '../store/createAnswerDrafts';
 import { createLibraryActions } from '../store/actions/createLibraryActions';
 import { createMemoryAidActions } from '../store/actions/createMemoryAidActions';
 import { createPageActions } from '../store/actions/createPageActions';
@@ -15,7 +16,7 @@ import type { UserStorage } from './storage';
 import { removeDraftsOfDeletedRecords } from './storage/removeDraftsOfDeletedRecords';
 import { LiveConnection, SyncEngine } from './sync';
 import { TutorService } from './tutor';
-import { createUploadService } from './upload';
+import { createUploadService, ImportDraft } from './upload';
 
 interface UserServiceOptions {
   apiUrl: string;
@@ -45,6 +46,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
     records,
     sync,
   });
+  const importDraft = await ImportDraft.open({ device, storage: storage.drafts, uploads });
   const practice = createPracticeActions({ api, records, sync });
   const grading = new GradingQueue(records, practice);
   const tutor = await TutorService.open({
@@ -104,10 +106,12 @@ export const startUserServices = async (options: UserServiceOptions) => {
     media,
     pageCache,
     uploads,
+    importDraft,
     practice,
     grading,
     tutor,
     recordings,
+    answerDrafts: createAnswerDrafts(storage.drafts, records),
     library: createLibraryActions(records),
     memoryAids: createMemoryAidActions({ api, records, sync }),
     pages: createPageActions({ api, records, sync, uploads }),
@@ -122,7 +126,7 @@ export const startUserServices = async (options: UserServiceOptions) => {
       sync.stop();
       pageCache.stop();
       grading.stop();
-      await Promise.all([uploads.queue.stop(), tutor.stop(), recordings.stop(), records.close()]);
+      await Promise.all([uploads.queue.stop(), importDraft.stop(), tutor.stop(), recordings.stop(), records.close()]);
     },
   };
 };

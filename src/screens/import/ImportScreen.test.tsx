@@ -105,6 +105,35 @@ describe('photos', () => {
     expect(await screen.findByRole('button', { name: 'Import 2 pages' })).toBeVisible();
   });
 
+  describe('when the app is killed behind the camera', () => {
+    beforeEach(async () => {
+      await pressButton('Camera');
+      await screen.findByRole('button', { name: 'Import 1 page' });
+      app.device.camera.capturePhoto.mockReturnValueOnce(new Promise(() => {}));
+      await pressButton('Next page');
+      await waitFor(() => expect(app.device.camera.capturePhoto).toHaveBeenCalledTimes(2));
+      app = await restartApp(app);
+    });
+
+    test('the next launch returns to the earlier photos and their chapter', async () => {
+      expect(await screen.findByText(/take it again/)).toBeVisible();
+
+      await pressButton('Next page');
+      await pressButton('Import 2 pages');
+
+      await waitForUploads(2);
+      expect(listUploadedFiles()[0].chapterId).toBe(chapter.id);
+    });
+
+    test('the launch after that opens the Library', async () => {
+      await screen.findByText(/take it again/);
+
+      await restartApp(app);
+
+      expect(await screen.findByRole('heading', { name: 'Library' })).toBeVisible();
+    });
+  });
+
   test('an offline import uploads after reconnecting', async () => {
     await act(async () => server.setOffline(true));
     await pressButton('Photos');

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
-import { SkeletonList } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { showToast } from '../../components/Toast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { SignedInScreenProps } from '../../navigation/routes';
+import { useUserServices } from '../../services/appServices';
 import { DraftEditor } from './draft/DraftEditor';
-import { useImportDraft } from './draft/useImportDraft';
 import { PdfUploadSteps } from './pdf/PdfUploadSteps';
 
 export const ImportScreen = ({ navigation, route }: SignedInScreenProps<'Import'>) => {
   const { t } = useTranslation();
-  const draft = useImportDraft();
+  const { importDraft } = useUserServices();
   const isOnline = useIsOnline();
   const { chapterId, uploadId } = route.params ?? {};
 
@@ -47,16 +46,12 @@ export const ImportScreen = ({ navigation, route }: SignedInScreenProps<'Import'
 
   return (
     <Screen header={<TitleBar title={t('import.title')} />}>
-      {draft ? (
         <DraftEditor
-          draft={draft}
+          draft={importDraft}
           origin={route.params ?? {}}
           onPhotosImported={finishImport}
           onPdfEnqueued={followPdfUpload}
         />
-      ) : (
-        <SkeletonList />
-      )}
     </Screen>
   );
 };

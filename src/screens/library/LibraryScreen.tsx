@@ -18,6 +18,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { useUserServices } from '../../services/appServices';
+import { useReturnToInterruptedImport } from '../import/useReturnToInterruptedImport';
 import { AddBookSheet } from './AddBookSheet';
 import { BookList } from './BookList';
 import { useLibraryOutline } from '../../hooks/useOutline';
@@ -64,6 +65,7 @@ export const LibraryScreen = () => {
   const navigation = useNavigation();
   const outlines = useLibraryOutline();
   const [isAddingBook, setIsAddingBook] = useState(false);
+  useReturnToInterruptedImport();
   const openAddBook = () => setIsAddingBook(true);
   const hasPages = outlines.some(outline => outline.pages.length > 0);
 

@@ -1,11 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useRecordings } from '../../hooks/useRecordings';
-import { useAppServices } from '../../services/appServices';
-import { useImportDraft } from '../import/draft/useImportDraft';
+import { useAppServices, useUserServices } from '../../services/appServices';
+import type { UserServices } from '../../services/userServices';
+
+/** In display order. Memory aids and page text are saved as they are typed, so they are `changes`. */
+const WORK_KINDS = ['changes', 'photos', 'pdfs', 'typedAnswers', 'sketches', 'recordings', 'questions'] as const;
+
+const countDrafts = async ({ importDraft, answerDrafts, recordings, tutor }: UserServices) => {
+  const { photos, pdf } = importDraft.state.getState();
+  return {
+    photos: photos.length,
+    pdfs: pdf ? 1 : 0,
+    typedAnswers: await answerDrafts.countDrafts('answerDraft'),
+    sketches: await answerDrafts.countDrafts('inkDraft'),
+    recordings: recordings.state.getState().recordings.length,
+    questions: tutor.countUnsentQuestions(),
+  };
+};
 
 interface SignOutDialogProps {
   isVisible: boolean;
@@ -14,26 +29,32 @@ interface SignOutDialogProps {
 }
 
 /** Names everything that exists only on this device, since signing out deletes it. */
-export const SignOutDialog = ({ unsentCount, ...modalProps }: SignOutDialogProps) => {
+export const SignOutDialog = ({ isVisible, onClose, unsentCount }: SignOutDialogProps) => {
   const { t } = useTranslation();
   const { session } = useAppServices();
-  const photoCount = useImportDraft()?.state.getState().photos.length ?? 0;
-  const recordingCount = useRecordings().length;
-  const warnings = [
-    unsentCount > 0 && t('settings.signOutUnsent', { count: unsentCount }),
-    photoCount > 0 && t('settings.signOutPhotos', { count: photoCount }),
-    recordingCount > 0 && t('settings.signOutRecordings', { count: recordingCount }),
-  ].filter(Boolean);
-  const hasWarnings = warnings.length > 0;
+  const userServices = useUserServices();
+  const draftCounts = useQuery({
+    queryKey: ['draftCounts'],
+    queryFn: () => countDrafts(userServices),
+    gcTime: 0,
+  });
+  const counts = { changes: unsentCount, ...draftCounts.data };
+  const lines = WORK_KINDS.flatMap(kind => {
+    const count = counts[kind] ?? 0;
+    return count > 0 ? t(`settings.signOutLosses.${kind}`, { count }) : [];
+  });
+  const hasLosses = lines.length > 0;
+  const warning = [t('settings.signOutWarning'), lines.join('\n'), t('settings.signOutAdvice')];
 
   return (
     <ConfirmDialog
-      {...modalProps}
-      isDestructive={hasWarnings}
-      icon={hasWarnings ? TriangleAlert : LogOut}
+      isVisible={isVisible && !draftCounts.isPending}
+      onClose={onClose}
+      isDestructive={hasLosses}
+      icon={hasLosses ? TriangleAlert : LogOut}
       title={t('settings.signOutTitle')}
-      message={hasWarnings ? warnings.join('\n\n') : t('settings.signOutMessage')}
-      confirmLabel={t(hasWarnings ? 'settings.signOutAnyway' : 'settings.signOut')}
+      message={hasLosses ? warning.join('\n\n') : t('settings.signOutMessage')}
+      confirmLabel={t(hasLosses ? 'settings.signOutAnyway' : 'settings.signOut')}
       onConfirm={() => session.signOut()}
     />
   );

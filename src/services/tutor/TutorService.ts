@@ -117,6 +117,13 @@ export class TutorService {
     this.dependencies.records.deleteRecord('tutorSessions', sessionId);
   }
 
+  /** The questions that are still being typed, or that the server has not received. */
+  countUnsentQuestions(): number {
+    return Object.values(this.state.getState()).flatMap(({ draft, pendingTurn }) =>
+      [draft.trim() !== '', pendingTurn && this.listMessages(pendingTurn).length === 0].filter(Boolean),
+    ).length;
+  }
+
   /** Resolves once nothing more will be written to the user's storage. */
   async stop(): Promise<void> {
     this.unsubscribers.forEach(unsubscribe => unsubscribe());
@@ -162,11 +169,15 @@ export class TutorService {
     }
   }
 
-  private hasEnded({ request }: PendingTurn): boolean {
+  private listMessages({ request }: PendingTurn) {
     const table = this.dependencies.records.getTable('tutorMessages');
-    const messages = selectChildren('tutorMessages', table, request.sessionId).filter(
-      message => message.turnId === request.turnId && !message.isGenerating,
+    return selectChildren('tutorMessages', table, request.sessionId).filter(
+      message => message.turnId === request.turnId,
     );
-    return messages.length === 2;
+  }
+
+  /** Both the question and its answer are stored. */
+  private hasEnded(turn: PendingTurn): boolean {
+    return this.listMessages(turn).filter(message => !message.isGenerating).length === 2;
   }
 }

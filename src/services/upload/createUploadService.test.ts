@@ -103,6 +103,37 @@ describe('photos', () => {
     await waitFor(() => expect(phone.device.storedFileNames.size).toBe(0));
   });
 
+  test('stay deleted when the upload reaches the server after the deletion', async () => {
+    phone.device.files.uploadFile.mockImplementationOnce(
+      ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+    await enqueuePhotos(1);
+    await waitFor(() => expect(phone.device.files.uploadFile).toHaveBeenCalled());
+    const [request] = phone.device.files.uploadFile.mock.lastCall;
+
+    phone.pages.deletePage(request.fields.id);
+    await phone.sync.syncNow();
+    const file = phone.device.createFile(server.user.id);
+    await phone.device.files.uploadFile({ ...request, file, signal: undefined });
+    await phone.sync.syncNow();
+
+    expect(getChapterPages()).toEqual([]);
+  });
+
+  test('stay deleted when the app restarts before the deletion is sent', async () => {
+    server.failRequests('POST /pages', 'lostResponse');
+    await enqueuePhotos(1);
+    await waitFor(() => expect(server.records.list('pages')).toHaveLength(1));
+    server.setOffline(true);
+
+    phone.pages.deletePage(server.records.list('pages')[0].id);
+    phone = await relaunchServices(phone);
+    server.setOffline(false);
+    await phone.sync.syncNow();
+
+    expect([getChapterPages(), server.records.list('pages')]).toEqual([[], []]);
+  });
+
   test('that were already read survive a cancelled import', async () => {
     const importId = await enqueuePhotos(3);
     await waitUntilQueueIsEmpty();

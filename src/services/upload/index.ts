@@ -3,5 +3,6 @@ export {
   type PdfRangeChoice,
   type UploadService,
 } from './createUploadService';
+export { ImportDraft, type DraftPhoto } from './ImportDraft';
 export { importLimits } from './importLimits';
 export type { PdfUpload, PhotoUpload, RetakeUpload, Upload, UploadState } from './types';

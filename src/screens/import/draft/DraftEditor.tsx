@@ -9,12 +9,11 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { PermissionDialog } from '../../../components/PermissionDialog';
 import type { ImportSource } from '../../../navigation/routes';
-import { importLimits } from '../../../services/upload';
+import { importLimits, type ImportDraft } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
 import { PdfCard } from '../PdfCard';
 import { ChapterCard } from './ChapterCard';
 import { ChapterSheet } from './ChapterSheet';
-import type { ImportDraft } from './ImportDraft';
 import { PdfActionBar } from './PdfActionBar';
 import { PhotoActionBar, useIsImportingPhotos } from './PhotoActionBar';
 import { PhotoGrid } from './PhotoGrid';
@@ -39,7 +38,7 @@ export const DraftEditor = ({
   onPdfEnqueued,
 }: DraftEditorProps) => {
   const { t } = useTranslation();
-  const { photos, pdf, unreadableCount } = useStore(draft.state);
+  const { photos, pdf, unreadableCount, cameraStatus } = useStore(draft.state);
   const { chapter, selectChapter } = useTargetChapter(draft, origin);
   const { openPicker, isPicking, pickError, permissionPrompt } = useFilePicker(draft);
   const isImporting = useIsImportingPhotos();
@@ -152,6 +151,13 @@ export const DraftEditor = ({
         {renderFiles()}
       </ScrollView>
       {pickError && <Notice tone="error" message={pickError} style={layoutStyles.pinnedNotice} />}
+      {source === 'camera' && cameraStatus === 'interrupted' && (
+        <Notice
+          tone="warning"
+          message={t('import.cameraInterrupted')}
+          style={layoutStyles.pinnedNotice}
+        />
+      )}
       {source !== 'pdf' && unreadableCount > 0 && (
         <Notice
           tone="error"

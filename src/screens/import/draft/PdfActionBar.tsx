@@ -6,8 +6,8 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { StoredPdf } from '../../../services/device';
+import type { ImportDraft } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
-import type { ImportDraft } from './ImportDraft';
 
 interface PdfActionBarProps {
   draft: ImportDraft;

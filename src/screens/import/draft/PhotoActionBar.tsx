@@ -6,9 +6,8 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { hideToast, showToast } from '../../../components/Toast';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { importLimits } from '../../../services/upload';
+import { importLimits, type ImportDraft } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
-import type { ImportDraft } from './ImportDraft';
 
 const IMPORT_MUTATION_KEY = ['importPhotos'];
 

@@ -10,8 +10,8 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { PageViewer } from '../../../components/PageViewer';
 import { useDevice } from '../../../services/device';
+import type { DraftPhoto, ImportDraft } from '../../../services/upload';
 import { radii, spacing } from '../../../theme';
-import type { DraftPhoto, ImportDraft } from './ImportDraft';
 
 const VIEWER_HEIGHT_FRACTION = 0.55;
 

@@ -8,11 +8,10 @@ import { AppText } from '../../../components/AppText';
 import { PageThumbnail } from '../../../components/PageThumbnail';
 import { Touchable } from '../../../components/Touchable';
 import { useDevice } from '../../../services/device';
-import { importLimits } from '../../../services/upload';
+import { importLimits, type DraftPhoto } from '../../../services/upload';
 import { createThemedStyles, radii, sizes, useTheme } from '../../../theme';
 import { PAGE_ASPECT_RATIO } from '../useGridLayout';
 import { DRAG_HOLD_MS } from './DraggableCell';
-import type { DraftPhoto } from './ImportDraft';
 
 interface CornerButtonProps {
   icon: LucideIcon;

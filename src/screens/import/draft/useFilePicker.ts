@@ -6,8 +6,7 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { ImportSource } from '../../../navigation/routes';
 import { useUserServices } from '../../../services/appServices';
 import { useDevice } from '../../../services/device';
-import { importLimits } from '../../../services/upload';
-import type { ImportDraft } from './ImportDraft';
+import { importLimits, type ImportDraft } from '../../../services/upload';
 
 /** Opens the system's camera or picker, and adds what the learner chooses to `draft`. */
 export const useFilePicker = (draft: ImportDraft) => {
@@ -30,12 +29,13 @@ export const useFilePicker = (draft: ImportDraft) => {
   };
 
   const addPhotos = async (source: 'camera' | 'photos'): Promise<null> => {
-    if (await ensurePermission(source)) {
-      const files =
-        source === 'camera'
-          ? [await device.camera.capturePhoto(userId)]
-          : await device.photos.pickPhotos(userId);
-      draft.addPhotos(files.filter(file => file !== null));
+    if (!(await ensurePermission(source))) {
+      return null;
+    }
+    if (source === 'camera') {
+      await draft.capturePhoto(userId);
+    } else {
+      draft.addPhotos(await device.photos.pickPhotos(userId));
     }
     return null;
   };

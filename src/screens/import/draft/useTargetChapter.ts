@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useRecord } from '../../../hooks/useRecords';
-import type { ImportDraft } from './ImportDraft';
+import type { ImportDraft } from '../../../services/upload';
 
 /**
  * The chapter to import into: the one that the learner came from, else the one that files left in

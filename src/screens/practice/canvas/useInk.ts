@@ -7,25 +7,23 @@ type Strokes = readonly Stroke[];
 
 /** An item's unsubmitted strokes, with undo. They are saved on the device as they change. */
 export const useInk = (itemId: string) => {
-  const { storage, records } = useUserServices();
-  const storageKey = `inkDraft/${itemId}`;
+  const { answerDrafts } = useUserServices();
   /** Every version, the current one last. */
   const [history, setHistory] = useState<Strokes[]>([[]]);
 
   useEffect(() => {
-    void storage.drafts.readValue<Strokes>(storageKey).then(saved => {
+    void answerDrafts.readDraft('inkDraft', itemId).then(saved => {
       if (saved) {
         // Each saved stroke becomes one step of undo.
         const versions = saved.map((_, index) => saved.slice(0, index + 1));
         setHistory(current => (current.length > 1 ? current : [[], ...versions]));
       }
     });
-  }, [storage, storageKey]);
+  }, [answerDrafts, itemId]);
 
   const changeHistory = (nextHistory: Strokes[]) => {
-    const strokes = nextHistory.at(-1);
     setHistory(nextHistory);
-    void storage.drafts.writeValue(storageKey, strokes?.length ? strokes : undefined);
+    void answerDrafts.writeDraft('inkDraft', itemId, nextHistory.at(-1) ?? []);
   };
 
   return {
@@ -33,12 +31,7 @@ export const useInk = (itemId: string) => {
     canUndo: history.length > 1,
     changeStrokes: (strokes: Strokes) => changeHistory([...history, strokes]),
     undoChange: () => changeHistory(history.slice(0, -1)),
-
-    /** Call after submitting: the draft is removed only once the attempt is in storage. */
-    async clearDraft(): Promise<void> {
-      await records.save();
-      await storage.drafts.writeValue(storageKey, undefined);
-    },
+    clearDraft: () => answerDrafts.removeDraft('inkDraft', itemId),
   };
 };
 

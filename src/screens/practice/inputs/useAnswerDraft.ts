@@ -4,28 +4,23 @@ import { useUserServices } from '../../../services/appServices';
 
 /** An item's unsubmitted answer, saved on the device as it is typed. */
 export const useAnswerDraft = (itemId: string) => {
-  const { storage, records } = useUserServices();
-  const storageKey = `answerDraft/${itemId}`;
+  const { answerDrafts } = useUserServices();
   const [text, setText] = useState<string>();
 
   useEffect(() => {
-    void storage.drafts
-      .readValue<string>(storageKey)
+    void answerDrafts
+      .readDraft('answerDraft', itemId)
       .then(savedText => setText(typedText => typedText ?? savedText));
-  }, [storage, storageKey]);
+  }, [answerDrafts, itemId]);
 
   return {
     text: text ?? '',
 
     changeText(nextText: string): void {
       setText(nextText);
-      void storage.drafts.writeValue(storageKey, nextText || undefined);
+      void answerDrafts.writeDraft('answerDraft', itemId, nextText);
     },
 
-    /** Call after submitting: the draft is removed only once the attempt is in storage. */
-    async clearDraft(): Promise<void> {
-      await records.save();
-      await storage.drafts.writeValue(storageKey, undefined);
-    },
+    clearDraft: () => answerDrafts.removeDraft('answerDraft', itemId),
   };
 };

@@ -1,8 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { createFakeDevice } from '../../../../test/device/createFakeDevice';
-import { JsonStorage } from '../../../services/storage';
+import { createFakeDevice } from '../../../test/device/createFakeDevice';
+import { JsonStorage } from '../storage';
 import { ImportDraft } from './ImportDraft';
 
 let device;
@@ -106,4 +106,22 @@ test('compression that the app was killed during resumes at the next launch', as
   await (await openDraft()).importPhotos('chapter');
 
   expect(listEnqueuedFiles()).toMatchObject([{ height: 2000 }]);
+});
+
+test('stores nothing when a compression ends after the session', async () => {
+  const { draft } = await openDraftWithPhotos(1);
+  const compressedFile = device.createFile('ada');
+  let finishCompression;
+  device.resizer.compressImage.mockReturnValueOnce(
+    new Promise(resolve => (finishCompression = resolve)),
+  );
+  draft.addPhotos([device.createFile('ada')]);
+  await waitFor(() => expect(device.resizer.compressImage).toHaveBeenCalledTimes(2));
+  await draft.stop();
+  await createAsyncStorage('drafts').clear();
+
+  finishCompression(compressedFile);
+
+  await waitFor(() => expect(device.storedFileNames).not.toContain(compressedFile.fileName));
+  expect(await createAsyncStorage('drafts').getAllKeys()).toEqual([]);
 });

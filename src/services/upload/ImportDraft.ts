@@ -1,17 +1,18 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { moveItem } from '../../../domain/library/moveItem';
+import { moveItem } from '../../domain/library/moveItem';
 import type {
   DeviceAdapters,
   RotationDegrees,
   StoredFile,
   StoredImage,
   StoredPdf,
-} from '../../../services/device';
-import { SerialTask } from '../../../services/SerialTask';
-import type { JsonStorage } from '../../../services/storage';
-import { importLimits, type UploadService } from '../../../services/upload';
+} from '../device';
+import { SerialTask } from '../SerialTask';
+import type { JsonStorage } from '../storage';
+import type { UploadService } from './createUploadService';
+import { importLimits } from './importLimits';
 
 const STORAGE_KEY = 'importDraft';
 
@@ -29,6 +30,8 @@ export interface ImportDraftState {
   lastRemoval?: { photo: DraftPhoto; index: number };
   pdf?: StoredPdf;
   chapterId?: string;
+  /** `interrupted`: the process was killed behind the camera, whose photo is lost. */
+  cameraStatus?: 'open' | 'interrupted';
 }
 
 interface ImportDraftOptions {
@@ -45,21 +48,40 @@ export class ImportDraft {
   private readonly saveTask = new SerialTask(() =>
     this.options.storage.writeValue(STORAGE_KEY, this.state.getState()),
   );
+  private readonly unsubscribe: () => void;
+  private isStopped = false;
 
   static async open(options: ImportDraftOptions): Promise<ImportDraft> {
     const storedState = await options.storage.readValue<ImportDraftState>(STORAGE_KEY);
-    return new ImportDraft(options, { photos: [], ...storedState, unreadableCount: 0 });
+    return new ImportDraft(options, {
+      photos: [],
+      ...storedState,
+      unreadableCount: 0,
+      cameraStatus: storedState?.cameraStatus === 'open' ? 'interrupted' : undefined,
+    });
   }
 
   private constructor(options: ImportDraftOptions, initialState: ImportDraftState) {
     this.options = options;
     this.state = createStore(() => initialState);
-    this.state.subscribe(() => this.saveTask.schedule());
+    this.unsubscribe = this.state.subscribe(() => this.saveTask.schedule());
     this.compressTask.schedule();
   }
 
   setChapter(chapterId: string | undefined): void {
     this.state.setState({ chapterId });
+  }
+
+  /** Stores the draft first, since Android may kill the process while the camera app is open. */
+  async capturePhoto(userId: string): Promise<void> {
+    this.state.setState({ cameraStatus: 'open' });
+    try {
+      await this.saveTask.waitUntilIdle();
+      const file = await this.options.device.camera.capturePhoto(userId);
+      this.addPhotos(file ? [file] : []);
+    } finally {
+      this.state.setState({ cameraStatus: undefined });
+    }
   }
 
   addPhotos(files: StoredFile[]): void {
@@ -116,14 +138,14 @@ export class ImportDraft {
     for (const { id, file, rotation } of getBatch().filter(photo => photo.rotation !== 0)) {
       const rotatedFile = await this.options.device.resizer.compressImage(file, rotation);
       this.updatePhoto(id, { file: rotatedFile, isCompressed: true, rotation: 0 });
-      await this.deleteFile(file);
+      await this.removeFileAfterSave(file);
     }
     const batch = getBatch();
     await this.options.uploads.enqueuePhotos(
       chapterId,
       batch.map(photo => photo.file),
     );
-    this.state.setState({ photos: this.getPhotos().slice(batch.length), unreadableCount: 0 });
+    this.state.setState({ photos: this.getPhotos().slice(batch.length), unreadableCount: 0, cameraStatus: undefined });
     this.discardLastRemoval();
     await this.saveTask.waitUntilIdle();
     return batch.length;
@@ -132,7 +154,7 @@ export class ImportDraft {
   setPdf(pdf: StoredPdf | undefined): void {
     const previousPdf = this.state.getState().pdf;
     this.state.setState({ pdf });
-    void this.deleteFile(previousPdf);
+    void this.removeFileAfterSave(previousPdf);
   }
 
   /** Hands the PDF to the upload queue, and returns the upload's id. */
@@ -141,6 +163,13 @@ export class ImportDraft {
     this.state.setState({ pdf: undefined });
     await this.saveTask.waitUntilIdle();
     return uploadId;
+  }
+
+  /** Resolves once nothing more will be written to the user's storage. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    this.unsubscribe();
+    await this.saveTask.waitUntilIdle();
   }
 
   private getPhotos(): DraftPhoto[] {
@@ -161,13 +190,19 @@ export class ImportDraft {
   private discardLastRemoval(): void {
     const { lastRemoval } = this.state.getState();
     this.state.setState({ lastRemoval: undefined });
-    void this.deleteFile(lastRemoval?.photo.file);
+    void this.removeFileAfterSave(lastRemoval?.photo.file);
   }
 
   /** Waits for the save, so that the stored draft never names a deleted file. */
-  private async deleteFile(file: StoredFile | undefined): Promise<void> {
+  private async removeFileAfterSave(file: StoredFile | undefined): Promise<void> {
+    await this.saveTask.waitUntilIdle();
+    if (!this.isStopped) {
+      await this.removeFile(file);
+    }
+  }
+
+  private async removeFile(file: StoredFile | undefined): Promise<void> {
     if (file) {
-      await this.saveTask.waitUntilIdle();
       // A file that cannot be deleted now goes with the user's directory at sign-out.
       await Promise.allSettled([this.options.device.files.removeFile(file.fileName)]);
     }
@@ -176,7 +211,7 @@ export class ImportDraft {
   /** One photo at a time: a decoded camera image takes about 50 MB. */
   private async compressNewPhotos(): Promise<void> {
     const findNewPhoto = () => this.getPhotos().find(photo => !photo.isCompressed);
-    for (let photo = findNewPhoto(); photo; photo = findNewPhoto()) {
+    for (let photo = findNewPhoto(); photo && !this.isStopped; photo = findNewPhoto()) {
       await this.compressPhoto(photo);
     }
   }
@@ -185,8 +220,8 @@ export class ImportDraft {
     const compressedFile = await this.options.device.resizer
       .compressImage(file, 0)
       .catch(() => undefined);
-    if (!this.getPhotos().some(photo => photo.id === id)) {
-      await this.deleteFile(compressedFile);
+    if (this.isStopped || !this.getPhotos().some(photo => photo.id === id)) {
+      await this.removeFile(compressedFile);
       return;
     }
     if (compressedFile) {
@@ -197,6 +232,6 @@ export class ImportDraft {
         unreadableCount: unreadableCount + 1,
       }));
     }
-    await this.deleteFile(file);
+    await this.removeFileAfterSave(file);
   }
 }

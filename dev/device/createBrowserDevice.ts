@@ -28,7 +28,6 @@ const createMediaAdapter = (store: BlobStore): MediaAdapter => ({
     }
     return store.putBlob(cacheKey, await response.blob());
   },
-  getCachedMediaUri: async cacheKey => store.getUri(cacheKey) ?? null,
   removeMedia: store.removeBlob,
   async clearMedia() {
     await Promise.all(store.listKeys().map(store.removeBlob));

@@ -126,7 +126,13 @@ export const startUserServices = async (options: UserServiceOptions) => {
       sync.stop();
       pageCache.stop();
       grading.stop();
-      await Promise.all([uploads.queue.stop(), importDraft.stop(), tutor.stop(), recordings.stop(), records.close()]);
+      await Promise.all([
+        uploads.queue.stop(),
+        importDraft.stop(),
+        tutor.stop(),
+        recordings.stop(),
+        records.close(),
+      ]);
     },
   };
 };

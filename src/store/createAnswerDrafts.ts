@@ -28,7 +28,8 @@ export const createAnswerDrafts = (storage: JsonStorage, records: RecordStore) =
     const keys = await storage.listKeys();
     return keys
       .map(key => key.split('/'))
-      .filter(([prefix, itemId = '']) => prefix === kind && records.getRecord('practiceItems', itemId))
-      .length;
+      .filter(
+        ([prefix, itemId = '']) => prefix === kind && records.getRecord('practiceItems', itemId),
+      ).length;
   },
 });

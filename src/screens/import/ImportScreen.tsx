@@ -46,12 +46,12 @@ export const ImportScreen = ({ navigation, route }: SignedInScreenProps<'Import'
 
   return (
     <Screen header={<TitleBar title={t('import.title')} />}>
-        <DraftEditor
-          draft={importDraft}
-          origin={route.params ?? {}}
-          onPhotosImported={finishImport}
-          onPdfEnqueued={followPdfUpload}
-        />
+      <DraftEditor
+        draft={importDraft}
+        origin={route.params ?? {}}
+        onPhotosImported={finishImport}
+        onPdfEnqueued={followPdfUpload}
+      />
     </Screen>
   );
 };

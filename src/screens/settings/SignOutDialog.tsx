@@ -8,7 +8,15 @@ import { useAppServices, useUserServices } from '../../services/appServices';
 import type { UserServices } from '../../services/userServices';
 
 /** In display order. Memory aids and page text are saved as they are typed, so they are `changes`. */
-const WORK_KINDS = ['changes', 'photos', 'pdfs', 'typedAnswers', 'sketches', 'recordings', 'questions'] as const;
+const WORK_KINDS = [
+  'changes',
+  'photos',
+  'pdfs',
+  'typedAnswers',
+  'sketches',
+  'recordings',
+  'questions',
+] as const;
 
 const countDrafts = async ({ importDraft, answerDrafts, recordings, tutor }: UserServices) => {
   const { photos, pdf } = importDraft.state.getState();

@@ -97,7 +97,6 @@ export interface MediaAdapter {
    * `MediaStatusError` on an HTTP error, and with another error on a network failure.
    */
   downloadMedia(request: MediaRequest): Promise<string>;
-  getCachedMediaUri(cacheKey: string): Promise<string | null>;
   /** Succeeds when `cacheKey` is not cached. */
   removeMedia(cacheKey: string): Promise<void>;
   clearMedia(): Promise<void>;
@@ -115,10 +114,14 @@ export interface ActiveRecording {
 }
 
 export interface RecorderAdapter {
-  /** Needs the microphone permission. Calls `onProgress` about ten times a second. */
+  /**
+   * Needs the microphone permission. Calls `onProgress` about ten times a second, and
+   * `onInterruption` when the system has taken the microphone; `stop` still returns the audio.
+   */
   startRecording(
     userId: string,
     onProgress: (progress: RecordingProgress) => void,
+    onInterruption: () => void,
   ): Promise<ActiveRecording>;
 }
 

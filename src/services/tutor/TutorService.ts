@@ -120,7 +120,9 @@ export class TutorService {
   /** The questions that are still being typed, or that the server has not received. */
   countUnsentQuestions(): number {
     return Object.values(this.state.getState()).flatMap(({ draft, pendingTurn }) =>
-      [draft.trim() !== '', pendingTurn && this.listMessages(pendingTurn).length === 0].filter(Boolean),
+      [draft.trim() !== '', pendingTurn && this.listMessages(pendingTurn).length === 0].filter(
+        Boolean,
+      ),
     ).length;
   }
 

@@ -145,7 +145,11 @@ export class ImportDraft {
       chapterId,
       batch.map(photo => photo.file),
     );
-    this.state.setState({ photos: this.getPhotos().slice(batch.length), unreadableCount: 0, cameraStatus: undefined });
+    this.state.setState({
+      photos: this.getPhotos().slice(batch.length),
+      unreadableCount: 0,
+      cameraStatus: undefined,
+    });
     this.discardLastRemoval();
     await this.saveTask.waitUntilIdle();
     return batch.length;

@@ -7,7 +7,7 @@ import { useDevice, type ActiveRecording, type RecordingProgress } from '../../.
 export const MAX_RECORDING_DURATION_MS = 180_000;
 export const METER_BAR_COUNT = 29;
 
-/** Records an answer to an item. Leaving the screen or the app ends the recording and keeps it. */
+/** Records an answer. A call, or leaving the screen or the app, ends the recording and keeps it. */
 export const useRecorder = (itemId: string) => {
   const { recorder, files } = useDevice();
   const { user, recordings } = useUserServices();
@@ -48,7 +48,9 @@ export const useRecorder = (itemId: string) => {
     setStatus('busy');
     durationMsRef.current = 0;
     try {
-      activeRef.current = await recorder.startRecording(user.id, showProgress);
+      activeRef.current = await recorder.startRecording(user.id, showProgress, () =>
+        endRecording('keep'),
+      );
       setStatus('recording');
     } catch {
       setStatus('failed');

@@ -36,24 +36,10 @@ const downloadToCache = async ({ url, headers, cacheKey }: MediaRequest): Promis
   }
 };
 
-const pendingDownloads = new Map<string, Promise<string>>();
-
 export const media: MediaAdapter = {
-  downloadMedia(request) {
-    const { cacheKey } = request;
-    const download =
-      pendingDownloads.get(cacheKey) ??
-      media
-        .getCachedMediaUri(cacheKey)
-        .then(cachedUri => cachedUri ?? downloadToCache(request))
-        .finally(() => pendingDownloads.delete(cacheKey));
-    pendingDownloads.set(cacheKey, download);
-    return download;
-  },
-
-  async getCachedMediaUri(cacheKey) {
-    const path = getMediaPath(cacheKey);
-    return (await fs.exists(path)) ? convertPathToUri(path) : null;
+  async downloadMedia(request) {
+    const path = getMediaPath(request.cacheKey);
+    return (await fs.exists(path)) ? convertPathToUri(path) : downloadToCache(request);
   },
 
   removeMedia: cacheKey => removePath(getMediaPath(cacheKey)),

@@ -43,6 +43,7 @@ export const Skeleton = ({
 
   return (
     <Animated.View
+      testID="skeleton"
       style={[
         { width, height, borderRadius: radius, backgroundColor: colors.border },
         pulseStyle,

@@ -1,14 +1,16 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 /** Goes back once the screen's record is gone, whether it was deleted here or on another device. */
 export const useLeaveWhenDeleted = (isDeleted: boolean): void => {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
 
-  useEffect(() => {
-    if (isDeleted && isFocused) {
-      navigation.goBack();
-    }
-  }, [isDeleted, isFocused, navigation]);
+  // `useIsFocused` would render the whole screen again whenever another one covers it.
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) {
+        navigation.goBack();
+      }
+    }, [isDeleted, navigation]),
+  );
 };

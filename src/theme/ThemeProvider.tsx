@@ -29,13 +29,15 @@ export const ThemeProvider = ({ children }: PropsWithChildren) => {
 
 export const useTheme = (): Theme => useContext(ThemeContext);
 
-/** Builds a style sheet once per palette and returns a hook that selects the current one. */
+/** Returns a hook that selects the current palette's style sheet, which is built on first use. */
 export const createThemedStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Palette) => Styles,
 ): (() => Styles) => {
-  const lightStyles = StyleSheet.create(buildStyles(lightPalette));
-  const darkStyles = StyleSheet.create(buildStyles(darkPalette));
+  const stylesByPalette = new Map<Palette, Styles>();
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    const { colors } = useTheme();
+    const styles = stylesByPalette.get(colors) ?? StyleSheet.create(buildStyles(colors));
+    stylesByPalette.set(colors, styles);
+    return styles;
   };
 };

@@ -8,6 +8,7 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { ModalLayer, type ModalProps } from '../ModalLayer';
+import { deferUntilVisible } from '../ModalLayer/deferUntilVisible';
 
 interface BottomSheetProps extends ModalProps {
   title: string;
@@ -20,47 +21,42 @@ interface BottomSheetProps extends ModalProps {
   children: ReactNode;
 }
 
-export const BottomSheet = ({
-  title,
-  subtitle,
-  actions,
-  footer,
-  children,
-  ...modalProps
-}: BottomSheetProps) => {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+export const BottomSheet = deferUntilVisible(
+  ({ title, subtitle, actions, footer, children, ...modalProps }: BottomSheetProps) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
 
-  return (
-    <ModalLayer position="bottom" {...modalProps}>
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}>
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <AppText role="heading" variant="heading" numberOfLines={2}>
-              {title}
-            </AppText>
-            {subtitle ? (
-              <AppText variant="caption" color="textSecondary">
-                {subtitle}
+    return (
+      <ModalLayer position="bottom" {...modalProps}>
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}>
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <AppText role="heading" variant="heading" numberOfLines={2}>
+                {title}
               </AppText>
-            ) : null}
+              {subtitle ? (
+                <AppText variant="caption" color="textSecondary">
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            {actions}
+            <IconButton icon={X} label={t('common.close')} onPress={modalProps.onClose} />
           </View>
-          {actions}
-          <IconButton icon={X} label={t('common.close')} onPress={modalProps.onClose} />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
-    </ModalLayer>
-  );
-};
+      </ModalLayer>
+    );
+  },
+);
 
 const useStyles = createThemedStyles(colors => ({
   sheet: {

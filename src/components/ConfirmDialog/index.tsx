@@ -7,6 +7,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { ModalLayer, type ModalProps } from '../ModalLayer';
+import { deferUntilVisible } from '../ModalLayer/deferUntilVisible';
 
 interface ConfirmDialogProps extends ModalProps {
   title: string;
@@ -21,46 +22,50 @@ interface ConfirmDialogProps extends ModalProps {
   isDestructive?: boolean;
 }
 
-export const ConfirmDialog = ({
-  title,
-  message,
-  icon,
-  confirmLabel,
-  onConfirm,
-  cancelLabel,
-  onCancel,
-  isDestructive,
-  ...modalProps
-}: ConfirmDialogProps) => {
-  const { t } = useTranslation();
-  const styles = useStyles();
+export const ConfirmDialog = deferUntilVisible(
+  ({
+    title,
+    message,
+    icon,
+    confirmLabel,
+    onConfirm,
+    cancelLabel,
+    onCancel,
+    isDestructive,
+    ...modalProps
+  }: ConfirmDialogProps) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
 
-  return (
-    <ModalLayer position="center" {...modalProps}>
-      <View style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          {icon && <IconTile icon={icon} size={56} tone={isDestructive ? 'error' : 'highlight'} />}
-          <AppText role="heading" variant="heading" align="center">
-            {title}
-          </AppText>
-          <AppText variant="paragraph" color="textSecondary" align="center">
-            {message}
-          </AppText>
-        </ScrollView>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'destructive' : 'primary'}
-          onPress={onConfirm}
-        />
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="plain"
-          onPress={onCancel ?? modalProps.onClose}
-        />
-      </View>
-    </ModalLayer>
-  );
-};
+    return (
+      <ModalLayer position="center" {...modalProps}>
+        <View style={styles.dialog}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {icon && (
+              <IconTile icon={icon} size={56} tone={isDestructive ? 'error' : 'highlight'} />
+            )}
+            <AppText role="heading" variant="heading" align="center">
+              {title}
+            </AppText>
+            <AppText variant="paragraph" color="textSecondary" align="center">
+              {message}
+            </AppText>
+          </ScrollView>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="plain"
+            onPress={onCancel ?? modalProps.onClose}
+          />
+        </View>
+      </ModalLayer>
+    );
+  },
+);
 
 const useStyles = createThemedStyles(colors => ({
   dialog: {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { deferUntilVisible } from '../../components/ModalLayer/deferUntilVisible';
 import type { MenuAction } from '../../components/ActionMenu';
 import { RecordMenu } from '../../components/RecordMenu';
 import { MAX_CHAPTER_TITLE_LENGTH } from '../../domain/library/limits';
@@ -14,29 +15,31 @@ interface ChapterMenuProps {
   onClose: () => void;
 }
 
-export const ChapterMenu = ({ chapter, pageCount, ...menuProps }: ChapterMenuProps) => {
-  const { t } = useTranslation();
-  const { library } = useUserServices();
-  const pages = t('library.pageCount', { count: pageCount });
+export const ChapterMenu = deferUntilVisible(
+  ({ chapter, pageCount, ...menuProps }: ChapterMenuProps) => {
+    const { t } = useTranslation();
+    const { library } = useUserServices();
+    const pages = t('library.pageCount', { count: pageCount });
 
-  return (
-    <RecordMenu
-      {...menuProps}
-      title={chapter.title}
-      renaming={{
-        label: t('book.renameChapter'),
-        fieldLabel: t('book.chapterTitleLabel'),
-        maxLength: MAX_CHAPTER_TITLE_LENGTH,
-        onSubmit: title => library.renameChapter(chapter.id, title),
-      }}
-      deletion={{
-        label: t('book.deleteChapter'),
-        message:
-          pageCount === 0
-            ? t('book.deleteEmptyChapter')
-            : t('book.deleteChapterContents', { pages }),
-        onConfirm: () => library.deleteChapter(chapter.id),
-      }}
-    />
-  );
-};
+    return (
+      <RecordMenu
+        {...menuProps}
+        title={chapter.title}
+        renaming={{
+          label: t('book.renameChapter'),
+          fieldLabel: t('book.chapterTitleLabel'),
+          maxLength: MAX_CHAPTER_TITLE_LENGTH,
+          onSubmit: title => library.renameChapter(chapter.id, title),
+        }}
+        deletion={{
+          label: t('book.deleteChapter'),
+          message:
+            pageCount === 0
+              ? t('book.deleteEmptyChapter')
+              : t('book.deleteChapterContents', { pages }),
+          onConfirm: () => library.deleteChapter(chapter.id),
+        }}
+      />
+    );
+  },
+);

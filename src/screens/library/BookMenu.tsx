@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { deferUntilVisible } from '../../components/ModalLayer/deferUntilVisible';
 import { RecordMenu } from '../../components/RecordMenu';
 import { MAX_BOOK_TITLE_LENGTH } from '../../domain/library/limits';
 import { useUserServices } from '../../services/appServices';
@@ -11,35 +12,37 @@ interface BookMenuProps {
   onClose: () => void;
 }
 
-export const BookMenu = ({ outline: { book, chapters, pages }, ...menuProps }: BookMenuProps) => {
-  const { t } = useTranslation();
-  const { library } = useUserServices();
-  const contents = {
-    chapters: t('library.chapterCount', { count: chapters.length }),
-    pages: t('library.pageCount', { count: pages.length }),
-  };
+export const BookMenu = deferUntilVisible(
+  ({ outline: { book, chapters, pages }, ...menuProps }: BookMenuProps) => {
+    const { t } = useTranslation();
+    const { library } = useUserServices();
+    const contents = {
+      chapters: t('library.chapterCount', { count: chapters.length }),
+      pages: t('library.pageCount', { count: pages.length }),
+    };
 
-  return (
-    <RecordMenu
-      {...menuProps}
-      title={book.title}
-      renaming={{
-        label: t('library.editBook'),
-        fieldLabel: t('library.titleLabel'),
-        maxLength: MAX_BOOK_TITLE_LENGTH,
-        onSubmit: title => library.updateBook(book.id, { title }),
-      }}
-      deletion={{
-        label: t('library.deleteBook'),
-        message:
-          chapters.length === 0
-            ? t('library.deleteEmptyBook')
-            : t(
-                pages.length === 0 ? 'library.deleteBookChapters' : 'library.deleteBookContents',
-                contents,
-              ),
-        onConfirm: () => library.deleteBook(book.id),
-      }}
-    />
-  );
-};
+    return (
+      <RecordMenu
+        {...menuProps}
+        title={book.title}
+        renaming={{
+          label: t('library.editBook'),
+          fieldLabel: t('library.titleLabel'),
+          maxLength: MAX_BOOK_TITLE_LENGTH,
+          onSubmit: title => library.updateBook(book.id, { title }),
+        }}
+        deletion={{
+          label: t('library.deleteBook'),
+          message:
+            chapters.length === 0
+              ? t('library.deleteEmptyBook')
+              : t(
+                  pages.length === 0 ? 'library.deleteBookChapters' : 'library.deleteBookContents',
+                  contents,
+                ),
+          onConfirm: () => library.deleteBook(book.id),
+        }}
+      />
+    );
+  },
+);

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../domain/review/localDate';
+import { memoizeSelector } from './memoizeSelector';
 import { selectScheduledItems, type ScheduledItem } from './practiceSelectors';
-import type { RecordTables } from './records';
+import type { RecordTable, RecordTables } from './records';
 
 export interface DueItems {
   /** Due today or earlier, lowest last score first. */
@@ -10,11 +11,16 @@ export interface DueItems {
   next?: { date: LocalDate; itemCount: number };
 }
 
-const findDueItems = (tables: RecordTables, today: LocalDate): DueItems => {
+const findDueItems = (
+  attempts: RecordTable<'attempts'>,
+  practiceItems: RecordTable<'practiceItems'>,
+  pages: RecordTable<'pages'>,
+  today: LocalDate,
+): DueItems => {
   const items: ScheduledItem[] = [];
   const itemsByChapterId = new Map<string, ScheduledItem[]>();
   let next: DueItems['next'];
-  for (const scheduled of selectScheduledItems(tables)) {
+  for (const scheduled of selectScheduledItems({ attempts, practiceItems, pages })) {
     const { dueAt } = scheduled.schedule;
     if (dueAt <= today) {
       const chapterItems = itemsByChapterId.get(scheduled.item.chapterId) ?? [];
@@ -29,15 +35,7 @@ const findDueItems = (tables: RecordTables, today: LocalDate): DueItems => {
 };
 
 // Every book card and chapter row asks for its count, so they share one result.
-const cache = new WeakMap<object, { inputs: unknown[]; dueItems: DueItems }>();
+const findSharedDueItems = memoizeSelector(findDueItems);
 
-export const selectDueItems = (tables: RecordTables, today: LocalDate): DueItems => {
-  const inputs = [tables.practiceItems, tables.pages, today];
-  const cached = cache.get(tables.attempts);
-  if (cached?.inputs.every((input, index) => input === inputs[index])) {
-    return cached.dueItems;
-  }
-  const dueItems = findDueItems(tables, today);
-  cache.set(tables.attempts, { inputs, dueItems });
-  return dueItems;
-};
+export const selectDueItems = (tables: RecordTables, today: LocalDate): DueItems =>
+  findSharedDueItems(tables.attempts, tables.practiceItems, tables.pages, today);

@@ -31,7 +31,7 @@ export interface Progress {
   streakDayCount: number;
 }
 
-export const isLaterAttempt = (attempt: AttemptSummary, other: AttemptSummary): boolean =>
+const isLaterAttempt = (attempt: AttemptSummary, other: AttemptSummary): boolean =>
   attempt.localDate === other.localDate
     ? Date.parse(attempt.createdAt) > Date.parse(other.createdAt)
     : attempt.localDate > other.localDate;
@@ -54,7 +54,7 @@ export const selectItemHistory = (
   itemId: string,
 ): ItemHistory => {
   const attempts = selectChildren('attempts', attemptTable, itemId);
-  const [firstAttempt] = attempts;
+  const firstAttempt = attempts[0];
   if (!firstAttempt) {
     return { reviewCount: 0 };
   }
@@ -65,7 +65,8 @@ export const selectItemHistory = (
   ) {
     return cached.history;
   }
-  const history = { ...replayAttempts(attempts), lastAttempt: findLastGradedAttempt(attempts) };
+  const { schedule, reviewCount } = replayAttempts(attempts);
+  const history = { schedule, reviewCount, lastAttempt: findLastGradedAttempt(attempts) };
   historyCache.set(firstAttempt, { attempts, history });
   return history;
 };
@@ -77,15 +78,18 @@ export const isSourceChanged = (item: ItemSummary, pages: RecordTable<'pages'>):
 /** Every item that has a due date, lowest last score first. */
 export const selectScheduledItems = (
   tables: Pick<RecordTables, 'practiceItems' | 'attempts' | 'pages'>,
-): ScheduledItem[] =>
-  [...tables.practiceItems.values()]
-    .flatMap(item => {
-      const { schedule, lastAttempt } = selectItemHistory(tables.attempts, item.id);
-      return schedule && lastAttempt && !isSourceChanged(item, tables.pages)
-        ? [{ item, schedule, lastAttempt }]
-        : [];
-    })
-    .sort((first, second) => (first.lastAttempt.score ?? 0) - (second.lastAttempt.score ?? 0));
+): ScheduledItem[] => {
+  const scheduledItems: ScheduledItem[] = [];
+  tables.practiceItems.forEach(item => {
+    const { schedule, lastAttempt } = selectItemHistory(tables.attempts, item.id);
+    if (schedule && lastAttempt && !isSourceChanged(item, tables.pages)) {
+      scheduledItems.push({ item, schedule, lastAttempt });
+    }
+  });
+  return scheduledItems.sort(
+    (first, second) => (first.lastAttempt.score ?? 0) - (second.lastAttempt.score ?? 0),
+  );
+};
 
 /** The items that have an unresolved entry in the error notebook. */
 export const selectErrorItemIds = (entries: RecordTable<'errorEntries'>): Set<string> =>

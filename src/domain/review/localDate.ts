@@ -19,9 +19,18 @@ export const getLocalTime = (now: Date): LocalTime => ({
   createdAt: now.toISOString(),
 });
 
-// Replaying a long history adds days tens of thousands of times, which is too slow with moment.
-const formatUtcDate = (timeMs: number): LocalDate =>
-  new Date(timeMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
+// Replaying a long history formats the same few hundred days tens of thousands of times.
+const datesByDayIndex = new Map<number, LocalDate>();
+
+const formatUtcDate = (timeMs: number): LocalDate => {
+  const dayIndex = Math.floor(timeMs / MS_PER_DAY);
+  let date = datesByDayIndex.get(dayIndex);
+  if (!date) {
+    date = new Date(timeMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
+    datesByDayIndex.set(dayIndex, date);
+  }
+  return date;
+};
 
 export const addDays = (date: LocalDate, dayCount: number): LocalDate =>
   formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);

@@ -55,20 +55,24 @@ export const scheduleReview = (
   };
 };
 
+const compareByDateAndScore = (first: ScoredAttempt, second: ScoredAttempt): number => {
+  if (first.localDate === second.localDate) {
+    return (first.score ?? 0) - (second.score ?? 0);
+  }
+  return first.localDate < second.localDate ? -1 : 1;
+};
+
 /** Derives an item's schedule from its attempts, in any order. Each day's lowest score counts, once. */
 export const replayAttempts = (attempts: readonly ScoredAttempt[]): ReviewHistory => {
-  const lowestScores = new Map<LocalDate, number>();
-  for (const { localDate, score } of attempts) {
-    if (score !== null) {
-      lowestScores.set(localDate, Math.min(score, lowestScores.get(localDate) ?? score));
+  let schedule: ReviewSchedule | undefined;
+  let reviewCount = 0;
+  let lastDate: LocalDate | undefined;
+  [...attempts].sort(compareByDateAndScore).forEach(({ localDate, score }) => {
+    if (score !== null && localDate !== lastDate) {
+      reviewCount += schedule && schedule.dueAt <= localDate ? 1 : 0;
+      schedule = scheduleReview(schedule, score, localDate);
+      lastDate = localDate;
     }
-  }
-  const days = [...lowestScores].sort(([first], [second]) => (first < second ? -1 : 1));
-  return days.reduce<ReviewHistory>(
-    ({ schedule, reviewCount }, [date, score]) => ({
-      schedule: scheduleReview(schedule, score, date),
-      reviewCount: reviewCount + (schedule && schedule.dueAt <= date ? 1 : 0),
-    }),
-    { reviewCount: 0 },
-  );
+  });
+  return { schedule, reviewCount };
 };

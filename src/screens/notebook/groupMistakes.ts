@@ -1,5 +1,4 @@
-import { isLaterAttempt } from '../../store/practiceSelectors';
-import type { AttemptSummary, ErrorEntrySummary, RecordTables } from '../../store/records';
+import type { AttemptSummary, ErrorEntrySummary, RecordTable } from '../../store/records';
 
 export interface Mistake {
   entry: ErrorEntrySummary;
@@ -15,20 +14,31 @@ export interface MistakeGroup {
   isResolved: boolean;
 }
 
-/** The most recent mistake comes first. */
-export const groupMistakes = ({
-  errorEntries,
-  attempts,
-}: Pick<RecordTables, 'errorEntries' | 'attempts'>): MistakeGroup[] => {
-  const mistakes = [...errorEntries.values()]
-    .flatMap(entry => {
-      const attempt = attempts.get(entry.attemptId);
-      return attempt && !entry.isDismissed ? [{ entry, attempt }] : [];
-    })
-    .sort((first, second) => (isLaterAttempt(first.attempt, second.attempt) ? -1 : 1));
+/** Latest first. */
+const listMistakes = (
+  errorEntries: RecordTable<'errorEntries'>,
+  attempts: RecordTable<'attempts'>,
+): Mistake[] => {
+  const mistakes: (Mistake & { dateMs: number; timeMs: number })[] = [];
+  errorEntries.forEach(entry => {
+    const attempt = attempts.get(entry.attemptId);
+    if (attempt && !entry.isDismissed) {
+      const dateMs = Date.parse(attempt.localDate);
+      mistakes.push({ entry, attempt, dateMs, timeMs: Date.parse(attempt.createdAt) });
+    }
+  });
+  return mistakes.sort(
+    (first, second) => second.dateMs - first.dateMs || second.timeMs - first.timeMs,
+  );
+};
 
+/** The most recent mistake comes first. */
+export const groupMistakes = (
+  errorEntries: RecordTable<'errorEntries'>,
+  attempts: RecordTable<'attempts'>,
+): MistakeGroup[] => {
   const groups = new Map<string, MistakeGroup>();
-  for (const mistake of mistakes) {
+  for (const mistake of listMistakes(errorEntries, attempts)) {
     const { itemId, chapterId } = mistake.attempt;
     const group = groups.get(itemId);
     if (group) {

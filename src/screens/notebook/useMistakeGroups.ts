@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
-
 import { useFocusedTables } from '../../hooks/useFocusedTables';
+import { memoizeSelector } from '../../store/memoizeSelector';
 import { groupMistakes } from './groupMistakes';
+
+const selectMistakeGroups = memoizeSelector(groupMistakes);
 
 export const useMistakeGroups = () => {
   const { errorEntries, attempts } = useFocusedTables();
-  return useMemo(() => groupMistakes({ errorEntries, attempts }), [errorEntries, attempts]);
+  return selectMistakeGroups(errorEntries, attempts);
 };

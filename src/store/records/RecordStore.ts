@@ -36,6 +36,8 @@ export class RecordStore {
   readonly state: StoreApi<RecordState>;
   private readonly storage: UserStorage;
   private readonly saveTask = new SerialTask(() => this.saveChanges());
+  private readonly loadTask = new SerialTask(() => this.loadRequestedDetails());
+  private readonly requestedDetailKeys = new Set<string>();
   private savedState: PersistedState;
   private isClosed = false;
 
@@ -65,6 +67,7 @@ export class RecordStore {
     return detail as RecordDetail<Type> | undefined;
   }
 
+  /** The calls of one render share a storage read and a state update. */
   async loadDetails(recordType: RecordType, recordIds: readonly string[]): Promise<void> {
     const findUnloadedKeys = () => {
       const { serverTables, serverDetails } = this.state.getState();
@@ -73,13 +76,12 @@ export class RecordStore {
         .map(recordId => getDetailKey(recordType, recordId))
         .filter(detailKey => !serverDetails.has(detailKey));
     };
-    const storedDetails = await this.storage.details.readValues<Fields>(findUnloadedKeys());
-    if (storedDetails.size > 0) {
-      // A detail that a pull delivered during the read is newer than the stored one.
-      this.update(({ serverDetails }) => ({
-        serverDetails: new Map([...storedDetails, ...serverDetails]),
-      }));
+    const unloadedKeys = findUnloadedKeys();
+    if (unloadedKeys.length === 0) {
+      return;
     }
+    unloadedKeys.forEach(detailKey => this.requestedDetailKeys.add(detailKey));
+    await this.loadTask.run();
     if (findUnloadedKeys().length > 0) {
       // A full pull restores the unreadable details.
       this.update(() => ({ cursor: 0 }));
@@ -176,6 +178,18 @@ export class RecordStore {
 
   private append(change: LocalChange): void {
     this.update(({ outbox }) => ({ outbox: appendChange(outbox, change) }));
+  }
+
+  private async loadRequestedDetails(): Promise<void> {
+    const detailKeys = [...this.requestedDetailKeys];
+    this.requestedDetailKeys.clear();
+    const storedDetails = await this.storage.details.readValues<Fields>(detailKeys);
+    if (storedDetails.size > 0) {
+      // A detail that a pull delivered during the read is newer than the stored one.
+      this.update(({ serverDetails }) => ({
+        serverDetails: new Map([...storedDetails, ...serverDetails]),
+      }));
+    }
   }
 
   private async saveChanges(): Promise<void> {

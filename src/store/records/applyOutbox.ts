@@ -19,7 +19,11 @@ import type {
 
 type TableInputs = Pick<RecordState, 'serverTables' | 'outbox'>;
 
+// Each step returns the table that it was given unless it changes it, since a copy of a large one is slow.
 const applyEntries = (recordType: RecordType, serverTable: UntypedTable, entries: Outbox) => {
+  if (entries.length === 0) {
+    return serverTable;
+  }
   const table = new Map(serverTable);
   for (const entry of entries) {
     const record = table.get(entry.recordId);
@@ -35,25 +39,31 @@ const applyEntries = (recordType: RecordType, serverTable: UntypedTable, entries
   return table;
 };
 
-const removeOrphans = (recordType: RecordType, table: Map<string, Fields>, parents: UntypedTable) =>
+const removeOrphans = (recordType: RecordType, table: UntypedTable, parents: UntypedTable) => {
+  let keptRecords: Map<string, Fields> | undefined;
   table.forEach((record, recordId) => {
     if (!parents.has(getParentId(recordType, record) ?? '')) {
-      table.delete(recordId);
+      keptRecords ??= new Map(table);
+      keptRecords.delete(recordId);
     }
   });
+  return keptRecords ?? table;
+};
 
 /** Keeps the identity of equal records and tables, so that their screens do not render again. */
-const reuseEqualRecords = (table: Map<string, Fields>, previousTable: UntypedTable) => {
+const reuseEqualRecords = (table: UntypedTable, previousTable: UntypedTable) => {
+  let sharedRecords: Map<string, Fields> | undefined;
   let isUnchanged = table.size === previousTable.size;
-  table.forEach((record, recordId) => {
-    const previousRecord = previousTable.get(recordId);
-    if (record !== previousRecord) {
-      const sharedRecord = replaceEqualDeep(previousRecord, record);
-      table.set(recordId, sharedRecord);
-      isUnchanged &&= sharedRecord === previousRecord;
+  previousTable.forEach((previousRecord, recordId) => {
+    const record = table.get(recordId);
+    const sharedRecord = replaceEqualDeep(previousRecord, record);
+    if (sharedRecord && sharedRecord !== record) {
+      sharedRecords ??= new Map(table);
+      sharedRecords.set(recordId, sharedRecord);
     }
+    isUnchanged &&= sharedRecord === previousRecord;
   });
-  return isUnchanged ? previousTable : table;
+  return isUnchanged ? previousTable : (sharedRecords ?? table);
 };
 
 const selectEntries = (outbox: Outbox, recordType: RecordType) =>
@@ -74,9 +84,9 @@ export const applyOutbox = (next: TableInputs, previous: RecordState): RecordTab
       hasSameItems(entries, selectEntries(previous.outbox, recordType)) &&
       (!parentType || tables[parentType] === previousTables[parentType]);
     if (!hasSameInputs) {
-      const table = applyEntries(recordType, next.serverTables[recordType], entries);
+      let table = applyEntries(recordType, next.serverTables[recordType], entries);
       if (parentType) {
-        removeOrphans(recordType, table, tables[parentType]);
+        table = removeOrphans(recordType, table, tables[parentType]);
       }
       tables[recordType] = reuseEqualRecords(table, previousTables[recordType]);
     }

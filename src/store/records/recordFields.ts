@@ -18,13 +18,11 @@ export const getParentId = (recordType: RecordType, fields: Fields): string | un
 };
 
 export const splitFields = (recordType: RecordType, fields: Fields) => {
-  const summary: Record<string, unknown> = { ...fields };
+  const { detailFields = [] } = getDefinition(recordType);
+  const summary: Record<string, unknown> = {};
   const detail: Record<string, unknown> = {};
-  for (const field of getDefinition(recordType).detailFields ?? []) {
-    if (field in summary) {
-      detail[field] = summary[field];
-      delete summary[field];
-    }
+  for (const field of Object.keys(fields)) {
+    (detailFields.includes(field) ? detail : summary)[field] = fields[field];
   }
   return { summary, detail };
 };

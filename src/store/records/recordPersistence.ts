@@ -25,14 +25,19 @@ const getBucketKey = (recordType: RecordType, record: Fields): string => {
 export const readPersistedState = async (storage: UserStorage): Promise<PersistedState> => {
   const keys = await storage.summaries.listKeys();
   const values = await storage.summaries.readValues<unknown>(keys);
-  const selectValues = (keyPrefix: string) =>
-    [...values].filter(([key]) => key.startsWith(keyPrefix)).map(([, value]) => value);
+  const selectValues = <Value>(keyPrefix: string) =>
+    keys
+      .filter(key => key.startsWith(keyPrefix) && values.has(key))
+      .map(key => values.get(key) as Value);
 
   const serverTables = mapRecordTypes(recordType => {
-    const records = (selectValues(`${recordType}:`) as Fields[][]).flat();
-    return new Map(records.map(record => [record.id as string, record]));
+    const table = new Map<string, Fields>();
+    for (const bucket of selectValues<Fields[]>(`${recordType}:`)) {
+      bucket.forEach(record => table.set(record.id as string, record));
+    }
+    return table;
   });
-  const entries = selectValues(OUTBOX_KEY_PREFIX) as OutboxEntry[];
+  const entries = selectValues<OutboxEntry>(OUTBOX_KEY_PREFIX);
   const unreadableKeys = keys.filter(key => !values.has(key));
   if (unreadableKeys.length > 0) {
     // A full pull restores whatever the unreadable keys held.

@@ -22,6 +22,9 @@ import type { SignedInParamList } from './routes';
 
 const Stack = createNativeStackNavigator<SignedInParamList>();
 
+/** From iOS 26 a swipe anywhere goes back, which would compete with panning the page's image. */
+const PAGE_VIEWER_OPTIONS = { fullScreenGestureEnabled: false };
+
 export const SignedInNavigator = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Tabs" component={BottomTabs} />
@@ -40,7 +43,7 @@ export const SignedInNavigator = () => (
     <Stack.Screen name="Mistakes" component={MistakesScreen} />
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="PageReview" component={PageReviewScreen} />
-    <Stack.Screen name="Source" component={SourceScreen} />
+    <Stack.Screen name="PageReview" component={PageReviewScreen} options={PAGE_VIEWER_OPTIONS} />
+    <Stack.Screen name="Source" component={SourceScreen} options={PAGE_VIEWER_OPTIONS} />
   </Stack.Navigator>
 );

@@ -9,12 +9,12 @@ import DraggableFlatList, { ScaleDecorator } from 'react-native-draggable-flatli
 
 import { moveItem } from '../../domain/library/moveItem';
 import { sizes, spacing, useTheme } from '../../theme';
+import { useFocusedFieldScrolling } from './useFocusedFieldScrolling';
 
 export interface MoveAction {
   name: 'moveUp' | 'moveDown';
   label: string;
   icon: LucideIcon;
-
   onPress: () => void;
 }
 
@@ -50,6 +50,7 @@ export const ReorderableList = <Item,>({
 }: ReorderableListProps<Item>) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { viewportRef, listRef, recordScrollOffset } = useFocusedFieldScrolling<Item>();
   const ids = items.map(getId);
 
   const getMoveActions = (index: number): MoveAction[] => {
@@ -70,48 +71,54 @@ export const ReorderableList = <Item,>({
   };
 
   return (
-    <DraggableFlatList
-      data={items}
-      extraData={ids.join()}
-      keyExtractor={getId}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragEnd={({ data, from, to }) => {
-        if (from !== to) {
-          onReorder(data.map(getId));
-        }
-      }}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      containerStyle={styles.list}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-      renderItem={({ item, drag }) => {
-        const moveActions = getMoveActions(ids.indexOf(getId(item)));
-        const dragHandle =
-          items.length === 1 ? (
-            <View style={styles.handleSpacer} />
-          ) : (
-            <Pressable
-              role="button"
-              aria-label={t('common.reorder', { title: getTitle(item) })}
-              accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
-              onAccessibilityAction={event =>
-                moveActions.find(action => action.name === event.nativeEvent.actionName)?.onPress()
-              }
-              onPressIn={drag}
-              style={styles.handle}
-            >
-              <GripVertical size={20} color={colors.textSecondary} />
-            </Pressable>
+    <View ref={viewportRef} collapsable={false} style={styles.list}>
+      <DraggableFlatList
+        ref={listRef}
+        onScrollOffsetChange={recordScrollOffset}
+        data={items}
+        extraData={ids.join()}
+        keyExtractor={getId}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        onDragEnd={({ data, from, to }) => {
+          if (from !== to) {
+            onReorder(data.map(getId));
+          }
+        }}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        containerStyle={styles.list}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+        renderItem={({ item, drag }) => {
+          const moveActions = getMoveActions(ids.indexOf(getId(item)));
+          const dragHandle =
+            items.length === 1 ? (
+              <View style={styles.handleSpacer} />
+            ) : (
+              <Pressable
+                role="button"
+                aria-label={t('common.reorder', { title: getTitle(item) })}
+                accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
+                onAccessibilityAction={event =>
+                  moveActions
+                    .find(action => action.name === event.nativeEvent.actionName)
+                    ?.onPress()
+                }
+                onPressIn={drag}
+                style={styles.handle}
+              >
+                <GripVertical size={20} color={colors.textSecondary} />
+              </Pressable>
+            );
+          return (
+            <ScaleDecorator activeScale={1.03}>
+              <View style={styles.row}>{renderRow({ item, dragHandle, moveActions })}</View>
+            </ScaleDecorator>
           );
-        return (
-          <ScaleDecorator activeScale={1.03}>
-            <View style={styles.row}>{renderRow({ item, dragHandle, moveActions })}</View>
-          </ScaleDecorator>
-        );
-      }}
-    />
+        }}
+      />
+    </View>
   );
 };
 

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/AppText';
+import { useToastClearance } from '../components/Toast';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles, radii, spacing, useTheme } from '../theme';
 import type { TabParamList } from './routes';
@@ -31,6 +32,7 @@ export const FloatingTabBar = ({ state, navigation }: BottomTabBarProps) => {
   const { colors } = useTheme();
   const styles = useStyles();
   const bottom = useTabBarInset() - BAR_HEIGHT;
+  useToastClearance(bottom + BAR_HEIGHT);
 
   return (
     <>

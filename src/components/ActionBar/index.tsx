@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../../theme';
+import { useToastClearance } from '../Toast';
 
 interface ActionBarProps {
   /** A row above the buttons, such as a status or a toolbar. */
@@ -15,8 +16,13 @@ interface ActionBarProps {
 export const ActionBar = ({ accessory, children }: ActionBarProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}
+    >
       {accessory}
       <View style={styles.buttons}>{children}</View>
     </View>

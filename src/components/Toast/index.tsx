@@ -7,17 +7,17 @@ import { create } from 'zustand';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
+import { useMaxToastClearance } from './useToastClearance';
+
+export { useToastClearance } from './useToastClearance';
 
 interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
-  /** Distance from the bottom safe area. The default clears the tab bar and an `ActionBar`. */
-  bottomOffset?: number;
 }
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
-const DEFAULT_BOTTOM_OFFSET = 92;
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
@@ -26,28 +26,13 @@ export const showToast = (toast: Toast): void => useToastStore.setState({ toast 
 
 export const hideToast = (): void => useToastStore.setState({ toast: null });
 
-export const ToastHost = () => {
+const ToastView = ({ message, action }: Toast) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore(state => state.toast);
+  const bottom = Math.max(useMaxToastClearance(), insets.bottom) + spacing.sm;
 
-  useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  useEffect(() => hideToast, []);
-
-  if (!toast) {
-    return null;
-  }
-  const { message, action, bottomOffset = DEFAULT_BOTTOM_OFFSET } = toast;
   return (
-    <KeyboardStickyView style={[styles.host, { bottom: insets.bottom + bottomOffset }]}>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.host, { bottom }]}>
       <View style={styles.toast}>
         <AppText color="onInverse" style={styles.message}>
           {message}
@@ -70,6 +55,23 @@ export const ToastHost = () => {
   );
 };
 
+export const ToastHost = () => {
+  const toast = useToastStore(state => state.toast);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  useEffect(() => hideToast, []);
+
+  return toast && <ToastView {...toast} />;
+};
+
 const useStyles = createThemedStyles(colors => ({
   host: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
@@ -81,6 +83,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 16px ${colors.shadowStrong}`,
   },
-  message: { flex: 1, padding: spacing.lg },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
 }));

@@ -13,6 +13,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useToastClearance } from '../../components/Toast';
 import { useSession } from '../../hooks/useSession';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { SignedOutScreenProps } from '../../navigation/routes';
@@ -29,6 +30,9 @@ export const WelcomeScreen = ({ navigation }: SignedOutScreenProps<'Welcome'>) =
   const { isAgeConfirmed, endReason } = useSession();
   const [ageQuestion, setAgeQuestion] = useState<AgeQuestionState>('asking');
   const googleSignIn = useMutation({ mutationFn: () => session.signInWithGoogle() });
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const paddingBottom = insets.bottom + spacing.lg;
+  useToastClearance(paddingBottom + actionsHeight);
 
   const requireAge = (action: () => void) =>
     isAgeConfirmed ? action : () => setAgeQuestion('asking');
@@ -52,10 +56,13 @@ export const WelcomeScreen = ({ navigation }: SignedOutScreenProps<'Welcome'>) =
       ) : (
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          contentContainerStyle={[styles.content, { paddingBottom }]}
         >
           <WelcomeHero />
-          <View style={styles.actions}>
+          <View
+            onLayout={event => setActionsHeight(event.nativeEvent.layout.height)}
+            style={styles.actions}
+          >
             {googleSignIn.isError && (
               <Notice tone="error" message={getErrorMessage(googleSignIn.error)} />
             )}

@@ -8,6 +8,7 @@ import { FlatList, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useToastClearance } from '../../components/Toast';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import type { BookOutline } from '../../store/libraryOutline';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -27,6 +28,7 @@ export const BookList = ({ outlines, onAddBook }: BookListProps) => {
   const importButtonBottom = useTabBarInset() + spacing.md;
   const listRef = useRef<FlatList<BookOutline>>(null);
   useScrollToTop(listRef);
+  useToastClearance(importButtonBottom + sizes.button);
 
   const header = (
     <View style={styles.header}>

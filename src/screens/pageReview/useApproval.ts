@@ -7,8 +7,6 @@ import type { ChapterPage } from '../../store/chapterPages';
 
 /** The next page's Approve lies under the same thumb, so a double tap must not reach it. */
 const APPROVAL_LOCK_MS = 400;
-/** Clears the review bar's two rows. */
-const TOAST_BOTTOM_OFFSET = 136;
 
 /** A page with the text that the learner read. */
 export interface SeenPage {
@@ -59,7 +57,6 @@ export const useApproval = (onUndone: (pageId: string) => void) => {
     showToast({
       message,
       action: { label: t('common.undo'), onPress: () => undoApproval(seenPages) },
-      bottomOffset: TOAST_BOTTOM_OFFSET,
     });
   };
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { layoutStyles } from '../layoutStyles';
 
@@ -7,13 +7,18 @@ import { layoutStyles } from '../layoutStyles';
 const ACTION_BAR_CLEARANCE = 96;
 
 /** A column of cards and fields above an `ActionBar`. */
-export const ScrollBody = ({ children }: { children: ReactNode }) => (
-  <KeyboardAwareScrollView
-    bottomOffset={ACTION_BAR_CLEARANCE}
-    keyboardShouldPersistTaps="handled"
-    style={layoutStyles.fill}
-    contentContainerStyle={layoutStyles.content}
-  >
-    {children}
-  </KeyboardAwareScrollView>
-);
+export const ScrollBody = ({ children }: { children: ReactNode }) => {
+  const keyboardHeight = useKeyboardState(state => state.height);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={ACTION_BAR_CLEARANCE}
+      // `Screen` already shrinks above the keyboard, so this cancels the scroll view's own padding.
+      extraKeyboardSpace={-keyboardHeight}
+      keyboardShouldPersistTaps="handled"
+      style={layoutStyles.fill}
+      contentContainerStyle={layoutStyles.content}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+};

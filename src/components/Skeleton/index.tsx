@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -18,6 +18,7 @@ import { radii, spacing, useTheme } from '../../theme';
 import { Card } from '../Card';
 
 const PULSE_DURATION_MS = 800;
+const TEXT_LINE_WIDTHS = ['55%', '100%', '94%', '98%', '90%', '96%', '62%'] as const;
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -53,27 +54,49 @@ export const Skeleton = ({
   );
 };
 
-/** The loading state of a list of cards. */
-export const SkeletonList = ({ rowCount = 3 }: { rowCount?: number }) => {
+interface SkeletonGroupProps {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Presents its skeletons to screen readers as one "Loading" element. */
+export const SkeletonGroup = ({ style, children }: SkeletonGroupProps) => {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Card key={index} style={styles.row}>
-          <Skeleton width={62} height={86} />
-          <View style={styles.lines}>
-            <Skeleton width="70%" height={16} />
-            <Skeleton width="45%" />
-            <Skeleton height={6} />
-          </View>
-        </Card>
-      ))}
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={style}>
+      {children}
     </View>
   );
 };
+
+/** The loading state of a list of cards. */
+export const SkeletonList = ({ rowCount = 3 }: { rowCount?: number }) => (
+  <SkeletonGroup style={styles.list}>
+    {Array.from({ length: rowCount }, (_, index) => (
+      <Card key={index} style={styles.row}>
+        <Skeleton width={62} height={86} />
+        <View style={styles.lines}>
+          <Skeleton width="70%" height={16} />
+          <Skeleton width="45%" />
+          <Skeleton height={6} />
+        </View>
+      </Card>
+    ))}
+  </SkeletonGroup>
+);
+
+/** The loading state of a text: a heading and a paragraph. */
+export const SkeletonText = () => (
+  <SkeletonGroup style={styles.text}>
+    {TEXT_LINE_WIDTHS.map(width => (
+      <Skeleton key={width} width={width} />
+    ))}
+  </SkeletonGroup>
+);
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   lines: { flex: 1, gap: spacing.md },
+  text: { gap: 14, paddingVertical: spacing.sm },
 });

@@ -1,3 +1,4 @@
+export * from './alignedParagraphs';
 export { alignToWords, alignWords } from './alignWords';
 export * from './candidateChanges';
 export * from './editHistory';

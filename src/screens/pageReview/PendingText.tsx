@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
-import { Skeleton } from '../../components/Skeleton';
+import { SkeletonText } from '../../components/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ChapterPage } from '../../store/chapterPages';
 import { spacing } from '../../theme';
 import { getFailureCause } from '../chapter/pagePresentation';
-
-const LINE_WIDTHS = ['55%', '100%', '94%', '98%', '90%', '96%', '62%'] as const;
 
 /** The text pane of a page whose text is loading, being read, or waiting for its upload. */
 export const PendingText = ({ page }: { page: ChapterPage }) => {
@@ -33,16 +31,11 @@ export const PendingText = ({ page }: { page: ChapterPage }) => {
           message={t(`pageReview.status.${page.status === 'uploading' ? uploadKey : 'reading'}`)}
         />
       )}
-      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.lines}>
-        {LINE_WIDTHS.map(width => (
-          <Skeleton key={width} width={width} />
-        ))}
-      </View>
+      <SkeletonText />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   pane: { flex: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, overflow: 'hidden' },
-  lines: { gap: 14, paddingTop: spacing.sm },
 });

@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { SkeletonList } from '../../components/Skeleton';
+import { SkeletonText } from '../../components/Skeleton';
 import { isPracticeTextTooLong } from '../../domain/practice/practiceRules';
 import type { Range } from '../../domain/proofreading';
 import {
@@ -15,7 +15,9 @@ import {
   type SelectionUnit,
 } from '../../domain/recall/passageSelection';
 import { splitRecallWords } from '../../domain/recall/recallWords';
+import { useExtraction } from '../../hooks/queries/useExtraction';
 import { usePageText } from '../../hooks/usePageText';
+import { useRecord } from '../../hooks/useRecords';
 import { layoutStyles } from '../practice/layoutStyles';
 import { SelectableText } from './SelectableText';
 
@@ -43,6 +45,7 @@ export const PassageChooser = ({
 }: PassageChooserProps) => {
   const { t } = useTranslation();
   const { text } = usePageText(pageId);
+  const extraction = useExtraction(useRecord('pages', pageId)?.extractionId).data ?? null;
   const [selection, setSelection] = useState<PassageSelection>();
   const pressRange = useCallback(
     (range: Range) => setSelection(current => selectRange(current, range, unit)),
@@ -72,9 +75,15 @@ export const PassageChooser = ({
     <>
       <ScrollView contentContainerStyle={layoutStyles.content}>
         {text === undefined ? (
-          <SkeletonList />
+          <SkeletonText />
         ) : (
-          <SelectableText pageText={text} unit={unit} selection={selection} onPress={pressRange} />
+          <SelectableText
+            pageText={text}
+            extraction={extraction}
+            unit={unit}
+            selection={selection}
+            onPress={pressRange}
+          />
         )}
       </ScrollView>
       <ActionBar accessory={instruction}>

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
 import { Row, RowGroup } from '../../components/RowGroup';
-import { Skeleton } from '../../components/Skeleton';
+import { SkeletonText } from '../../components/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useUserServices } from '../../services/appServices';
-import { radii, spacing, useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { useSavedSessions } from './useSavedSessions';
 import { useSuggestedQuestions } from './useSuggestedQuestions';
 import type { TutorPages } from './useTutorPages';
@@ -52,7 +53,11 @@ const SuggestedQuestions = ({ chapterId, pages, onAsk }: StartViewProps) => {
     const action = { label: t('common.retry'), onPress: refetch };
     return <Notice tone="error" message={getErrorMessage(error)} action={action} />;
   }
-  return <Skeleton height={240} radius={radii.card} />;
+  return (
+    <Card>
+      <SkeletonText />
+    </Card>
+  );
 };
 
 /** A session before its first question. */

@@ -1,12 +1,29 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
-import { SkeletonList } from '../../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
+import { radii, spacing } from '../../../theme';
+import { CELL_GAP } from '../gridLayout';
+import { useGridLayout } from '../useGridLayout';
 import { PdfRangePicker } from './PdfRangePicker';
 import type { PdfAccess } from './usePdfPreview';
+
+const SKELETON_ROW_COUNT = 3;
+
+const PageGridSkeleton = () => {
+  const { columnCount, cellWidth, cellHeight } = useGridLayout();
+  return (
+    <SkeletonGroup style={styles.grid}>
+      {Array.from({ length: SKELETON_ROW_COUNT * columnCount }, (_, index) => (
+        <Skeleton key={index} width={cellWidth} height={cellHeight} radius={radii.medium} />
+      ))}
+    </SkeletonGroup>
+  );
+};
 
 export const PdfRangeStep = (access: PdfAccess) => {
   const { t } = useTranslation();
@@ -22,7 +39,7 @@ export const PdfRangeStep = (access: PdfAccess) => {
     return <PdfRangePicker access={access} pageLabels={outline.data.pageLabels} />;
   }
   return outline.isFetching ? (
-    <SkeletonList />
+    <PageGridSkeleton />
   ) : (
     <ErrorState
       title={t('import.pdf.failed')}
@@ -31,3 +48,7 @@ export const PdfRangeStep = (access: PdfAccess) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP, padding: spacing.lg },
+});

@@ -6,17 +6,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { SkeletonList } from '../../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import type { ChapterPage } from '../../../store/chapterPages';
-import { spacing } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme';
+import { layoutStyles } from '../../practice/layoutStyles';
 import { PageChips } from '../../practice/parts/PageChips';
 import { PassageChooser } from '../../recall/PassageChooser';
 import { TermChooser } from './TermChooser';
 import type { AidGenerator } from './useAidGenerator';
 
 const sources = ['terms', 'passage'] as const;
+const SKELETON_CHIP_WIDTHS = [96, 132, 84, 120, 100, 76, 140, 92];
 
 interface SourceChooserProps {
   chapterId: string;
@@ -79,7 +81,11 @@ export const SourceChooser = ({ chapterId, pages, generator }: SourceChooserProp
         onChangePassage={() => changeSource('passage')}
       />
     ) : (
-      <SkeletonList />
+      <SkeletonGroup style={[layoutStyles.content, layoutStyles.wrappingRow]}>
+        {SKELETON_CHIP_WIDTHS.map(width => (
+          <Skeleton key={width} width={width} height={sizes.touchTarget} radius={radii.round} />
+        ))}
+      </SkeletonGroup>
     );
   };
 

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { splitParagraphs, type AlignedWord, type Extraction } from '../../../domain/proofreading';
+import { splitAlignedParagraphs, type AlignedWord } from '../../../domain/proofreading';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { spacing } from '../../../theme';
 import { findSelectedWords, type SelectionStore } from '../selection';
@@ -22,25 +22,6 @@ interface TextPaneProps {
   footer?: ReactNode;
 }
 
-const groupParagraphs = (
-  text: string,
-  words: readonly AlignedWord[],
-  extraction: Extraction | null,
-) => {
-  let wordIndex = 0;
-  return splitParagraphs(text).map(paragraph => {
-    const firstIndex = wordIndex;
-    while ((words[wordIndex]?.start ?? Infinity) < paragraph.end) {
-      wordIndex++;
-    }
-    const ownWords = words.slice(firstIndex, wordIndex);
-    const sources = ownWords.flatMap(word => word.source ?? []);
-    const isHeading =
-      sources.length > 0 && sources.every(({ start }) => extraction?.words[start]?.isHeading);
-    return { ...paragraph, words: ownWords, isHeading };
-  });
-};
-
 export const TextPane = ({
   proofreader: { text, words, flaggedWords, extraction },
   selectionStore,
@@ -51,7 +32,7 @@ export const TextPane = ({
 }: TextPaneProps) => {
   const selection = useStore(selectionStore, state => state.selection);
   const paragraphs = useMemo(
-    () => groupParagraphs(text, words, extraction),
+    () => splitAlignedParagraphs(text, words, extraction),
     [text, words, extraction],
   );
   const renderedLength = useDeferredValue(Infinity, INITIAL_CHARACTER_COUNT);

@@ -34,6 +34,6 @@ test('"Delete account" signs both devices out', async ({ page }) => {
   await openSettingsRow(page, /^Delete account/);
   await page.getByRole('button', { name: 'Delete my account' }).click();
 
-  await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(secondDevice.getByText('Continue with Google')).toBeVisible();
 });

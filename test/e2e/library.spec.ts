@@ -52,7 +52,7 @@ test('renames a book, then deletes it with its chapter', async ({ page, learner 
   await pressButton(page, 'Options for Biology');
   await saveScreenshots(page, 'book-menu');
   await pressButton(page, 'Delete book');
-  await expect(page.getByText('This deletes the book and its 1 chapter')).toBeVisible();
+  await expect(page.getByText('This deletes the book and its chapter')).toBeVisible();
   await saveScreenshots(page, 'delete-book');
   await pressButton(page, 'Delete');
 

@@ -83,7 +83,7 @@ test('keeps a note and a resolved mistake across a restart', async ({ page, lear
   await signIn(page, learner);
   await openTab(page, 'Review');
   await pressButton(page, 'Error notebook');
-  await page.getByText('Missed 2 times').click();
+  await page.getByText('Missed twice').click();
   await page.getByLabel('Note', { exact: true }).first().fill('One-way doors, not pumps.');
   await saveScreenshots(page, 'notebook-mistakes');
   await pressButton(page, 'Mark resolved');

@@ -16,9 +16,17 @@ export const BookMenu = deferUntilVisible(
   ({ outline: { book, chapters, pages }, ...menuProps }: BookMenuProps) => {
     const { t } = useTranslation();
     const { library } = useUserServices();
-    const contents = {
-      chapters: t('library.chapterCount', { count: chapters.length }),
-      pages: t('library.pageCount', { count: pages.length }),
+
+    const describeDeletion = () => {
+      if (chapters.length === 0) {
+        return t('library.deleteEmptyBook');
+      }
+      return pages.length === 0
+        ? t('library.deleteBookChapters', { count: chapters.length })
+        : t('library.deleteBookContents', {
+            chapters: t('library.chapterCount', { count: chapters.length }),
+            pages: t('library.pageCount', { count: pages.length }),
+          });
     };
 
     return (
@@ -33,13 +41,7 @@ export const BookMenu = deferUntilVisible(
         }}
         deletion={{
           label: t('library.deleteBook'),
-          message:
-            chapters.length === 0
-              ? t('library.deleteEmptyBook')
-              : t(
-                  pages.length === 0 ? 'library.deleteBookChapters' : 'library.deleteBookContents',
-                  contents,
-                ),
+          message: describeDeletion(),
           onConfirm: () => library.deleteBook(book.id),
         }}
       />

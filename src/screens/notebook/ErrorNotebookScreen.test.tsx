@@ -35,7 +35,7 @@ test("groups an item's mistakes", async () => {
 
   await openNotebook();
 
-  expect(await screen.findByText(/^Missed 2 times/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Missed twice/)).toBeOnTheScreen();
 });
 
 test('moves a resolved item to the resolved list', async () => {

@@ -44,7 +44,9 @@ export const MistakeCard = ({ group }: { group: MistakeGroup }) => {
   const answer = useRecordDetail('attempts', attempt.id)?.confirmedText;
   const note = useRecordDetail('errorEntries', entry.id)?.note;
   const details = [
-    t('notebook.mistakeCount', { count: mistakes.length }),
+    t(mistakes.length === 2 ? 'notebook.twoMistakes' : 'notebook.mistakeCount', {
+      count: mistakes.length,
+    }),
     moment(attempt.localDate).format('D MMM'),
   ];
   const footer = (

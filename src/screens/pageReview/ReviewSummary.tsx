@@ -32,7 +32,10 @@ export const ReviewSummary = ({ chapter, chapterPages, onOpenPage }: ReviewSumma
   const isComplete = approvedCount === chapterPages.length;
 
   const sentences = [
-    t('pageReview.summary.approved', { approvedCount, count: chapterPages.length }),
+    t(`pageReview.summary.${isComplete ? 'allApproved' : 'approved'}`, {
+      approvedCount,
+      count: chapterPages.length,
+    }),
     readingCount > 0 && t('pageReview.summary.reading', { count: readingCount }),
     failedCount > 0 && t('pageReview.summary.failed', { count: failedCount }),
     isComplete && canStudy && t('pageReview.summary.ready'),

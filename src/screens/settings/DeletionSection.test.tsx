@@ -17,7 +17,7 @@ beforeEach(async () => {
 test('says what goes before it deletes', async () => {
   await pressButton(/^Delete all data/);
 
-  expect(await screen.findByText(/^This deletes 1 book, 1 page and 1 attempt/)).toBeOnTheScreen();
+  expect(await screen.findByText(/library \(1 book, 1 page, 1 attempt\)/)).toBeOnTheScreen();
 });
 
 test('returns to an empty Library after deleting all data', async () => {

@@ -16,17 +16,29 @@ import { useTheme } from '../../theme';
 
 const icons = { data: Trash2, account: UserX };
 
+/** Names the library with its non-zero counts, such as "your whole library (1 book, 3 pages)". */
+const useLibraryDescription = (): string => {
+  const { t } = useTranslation();
+  const counts = (
+    [
+      ['settings.bookCount', useRecords('books').size],
+      ['settings.pageCount', useRecords('pages').size],
+      ['settings.attemptCount', useRecords('attempts').size],
+    ] as const
+  )
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(key, { count }))
+    .join(', ');
+  return counts ? t('settings.libraryWithCounts', { counts }) : t('settings.library');
+};
+
 const DeletionRow = ({ scope }: { scope: keyof typeof icons }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { session } = useAppServices();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const counts = {
-    books: t('settings.bookCount', { count: useRecords('books').size }),
-    pages: t('settings.pageCount', { count: useRecords('pages').size }),
-    attempts: t('settings.attemptCount', { count: useRecords('attempts').size }),
-  };
+  const library = useLibraryDescription();
   const deletion = useMutation({
     mutationFn: () => (scope === 'data' ? session.deleteAllData() : session.deleteAccount()),
     onSuccess: () => showToast({ message: t(`settings.deletion.${scope}.done`) }),
@@ -58,7 +70,7 @@ const DeletionRow = ({ scope }: { scope: keyof typeof icons }) => {
         onClose={() => setIsConfirming(false)}
         icon={icons[scope]}
         title={t(`settings.deletion.${scope}.title`)}
-        message={t(`settings.deletion.${scope}.message`, counts)}
+        message={t(`settings.deletion.${scope}.message`, { library })}
         confirmLabel={t(`settings.deletion.${scope}.confirm`)}
         onConfirm={() => {
           setIsConfirming(false);

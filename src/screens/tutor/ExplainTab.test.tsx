@@ -91,7 +91,7 @@ describe('an answer', () => {
     await askAndWait('Why?');
 
     expect(screen.getByText('No source found')).toBeOnTheScreen();
-    expect(screen.getByText('Searched 12 pages; 18 still need checking')).toBeOnTheScreen();
+    expect(screen.getByText('Searched 12 pages; 18 more still need checking')).toBeOnTheScreen();
     expect(screen.queryByText(/p\. 84|\[\^1\]/)).not.toBeOnTheScreen();
   });
 
@@ -214,8 +214,8 @@ describe('saved sessions', () => {
   it('reopen offline after a restart', async () => {
     const { server, app, chapterId } = await openExplain();
     await askAndWait('Why does water move?');
-    await pressButton('Saved sessions');
-    await pressButton('New session');
+    await pressButton('Saved conversations');
+    await pressButton('New conversation');
     await act(async () => server.setOffline(true));
     await restartApp(app);
     await openScreen('Chapter', { chapterId, tab: 'explain' });
@@ -229,7 +229,7 @@ describe('saved sessions', () => {
   it('are deleted after a confirmation', async () => {
     const { server, app } = await openExplain();
     await askAndWait('Why?');
-    await pressButton('Saved sessions');
+    await pressButton('Saved conversations');
 
     await pressButton('Delete “Why?”');
     await pressButton('Delete');

@@ -28,17 +28,21 @@ const describeScore = (attempt: Attempt) => {
   }
   if (mode === 'exact') {
     const { matchedWordCount, passageWordCount } = summarizeDiff(diff ?? []);
-    return i18next.t('recall.recalled', {
-      matchedCount: matchedWordCount,
-      count: passageWordCount,
-    });
+    return i18next.t(
+      matchedWordCount === passageWordCount ? 'recall.allRecalled' : 'recall.recalled',
+      {
+        matchedCount: matchedWordCount,
+        count: passageWordCount,
+      },
+    );
   }
   if (mode === 'quiz') {
     return i18next.t(score === 100 ? 'practice.result.correct' : 'practice.result.incorrect');
   }
   const coveredCount = keyPoints.filter(point => point.isCovered).length;
   const count = keyPoints.length;
-  return count > 0 ? i18next.t('practice.result.pointCount', { coveredCount, count }) : undefined;
+  const key = coveredCount === count ? 'allPoints' : 'pointCount';
+  return count > 0 ? i18next.t(`practice.result.${key}`, { coveredCount, count }) : undefined;
 };
 
 const describeNextReview = (dayCount: number): string =>

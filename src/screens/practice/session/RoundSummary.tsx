@@ -46,7 +46,10 @@ export const RoundSummary = ({ rounds, onDone }: { rounds: Rounds; onDone: () =>
               </AppText>
               <AppText variant="caption" color="textSecondary">
                 {scores.length > 0
-                  ? t('practice.summary.passCount', counts)
+                  ? t(
+                      `practice.summary.${missedIds.length > 0 ? 'passCount' : 'allPassed'}`,
+                      counts,
+                    )
                   : t('practice.summary.nothingGraded')}
               </AppText>
             </View>

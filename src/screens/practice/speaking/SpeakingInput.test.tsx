@@ -170,7 +170,7 @@ test('keeps an offline recording across a restart, to confirm from the Review ta
   await pressButton('Continue');
   await restartApp(app);
   fireEvent.press(screen.getByRole('tab', { name: /Review/ }));
-  await screen.findByText('Waiting for connection');
+  await screen.findByText('Waiting for a connection');
 
   await act(async () => server.setOffline(false));
   fireEvent.press(await screen.findByText('Ready to confirm'));

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { TextInput, type HostInstance } from 'react-native';
+import { TextInput, type HostInstance, type View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
@@ -15,7 +15,7 @@ const measureVerticalBounds = (view: HostInstance) =>
  * do. The draggable list cannot render a `KeyboardAwareScrollView`.
  */
 export const useFocusedFieldScrolling = <Item>() => {
-  const viewportRef = useRef<HostInstance>(null);
+  const viewportRef = useRef<View>(null);
   const listRef = useRef<FlatList<Item>>(null);
   const scrollOffsetRef = useRef(0);
 

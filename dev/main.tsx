@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { createAppServices } from '../src/services/appServices';
 import { createBrowserDevice } from './device/createBrowserDevice';
+import { openWorkerDatabase } from './device/openWorkerDatabase';
 import { apiUrl } from './preview/devApi';
 import { loadFonts } from './preview/loadFonts';
 import { PhoneFrame } from './preview/PhoneFrame';
@@ -19,9 +20,10 @@ const renderPreview = async (container: HTMLElement) => {
     return;
   }
 
-  const [device] = await Promise.all([createBrowserDevice(), loadFonts()]);
-  const services = createAppServices({ device, apiUrl });
-  await signInFromUrl(services.session);
+  const fontLoading = loadFonts();
+  const device = await createBrowserDevice();
+  const services = createAppServices({ device, apiUrl, openDatabase: openWorkerDatabase });
+  await Promise.all([fontLoading, signInFromUrl(services.session)]);
   root.render(
     <SimulatedSafeArea>
       <App services={services} />

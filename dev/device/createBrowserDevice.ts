@@ -35,7 +35,10 @@ const createMediaAdapter = (store: BlobStore): MediaAdapter => ({
 });
 
 export const createBrowserDevice = async (): Promise<DeviceAdapters> => {
-  const documents = await openBlobStore('documents');
+  const [documents, media] = await Promise.all([
+    openBlobStore('documents'),
+    openBlobStore('media'),
+  ]);
 
   const storeFile = async (userId: string, blob: Blob): Promise<StoredFile> => {
     const fileName = createFileName(userId, blob.type);
@@ -93,7 +96,7 @@ export const createBrowserDevice = async (): Promise<DeviceAdapters> => {
       uploadFile: request =>
         sendMultipart(request, body => body.append('file', readFile(request.file))),
     },
-    media: createMediaAdapter(await openBlobStore('media')),
+    media: createMediaAdapter(media),
     recorder: {
       async startRecording(userId, onProgress) {
         const stopRecording = await startBrowserRecording(onProgress);

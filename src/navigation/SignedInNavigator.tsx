@@ -25,25 +25,30 @@ const Stack = createNativeStackNavigator<SignedInParamList>();
 /** From iOS 26 a swipe anywhere goes back, which would compete with panning the page's image. */
 const PAGE_VIEWER_OPTIONS = { fullScreenGestureEnabled: false };
 
+/** Metro inlines each import at its use, so `getComponent` defers a screen's modules until it opens. */
 export const SignedInNavigator = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Tabs" component={BottomTabs} />
-    <Stack.Screen name="Book" component={BookScreen} />
-    <Stack.Screen name="Chapter" component={ChapterScreen} />
-    <Stack.Screen name="ReorderPages" component={ReorderPagesScreen} />
-    <Stack.Screen name="PracticeItemEditor" component={PracticeItemEditorScreen} />
-    <Stack.Screen name="PracticeItems" component={PracticeItemsScreen} />
-    <Stack.Screen name="PracticeSession" component={PracticeSessionScreen} />
-    <Stack.Screen name="RecallPassage" component={RecallPassageScreen} />
-    <Stack.Screen name="MemoryAid" component={MemoryAidScreen} />
-    <Stack.Screen name="MemoryAidEditor" component={MemoryAidEditorScreen} />
-    <Stack.Screen name="PalaceWalk" component={PalaceWalkScreen} />
-    <Stack.Screen name="Import" component={ImportScreen} />
-    <Stack.Screen name="ErrorNotebook" component={ErrorNotebookScreen} />
-    <Stack.Screen name="Mistakes" component={MistakesScreen} />
-    <Stack.Screen name="Search" component={SearchScreen} />
-    <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="PageReview" component={PageReviewScreen} options={PAGE_VIEWER_OPTIONS} />
-    <Stack.Screen name="Source" component={SourceScreen} options={PAGE_VIEWER_OPTIONS} />
+    <Stack.Screen name="Book" getComponent={() => BookScreen} />
+    <Stack.Screen name="Chapter" getComponent={() => ChapterScreen} />
+    <Stack.Screen name="ReorderPages" getComponent={() => ReorderPagesScreen} />
+    <Stack.Screen name="PracticeItemEditor" getComponent={() => PracticeItemEditorScreen} />
+    <Stack.Screen name="PracticeItems" getComponent={() => PracticeItemsScreen} />
+    <Stack.Screen name="PracticeSession" getComponent={() => PracticeSessionScreen} />
+    <Stack.Screen name="RecallPassage" getComponent={() => RecallPassageScreen} />
+    <Stack.Screen name="MemoryAid" getComponent={() => MemoryAidScreen} />
+    <Stack.Screen name="MemoryAidEditor" getComponent={() => MemoryAidEditorScreen} />
+    <Stack.Screen name="PalaceWalk" getComponent={() => PalaceWalkScreen} />
+    <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+    <Stack.Screen name="ErrorNotebook" getComponent={() => ErrorNotebookScreen} />
+    <Stack.Screen name="Mistakes" getComponent={() => MistakesScreen} />
+    <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Stack.Screen
+      name="PageReview"
+      getComponent={() => PageReviewScreen}
+      options={PAGE_VIEWER_OPTIONS}
+    />
+    <Stack.Screen name="Source" getComponent={() => SourceScreen} options={PAGE_VIEWER_OPTIONS} />
   </Stack.Navigator>
 );

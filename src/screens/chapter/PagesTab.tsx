@@ -89,7 +89,8 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
     <>
       <FlatList
         data={splitIntoRows(pages, columnCount)}
-        initialNumToRender={4}
+        initialNumToRender={3}
+        windowSize={5}
         keyExtractor={(_row, rowIndex) => String(rowIndex)}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}

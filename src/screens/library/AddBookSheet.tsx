@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { BookCover } from '../../components/BookCover';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { deferUntilVisible } from '../../components/ModalLayer/deferUntilVisible';
 import { TextField } from '../../components/TextField';
 import { parseIsbn } from '../../domain/library/isbn';
 import { MAX_BOOK_AUTHOR_LENGTH, MAX_BOOK_TITLE_LENGTH } from '../../domain/library/limits';
@@ -55,7 +56,7 @@ const getLookupHintKey = (lookup: ReturnType<typeof useCatalogEntry>, isOnline: 
 };
 
 /** The draft outlives the sheet, so closing it by accident loses nothing. */
-export const AddBookSheet = ({ isVisible, onClose }: AddBookSheetProps) => {
+export const AddBookSheet = deferUntilVisible(({ isVisible, onClose }: AddBookSheetProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { library } = useUserServices();
@@ -140,7 +141,7 @@ export const AddBookSheet = ({ isVisible, onClose }: AddBookSheetProps) => {
       </View>
     </BottomSheet>
   );
-};
+});
 
 const styles = StyleSheet.create({
   spinner: { marginRight: spacing.lg },

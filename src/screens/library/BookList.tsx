@@ -16,6 +16,9 @@ import { BookCard } from './BookCard';
 import { ContinueCheckingCard } from './ContinueCheckingCard';
 import { SyncFailureNotice } from './SyncFailureNotice';
 
+/** Enough cards to fill a phone; the list renders the rest as they come near. */
+const INITIAL_CARD_COUNT = 6;
+
 interface BookListProps {
   outlines: BookOutline[];
   onAddBook: () => void;
@@ -47,6 +50,8 @@ export const BookList = ({ outlines, onAddBook }: BookListProps) => {
         data={outlines}
         keyExtractor={outline => outline.book.id}
         renderItem={({ item }) => <BookCard outline={item} />}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        windowSize={5}
         ListHeaderComponent={header}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

@@ -91,6 +91,7 @@ export const PracticeItemsScreen = ({
       {items.length > 0 ? (
         <SectionList
           sections={sections}
+          windowSize={5}
           stickySectionHeadersEnabled={false}
           renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
           renderItem={({ item }) => <ItemCard item={item} onPress={() => openEditor(item.id)} />}

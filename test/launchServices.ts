@@ -7,7 +7,7 @@ import { inMemoryApiUrl, type InMemoryServer } from './server';
 const launchedServices = new Set<AppServices>();
 
 /** Stops the app as the system would; its storage stays. */
-export const stopServices = async (services: AppServices): Promise<void> => {
+const stopServices = async (services: AppServices): Promise<void> => {
   launchedServices.delete(services);
   await services.session.state.getState().userServices?.stop();
   services.queryClient.clear();

@@ -46,6 +46,13 @@ export const useRecordDetail = <Type extends RecordType>(recordType: Type, recor
   return useRecordState(useShallow(() => records.getDetail(recordType, recordId)));
 };
 
+/** Returns `undefined` while the long fields load, and once the record is deleted. */
+export const useFullRecord = <Type extends RecordType>(recordType: Type, recordId: string) => {
+  const summary = useRecord(recordType, recordId);
+  const detail = useRecordDetail(recordType, recordId);
+  return useMemo(() => summary && detail && { ...summary, ...detail }, [summary, detail]);
+};
+
 /** Loads many records' long fields; each is absent until it is read. Memoise `recordIds`. */
 export const useRecordDetails = <Type extends RecordType>(
   recordType: Type,

@@ -29,6 +29,26 @@ const createUploadingPage = (upload: PhotoUpload): Omit<ChapterPage, 'displayLab
   upload,
 });
 
+export interface PageSelection {
+  all: ChapterPage[];
+  approved: ChapterPage[];
+  chosen: ChapterPage[];
+  /** For a request: empty when every approved page is chosen. */
+  chosenIds: string[];
+}
+
+/** Whether answers, practice items and memory aids can be based on the page. */
+export const hasApprovedText = (page: PageSummary): boolean =>
+  page.status === 'approved' && page.hasText;
+
+/** If none of `pageIds` is still approved, all the approved pages are chosen. */
+export const getPageSelection = (all: ChapterPage[], pageIds: readonly string[]): PageSelection => {
+  const approved = all.filter(hasApprovedText);
+  const chosen = approved.filter(page => pageIds.includes(page.id));
+  const chosenIds = chosen.map(page => page.id);
+  return { all, approved, chosen: chosen.length > 0 ? chosen : approved, chosenIds };
+};
+
 /** A chapter's pages in reading order, with the photos that are still uploading. */
 export const selectChapterPages = (
   pages: RecordTable<'pages'>,

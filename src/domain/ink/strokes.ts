@@ -34,8 +34,8 @@ export const formatStrokePath = (stroke: Stroke): string =>
 const measureDistance = ([x, y]: InkPoint, [startX, startY]: InkPoint, [endX, endY]: InkPoint) => {
   const [deltaX, deltaY] = [endX - startX, endY - startY];
   const projection = ((x - startX) * deltaX + (y - startY) * deltaY) / (deltaX ** 2 + deltaY ** 2);
-  const share = Math.min(Math.max(projection || 0, 0), 1);
-  return Math.hypot(x - startX - share * deltaX, y - startY - share * deltaY);
+  const fraction = Math.min(Math.max(projection || 0, 0), 1);
+  return Math.hypot(x - startX - fraction * deltaX, y - startY - fraction * deltaY);
 };
 
 const isStrokeNear = (stroke: Stroke, point: InkPoint) =>
@@ -47,8 +47,8 @@ const isStrokeNear = (stroke: Stroke, point: InkPoint) =>
 export const eraseStrokes = (strokes: readonly Stroke[], from: InkPoint, to: InkPoint) => {
   const stepCount = Math.ceil(Math.hypot(to[0] - from[0], to[1] - from[1]) / ERASER_RADIUS) || 1;
   const path = Array.from({ length: stepCount + 1 }, (_, step): InkPoint => {
-    const share = step / stepCount;
-    return [from[0] + share * (to[0] - from[0]), from[1] + share * (to[1] - from[1])];
+    const fraction = step / stepCount;
+    return [from[0] + fraction * (to[0] - from[0]), from[1] + fraction * (to[1] - from[1])];
   });
   return strokes.filter(stroke => !path.some(point => isStrokeNear(stroke, point)));
 };

@@ -4,6 +4,12 @@ export type PracticeMode = Schemas['PracticeMode'];
 
 export const MAX_ROUND_SIZE = 10;
 
+/** A lower score goes into the error notebook. */
+export const MIN_PASSING_SCORE = 70;
+
+export const isFailedAttempt = ({ score }: { score: number | null }): boolean =>
+  score !== null && score < MIN_PASSING_SCORE;
+
 /** The API's limit on a prompt, an answer or a note. */
 export const MAX_PRACTICE_TEXT_LENGTH = 10_000;
 

@@ -12,7 +12,7 @@ test('marks an omitted word as missing', () => {
   });
 });
 
-test('scores the share of passage words that match', () => {
+test('scores the fraction of passage words that match', () => {
   expect(compareRecall(PASSAGE, 'the membrane controls entry').score).toBe(80);
 });
 

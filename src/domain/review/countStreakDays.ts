@@ -12,7 +12,7 @@ interface ActiveDay {
 }
 
 /** Flying east can skip a calendar day, so the gap is also measured in the earlier time zone. */
-const isUnbroken = (earlier: LocalTime, later: LocalTime): boolean =>
+const areConsecutiveDays = (earlier: LocalTime, later: LocalTime): boolean =>
   [later.localDate, getDateAtOffset(later.createdAt, earlier.utcOffsetMinutes)].some(
     laterDate => countDaysBetween(earlier.localDate, laterDate) <= 1,
   );
@@ -30,8 +30,8 @@ const listActiveDays = (attempts: Iterable<LocalTime>): ActiveDay[] => {
       day.last = attempt;
     }
   }
-  return [...days.values()].sort((one, other) =>
-    one.first.localDate > other.first.localDate ? -1 : 1,
+  return [...days.values()].sort((left, right) =>
+    left.first.localDate > right.first.localDate ? -1 : 1,
   );
 };
 
@@ -41,7 +41,7 @@ export const countStreakDays = (attempts: Iterable<LocalTime>, now: LocalTime): 
   const latestDate = addDays(now.localDate, 1);
   const days = listActiveDays(attempts).filter(day => day.first.localDate <= latestDate);
   const breakIndex = days.findIndex(
-    (day, index) => !isUnbroken(day.last, days[index - 1]?.first ?? now),
+    (day, index) => !areConsecutiveDays(day.last, days[index - 1]?.first ?? now),
   );
   return breakIndex === -1 ? days.length : breakIndex;
 };

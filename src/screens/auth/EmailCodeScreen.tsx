@@ -25,7 +25,7 @@ export const EmailCodeScreen = ({ route }: SignedOutScreenProps<'EmailCode'>) =>
   const { session } = useAppServices();
   const inputRef = useRef<OtpInputRef>(null);
   const [code, setCode] = useState('');
-  const { remainingSeconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   const clearCode = () => inputRef.current?.setValue('');
 

@@ -18,7 +18,7 @@ it('runs again after a restart', () => {
   const { result } = renderHook(() => useCountdown(30));
   act(() => jest.advanceTimersByTime(45_000));
 
-  act(() => result.current.restart());
+  act(() => result.current.restartCountdown());
   act(() => jest.advanceTimersByTime(2000));
 
   expect(result.current.remainingSeconds).toBe(28);

@@ -17,10 +17,10 @@ export const useCountdown = (durationSeconds: number) => {
     return () => clearInterval(timer);
   }, [isRunning]);
 
-  const restart = () => {
+  const restartCountdown = () => {
     setStartMs(Date.now());
     setNowMs(Date.now());
   };
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 };

@@ -9,7 +9,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { getPageLabels } from '../../domain/pages/pageLabels';
+import { getDistinguishingFileNames } from '../../domain/pages/getDistinguishingFileNames';
 import { useBookVocabulary } from '../../hooks/useBookVocabulary';
 import { useChapterOutline } from '../../hooks/useOutline';
 import { useUploads } from '../../hooks/useUploads';
@@ -44,7 +44,7 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
   const [menuPageId, setMenuPageId] = useState<string>();
 
   const pages = outline?.pages ?? [];
-  const labels = getPageLabels(pages);
+  const fileNames = getDistinguishingFileNames(pages);
   const pagesToCheck = pages.filter(page => page.status === 'needs_review');
   const [firstPageToCheck] = pagesToCheck;
   const columnCount = Math.max(
@@ -66,7 +66,7 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
     <View key={page.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <PageTile
         page={page}
-        fileName={labels.get(page.id)?.fileName}
+        fileName={fileNames.get(page.id)}
         vocabulary={vocabulary}
         onOpen={() => openPage(page.id)}
         onOpenMenu={() => setMenuPageId(page.id)}

@@ -33,11 +33,13 @@ it('applies and stores the chosen appearance', async () => {
 });
 
 it('sends unsent changes on Sync now', async () => {
-  await addBookInSettings(() => server.failRequests('PUT /books/{id}', 'service_unavailable'));
+  await addBookInSettings(() => server.failRequests('PUT /books/{id}', 'service_unavailable', 99));
   await screen.findByText(/isn’t available right now/);
   expect(screen.getByText('1 unsent change')).toBeOnTheScreen();
 
-  await pressButton('Sync now');
+  const syncButton = await screen.findByRole('button', { name: 'Sync now', disabled: false });
+  server.failRequests('PUT /books/{id}', 'service_unavailable', 0);
+  fireEvent.press(syncButton);
 
   expect(await screen.findByText('No unsent changes')).toBeOnTheScreen();
 });

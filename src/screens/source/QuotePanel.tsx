@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { createThemedStyles, spacing } from '../../theme';
 
-const MAX_WINDOW_HEIGHT_SHARE = 0.2;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.2;
 
 interface QuotePanelProps {
   quotes: string[];
@@ -29,7 +29,7 @@ export const QuotePanel = ({
 }: QuotePanelProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE;
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   if (quotes.length === 0) {
     return null;
   }

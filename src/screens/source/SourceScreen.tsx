@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
-import { getPageLabels } from '../../domain/pages/pageLabels';
+import { getDistinguishingFileNames } from '../../domain/pages/getDistinguishingFileNames';
 import { findRangeBoxes } from '../../domain/proofreading';
 import { findQuoteRanges } from '../../domain/tutor/sources';
 import { useChapterOutline } from '../../hooks/useOutline';
@@ -44,7 +44,7 @@ const SourcePage = ({ outline, page, quotes }: SourcePageProps) => {
   );
   const highlightedBoxes = useMemo(() => boxesByQuote.flat(), [boxesByQuote]);
 
-  const fileName = getPageLabels(outline.pages).get(page.id)?.fileName;
+  const fileName = getDistinguishingFileNames(outline.pages).get(page.id);
   const shownRange = ranges[shownIndex];
   const match = { matchStart: shownRange?.start, matchEnd: shownRange?.end };
   const editButton = (

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButtonAndFlush } from '../../../test/pressButton';
 import { openScreen, renderApp, restartApp } from '../../../test/renderApp';
 import { InMemoryServer } from '../../../test/server';
 
@@ -17,14 +18,9 @@ const openExplain = async (status: 'approved' | 'needs_review' = 'approved') => 
   return { server, app, chapterId, pages };
 };
 
-const pressButton = async (name: string | RegExp) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
-
 const sendQuestion = async (question: string) => {
   fireEvent.changeText(screen.getByLabelText('Your question'), question);
-  await pressButton('Send');
+  await pressButtonAndFlush('Send');
 };
 
 const askAndWait = async (question: string) => {
@@ -68,7 +64,7 @@ describe('an answer', () => {
   it('shows its engine, its citation and the warning', async () => {
     await openExplain();
 
-    await pressButton('Summarise this page');
+    await pressButtonAndFlush('Summarise this page');
 
     expect(await screen.findByText('p. 84')).toBeOnTheScreen();
     expect(screen.getByText('Built-in tutor')).toBeOnTheScreen();
@@ -79,7 +75,7 @@ describe('an answer', () => {
     await openExplain();
     await askAndWait('Why?');
 
-    await pressButton('Open the quote on page 84');
+    await pressButtonAndFlush('Open the quote on page 84');
 
     expect(screen.getByRole('heading', { name: 'Page 84' })).toBeOnTheScreen();
   });
@@ -97,10 +93,10 @@ describe('an answer', () => {
 
   it('uses the chosen pages and depth', async () => {
     const { server, pages } = await openExplain();
-    await pressButton('Choose pages: Pages 84–85');
+    await pressButtonAndFlush('Choose pages: Pages 84–85');
     fireEvent.press(await screen.findByRole('checkbox', { name: 'Page 84' }));
-    await pressButton('Use 1 page');
-    await pressButton('Explanation depth: Standard');
+    await pressButtonAndFlush('Use 1 page');
+    await pressButtonAndFlush('Explanation depth: Standard');
     fireEvent.press(await screen.findByRole('radio', { name: /Brief/ }));
 
     await askAndWait('Why?');
@@ -132,7 +128,7 @@ describe('an answer', () => {
     await openExplain();
     await askAndWait('Why?');
 
-    await pressButton('More');
+    await pressButtonAndFlush('More');
 
     expect(await screen.findByText('Answer 2:')).toBeOnTheScreen();
     expect(screen.getByText('Answer 1:')).toBeOnTheScreen();
@@ -142,7 +138,7 @@ describe('an answer', () => {
     await openExplain();
     await askAndWait('Why?');
 
-    await pressButton('Regenerate');
+    await pressButtonAndFlush('Regenerate');
 
     expect(await screen.findByText('Answer 2:')).toBeOnTheScreen();
     expect(screen.queryByText('Answer 1:')).not.toBeOnTheScreen();
@@ -154,7 +150,7 @@ describe('an answer', () => {
     await sendQuestion('Why?');
     await screen.findByText('Answer 1:');
 
-    await pressButton('Stop');
+    await pressButtonAndFlush('Stop');
 
     expect(screen.getByText('Stopped. This answer is partial.')).toBeOnTheScreen();
     expect(screen.getByText('Answer 1:')).toBeOnTheScreen();
@@ -167,6 +163,7 @@ describe('an answer', () => {
     await sendQuestion('Why?');
     await screen.findByText('Answer 1:');
 
+    server.failRequests(TURN_ROUTE, 'service_unavailable', 9);
     await act(async () => server.tutor.dropStreams());
 
     expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
@@ -178,7 +175,7 @@ describe('an answer', () => {
     server.failRequests(TURN_ROUTE, 'rate_limited');
     await sendQuestion('Why?');
 
-    await pressButton('Retry');
+    await pressButtonAndFlush('Retry');
 
     expect(await screen.findByText('p. 84')).toBeOnTheScreen();
   });
@@ -191,7 +188,7 @@ describe('an answer', () => {
     await screen.findByText('The tutor couldn’t finish this answer.');
     server.tutor.answerFields = {};
 
-    await pressButton('Retry');
+    await pressButtonAndFlush('Retry');
 
     expect(await screen.findByText('Answer 2:')).toBeOnTheScreen();
   });
@@ -214,13 +211,13 @@ describe('saved sessions', () => {
   it('reopen offline after a restart', async () => {
     const { server, app, chapterId } = await openExplain();
     await askAndWait('Why does water move?');
-    await pressButton('Saved conversations');
-    await pressButton('New conversation');
+    await pressButtonAndFlush('Saved conversations');
+    await pressButtonAndFlush('New conversation');
     await act(async () => server.setOffline(true));
     await restartApp(app);
     await openScreen('Chapter', { chapterId, tab: 'explain' });
 
-    await pressButton(/Why does water move\?/);
+    await pressButtonAndFlush(/Why does water move\?/);
 
     expect(await screen.findByText('p. 84')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Regenerate' })).toBeDisabled();
@@ -229,10 +226,10 @@ describe('saved sessions', () => {
   it('are deleted after a confirmation', async () => {
     const { server, app } = await openExplain();
     await askAndWait('Why?');
-    await pressButton('Saved conversations');
+    await pressButtonAndFlush('Saved conversations');
 
-    await pressButton('Delete “Why?”');
-    await pressButton('Delete');
+    await pressButtonAndFlush('Delete “Why?”');
+    await pressButtonAndFlush('Delete');
     await act(() => app.sync.syncNow());
 
     expect(server.records.list('tutorMessages')).toEqual([]);

@@ -12,16 +12,16 @@ import { SkeletonText } from '../../components/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useUserServices } from '../../services/appServices';
+import type { PageSelection } from '../../store/chapterPages';
 import { spacing, useTheme } from '../../theme';
 import { useSavedSessions } from './useSavedSessions';
 import { useSuggestedQuestions } from './useSuggestedQuestions';
-import type { TutorPages } from './useTutorPages';
 
 const RECENT_SESSION_COUNT = 3;
 
 interface StartViewProps {
   chapterId: string;
-  pages: TutorPages;
+  pages: PageSelection;
   onAsk: (question: string) => void;
 }
 

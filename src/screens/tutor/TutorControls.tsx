@@ -9,15 +9,15 @@ import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { findLabelRange } from '../../domain/tutor/sources';
 import { useUserServices } from '../../services/appServices';
+import type { PageSelection } from '../../store/chapterPages';
 import { sizes, spacing } from '../../theme';
 import { DepthSheet } from './sheets/DepthSheet';
 import { PageChoiceSheet } from './sheets/PageChoiceSheet';
 import { useConversation } from './useConversation';
-import type { TutorPages } from './useTutorPages';
 
 interface TutorControlsProps {
   chapterId: string;
-  pages: TutorPages;
+  pages: PageSelection;
 }
 
 const usePagesLabel = (labels: string[]): string => {
@@ -46,7 +46,7 @@ export const TutorControls = ({ chapterId, pages }: TutorControlsProps) => {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
+        style={styles.scrollView}
         contentContainerStyle={styles.row}
       >
         <Touchable
@@ -82,7 +82,7 @@ export const TutorControls = ({ chapterId, pages }: TutorControlsProps) => {
 };
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.lg },
   control: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: { alignSelf: 'center', paddingVertical: 6, borderRadius: spacing.lg },

@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { readData } from '../../services/api';
 import { useUserServices } from '../../services/appServices';
-import type { TutorPages } from './useTutorPages';
+import type { PageSelection } from '../../store/chapterPages';
 
-export const useSuggestedQuestions = (chapterId: string, { chosen, chosenIds }: TutorPages) => {
+export const useSuggestedQuestions = (chapterId: string, { chosen, chosenIds }: PageSelection) => {
   const { api, sync } = useUserServices();
   const isOnline = useIsOnline();
   const pageVersions = chosen.map(page => `${page.id} ${page.changeSequence}`);

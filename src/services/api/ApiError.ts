@@ -4,14 +4,11 @@ const PAYLOAD_TOO_LARGE_STATUS = 413;
 
 export class ApiError extends Error {
   readonly code: AppErrorCode;
-  /** Absent when no response arrived. */
-  readonly status?: number;
 
-  constructor(code: AppErrorCode, message: string, status?: number) {
+  constructor(code: AppErrorCode, message: string) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
-    this.status = status;
   }
 }
 
@@ -32,7 +29,7 @@ export const createResponseError = (status: number, body: string): ApiError => {
   const proxyCode =
     status === PAYLOAD_TOO_LARGE_STATUS ? 'request_too_large' : 'service_unavailable';
   const message = `request failed: status=${status} message=${error?.message ?? ''}`;
-  return new ApiError(error?.code ?? proxyCode, message, status);
+  return new ApiError(error?.code ?? proxyCode, message);
 };
 
 /**

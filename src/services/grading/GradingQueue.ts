@@ -1,4 +1,5 @@
-import { isFailedAttempt, type PracticeActions } from '../../store/actions/createPracticeActions';
+import { isFailedAttempt } from '../../domain/practice/practiceRules';
+import type { PracticeActions } from '../../store/actions/createPracticeActions';
 import { selectChildren, type RecordStore } from '../../store/records';
 import { classifyFailure } from '../api';
 import { RetryTimer } from '../RetryTimer';

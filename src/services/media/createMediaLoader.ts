@@ -11,7 +11,7 @@ const convertToApiError = (path: string, error: unknown) => {
   const message = `GET ${path}: ${String(error)}`;
   if (error instanceof MediaStatusError) {
     const code = error.status === NOT_FOUND_STATUS ? 'not_found' : 'service_unavailable';
-    return new ApiError(code, message, error.status);
+    return new ApiError(code, message);
   }
   return new ApiError('network_unavailable', message);
 };

@@ -7,6 +7,7 @@ import {
   type Schemas,
 } from '../api';
 import type { FilesAdapter, StoredFile } from '../device';
+import { waitForDelay } from '../waitForDelay';
 
 const POLL_INTERVAL_MS = 400;
 
@@ -41,7 +42,7 @@ export const transcribeRecording = async (
       if (status === 'failed') {
         throw new ApiError(errorCode ?? 'transcription_failed', `transcribe: id=${params.path.id}`);
       }
-      await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+      await waitForDelay(POLL_INTERVAL_MS);
     }
     throw new Error(`transcribe: id=${params.path.id} was aborted`);
   } finally {

@@ -119,18 +119,25 @@ export const createUploadService = async (options: UploadServiceOptions) => {
     await finishUpload(uploadId);
   };
 
-  const openPdf = async ({ id, isRangeRequested }: PdfUpload) => {
+  /** Resolves to `false`, and imports nothing, if the learner has to choose a range of pages. */
+  const importWholePdf = async ({ id, isRangeRequested }: PdfUpload, password?: string) => {
+    const pageCount = (await getPdfOutline(id, password)).pageLabels.length;
+    if (isRangeRequested || pageCount > importLimits.maxPdfPageCount) {
+      return false;
+    }
+    await confirmPdfRange(id, { password, firstPageIndex: 0, pageCount });
+    return true;
+  };
+
+  const openPdf = async (pdf: PdfUpload) => {
     try {
-      const pageCount = (await getPdfOutline(id)).pageLabels.length;
-      if (isRangeRequested || pageCount > importLimits.maxPdfPageCount) {
-        queue.updateUpload<PdfUpload>(id, { stage: 'needsRange' });
-      } else {
-        await confirmPdfRange(id, { firstPageIndex: 0, pageCount });
+      if (!(await importWholePdf(pdf))) {
+        queue.updateUpload<PdfUpload>(pdf.id, { stage: 'needsRange' });
       }
     } catch (error) {
       const errorCode = getErrorCode(error);
       if (errorCode === 'pdf_password_required') {
-        queue.updateUpload<PdfUpload>(id, { stage: 'needsPassword' });
+        queue.updateUpload<PdfUpload>(pdf.id, { stage: 'needsPassword' });
       } else if (errorCode !== 'not_found') {
         throw error;
       }
@@ -174,6 +181,7 @@ export const createUploadService = async (options: UploadServiceOptions) => {
     getNextSortOrder,
     getPdfOutline,
     confirmPdfRange,
+    importWholePdf,
 
     /** Takes over compressed images, in reading order. Resolves to the import's id. */
     async enqueuePhotos(chapterId: string, images: StoredFile[]): Promise<string> {

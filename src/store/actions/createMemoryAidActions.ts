@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { serializeAidText, type AidText, type AidType } from '../../domain/memoryAid/aidText';
 import { ApiError, readData, type ApiClient, type Schemas } from '../../services/api';
 import type { SyncEngine } from '../../services/sync';
+import { waitForDelay } from '../../services/waitForDelay';
 import type { RecordStore } from '../records';
 
 const FIRST_POLL_DELAY_MS = 100;
@@ -18,8 +19,6 @@ export interface SeenAid {
   id: string;
   text: AidText;
 }
-
-const waitFor = (delayMs: number) => new Promise<void>(resolve => setTimeout(resolve, delayMs));
 
 export const createMemoryAidActions = ({ api, records, sync }: MemoryAidActionOptions) => ({
   /** Works offline. If another device has deleted `seen`, the text becomes a new aid. */
@@ -53,7 +52,7 @@ export const createMemoryAidActions = ({ api, records, sync }: MemoryAidActionOp
       let draft = await readData(api.PUT('/memory-aid-drafts/{id}', { params, body }));
       let delayMs = FIRST_POLL_DELAY_MS;
       while (draft.status === 'pending' && !signal.aborted) {
-        await waitFor(delayMs);
+        await waitForDelay(delayMs);
         delayMs = Math.min(delayMs * 2, MAX_POLL_DELAY_MS);
         draft = await readData(api.GET('/memory-aid-drafts/{id}', { params }));
       }

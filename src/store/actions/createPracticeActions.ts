@@ -1,12 +1,10 @@
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
+import { isFailedAttempt } from '../../domain/practice/practiceRules';
 import { getLocalTime } from '../../domain/review/localDate';
 import { readData, type ApiClient, type Schemas } from '../../services/api';
 import type { SyncEngine } from '../../services/sync';
 import { selectItemHistory } from '../practiceSelectors';
 import { selectChildren, type AttemptSummary, type RecordStore } from '../records';
-
-/** A lower score goes into the error notebook. */
-export const MIN_PASSING_SCORE = 70;
 
 interface PracticeActionOptions {
   api: ApiClient;
@@ -25,9 +23,6 @@ export type PracticeActions = ReturnType<typeof createPracticeActions>;
 export const getErrorEntryId = (attemptId: string) => deriveUuid('errorEntry', attemptId);
 
 const getReviewStateId = (itemId: string) => deriveUuid('reviewState', itemId);
-
-export const isFailedAttempt = ({ score }: AttemptSummary) =>
-  score !== null && score < MIN_PASSING_SCORE;
 
 /** Changes to items, attempts and the error notebook. Only `gradeAttempt` needs a connection. */
 export const createPracticeActions = ({ api, records, sync }: PracticeActionOptions) => {

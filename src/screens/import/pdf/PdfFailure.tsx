@@ -8,7 +8,7 @@ import type { AppErrorCode } from '../../../services/api';
 import { useUserServices } from '../../../services/appServices';
 
 /** Sending the same file again would fail in the same way. */
-const FILE_FAULT_CODES: AppErrorCode[] = [
+const INVALID_FILE_CODES: AppErrorCode[] = [
   'file_missing',
   'pdf_corrupt',
   'pdf_too_large',
@@ -30,7 +30,7 @@ export const PdfFailure = ({ uploadId, failureCode, onDiscard }: PdfFailureProps
       title={t('import.pdf.failed')}
       message={getErrorMessage(failureCode)}
     >
-      {FILE_FAULT_CODES.includes(failureCode) ? (
+      {INVALID_FILE_CODES.includes(failureCode) ? (
         <Button label={t('import.pdf.chooseAnother')} onPress={onDiscard} />
       ) : (
         <Button label={t('common.retry')} onPress={() => uploads.retryUpload(uploadId)} />

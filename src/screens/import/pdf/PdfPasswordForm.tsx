@@ -14,7 +14,7 @@ import { TextField } from '../../../components/TextField';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
-import { importLimits, type PdfUpload } from '../../../services/upload';
+import type { PdfUpload } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
 import { PdfCard } from '../PdfCard';
 
@@ -35,11 +35,8 @@ export const PdfPasswordForm = ({ upload, onRangeNeeded }: PdfPasswordFormProps)
 
   const unlocking = useMutation({
     mutationFn: async () => {
-      const pageCount = (await uploads.getPdfOutline(upload.id, password)).pageLabels.length;
-      if (upload.isRangeRequested || pageCount > importLimits.maxPdfPageCount) {
+      if (!(await uploads.importWholePdf(upload, password))) {
         onRangeNeeded(password);
-      } else {
-        await uploads.confirmPdfRange(upload.id, { password, firstPageIndex: 0, pageCount });
       }
     },
   });

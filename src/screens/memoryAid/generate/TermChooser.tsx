@@ -87,13 +87,13 @@ export const TermChooser = ({ suggestions, generator, onChangePassage }: TermCho
   useEffect(() => preselectPassageTerms(), []);
 
   const addTerm = (term: string) => {
-    const hasRoom = terms.length < maxDraftTermCount;
-    if (hasRoom) {
+    const isBelowLimit = terms.length < maxDraftTermCount;
+    if (isBelowLimit) {
       setTerms([...new Set([...terms, term])]);
     } else {
       showToast({ message: t('memoryAid.generate.termLimit', { count: maxDraftTermCount }) });
     }
-    return hasRoom;
+    return isBelowLimit;
   };
 
   const renderTerm = (term: string) => {

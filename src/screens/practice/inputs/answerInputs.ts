@@ -7,8 +7,7 @@ import { QuizInput } from './QuizInput';
 import { TextAnswerInput } from './TextAnswerInput';
 import type { AnswerInputDefinition } from './types';
 
-/** A mode is offered only if it has an input here. */
-export const answerInputs: Partial<Record<PracticeMode, AnswerInputDefinition>> = {
+export const answerInputs: Record<PracticeMode, AnswerInputDefinition> = {
   exact: { Input: TextAnswerInput, worksOffline: true },
   typing: { Input: TextAnswerInput, worksOffline: true },
   speaking: { Input: SpeakingInput, worksOffline: true },
@@ -19,10 +18,8 @@ export const answerInputs: Partial<Record<PracticeMode, AnswerInputDefinition>> 
   apply: { Input: TextAnswerInput, worksOffline: false },
 };
 
-export const isInputAvailable = (mode: PracticeMode, isOnline: boolean): boolean => {
-  const definition = answerInputs[mode];
-  return definition !== undefined && (isOnline || definition.worksOffline);
-};
+export const isInputAvailable = (mode: PracticeMode, isOnline: boolean): boolean =>
+  isOnline || answerInputs[mode].worksOffline;
 
 export const listAvailableInputs = (itemMode: PracticeMode, isOnline: boolean): PracticeMode[] =>
   listInputModes(itemMode).filter(mode => isInputAvailable(mode, isOnline));

@@ -19,7 +19,7 @@ export const PageChips = ({ pages, pageId, onChange }: PageChipsProps) => {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       {pages.map(page => (
@@ -35,6 +35,6 @@ export const PageChips = ({ pages, pageId, onChange }: PageChipsProps) => {
 };
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

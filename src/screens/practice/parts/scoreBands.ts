@@ -1,4 +1,4 @@
-import { MIN_PASSING_SCORE } from '../../../store/actions/createPracticeActions';
+import { MIN_PASSING_SCORE } from '../../../domain/practice/practiceRules';
 
 const LOWEST_BAND = { minScore: 0, verdict: 'poor', tone: 'error' } as const;
 

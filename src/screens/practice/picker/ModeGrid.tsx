@@ -8,7 +8,7 @@ import { getItemMode, type PracticeMode } from '../../../domain/practice/practic
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ItemSummary } from '../../../store/records';
 import { spacing, useTheme } from '../../../theme';
-import { answerInputs, isInputAvailable } from '../inputs/answerInputs';
+import { isInputAvailable } from '../inputs/answerInputs';
 import { practiceModes } from '../modes';
 import { ModeIcon } from '../parts/ModeIcon';
 
@@ -69,11 +69,9 @@ const ModeTile = ({
 
 export const ModeGrid = (props: ModeGridProps) => (
   <View style={styles.grid}>
-    {practiceModes
-      .filter(mode => answerInputs[mode])
-      .map(mode => (
-        <ModeTile key={mode} mode={mode} {...props} />
-      ))}
+    {practiceModes.map(mode => (
+      <ModeTile key={mode} mode={mode} {...props} />
+    ))}
   </View>
 );
 

@@ -11,10 +11,10 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useChapterPages } from '../../../hooks/useLibrary';
+import { getPageSelection } from '../../../store/chapterPages';
 import { spacing } from '../../../theme';
 import { PageChoiceSheet } from '../../tutor/sheets/PageChoiceSheet';
 import { layoutStyles } from '../layoutStyles';
-import { useApprovedPages } from '../parts/useApprovedPages';
 import { ErrorScope } from './ErrorScope';
 import { PageScope } from './PageScope';
 
@@ -26,13 +26,11 @@ export const PractiseTab = ({ chapterId }: { chapterId: string }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const all = useChapterPages(chapterId);
-  const approved = useApprovedPages(chapterId);
   const [scope, setScope] = useState<Scope>('chapter');
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [isChoosingPages, setIsChoosingPages] = useState(false);
-  const stillApproved = approved.filter(page => chosenIds.includes(page.id));
-  const chosen = stillApproved.length > 0 ? stillApproved : approved;
+  const selection = getPageSelection(useChapterPages(chapterId), chosenIds);
+  const { approved, chosen } = selection;
 
   const changeScope = (nextScope: Scope) => {
     setScope(nextScope);
@@ -89,7 +87,7 @@ export const PractiseTab = ({ chapterId }: { chapterId: string }) => {
         <PageScope chapterId={chapterId} pages={scope === 'pages' ? chosen : approved} />
       )}
       <PageChoiceSheet
-        pages={{ all, approved, chosen }}
+        pages={selection}
         isVisible={isChoosingPages}
         onChoose={setChosenIds}
         onClose={() => setIsChoosingPages(false)}

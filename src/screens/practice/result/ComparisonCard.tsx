@@ -20,7 +20,7 @@ interface ComparisonProps {
 const OpenAnswers = ({ item, attempt }: ComparisonProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const Attachment = answerInputs[attempt.mode]?.Attachment;
+  const { Attachment } = answerInputs[attempt.mode];
   const { answerKey = '', passageText } = item;
   const isKeyInPassage = foldText(passageText).includes(foldText(answerKey).replace(/\.$/, ''));
   return (

@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { isEmptyAnswer } from '../../../domain/practice/practiceRules';
+import { isEmptyAnswer, isFailedAttempt } from '../../../domain/practice/practiceRules';
 import type { Attempt } from '../../../hooks/usePractice';
 import { useUserServices } from '../../../services/appServices';
-import { isFailedAttempt } from '../../../store/actions/createPracticeActions';
 import { spacing } from '../../../theme';
 import { layoutStyles } from '../layoutStyles';
 

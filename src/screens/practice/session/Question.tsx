@@ -66,6 +66,6 @@ export const Question = ({ item, preferredInput, onAnswer, onDefer }: QuestionPr
     </>
   );
 
-  const Input = answerInputs[inputMode]?.Input;
-  return Input && <Input item={item} header={header} onSubmit={submitAnswer} onDefer={onDefer} />;
+  const { Input } = answerInputs[inputMode];
+  return <Input item={item} header={header} onSubmit={submitAnswer} onDefer={onDefer} />;
 };

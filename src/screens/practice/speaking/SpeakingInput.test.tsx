@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField } from '../../../../test/pressButton';
+import { fillField, pressButtonAndFlush } from '../../../../test/pressButton';
 import { openScreen, renderApp, restartApp } from '../../../../test/renderApp';
 import { InMemoryServer } from '../../../../test/server';
 
@@ -18,15 +18,9 @@ const openSpeaking = async (itemFields = {}) => {
   return { ...app, item };
 };
 
-/** Also waits for the device calls that the press starts. */
-const pressButton = async name => {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-};
-
 const recordAnswer = async () => {
-  await pressButton('Record');
-  await pressButton('Finish');
+  await pressButtonAndFlush('Record');
+  await pressButtonAndFlush('Finish');
 };
 
 const reportProgress = (device, progress) =>
@@ -39,7 +33,7 @@ test('grades the corrected words only after Submit, then deletes the recording',
   await fillField('Confirm your words', 'Water crosses a membrane');
   expect(server.records.list('attempts')).toEqual([]);
 
-  await pressButton('Submit');
+  await pressButtonAndFlush('Submit');
 
   await screen.findByText(server.grade.feedback);
   expect(server.records.list('attempts')).toMatchObject([
@@ -66,7 +60,7 @@ test('offers Settings when the microphone is denied', async () => {
   const { device } = await openSpeaking();
   device.permissionStatuses.microphone = 'denied';
 
-  await pressButton('Record');
+  await pressButtonAndFlush('Record');
 
   await screen.findByText('Microphone access is off');
   expect(device.recorder.startRecording).not.toHaveBeenCalled();
@@ -76,14 +70,14 @@ test('says so when the recorder cannot start', async () => {
   const { device } = await openSpeaking();
   device.recorder.startRecording.mockRejectedValueOnce(new Error('microphone is busy'));
 
-  await pressButton('Record');
+  await pressButtonAndFlush('Record');
 
   expect(await screen.findByText(/The recording didn’t work/)).toBeOnTheScreen();
 });
 
 test('shows the level, warns, and ends the recording at three minutes', async () => {
   const { device } = await openSpeaking();
-  await pressButton('Record');
+  await pressButtonAndFlush('Record');
   await screen.findByText('Recording');
 
   await reportProgress(device, { durationMs: 170_000, level: 0.6 });
@@ -94,11 +88,21 @@ test('shows the level, warns, and ends the recording at three minutes', async ()
   await screen.findByDisplayValue(TRANSCRIPT);
 });
 
+test('keeps a recording that a phone call interrupts', async () => {
+  const { device } = await openSpeaking();
+  await pressButtonAndFlush('Record');
+  await screen.findByText('Recording');
+
+  await act(async () => device.recorder.startRecording.mock.lastCall[2]());
+
+  expect(await screen.findByDisplayValue(TRANSCRIPT)).toBeOnTheScreen();
+});
+
 test('discards a cancelled recording', async () => {
   const { device } = await openSpeaking();
-  await pressButton('Record');
+  await pressButtonAndFlush('Record');
 
-  await pressButton('Cancel');
+  await pressButtonAndFlush('Cancel');
 
   await screen.findByText('Say your answer');
   expect(device.storedFileNames.size).toBe(0);
@@ -109,7 +113,7 @@ test('plays the recording until it ends', async () => {
   await recordAnswer();
   await screen.findByDisplayValue(TRANSCRIPT);
 
-  await pressButton('Play recording');
+  await pressButtonAndFlush('Play recording');
   expect(screen.getByRole('button', { name: 'Stop playing' })).toBeOnTheScreen();
 
   act(() => device.player.startPlayback.mock.lastCall[1].onEnd());
@@ -122,11 +126,11 @@ test('Stop ends the job on the server, and Retry starts another', async () => {
   await recordAnswer();
   await waitFor(() => expect(server.countRequests('GET /transcriptions/{id}')).toBeGreaterThan(0));
 
-  await pressButton('Stop');
+  await pressButtonAndFlush('Stop');
   await waitFor(() => expect(server.countRequests('DELETE /transcriptions/{id}')).toBe(1));
 
   server.recognition.transcription = { status: 'done', text: TRANSCRIPT };
-  await pressButton('Retry');
+  await pressButtonAndFlush('Retry');
   await screen.findByDisplayValue(TRANSCRIPT);
 });
 
@@ -167,7 +171,7 @@ test('keeps an offline recording across a restart, to confirm from the Review ta
   const app = await openSpeaking();
   await act(async () => server.setOffline(true));
   await recordAnswer();
-  await pressButton('Continue');
+  await pressButtonAndFlush('Continue');
   await restartApp(app);
   fireEvent.press(screen.getByRole('tab', { name: /Review/ }));
   await screen.findByText('Waiting for a connection');

@@ -7,10 +7,9 @@ import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Touchable } from '../../../components/Touchable';
-import type { ChapterPage } from '../../../store/chapterPages';
+import type { ChapterPage, PageSelection } from '../../../store/chapterPages';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { ChapterPageThumbnail } from '../../chapter/ChapterPageThumbnail';
-import type { TutorPages } from '../useTutorPages';
 
 interface PageOptionProps {
   page: ChapterPage;
@@ -44,7 +43,7 @@ const PageOption = ({ page, isChosen, onToggle }: PageOptionProps) => {
 };
 
 interface PageChoiceSheetProps {
-  pages: Pick<TutorPages, 'all' | 'approved' | 'chosen'>;
+  pages: PageSelection;
   isVisible: boolean;
   /** Receives no id when every approved page is chosen, so that later approvals count too. */
   onChoose: (pageIds: string[]) => void;

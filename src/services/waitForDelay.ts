@@ -1,0 +1,2 @@
+export const waitForDelay = (delayMs: number) =>
+  new Promise<void>(resolve => setTimeout(resolve, delayMs));

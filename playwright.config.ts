@@ -1,9 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import {
-  apiPort,
+  API_PORT,
   findChromium,
   getDatabaseUrl,
-  previewPort,
+  PREVIEW_PORT,
   previewUrl,
 } from './test/e2e/support/settings';
 
@@ -30,8 +30,8 @@ export default defineConfig({
     timeout: 600_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
     env: {
-      API_PORT: apiPort,
-      PREVIEW_PORT: previewPort,
+      API_PORT: API_PORT,
+      PREVIEW_PORT: PREVIEW_PORT,
       DATABASE_URL: getDatabaseUrl(),
       DEV_DATA_DIRECTORY: `${__dirname}/.dev/e2e-server`,
     },

@@ -2,11 +2,11 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
-const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
-const webFirstExtensions = [...extensions.map(extension => `.web${extension}`), ...extensions];
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+const WEB_FIRST_EXTENSIONS = [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS];
 
 // React Native packages publish JSX in .js files.
-const moduleTypes = { '.js': 'jsx' } as const;
+const MODULE_TYPES = { '.js': 'jsx' } as const;
 
 const WORKLET_LIBRARY_PATTERN =
   /node_modules\/react-native-(reanimated|worklets|gesture-handler|draggable-flatlist|keyboard-controller)\//;
@@ -46,19 +46,19 @@ export default defineConfig(({ mode }) => {
     clearScreen: false,
     plugins: [createWorkletsPlugin(), react()],
     define,
-    resolve: { alias: { 'react-native': 'react-native-web' }, extensions: webFirstExtensions },
+    resolve: { alias: { 'react-native': 'react-native-web' }, extensions: WEB_FIRST_EXTENSIONS },
     server: { host: '127.0.0.1', strictPort: true },
     preview: { host: '127.0.0.1', strictPort: true },
     build: {
       emptyOutDir: true,
       chunkSizeWarningLimit: 4000,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes, checks: { pluginTimings: false } },
+      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { pluginTimings: false } },
     },
     optimizeDeps: {
       rolldownOptions: {
-        moduleTypes,
-        resolve: { extensions: webFirstExtensions },
+        moduleTypes: MODULE_TYPES,
+        resolve: { extensions: WEB_FIRST_EXTENSIONS },
         transform: { define },
         plugins: [createWorkletsPlugin()],
       },

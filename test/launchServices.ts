@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createAppServices, type AppServices } from '../src/services/appServices';
 import type { UserServices } from '../src/services/userServices';
 import { createFakeDevice, type FakeDevice } from './device/createFakeDevice';
-import { inMemoryApiUrl, type InMemoryServer } from './server';
+import { IN_MEMORY_API_URL, type InMemoryServer } from './server';
 
 const launchedServices = new Set<AppServices>();
 
@@ -25,7 +25,7 @@ interface LaunchOptions {
 export const launchServices = async (options: LaunchOptions = {}) => {
   const { device = createFakeDevice(), deviceName = 'phone' } = options;
   const openDatabase = (name: string) => createAsyncStorage(`${deviceName}:${name}`);
-  const services = createAppServices({ apiUrl: inMemoryApiUrl, device, openDatabase });
+  const services = createAppServices({ apiUrl: IN_MEMORY_API_URL, device, openDatabase });
   launchedServices.add(services);
   await new Promise<void>(resolve => {
     const unsubscribe = services.session.state.subscribe(({ status }) => {

@@ -1,6 +1,6 @@
 import type { RecordingProgress } from '../../src/services/device';
 import { convertDecibelsToLevel } from '../../src/services/device/audioLevel';
-import { sampleRecordings, type Sample } from '../samples';
+import { SAMPLE_RECORDINGS, type Sample } from '../samples';
 import { showSystemDialog } from './showSystemDialog';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -40,7 +40,7 @@ const chooseSample = () =>
   showSystemDialog<Sample>('Microphone', close => (
     <>
       <button onClick={() => close(null)}>This computer’s microphone</button>
-      {sampleRecordings.map(sample => (
+      {SAMPLE_RECORDINGS.map(sample => (
         <button key={sample.fileName} onClick={() => close(sample)}>
           {sample.label}
         </button>

@@ -5,7 +5,7 @@ import type {
 } from '../../src/services/device';
 import { showSystemDialog } from './showSystemDialog';
 
-const permissionNames: PermissionName[] = ['camera', 'photos', 'microphone'];
+const PERMISSION_NAMES: PermissionName[] = ['camera', 'photos', 'microphone'];
 
 const getStorageKey = (name: PermissionName) => `preview-permission:${name}`;
 
@@ -35,7 +35,7 @@ export const browserPermissions: PermissionsAdapter = {
   async openSettings() {
     await showSystemDialog('Settings', close => (
       <>
-        {permissionNames.map(name => (
+        {PERMISSION_NAMES.map(name => (
           <label key={name}>
             <input
               type="checkbox"

@@ -1,8 +1,11 @@
-import { imageCompression, type RotationDegrees } from '../../src/services/device';
+import { IMAGE_COMPRESSION, type RotationDegrees } from '../../src/services/device';
 
 export const compressBlob = async (source: Blob, rotationDegrees: RotationDegrees) => {
   const bitmap = await createImageBitmap(source);
-  const scale = Math.min(1, imageCompression.maxEdgePixels / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(
+    1,
+    IMAGE_COMPRESSION.maxEdgePixels / Math.max(bitmap.width, bitmap.height),
+  );
   const scaledWidth = Math.round(bitmap.width * scale);
   const scaledHeight = Math.round(bitmap.height * scale);
   const [width, height] =
@@ -18,6 +21,6 @@ export const compressBlob = async (source: Blob, rotationDegrees: RotationDegree
   context.drawImage(bitmap, -scaledWidth / 2, -scaledHeight / 2, scaledWidth, scaledHeight);
   bitmap.close();
 
-  const quality = imageCompression.jpegQualityPercent / 100;
+  const quality = IMAGE_COMPRESSION.jpegQualityPercent / 100;
   return { blob: await canvas.convertToBlob({ type: 'image/jpeg', quality }), width, height };
 };

@@ -8,7 +8,7 @@ import {
 import { createFileName, getFileOwnerId } from '../../src/services/device/fileNames';
 import { sendMultipart } from '../../src/services/device/sendMultipart';
 import { callDevRoute } from '../preview/devApi';
-import { samplePdfs, samplePhotos } from '../samples';
+import { SAMPLE_PDFS, SAMPLE_PHOTOS } from '../samples';
 import { startBrowserRecording } from './browserAudio';
 import { browserPermissions } from './browserPermissions';
 import { compressBlob } from './compressBlob';
@@ -57,7 +57,7 @@ export const createBrowserDevice = async (): Promise<DeviceAdapters> => {
   const pickImages = async (userId: string, title: string, allowsMultiple: boolean) => {
     const files = await pickFiles({
       title,
-      samples: samplePhotos,
+      samples: SAMPLE_PHOTOS,
       accept: 'image/*',
       allowsMultiple,
     });
@@ -73,7 +73,7 @@ export const createBrowserDevice = async (): Promise<DeviceAdapters> => {
       async pickPdf(userId) {
         const [file] = await pickFiles({
           title: 'Files',
-          samples: samplePdfs,
+          samples: SAMPLE_PDFS,
           accept: 'application/pdf',
           allowsMultiple: false,
         });

@@ -10,7 +10,7 @@ const createSample = (label: string, fileName: string): Sample => ({
   url: new URL(`./files/${fileName}`, import.meta.url).href,
 });
 
-export const samplePhotos = [
+export const SAMPLE_PHOTOS = [
   createSample('Cell membrane', 'cell-membrane.jpg'),
   createSample('Osmosis', 'osmosis.jpg'),
   createSample('Active transport', 'active-transport.jpg'),
@@ -18,14 +18,14 @@ export const samplePhotos = [
   createSample('Blurred page', 'blurred.jpg'),
 ];
 
-export const samplePdfs = [
+export const SAMPLE_PDFS = [
   createSample('The heart, 3 pages', 'the-heart.pdf'),
   createSample('Workbook, 60 pages', 'workbook.pdf'),
   createSample('Locked, password “dogear”', 'locked.pdf'),
 ];
 
 /** The speech is synthesised, and quotes the first page of the-heart.pdf. */
-export const sampleRecordings = [
+export const SAMPLE_RECORDINGS = [
   createSample('Sample: “The septum is a wall of muscle…”', 'septum.ogg'),
   createSample('Sample: silence', 'silence.ogg'),
 ];

@@ -1,7 +1,7 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { dataDirectory, exitWithMessage, projectDirectory } from './environment.mts';
+import { DATA_DIRECTORY, exitWithMessage, PROJECT_DIRECTORY } from './environment.mts';
 
 type PhonePlatform = 'android' | 'ios';
 
@@ -10,10 +10,10 @@ interface ReactNativeConfig {
   dependencies: Record<string, { platforms: Record<PhonePlatform, object | null> }>;
 }
 
-const platforms: PhonePlatform[] = ['android', 'ios'];
-const outputDirectory = path.join(dataDirectory, 'phone-build');
+const PLATFORMS: PhonePlatform[] = ['android', 'ios'];
+const OUTPUT_DIRECTORY = path.join(DATA_DIRECTORY, 'phone-build');
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|test|node_modules\/(react-native-web|react-dom))\//;
-const hermescDirectories: Record<string, string> = {
+const HERMESC_DIRECTORIES: Record<string, string> = {
   darwin: 'osx-bin',
   linux: 'linux64-bin',
   win32: 'win64-bin',
@@ -24,7 +24,7 @@ const runReactNativeCli = (args: string[]): string => {
     process.execPath,
     ['node_modules/react-native/cli.js', ...args],
     {
-      cwd: projectDirectory,
+      cwd: PROJECT_DIRECTORY,
       encoding: 'utf8',
       stdio: ['ignore', 'pipe', 'inherit'],
     },
@@ -36,7 +36,7 @@ const runReactNativeCli = (args: string[]): string => {
 
 const checkAutolinking = () => {
   const { project, dependencies }: ReactNativeConfig = JSON.parse(runReactNativeCli(['config']));
-  for (const platform of platforms) {
+  for (const platform of PLATFORMS) {
     if (!project[platform]) {
       exitWithMessage(`react-native config found no project for platform=${platform}`);
     }
@@ -51,7 +51,7 @@ const checkAutolinking = () => {
 };
 
 const createBundle = (platform: PhonePlatform): string => {
-  const bundlePath = path.join(outputDirectory, `${platform}.js`);
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   runReactNativeCli([
     'bundle',
     `--platform=${platform}`,
@@ -67,7 +67,7 @@ const createBundle = (platform: PhonePlatform): string => {
 const checkBundleSources = (bundlePath: string) => {
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const relativePaths = sources.map(source =>
-    path.relative(projectDirectory, source).replaceAll(path.sep, '/'),
+    path.relative(PROJECT_DIRECTORY, source).replaceAll(path.sep, '/'),
   );
   if (!relativePaths.includes('App.tsx')) {
     exitWithMessage(`the source map of ${bundlePath} does not list App.tsx`);
@@ -84,17 +84,17 @@ const compileBytecode = (bundlePath: string) => {
     return;
   }
   const hermescPath = path.join(
-    projectDirectory,
-    `node_modules/hermes-compiler/hermesc/${hermescDirectories[process.platform]}/hermesc`,
+    PROJECT_DIRECTORY,
+    `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`,
   );
   const args = ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath];
   execFileSync(hermescPath, args, { stdio: 'inherit' });
   console.log(`${path.basename(bundlePath)} compiles to Hermes bytecode.`);
 };
 
-mkdirSync(outputDirectory, { recursive: true });
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 checkAutolinking();
-for (const platform of platforms) {
+for (const platform of PLATFORMS) {
   const bundlePath = createBundle(platform);
   checkBundleSources(bundlePath);
   console.log(`${path.basename(bundlePath)} holds no development code.`);

@@ -6,11 +6,11 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { build, createServer, preview, type InlineConfig } from 'vite';
 import {
-  dataDirectory,
+  DATA_DIRECTORY,
   exitWithMessage,
   getServerEnvironment,
-  projectDirectory,
-  serverDirectory,
+  PROJECT_DIRECTORY,
+  SERVER_DIRECTORY,
 } from './environment.mts';
 import { buildGoCommand } from './goCommands.mts';
 
@@ -48,10 +48,10 @@ const checkPortIsFree = async (host: string, port: number, settingName: string) 
 
 const startApiServer = (executablePath: string) => {
   const server = spawn(executablePath, {
-    cwd: serverDirectory,
+    cwd: SERVER_DIRECTORY,
     stdio: 'inherit',
     env: {
-      DEV_DATA_DIRECTORY: path.join(dataDirectory, 'server'),
+      DEV_DATA_DIRECTORY: path.join(DATA_DIRECTORY, 'server'),
       ...getServerEnvironment(),
       PORT: String(apiPort),
       DEV_HOST: options.host,
@@ -76,11 +76,11 @@ const startPreview = async () => {
   process.env.VITE_API_URL = apiUrl;
   process.env.VITE_DEV_ROUTES = options.host ? 'off' : 'on';
   const config: InlineConfig = {
-    configFile: path.join(projectDirectory, 'dev/vite.config.mts'),
+    configFile: path.join(PROJECT_DIRECTORY, 'dev/vite.config.mts'),
     logLevel: 'warn',
     server: { port: previewPort },
     preview: { port: previewPort },
-    build: { outDir: path.join(dataDirectory, `preview-${previewPort}`) },
+    build: { outDir: path.join(DATA_DIRECTORY, `preview-${previewPort}`) },
   };
   if (options.build) {
     await build(config);

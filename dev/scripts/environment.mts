@@ -1,9 +1,9 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
-export const projectDirectory = path.resolve(import.meta.dirname, '../..');
-export const serverDirectory = path.join(projectDirectory, 'server');
-export const dataDirectory = path.join(projectDirectory, '.dev');
+export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
+export const DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, '.dev');
 
 export const exitWithMessage = (message: string): never => {
   console.error(message);
@@ -11,7 +11,7 @@ export const exitWithMessage = (message: string): never => {
 };
 
 const getPackagePath = (relativePath: string) =>
-  path.join(projectDirectory, 'node_modules', relativePath);
+  path.join(PROJECT_DIRECTORY, 'node_modules', relativePath);
 
 const findOnnxRuntimeLibrary = (): string => {
   const { platform, arch } = process;

@@ -1,10 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import {
-  dataDirectory,
+  DATA_DIRECTORY,
   exitWithMessage,
   getServerEnvironment,
-  serverDirectory,
+  SERVER_DIRECTORY,
 } from './environment.mts';
 
 const checkGoToolchain = () => {
@@ -33,13 +33,13 @@ export const runServerCommand = (command: string, args: string[], cwd: string): 
 
 export const runGo = (args: string[]): void => {
   checkGoToolchain();
-  runServerCommand('go', args, serverDirectory);
+  runServerCommand('go', args, SERVER_DIRECTORY);
 };
 
 /** Returns the executable's path. `go run` would not forward a termination signal to it. */
 export const buildGoCommand = (packagePath: string): string => {
   const extension = process.platform === 'win32' ? '.exe' : '';
-  const executablePath = path.join(dataDirectory, 'bin', path.basename(packagePath) + extension);
+  const executablePath = path.join(DATA_DIRECTORY, 'bin', path.basename(packagePath) + extension);
   runGo(['build', '-o', executablePath, packagePath]);
   return executablePath;
 };

@@ -17,7 +17,7 @@ const BAR_HEIGHT = 70;
 /** The bar has a fixed height, so its labels grow less than body text. */
 const MAX_FONT_SCALE = 1.3;
 
-const tabIcons: Record<keyof TabParamList, LucideIcon> = {
+const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Library: LibraryBig,
   Review: Repeat2,
   Progress: ChartNoAxesColumn,
@@ -40,7 +40,7 @@ export const FloatingTabBar = ({ state, navigation }: BottomTabBarProps) => {
       <View role="tablist" style={[styles.bar, { bottom }]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
-          const Icon = tabIcons[name];
+          const Icon = TAB_ICONS[name];
           const isSelected = index === state.index;
           const selectTab = () => {
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

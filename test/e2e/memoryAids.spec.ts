@@ -20,7 +20,7 @@ const dragOnto = async (page: Page, source: Locator, target: Locator) => {
   await page.mouse.up();
 };
 
-const loci = [
+const LOCI = [
   ['Front door', 'Oxygen drifts in through the keyhole: simple diffusion'],
   ['Hallway', 'A doorman escorts a sugar cube: transport protein'],
   ['Kitchen sink', 'Water creeps toward the salt pot: osmosis'],
@@ -30,7 +30,7 @@ const writePalace = async (page: Page) => {
   await pressButton(page, /^Memory palace/);
   await saveScreenshots(page, 'aid-palace-new');
   await getField(page, 'Title').fill('Transport, through my flat');
-  for (const [index, [place, item]] of loci.entries()) {
+  for (const [index, [place, item]] of LOCI.entries()) {
     if (index > 0) {
       await pressButton(page, 'Add a place');
     }
@@ -64,7 +64,7 @@ test('acceptance 11: two of three loci remain in order after a restart', async (
   await pressButton(page, 'Walk through');
   await saveScreenshots(page, 'aid-walk-hidden');
   await pressButton(page, 'Reveal: Front door');
-  await expect(page.getByText(loci[0][1]).last()).toBeVisible();
+  await expect(page.getByText(LOCI[0][1]).last()).toBeVisible();
   await saveScreenshots(page, 'aid-walk-revealed');
   await pressButton(page, 'Next place');
   await expect(page.getByRole('heading', { name: 'Kitchen sink' })).toBeVisible();

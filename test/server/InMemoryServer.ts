@@ -17,7 +17,7 @@ import { ServerPages } from './ServerPages';
 import { ServerRecords } from './ServerRecords';
 import { ServerTutor } from './ServerTutor';
 
-export const inMemoryApiUrl = 'https://api.dogear.test';
+export const IN_MEMORY_API_URL = 'https://api.dogear.test';
 
 type Fault = Schemas['ErrorCode'] | 'lostResponse';
 

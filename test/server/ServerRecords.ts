@@ -1,6 +1,6 @@
 import type { Schemas } from '../../src/services/api';
 import type { RecordType, ServerRecord } from '../../src/store/records';
-import { getParentId, mapRecordTypes, recordTypes } from '../../src/store/records/recordFields';
+import { getParentId, mapRecordTypes, RECORD_TYPES } from '../../src/store/records/recordFields';
 import type { Fields } from '../../src/store/records/types';
 import { RouteError } from './routing';
 
@@ -52,7 +52,7 @@ export class ServerRecords {
 
   delete(recordType: RecordType, id: string): void {
     const deletedIds = new Set<unknown>([id]);
-    for (const type of recordTypes) {
+    for (const type of RECORD_TYPES) {
       this.tables[type].forEach((record, recordId) => {
         if (deletedIds.has(recordId) || deletedIds.has(getParentId(type, record))) {
           deletedIds.add(recordId);

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../src/services/api';
 
-const wordsPerLine = 8;
-const lineHeight = 0.03;
+const WORDS_PER_LINE = 8;
+const LINE_HEIGHT = 0.03;
 
 export interface PageReading {
   text: string;
@@ -13,10 +13,10 @@ export interface PageReading {
 }
 
 const createBox = (wordIndex: number): Schemas['Quadrilateral'] => {
-  const left = (wordIndex % wordsPerLine) / wordsPerLine;
-  const right = left + 0.9 / wordsPerLine;
-  const top = (Math.floor(wordIndex / wordsPerLine) * lineHeight) % 1;
-  const bottom = top + 0.8 * lineHeight;
+  const left = (wordIndex % WORDS_PER_LINE) / WORDS_PER_LINE;
+  const right = left + 0.9 / WORDS_PER_LINE;
+  const top = (Math.floor(wordIndex / WORDS_PER_LINE) * LINE_HEIGHT) % 1;
+  const bottom = top + 0.8 * LINE_HEIGHT;
   return [left, top, right, top, right, bottom, left, bottom];
 };
 

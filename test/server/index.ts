@@ -1,4 +1,4 @@
 export type { PageReading } from './createExtraction';
-export { inMemoryApiUrl, InMemoryServer } from './InMemoryServer';
-export { emailCode } from './routes/createAccountRoutes';
+export { IN_MEMORY_API_URL, InMemoryServer } from './InMemoryServer';
+export { EMAIL_CODE } from './routes/createAccountRoutes';
 export { RouteError, type RouteRequest, type Routes } from './routing';

@@ -14,7 +14,7 @@ export type RouteHandler = (request: RouteRequest<never>) => unknown;
 /** Handlers by method and OpenAPI path, such as `PUT /books/{id}`. */
 export type Routes = Record<string, RouteHandler>;
 
-const errorStatuses: Partial<Record<Schemas['ErrorCode'], number>> = {
+const ERROR_STATUSES: Partial<Record<Schemas['ErrorCode'], number>> = {
   unauthorized: 401,
   account_deleted: 401,
   not_found: 404,
@@ -35,7 +35,7 @@ export class RouteError extends Error {
 
   toResponse(): Response {
     const body: Schemas['Error'] = { code: this.code, message: this.message };
-    return new Response(JSON.stringify(body), { status: errorStatuses[this.code] ?? 400 });
+    return new Response(JSON.stringify(body), { status: ERROR_STATUSES[this.code] ?? 400 });
   }
 }
 

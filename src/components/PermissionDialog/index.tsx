@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import type { PermissionPrompt } from '../../hooks/usePermission';
 import { ConfirmDialog } from '../ConfirmDialog';
 
-const icons = { camera: Camera, photos: Images, microphone: Mic };
+const ICONS = { camera: Camera, photos: Images, microphone: Mic };
 
-const confirmLabelKeys = {
+const CONFIRM_LABEL_KEYS = {
   undetermined: 'common.continue',
   denied: 'common.openSettings',
   unavailable: 'common.done',
@@ -22,10 +22,10 @@ const PromptDialog = ({ name, status, onAnswer }: PermissionPrompt) => {
   return (
     <ConfirmDialog
       isVisible={isAccepted === null}
-      icon={icons[name]}
+      icon={ICONS[name]}
       title={t(`permissions.${name}.${status}.title`)}
       message={t(`permissions.${name}.${status}.message`)}
-      confirmLabel={t(confirmLabelKeys[status])}
+      confirmLabel={t(CONFIRM_LABEL_KEYS[status])}
       cancelLabel={t('permissions.notNow')}
       onConfirm={() => setIsAccepted(true)}
       onClose={() => setIsAccepted(false)}

@@ -18,7 +18,7 @@ import type { PdfUpload } from '../../services/upload';
 import { spacing } from '../../theme';
 import { CancelImportButton } from './CancelImportButton';
 
-const stageLabelKeys = {
+const STAGE_LABEL_KEYS = {
   uploading: 'chapter.pdfUploading',
   opening: 'chapter.pdfOpening',
   needsPassword: 'chapter.pdfNeedsPassword',
@@ -34,7 +34,7 @@ export const PdfUploadCard = ({ upload }: { upload: PdfUpload }) => {
   const isOnline = useIsOnline();
   const uploadFraction = useUploadProgress(id) ?? 0;
   const needsInput = stage === 'needsPassword' || stage === 'needsRange';
-  const stageLabel = t(isOnline || needsInput ? stageLabelKeys[stage] : 'chapter.importWaiting');
+  const stageLabel = t(isOnline || needsInput ? STAGE_LABEL_KEYS[stage] : 'chapter.importWaiting');
 
   const renderFooter = () => {
     if (failureCode) {

@@ -12,7 +12,7 @@ import { layoutStyles } from '../practice/layoutStyles';
 import type { MistakeGroup } from './groupMistakes';
 import { MistakeCard } from './MistakeCard';
 
-const statuses = ['unresolved', 'resolved'] as const;
+const STATUSES = ['unresolved', 'resolved'] as const;
 
 /** Enough cards to fill a phone; the list renders the rest as they come near. */
 const INITIAL_CARD_COUNT = 2;
@@ -21,7 +21,7 @@ const INITIAL_CARD_COUNT = 2;
 export const MistakeList = ({ groups }: { groups: MistakeGroup[] }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [status, setStatus] = useState<(typeof statuses)[number]>('unresolved');
+  const [status, setStatus] = useState<(typeof STATUSES)[number]>('unresolved');
   const filterGroups = (name: typeof status) =>
     groups.filter(group => group.isResolved === (name === 'resolved'));
   const shownGroups = filterGroups(status);
@@ -41,7 +41,7 @@ export const MistakeList = ({ groups }: { groups: MistakeGroup[] }) => {
       <View style={styles.filter}>
         <SegmentedControl
           label={t('notebook.statusFilter')}
-          options={statuses.map(value => ({
+          options={STATUSES.map(value => ({
             value,
             label: t(`notebook.statuses.${value}.label`, { count: filterGroups(value).length }),
           }))}

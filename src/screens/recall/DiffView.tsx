@@ -8,7 +8,7 @@ import { createThemedStyles, radii } from '../../theme';
 import { layoutStyles } from '../practice/layoutStyles';
 import { getWordSpacing, passageStyles } from './passageStyles';
 
-const legendEntries = [
+const LEGEND_ENTRIES = [
   { kind: 'ok', tone: 'success' },
   { kind: 'missing', tone: 'error' },
   { kind: 'changed', tone: 'warning' },
@@ -51,7 +51,7 @@ export const DiffView = memo(({ diff }: { diff: DiffToken[] }) => {
         ))}
       </View>
       <View style={layoutStyles.wrappingRow}>
-        {legendEntries.map(({ kind, tone }) => {
+        {LEGEND_ENTRIES.map(({ kind, tone }) => {
           const count = diff.filter(token => token.kind === kind).length;
           const label = t(`recall.counts.${kind}`, { count });
           return count > 0 && <Pill key={kind} tone={tone} label={label} />;

@@ -17,7 +17,7 @@ import { useApprovedPages } from '../practice/parts/useApprovedPages';
 import { usePracticeQueue } from '../practice/parts/usePracticeQueue';
 import { PassageChooser, type Passage } from './PassageChooser';
 
-const units = ['sentence', 'word'] as const;
+const UNITS = ['sentence', 'word'] as const;
 
 export const RecallPassageScreen = ({
   navigation,
@@ -93,7 +93,7 @@ export const RecallPassageScreen = ({
         )}
         <SegmentedControl
           label={t('recall.unit')}
-          options={units.map(value => ({ value, label: t(`recall.units.${value}`) }))}
+          options={UNITS.map(value => ({ value, label: t(`recall.units.${value}`) }))}
           value={unit}
           onChange={setUnit}
         />

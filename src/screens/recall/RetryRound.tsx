@@ -10,7 +10,7 @@ import { MAX_PRACTICE_TEXT_LENGTH } from '../../domain/practice/practiceRules';
 import type { DiffToken } from '../../domain/recall/compareRecall';
 import { compareRetry, splitRetrySpans, type RetrySpan } from '../../domain/recall/retrySpans';
 import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../theme';
-import { unassistedKeyboardProps } from '../practice/inputs/unassistedKeyboard';
+import { UNASSISTED_KEYBOARD_PROPS } from '../practice/inputs/unassistedKeyboard';
 import { layoutStyles } from '../practice/layoutStyles';
 import { ScrollBody } from '../practice/parts/ScrollBody';
 import { getWordSpacing, passageStyles } from './passageStyles';
@@ -52,7 +52,7 @@ export const RetryRound = ({ passage, diff, onCompare, onCancel }: RetryRoundPro
     const count = span.words.length;
     return (
       <TextInput
-        {...unassistedKeyboardProps}
+        {...UNASSISTED_KEYBOARD_PROPS}
         key={spanIndex}
         ref={field => {
           fields.current[blankIndex] = field;

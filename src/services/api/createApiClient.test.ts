@@ -1,9 +1,9 @@
-import { InMemoryServer, inMemoryApiUrl } from '../../../test/server/InMemoryServer';
+import { InMemoryServer, IN_MEMORY_API_URL } from '../../../test/server/InMemoryServer';
 import { createApiClient } from './createApiClient';
 
 it('sends no request whose signal is already aborted', async () => {
   const server = new InMemoryServer();
-  const api = createApiClient({ apiUrl: inMemoryApiUrl, headers: {} });
+  const api = createApiClient({ apiUrl: IN_MEMORY_API_URL, headers: {} });
   const controller = new AbortController();
   controller.abort();
 

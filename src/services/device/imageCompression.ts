@@ -1,1 +1,1 @@
-export const imageCompression = { maxEdgePixels: 2000, jpegQualityPercent: 80 } as const;
+export const IMAGE_COMPRESSION = { maxEdgePixels: 2000, jpegQualityPercent: 80 } as const;

@@ -1,4 +1,4 @@
 export { DeviceProvider, useDevice } from './DeviceContext';
 export { MediaStatusError, MissingFileError } from './errors';
-export { imageCompression } from './imageCompression';
+export { IMAGE_COMPRESSION } from './imageCompression';
 export type * from './types';

@@ -71,7 +71,7 @@ export interface PdfPickerAdapter {
 
 export interface ResizerAdapter {
   /**
-   * Writes an upright JPEG without metadata, within `imageCompression`, for the same user, and
+   * Writes an upright JPEG without metadata, within `IMAGE_COMPRESSION`, for the same user, and
    * leaves `file` in place. Rejects when `file` cannot be decoded.
    */
   compressImage(file: StoredFile, rotationDegrees: RotationDegrees): Promise<StoredImage>;

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { getUserServices, launchServices, launchSignedIn } from '../../../test/launchServices';
-import { emailCode, InMemoryServer } from '../../../test/server';
+import { EMAIL_CODE, InMemoryServer } from '../../../test/server';
 
 let server;
 beforeEach(() => {
@@ -22,7 +22,7 @@ test('signs in with an emailed code', async () => {
   const phone = await launchServices();
   await phone.services.session.confirmAge();
 
-  await phone.services.session.signInWithEmailCode('learner@example.com', emailCode);
+  await phone.services.session.signInWithEmailCode('learner@example.com', EMAIL_CODE);
 
   expect(getSessionState(phone).status).toBe('signedIn');
 });

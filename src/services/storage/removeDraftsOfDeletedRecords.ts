@@ -1,16 +1,14 @@
 import type { RecordStore } from '../../store/records';
-import { recordTypes } from '../../store/records/recordFields';
+import { RECORD_TYPES } from '../../store/records/recordFields';
 import type { JsonStorage } from './JsonStorage';
 
 /** A draft whose key is `name/<record id>` goes with its record. Returns the unsubscribe function. */
 export const removeDraftsOfDeletedRecords = (records: RecordStore, drafts: JsonStorage) =>
   records.state.subscribe(({ serverTables }, { serverTables: previousTables }) => {
     const deletedIds = new Set(
-      recordTypes
-        .filter(type => serverTables[type] !== previousTables[type])
-        .flatMap(type =>
-          [...previousTables[type].keys()].filter(id => !serverTables[type].has(id)),
-        ),
+      RECORD_TYPES.filter(type => serverTables[type] !== previousTables[type]).flatMap(type =>
+        [...previousTables[type].keys()].filter(id => !serverTables[type].has(id)),
+      ),
     );
     const removeDrafts = async () => {
       const keys = await drafts.listKeys();

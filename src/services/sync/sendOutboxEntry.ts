@@ -2,7 +2,7 @@ import { getDefinition } from '../../store/records/recordFields';
 import type { Fields, OutboxEntry } from '../../store/records/types';
 import { sendRequest, type ApiConnection } from '../api';
 
-const routes = {
+const ROUTES = {
   create: { method: 'PUT', pathSuffix: '' },
   update: { method: 'PATCH', pathSuffix: '' },
   saveText: { method: 'PUT', pathSuffix: '/text' },
@@ -14,7 +14,7 @@ const getRoute = ({ recordType, recordId, operation }: OutboxEntry) => {
   if (operation === 'create' && createPath) {
     return { method: 'POST', path: createPath };
   }
-  const { method, pathSuffix } = routes[operation];
+  const { method, pathSuffix } = ROUTES[operation];
   return { method, path: path.replace('{id}', recordId) + pathSuffix };
 };
 

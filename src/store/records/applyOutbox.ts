@@ -4,7 +4,7 @@ import {
   getDetailKey,
   getEntryFields,
   getParentId,
-  recordTypes,
+  RECORD_TYPES,
   splitFields,
 } from './recordFields';
 import type {
@@ -76,7 +76,7 @@ const hasSameItems = (first: Outbox, second: Outbox) =>
 export const applyOutbox = (next: TableInputs, previous: RecordState): RecordTables => {
   const previousTables: UntypedTables = previous.tables;
   const tables = { ...previousTables };
-  for (const recordType of recordTypes) {
+  for (const recordType of RECORD_TYPES) {
     const parentType = getDefinition(recordType).parent?.recordType;
     const entries = selectEntries(next.outbox, recordType);
     const hasSameInputs =
@@ -91,7 +91,7 @@ export const applyOutbox = (next: TableInputs, previous: RecordState): RecordTab
       tables[recordType] = reuseEqualRecords(table, previousTables[recordType]);
     }
   }
-  const isUnchanged = recordTypes.every(type => tables[type] === previousTables[type]);
+  const isUnchanged = RECORD_TYPES.every(type => tables[type] === previousTables[type]);
   return (isUnchanged ? previousTables : tables) as RecordTables;
 };
 

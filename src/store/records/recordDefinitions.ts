@@ -27,7 +27,7 @@ export interface RecordDefinition<Item> {
 const getIdBucket = (id: string) => id.charAt(0);
 
 /** Every synced record type, each after its parent. */
-export const recordDefinitions = {
+export const RECORD_DEFINITIONS = {
   books: { path: '/books/{id}' },
   chapters: { path: '/chapters/{id}', parent: { recordType: 'books', field: 'bookId' } },
   wordCorrections: {

@@ -1,13 +1,13 @@
-import { recordDefinitions, type RecordDefinition } from './recordDefinitions';
+import { RECORD_DEFINITIONS, type RecordDefinition } from './recordDefinitions';
 import type { Fields, OutboxEntry, RecordType } from './types';
 
-export const recordTypes = Object.keys(recordDefinitions) as RecordType[];
+export const RECORD_TYPES = Object.keys(RECORD_DEFINITIONS) as RecordType[];
 
 export const mapRecordTypes = <Value>(getValue: (recordType: RecordType) => Value) =>
-  Object.fromEntries(recordTypes.map(type => [type, getValue(type)])) as Record<RecordType, Value>;
+  Object.fromEntries(RECORD_TYPES.map(type => [type, getValue(type)])) as Record<RecordType, Value>;
 
 export const getDefinition = (recordType: RecordType) =>
-  recordDefinitions[recordType] as RecordDefinition<Fields>;
+  RECORD_DEFINITIONS[recordType] as RecordDefinition<Fields>;
 
 export const getDetailKey = (recordType: RecordType, recordId: string) =>
   `${recordType}:${recordId}`;

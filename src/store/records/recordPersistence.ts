@@ -4,7 +4,7 @@ import {
   getDetailKey,
   getParentId,
   mapRecordTypes,
-  recordTypes,
+  RECORD_TYPES,
 } from './recordFields';
 import type { Fields, Outbox, OutboxEntry, RecordState, RecordType, UntypedTable } from './types';
 
@@ -65,7 +65,7 @@ const findChangedIds = (previous: UntypedTable, next: UntypedTable): string[] =>
 const collectRecordWrites = (previous: PersistedState, next: PersistedState) => {
   const buckets = new Map<string, Fields[] | undefined>();
   const details = new Map<string, Fields | undefined>();
-  for (const recordType of recordTypes) {
+  for (const recordType of RECORD_TYPES) {
     const previousTable = previous.serverTables[recordType];
     const nextTable = next.serverTables[recordType];
     const changedIds = findChangedIds(previousTable, nextTable);

@@ -1,7 +1,7 @@
 import { getParentId } from './recordFields';
 import type { RecordSummary, RecordTable, RecordType } from './types';
 
-const noChildren: readonly never[] = [];
+const NO_CHILDREN: readonly never[] = [];
 
 // A table is immutable, so its index is built once and shared by every screen.
 const childIndexes = new WeakMap<object, Map<string | undefined, unknown[]>>();
@@ -25,5 +25,5 @@ export const selectChildren = <Type extends RecordType>(
   parentId: string,
 ): readonly RecordSummary<Type>[] => {
   const index = childIndexes.get(table) ?? indexByParent(recordType, table);
-  return (index.get(parentId) as RecordSummary<Type>[] | undefined) ?? noChildren;
+  return (index.get(parentId) as RecordSummary<Type>[] | undefined) ?? NO_CHILDREN;
 };

@@ -1,5 +1,11 @@
 import type { Schemas } from '../../services/api';
-import { getDefinition, getDetailKey, getParentId, recordTypes, splitFields } from './recordFields';
+import {
+  getDefinition,
+  getDetailKey,
+  getParentId,
+  RECORD_TYPES,
+  splitFields,
+} from './recordFields';
 import type { Fields, RecordState, RecordType } from './types';
 
 export type ServerRecords = Pick<RecordState, 'serverTables' | 'serverDetails'>;
@@ -40,7 +46,7 @@ export const removeServerRecords = (
   const deletedIds = new Set(deletions.map(deletion => deletion.id));
   const serverTables = { ...current.serverTables };
   const serverDetails = new Map(current.serverDetails);
-  for (const recordType of recordTypes) {
+  for (const recordType of RECORD_TYPES) {
     const table = new Map(serverTables[recordType]);
     table.forEach((record, recordId) => {
       if (deletedIds.has(recordId) || deletedIds.has(getParentId(recordType, record) ?? '')) {
@@ -61,7 +67,7 @@ export const applyChangeSets = (
   current: ServerRecords,
   changeSets: Schemas['ChangeSet'][],
 ): ServerRecords => {
-  const stored = recordTypes.reduce(
+  const stored = RECORD_TYPES.reduce(
     (records, recordType) =>
       storeServerRecords(
         records,

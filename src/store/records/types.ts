@@ -1,11 +1,11 @@
 import type { AppErrorCode, paths, Schemas } from '../../services/api';
-import type { recordDefinitions } from './recordDefinitions';
+import type { RECORD_DEFINITIONS } from './recordDefinitions';
 
 export type RecordType = Schemas['RecordType'];
 
 export type ServerRecord<Type extends RecordType> = NonNullable<Schemas['ChangeSet'][Type]>[number];
 
-type Definition<Type extends RecordType> = (typeof recordDefinitions)[Type];
+type Definition<Type extends RecordType> = (typeof RECORD_DEFINITIONS)[Type];
 
 type DetailField<Type extends RecordType> =
   Definition<Type> extends { detailFields: readonly (infer Field)[] }

@@ -4,7 +4,7 @@ import { SimulatedPhone } from './SimulatedPhone';
 
 const RUN_COUNT = Number(process.env.CONVERGENCE_RUN_COUNT ?? 8);
 
-const stepWeights = {
+const STEP_WEIGHTS = {
   editPage: 8,
   approvePage: 2,
   answerItem: 3,
@@ -20,7 +20,7 @@ const stepWeights = {
 
 const stepArbitrary = fc.record({
   action: fc.oneof(
-    ...Object.entries(stepWeights).map(([action, weight]) => ({
+    ...Object.entries(STEP_WEIGHTS).map(([action, weight]) => ({
       arbitrary: fc.constant(action),
       weight: weight * 2,
     })),

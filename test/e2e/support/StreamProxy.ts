@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { apiPort } from './settings';
+import { API_PORT } from './settings';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
@@ -43,7 +43,7 @@ export class StreamProxy {
       client.resetAndDestroy();
       return;
     }
-    const upstream = connect(Number(apiPort), LOOPBACK_HOST);
+    const upstream = connect(Number(API_PORT), LOOPBACK_HOST);
     this.sockets.add(client);
     const closeBoth = () => {
       this.sockets.delete(client);

@@ -2,10 +2,10 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 // The defaults differ from those of `npm run dev`, so that both can run at once.
-export const apiPort = process.env.API_PORT ?? '8180';
-export const previewPort = process.env.PREVIEW_PORT ?? '5273';
-export const apiUrl = `http://127.0.0.1:${apiPort}`;
-export const previewUrl = `http://127.0.0.1:${previewPort}`;
+export const API_PORT = process.env.API_PORT ?? '8180';
+export const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '5273';
+export const apiUrl = `http://127.0.0.1:${API_PORT}`;
+export const previewUrl = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 /** Returns a database of the tests' own on the server that DATABASE_URL names. */
 export const getDatabaseUrl = (): string => {

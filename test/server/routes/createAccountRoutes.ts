@@ -1,7 +1,7 @@
 import type { Schemas } from '../../../src/services/api';
 import { RouteError, type RouteRequest, type Routes } from '../routing';
 
-export const emailCode = '123456';
+export const EMAIL_CODE = '123456';
 
 interface SignInBody {
   code?: string;
@@ -10,7 +10,7 @@ interface SignInBody {
 
 export const createAccountRoutes = (createSession: () => Schemas['Session']): Routes => {
   const signIn = ({ body }: RouteRequest<SignInBody>) => {
-    if (body.code !== undefined && body.code !== emailCode) {
+    if (body.code !== undefined && body.code !== EMAIL_CODE) {
       throw new RouteError('email_code_invalid');
     }
     if (!body.ageConfirmed) {

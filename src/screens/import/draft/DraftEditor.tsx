@@ -17,7 +17,7 @@ import { ChapterSheet } from './ChapterSheet';
 import { PdfActionBar } from './PdfActionBar';
 import { PhotoActionBar, useIsImportingPhotos } from './PhotoActionBar';
 import { PhotoGrid } from './PhotoGrid';
-import { sourceIcons } from './sourceIcons';
+import { SOURCE_ICONS } from './sourceIcons';
 import { SourceIntroduction } from './SourceIntroduction';
 import { SourceTiles } from './SourceTiles';
 import { useFilePicker } from './useFilePicker';
@@ -101,7 +101,7 @@ export const DraftEditor = ({
         <ActionBar>
           <Button
             label={t(`import.sources.${source}.action`)}
-            icon={sourceIcons[source]}
+            icon={SOURCE_ICONS[source]}
             isLoading={isPicking}
             onPress={() => openPicker(source)}
             style={layoutStyles.fill}

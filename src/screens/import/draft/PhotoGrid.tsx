@@ -14,7 +14,7 @@ import { useGridLayout } from '../useGridLayout';
 import { DraggableCell } from './DraggableCell';
 import { PhotoSheet } from './PhotoSheet';
 import { PhotoTile } from './PhotoTile';
-import { sourceIcons } from './sourceIcons';
+import { SOURCE_ICONS } from './sourceIcons';
 
 interface PhotoGridProps {
   draft: ImportDraft;
@@ -34,7 +34,7 @@ export const PhotoGrid = ({ draft, photos, source, onAddMore }: PhotoGridProps) 
   // During a drag only positions change: reordering the views would cancel the gesture.
   const displayedPhotos = drag ? moveItem(photos, drag.fromIndex, drag.toIndex) : photos;
   const addCellOrigin = getCellOrigin(layout, photos.length);
-  const AddIcon = sourceIcons[source];
+  const AddIcon = SOURCE_ICONS[source];
 
   const removePhoto = (photo: DraftPhoto) => {
     setOpenPhotoId(null);

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Drawing } from '../../../components/EmptyState/Drawing';
 import type { ImportSource } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
-import { sourceIcons } from './sourceIcons';
+import { SOURCE_ICONS } from './sourceIcons';
 
 /** On a shorter screen the drawing would push the advice out of view. */
 const MIN_HEIGHT_FOR_DRAWING = 760;
@@ -15,7 +15,9 @@ export const SourceIntroduction = ({ source }: { source: ImportSource }) => {
   const { height } = useWindowDimensions();
   return (
     <View style={styles.introduction}>
-      {height >= MIN_HEIGHT_FOR_DRAWING && <Drawing name="pages" badgeIcon={sourceIcons[source]} />}
+      {height >= MIN_HEIGHT_FOR_DRAWING && (
+        <Drawing name="pages" badgeIcon={SOURCE_ICONS[source]} />
+      )}
       <AppText role="heading" variant="heading" align="center" style={styles.title}>
         {t(`import.sources.${source}.title`)}
       </AppText>

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import type { ImportSource } from '../../../navigation/routes';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
-import { sourceIcons } from './sourceIcons';
+import { SOURCE_ICONS } from './sourceIcons';
 
 const SOURCES: ImportSource[] = ['camera', 'photos', 'pdf'];
 
@@ -21,7 +21,7 @@ export const SourceTiles = ({ selectedSource, onPress }: SourceTilesProps) => {
   return (
     <View style={styles.row}>
       {SOURCES.map(source => {
-        const Icon = sourceIcons[source];
+        const Icon = SOURCE_ICONS[source];
         const isSelected = source === selectedSource;
         return (
           <Touchable

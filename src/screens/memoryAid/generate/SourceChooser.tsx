@@ -17,7 +17,7 @@ import { PassageChooser } from '../../recall/PassageChooser';
 import { TermChooser } from './TermChooser';
 import type { AidGenerator } from './useAidGenerator';
 
-const sources = ['terms', 'passage'] as const;
+const SOURCES = ['terms', 'passage'] as const;
 const SKELETON_CHIP_WIDTHS = [96, 132, 84, 120, 100, 76, 140, 92];
 
 interface SourceChooserProps {
@@ -41,7 +41,7 @@ export const SourceChooser = ({ chapterId, pages, generator }: SourceChooserProp
     staleTime: Infinity,
   });
 
-  const changeSource = (source: (typeof sources)[number]) => {
+  const changeSource = (source: (typeof SOURCES)[number]) => {
     setIsMarkingPassage(source === 'passage');
     generator.changeChoice({ passage: undefined });
   };
@@ -94,7 +94,7 @@ export const SourceChooser = ({ chapterId, pages, generator }: SourceChooserProp
       <View style={styles.controls}>
         <SegmentedControl
           label={t('memoryAid.generate.source')}
-          options={sources.map(value => ({
+          options={SOURCES.map(value => ({
             value,
             label: t(`memoryAid.generate.sources.${value}`),
           }))}

@@ -30,7 +30,7 @@ import { PalaceView } from './PalaceView';
 import { StoryView } from './StoryView';
 import type { AidViewProps } from './types';
 
-const aidViews: Record<AidType, ComponentType<AidViewProps>> = {
+const AID_VIEWS: Record<AidType, ComponentType<AidViewProps>> = {
   mnemonic: MnemonicView,
   story: StoryView,
   association: AssociationView,
@@ -50,7 +50,7 @@ export const MemoryAidScreen = ({ navigation, route }: SignedInScreenProps<'Memo
     return <Screen header={<TitleBar />}>{summary && <SkeletonList />}</Screen>;
   }
   const { chapterId, type } = aid;
-  const AidView = aidViews[type];
+  const AidView = AID_VIEWS[type];
   const canTest = aid.terms.length + aid.pairs.length > 0;
   const canWalk = aid.loci.length > 0;
 

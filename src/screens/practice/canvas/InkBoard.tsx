@@ -19,7 +19,7 @@ import { Paper, RULE_SPACING, type PaperKind } from './Paper';
 import type { Ink } from './useInk';
 
 const SCROLL_STEP = 2 * RULE_SPACING;
-const tools = [
+const TOOLS = [
   { name: 'pen', icon: PenLine },
   { name: 'eraser', icon: Eraser },
 ] as const;
@@ -66,7 +66,7 @@ export const InkBoard = ({ kind, ink, isEnabled }: InkBoardProps) => {
         />
       </View>
       <View role="toolbar" style={styles.toolbar}>
-        {tools.map(({ name, icon }) => (
+        {TOOLS.map(({ name, icon }) => (
           <IconButton
             key={name}
             icon={icon}

@@ -6,15 +6,15 @@ import { isPracticeTextTooLong } from '../../../domain/practice/practiceRules';
 import { spacing, typography } from '../../../theme';
 import { AnswerForm } from './AnswerForm';
 import type { AnswerInputProps } from './types';
-import { unassistedKeyboardProps } from './unassistedKeyboard';
+import { UNASSISTED_KEYBOARD_PROPS } from './unassistedKeyboard';
 import { useAnswerDraft } from './useAnswerDraft';
 
-const modesWithOwnWording = ['teaching', 'apply', 'quiz', 'exact'] as const;
+const MODES_WITH_OWN_WORDING = ['teaching', 'apply', 'quiz', 'exact'] as const;
 
 export const TextAnswerInput = ({ item, header, onSubmit }: AnswerInputProps) => {
   const { t } = useTranslation();
   const { text, changeText, clearDraft } = useAnswerDraft(item.id);
-  const mode = modesWithOwnWording.find(candidate => candidate === item.mode) ?? 'typing';
+  const mode = MODES_WITH_OWN_WORDING.find(candidate => candidate === item.mode) ?? 'typing';
   const isShortAnswer = mode === 'quiz';
   const isEmpty = text.trim() === '';
   const isTooLong = isPracticeTextTooLong(text);
@@ -28,7 +28,7 @@ export const TextAnswerInput = ({ item, header, onSubmit }: AnswerInputProps) =>
     <AnswerForm isEmpty={isEmpty} isInvalid={isTooLong} onSubmit={submitText}>
       {header}
       <TextField
-        {...((isShortAnswer || mode === 'exact') && unassistedKeyboardProps)}
+        {...((isShortAnswer || mode === 'exact') && UNASSISTED_KEYBOARD_PROPS)}
         label={t('practice.answer.label')}
         placeholder={t(`practice.answer.placeholders.${mode}`)}
         hint={t(`practice.answer.hints.${mode}`)}

@@ -7,7 +7,7 @@ import { QuizInput } from './QuizInput';
 import { TextAnswerInput } from './TextAnswerInput';
 import type { AnswerInputDefinition } from './types';
 
-export const answerInputs: Record<PracticeMode, AnswerInputDefinition> = {
+export const ANSWER_INPUTS: Record<PracticeMode, AnswerInputDefinition> = {
   exact: { Input: TextAnswerInput, worksOffline: true },
   typing: { Input: TextAnswerInput, worksOffline: true },
   speaking: { Input: SpeakingInput, worksOffline: true },
@@ -19,7 +19,7 @@ export const answerInputs: Record<PracticeMode, AnswerInputDefinition> = {
 };
 
 export const isInputAvailable = (mode: PracticeMode, isOnline: boolean): boolean =>
-  isOnline || answerInputs[mode].worksOffline;
+  isOnline || ANSWER_INPUTS[mode].worksOffline;
 
 export const listAvailableInputs = (itemMode: PracticeMode, isOnline: boolean): PracticeMode[] =>
   listInputModes(itemMode).filter(mode => isInputAvailable(mode, isOnline));

@@ -2,7 +2,7 @@ import { MIN_PASSING_SCORE } from '../../../domain/practice/practiceRules';
 
 const LOWEST_BAND = { minScore: 0, verdict: 'poor', tone: 'error' } as const;
 
-const scoreBands = [
+const SCORE_BANDS = [
   { minScore: 100, verdict: 'perfect', tone: 'success' },
   { minScore: 85, verdict: 'good', tone: 'success' },
   { minScore: MIN_PASSING_SCORE, verdict: 'close', tone: 'success' },
@@ -10,4 +10,4 @@ const scoreBands = [
 ] as const;
 
 export const getScoreBand = (score: number) =>
-  scoreBands.find(band => score >= band.minScore) ?? LOWEST_BAND;
+  SCORE_BANDS.find(band => score >= band.minScore) ?? LOWEST_BAND;

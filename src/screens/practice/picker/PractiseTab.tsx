@@ -18,9 +18,9 @@ import { layoutStyles } from '../layoutStyles';
 import { ErrorScope } from './ErrorScope';
 import { PageScope } from './PageScope';
 
-const scopes = ['chapter', 'pages', 'errors'] as const;
+const SCOPES = ['chapter', 'pages', 'errors'] as const;
 
-type Scope = (typeof scopes)[number];
+type Scope = (typeof SCOPES)[number];
 
 export const PractiseTab = ({ chapterId }: { chapterId: string }) => {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export const PractiseTab = ({ chapterId }: { chapterId: string }) => {
     >
       <SegmentedControl
         label={t('practice.picker.scope')}
-        options={scopes.map(value => ({ value, label: t(`practice.picker.scopes.${value}`) }))}
+        options={SCOPES.map(value => ({ value, label: t(`practice.picker.scopes.${value}`) }))}
         value={scope}
         onChange={changeScope}
       />

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { foldText } from '../../../domain/text/foldText';
 import type { Attempt, PracticeItem } from '../../../hooks/usePractice';
 import { createThemedStyles } from '../../../theme';
-import { answerInputs } from '../inputs/answerInputs';
+import { ANSWER_INPUTS } from '../inputs/answerInputs';
 import { layoutStyles } from '../layoutStyles';
 import { ItemSourceLink } from '../parts/ItemSourceLink';
 import { LabelledText } from '../parts/LabelledText';
@@ -20,7 +20,7 @@ interface ComparisonProps {
 const OpenAnswers = ({ item, attempt }: ComparisonProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { Attachment } = answerInputs[attempt.mode];
+  const { Attachment } = ANSWER_INPUTS[attempt.mode];
   const { answerKey = '', passageText } = item;
   const isKeyInPassage = foldText(passageText).includes(foldText(answerKey).replace(/\.$/, ''));
   return (

@@ -12,7 +12,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PracticeItem } from '../../../hooks/usePractice';
 import { useUserServices } from '../../../services/appServices';
 import { selectItemHistory } from '../../../store/practiceSelectors';
-import { answerInputs, listAvailableInputs } from '../inputs/answerInputs';
+import { ANSWER_INPUTS, listAvailableInputs } from '../inputs/answerInputs';
 import type { Answer } from '../inputs/types';
 import { PromptCard } from './PromptCard';
 
@@ -66,6 +66,6 @@ export const Question = ({ item, preferredInput, onAnswer, onDefer }: QuestionPr
     </>
   );
 
-  const { Input } = answerInputs[inputMode];
+  const { Input } = ANSWER_INPUTS[inputMode];
   return <Input item={item} header={header} onSubmit={submitAnswer} onDefer={onDefer} />;
 };

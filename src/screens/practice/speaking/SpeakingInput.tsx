@@ -18,7 +18,7 @@ import type { Recording } from '../../../services/speech';
 import { ConfirmStep, WordsField } from '../inputs/ConfirmStep';
 import { RecognitionBar } from '../inputs/RecognitionBar';
 import type { AnswerInputProps } from '../inputs/types';
-import { unassistedKeyboardProps } from '../inputs/unassistedKeyboard';
+import { UNASSISTED_KEYBOARD_PROPS } from '../inputs/unassistedKeyboard';
 import { layoutStyles } from '../layoutStyles';
 import { ScrollBody } from '../parts/ScrollBody';
 import { PlaybackCard } from './PlaybackCard';
@@ -45,7 +45,7 @@ const TranscriptStep = ({ item, header, recording, redoAction, onSubmit }: Recor
       {header}
       <PlaybackCard recording={recording} />
       <WordsField
-        {...(item.mode === 'exact' && unassistedKeyboardProps)}
+        {...(item.mode === 'exact' && UNASSISTED_KEYBOARD_PROPS)}
         label={t('inputs.confirmWords')}
         hint={t('inputs.speaking.confirmHint')}
         value={recording.editedText}

@@ -13,7 +13,7 @@ import { useTheme, type Tone } from '../../../theme';
 import { ItemRow } from '../parts/ItemRow';
 import { getRecordingStage, type RecordingStage } from './recordingStage';
 
-const stageTones: Record<RecordingStage, Tone> = {
+const STAGE_TONES: Record<RecordingStage, Tone> = {
   offline: 'neutral',
   transcribing: 'info',
   stopped: 'neutral',
@@ -49,7 +49,7 @@ export const WaitingRecordingsCard = () => {
             <ItemRow
               itemId={itemId}
               mode="speaking"
-              footer={<Pill label={label} tone={stageTones[stage]} style={styles.stage} />}
+              footer={<Pill label={label} tone={STAGE_TONES[stage]} style={styles.stage} />}
             >
               <ChevronRight size={20} color={colors.textSecondary} />
             </ItemRow>

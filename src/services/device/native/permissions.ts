@@ -24,7 +24,7 @@ const getPermission = (name: PermissionName): Permission | null =>
       })[name];
 
 // The library's `denied` means that the prompt can still be shown.
-const statusByLibraryStatus: Record<LibraryStatus, PermissionStatus> = {
+const STATUS_BY_LIBRARY_STATUS: Record<LibraryStatus, PermissionStatus> = {
   granted: 'granted',
   limited: 'granted',
   denied: 'undetermined',
@@ -34,7 +34,7 @@ const statusByLibraryStatus: Record<LibraryStatus, PermissionStatus> = {
 
 const queryStatus = async (name: PermissionName, query: typeof check) => {
   const permission = getPermission(name);
-  return permission ? statusByLibraryStatus[await query(permission)] : 'granted';
+  return permission ? STATUS_BY_LIBRARY_STATUS[await query(permission)] : 'granted';
 };
 
 export const permissions: PermissionsAdapter = {

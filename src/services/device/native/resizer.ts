@@ -1,6 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { getFileOwnerId } from '../fileNames';
-import { imageCompression } from '../imageCompression';
+import { IMAGE_COMPRESSION } from '../imageCompression';
 import type { ResizerAdapter } from '../types';
 import { files, storeTemporaryFile } from './files';
 
@@ -10,10 +10,10 @@ export const resizer: ResizerAdapter = {
     const keepsMetadata = false;
     const { uri, width, height } = await ImageResizer.createResizedImage(
       files.getFileUri(fileName),
-      imageCompression.maxEdgePixels,
-      imageCompression.maxEdgePixels,
+      IMAGE_COMPRESSION.maxEdgePixels,
+      IMAGE_COMPRESSION.maxEdgePixels,
       'JPEG',
-      imageCompression.jpegQualityPercent,
+      IMAGE_COMPRESSION.jpegQualityPercent,
       rotationDegrees,
       outputPath,
       keepsMetadata,

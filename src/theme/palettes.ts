@@ -117,4 +117,4 @@ export const coverColors = {
 };
 
 /** Colours of the logo, the same in both themes. */
-export const logoColors = { tile: INK, page: WHITE, mark: GOLD };
+export const logoColors = { tile: INK, outline: '#3C3C55', page: WHITE, mark: GOLD };

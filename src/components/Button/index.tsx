@@ -75,7 +75,7 @@ export const Button = ({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator color={colors[content]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
       {Icon && !isLoading && <Icon size={isCompact ? 17 : 20} color={colors[content]} />}
       <AppText
         variant={isCompact ? 'label' : 'subheading'}

@@ -77,6 +77,8 @@ const useStyles = createThemedStyles(colors => ({
     marginBottom: spacing.xxl,
     padding: spacing.xl,
     paddingBottom: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.borderMedium,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },

@@ -12,6 +12,8 @@ interface IconButtonProps {
   color?: ColorName;
   fill?: ColorName;
   iconSize?: number;
+  /** Fills the icon's outline with `color`. */
+  isIconSolid?: boolean;
   /** Set on each button of a group in which one is chosen. */
   isSelected?: boolean;
   disabled?: boolean;
@@ -25,6 +27,7 @@ export const IconButton = ({
   color = 'text',
   fill,
   iconSize = 22,
+  isIconSolid,
   isSelected,
   disabled,
   style,
@@ -39,7 +42,7 @@ export const IconButton = ({
       onPress={() => onPress()}
       style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
     >
-      <Icon size={iconSize} color={colors[color]} />
+      <Icon size={iconSize} color={colors[color]} fill={isIconSolid ? colors[color] : 'none'} />
     </Touchable>
   );
 };

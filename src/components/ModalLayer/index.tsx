@@ -38,7 +38,7 @@ export const ModalLayer = ({
   position,
   children,
 }: ModalLayerProps) => {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isSliding = !useReducedMotion() && position === 'bottom';
@@ -88,7 +88,7 @@ export const ModalLayer = ({
       backdropTransitionInTiming={MOTION_DURATION_MS}
       backdropTransitionOutTiming={MOTION_DURATION_MS}
       backdropColor={colors.backdrop}
-      backdropOpacity={0.5}
+      backdropOpacity={isDark ? 0.7 : 0.5}
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent

@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { fonts, radii, sizes, spacing, toneColors, useTheme, type Tone } from '../../theme';
@@ -14,18 +16,30 @@ interface NoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const DEFAULT_ICONS: Partial<Record<Tone, LucideIcon>> = {
+  error: TriangleAlert,
+  warning: TriangleAlert,
+  success: CircleCheck,
+};
+
 /** An inline message with an optional action. */
 export const Notice = ({
   message,
   tone = 'neutral',
-  icon: Icon = Info,
+  icon: Icon = DEFAULT_ICONS[tone] ?? Info,
   action,
   style,
 }: NoticeProps) => {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+    <View
+      style={[
+        styles.notice,
+        { backgroundColor: colors[background], borderColor: colors.shadow },
+        style,
+      ]}
+    >
       <Icon size={16} color={colors[foreground]} />
       <AppText
         variant="caption"
@@ -53,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    borderWidth: 1,
     borderRadius: radii.button,
   },
   message: { flex: 1, paddingVertical: spacing.md, fontFamily: fonts.medium },

@@ -4,7 +4,15 @@ import { logoColors } from '../../theme';
 
 export const Logo = () => (
   <Svg width={52} height={52} viewBox="0 0 52 52" aria-hidden>
-    <Rect width={52} height={52} rx={15} fill={logoColors.tile} />
+    <Rect
+      x={0.5}
+      y={0.5}
+      width={51}
+      height={51}
+      rx={15}
+      fill={logoColors.tile}
+      stroke={logoColors.outline}
+    />
     <Path
       d="M17 10h12l10 10v18a4 4 0 0 1-4 4H17a4 4 0 0 1-4-4V14a4 4 0 0 1 4-4z"
       fill={logoColors.page}

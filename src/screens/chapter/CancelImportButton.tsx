@@ -30,6 +30,7 @@ export const CancelImportButton = ({ importId, message }: CancelImportButtonProp
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         isDestructive
+        icon={X}
         title={t('chapter.cancelImportTitle')}
         message={message}
         confirmLabel={t('chapter.cancelImport')}

@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
@@ -23,7 +22,6 @@ export const FailureNotice = ({ pages }: { pages: ChapterPage[] }) => {
   return (
     <Notice
       tone="error"
-      icon={TriangleAlert}
       message={t('chapter.failedPages', { count: failedPages.length, cause })}
       action={retry.isPending ? undefined : retryAction}
     />

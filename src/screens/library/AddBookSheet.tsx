@@ -102,7 +102,7 @@ export const AddBookSheet = deferUntilVisible(({ isVisible, onClose }: AddBookSh
         error={draft.showsIsbnError ? isbnError : null}
         trailing={
           lookup.isFetching && (
-            <ActivityIndicator color={colors.textSecondary} style={styles.spinner} />
+            <ActivityIndicator aria-hidden color={colors.textSecondary} style={styles.spinner} />
           )
         }
         onChangeText={text =>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
@@ -12,7 +11,7 @@ export const SyncFailureNotice = () => {
   const { refusedChanges, hasStorageFailure } = useSyncStatus();
 
   if (hasStorageFailure) {
-    return <Notice tone="error" icon={TriangleAlert} message={t('settings.storageFailure')} />;
+    return <Notice tone="error" message={t('settings.storageFailure')} />;
   }
   if (refusedChanges.length === 0) {
     return null;
@@ -20,7 +19,6 @@ export const SyncFailureNotice = () => {
   return (
     <Notice
       tone="error"
-      icon={TriangleAlert}
       message={t('library.refusedChanges', { count: refusedChanges.length })}
       action={{
         label: t('library.showRefusedChanges'),

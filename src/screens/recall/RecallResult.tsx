@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +21,7 @@ import { RetryRound } from './RetryRound';
 const RetryNotice = ({ wrongWordCount }: { wrongWordCount: number }) => {
   const { t } = useTranslation();
   return wrongWordCount === 0 ? (
-    <Notice tone="success" icon={CircleCheck} message={t('recall.retryPassed')} />
+    <Notice tone="success" message={t('recall.retryPassed')} />
   ) : (
     <Notice icon={RotateCw} message={t('recall.retryRemaining', { count: wrongWordCount })} />
   );

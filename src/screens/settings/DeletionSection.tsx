@@ -61,7 +61,11 @@ const DeletionRow = ({ scope }: { scope: keyof typeof icons }) => {
         label={t(`settings.deletion.${scope}.label`)}
         description={describeDeletion()}
         disabled={!isOnline || deletion.isPending}
-        trailing={deletion.isPending ? <ActivityIndicator color={colors.error} /> : undefined}
+        trailing={
+          deletion.isPending ? (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.error} />
+          ) : undefined
+        }
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

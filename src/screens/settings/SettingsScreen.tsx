@@ -1,6 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -36,9 +35,7 @@ export const SettingsScreen = () => {
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
       >
         <AccountCard />
-        {hasStorageFailure && (
-          <Notice tone="error" icon={TriangleAlert} message={t('settings.storageFailure')} />
-        )}
+        {hasStorageFailure && <Notice tone="error" message={t('settings.storageFailure')} />}
         <RefusedChangesSection entries={refusedChanges} />
         <RowGroup title={t('settings.appearance')}>
           <View style={styles.appearance}>

@@ -44,6 +44,7 @@ export const Composer = ({
   const question = draft.trim();
   const isTooLong = question.length > MAX_QUESTION_LENGTH;
   const canSend = question !== '' && !isTooLong && !isAnswering && !disabledReason;
+  const isButtonDisabled = !isAnswering && !canSend;
   const setDraft = (text: string) => tutor.updateConversation(chapterId, { draft: text });
   const sendQuestion = () => {
     if (canSend) {
@@ -81,11 +82,12 @@ export const Composer = ({
         />
         <IconButton
           icon={isAnswering ? Square : ArrowUp}
-          iconSize={isAnswering ? 18 : 22}
+          iconSize={isAnswering ? 16 : 22}
+          isIconSolid={isAnswering}
           label={t(isAnswering ? 'tutor.composer.stop' : 'tutor.composer.send')}
-          color="iconOnPrimary"
-          fill="primary"
-          disabled={!isAnswering && !canSend}
+          color={isButtonDisabled ? 'textSecondary' : 'iconOnPrimary'}
+          fill={isButtonDisabled ? 'borderMedium' : 'primary'}
+          disabled={isButtonDisabled}
           onPress={isAnswering ? () => tutor.stopTurn(chapterId) : sendQuestion}
           style={styles.sendButton}
         />
@@ -115,5 +117,6 @@ const useStyles = createThemedStyles(colors => ({
     outlineWidth: 0,
   },
   emptyInput: { maxHeight: CONTROL_SIZE },
-  sendButton: { width: CONTROL_SIZE, height: CONTROL_SIZE },
+  // Its colours show that it is disabled, as a primary button's do.
+  sendButton: { width: CONTROL_SIZE, height: CONTROL_SIZE, opacity: 1 },
 }));

@@ -50,24 +50,26 @@ export const PhotoSheet = ({ draft, photos, photoId, onRemove, onClose }: PhotoS
         )
       }
       footer={
-        <View style={styles.buttons}>
-          <Button
-            label={t('import.photos.moveEarlier')}
-            icon={ArrowLeft}
-            variant="secondary"
-            disabled={index === 0}
-            onPress={() => draft.movePhoto(index, index - 1)}
-            style={styles.button}
-          />
-          <Button
-            label={t('import.photos.moveLater')}
-            icon={ArrowRight}
-            variant="secondary"
-            disabled={index === photos.length - 1}
-            onPress={() => draft.movePhoto(index, index + 1)}
-            style={styles.button}
-          />
-        </View>
+        photos.length > 1 && (
+          <View style={styles.buttons}>
+            <Button
+              label={t('import.photos.moveEarlier')}
+              icon={ArrowLeft}
+              variant="secondary"
+              disabled={index === 0}
+              onPress={() => draft.movePhoto(index, index - 1)}
+              style={styles.button}
+            />
+            <Button
+              label={t('import.photos.moveLater')}
+              icon={ArrowRight}
+              variant="secondary"
+              disabled={index === photos.length - 1}
+              onPress={() => draft.movePhoto(index, index + 1)}
+              style={styles.button}
+            />
+          </View>
+        )
       }
     >
       <View style={[styles.viewer, { height: viewerHeight }]}>

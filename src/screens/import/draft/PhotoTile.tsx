@@ -65,7 +65,11 @@ export const PhotoTile = ({ photo, position, onOpen, onRotate, onRemove }: Photo
           style={position > importLimits.maxImageCount && styles.postponed}
         >
           {!photo.isCompressed && (
-            <ActivityIndicator color={colors.textSecondary} style={styles.spinner} />
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={colors.textSecondary}
+              style={styles.spinner}
+            />
           )}
         </PageThumbnail>
         <View style={styles.badge}>

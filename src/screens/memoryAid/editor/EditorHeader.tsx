@@ -107,6 +107,7 @@ export const EditorHeader = ({ editor, onChangeTerms }: EditorHeaderProps) => {
           maxLength={aidLimits.lineLength}
           value={form.title}
           onChangeText={title => editor.changeForm(() => ({ title }))}
+          style={styles.title}
         />
       </Card>
       {(type === 'mnemonic' || type === 'story') && <BodyCard editor={editor} type={type} />}
@@ -116,8 +117,9 @@ export const EditorHeader = ({ editor, onChangeTerms }: EditorHeaderProps) => {
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: 6 },
-  titleCard: { paddingTop: 14, paddingBottom: 10 },
-  mnemonic: { minHeight: 66, fontSize: 20, lineHeight: 30 },
-  story: { minHeight: 200 },
+  titleCard: { paddingTop: 14, paddingBottom: 6 },
+  title: { marginTop: -spacing.xs },
+  mnemonic: { minHeight: 66, paddingVertical: 6, fontSize: 20, lineHeight: 30 },
+  story: { minHeight: 200, paddingVertical: 6 },
   rowsTitle: { marginTop: spacing.sm, marginLeft: spacing.xs },
 });

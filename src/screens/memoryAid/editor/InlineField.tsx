@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { createThemedStyles, fonts, typography, useTheme, type TextVariant } from '../../../theme';
+import {
+  createThemedStyles,
+  fonts,
+  sizes,
+  typography,
+  useTheme,
+  type TextVariant,
+} from '../../../theme';
 
 interface InlineFieldProps extends TextInputProps {
   label: string;
@@ -61,9 +68,9 @@ export const InlineField = ({
 
 const useStyles = createThemedStyles(colors => ({
   input: {
-    minHeight: 32,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: 0,
-    paddingVertical: 5,
+    paddingVertical: 11,
     color: colors.text,
     textAlignVertical: 'top',
     borderBottomWidth: 1,

@@ -67,7 +67,7 @@ export const MemoryAidEditorScreen = ({
   );
   const offlineNote = !isOnline && (
     <AppText variant="caption" color="textSecondary">
-      {t('common.needsConnection')}
+      {t('memoryAid.generate.offlineNote')}
     </AppText>
   );
   const typeName = t(`memoryAid.types.${type}.name`);

@@ -27,7 +27,7 @@ export const RowCard = ({ type, row, number, onChange, ...props }: RowCardProps)
   const hasCue = type === 'association' || type === 'palace';
   return (
     <Card style={styles.card}>
-      <View style={styles.fields}>
+      <View style={[styles.fields, !hasCue && styles.singleField]}>
         <InlineField
           label={t(`memoryAid.types.${type}.nameLabel`, { number })}
           placeholder={t(`memoryAid.types.${type}.namePlaceholder`)}
@@ -37,6 +37,7 @@ export const RowCard = ({ type, row, number, onChange, ...props }: RowCardProps)
           maxLength={aidLimits.lineLength}
           value={row.name}
           onChangeText={name => onChange({ name })}
+          style={hasCue && styles.nameAboveCue}
         />
         {hasCue && (
           <InlineField
@@ -74,8 +75,11 @@ export const RowCard = ({ type, row, number, onChange, ...props }: RowCardProps)
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingVertical: 6, paddingRight: spacing.xs },
-  fields: { flex: 1, paddingVertical: 6 },
-  buttonColumn: { justifyContent: 'flex-start' },
+  card: { flexDirection: 'row', paddingVertical: 0, paddingRight: spacing.xs },
+  fields: { flex: 1, paddingBottom: 6 },
+  // Takes the card's top padding into its touch target, which keeps the two texts close.
+  nameAboveCue: { paddingTop: 18, paddingBottom: spacing.xs },
+  singleField: { paddingTop: 6 },
+  buttonColumn: { paddingVertical: 6 },
   buttonRow: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -24,7 +24,7 @@ const FirstAidChoices = ({ onChoose }: { onChoose: (type: AidType) => void }) =>
   return (
     <ScrollView contentContainerStyle={[layoutStyles.content, { paddingBottom }]}>
       <View style={styles.introduction}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="heading">
           {t('memoryAid.list.emptyTitle')}
         </AppText>
         <AppText variant="paragraph" color="textSecondary">

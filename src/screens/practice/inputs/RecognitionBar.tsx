@@ -14,7 +14,7 @@ export const RecognitionBar = ({ message, onStop }: { message: string; onStop: (
   const { colors } = useTheme();
   return (
     <ActionBar>
-      <ActivityIndicator color={colors.primary} />
+      <ActivityIndicator aria-hidden color={colors.primary} />
       <AppText aria-live="polite" style={layoutStyles.fill}>
         {message}
       </AppText>

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,7 @@ export const DiscardGuard = ({ hasChanges }: { hasChanges: boolean }) => {
       isVisible={leave !== undefined && !isConfirmed}
       onClose={() => setLeave(undefined)}
       isDestructive
+      icon={Trash2}
       title={t('practice.editor.discardTitle')}
       message={t('practice.editor.discardMessage')}
       confirmLabel={t('practice.editor.discard')}

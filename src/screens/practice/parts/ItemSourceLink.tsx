@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
@@ -17,13 +16,7 @@ export const ItemSourceLink = ({ item }: { item: PracticeItem }) => {
   const quotes = item.passageText ? [item.passageText] : [];
   return (
     <>
-      {hasChanged && (
-        <Notice
-          tone="warning"
-          icon={TriangleAlert}
-          message={t('practice.items.sourceChangedMessage')}
-        />
-      )}
+      {hasChanged && <Notice tone="warning" message={t('practice.items.sourceChangedMessage')} />}
       {page && <SourceLink page={page} quotes={quotes} description={chapter?.title} />}
     </>
   );

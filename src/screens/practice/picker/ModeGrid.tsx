@@ -54,7 +54,7 @@ const ModeTile = ({
       <Card style={styles.tile}>
         <View style={[styles.iconRow, isDisabled && styles.disabledIcon]}>
           <ModeIcon mode={mode} />
-          {mode === startingMode && <ActivityIndicator color={colors.primary} />}
+          {mode === startingMode && <ActivityIndicator aria-hidden color={colors.primary} />}
         </View>
         <AppText variant="subheading" color={isDisabled ? 'textSecondary' : 'text'}>
           {t(`practice.modes.${mode}.name`)}

@@ -1,6 +1,5 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import SearchX from 'lucide-react-native/icons/search-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -62,7 +61,7 @@ export const TurnStatus = ({ turn: { phase, text, errorCode } }: { turn: Turn })
     default: {
       const wasDropped = !errorCode || (phase === 'interrupted' && text !== '');
       const message = wasDropped ? t('tutor.answer.interrupted') : getErrorMessage(errorCode);
-      return <Notice tone="error" icon={TriangleAlert} message={message} />;
+      return <Notice tone="error" message={message} />;
     }
   }
 };

@@ -65,6 +65,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1.5,
     borderColor: colors.border,
   },
-  chosenOption: { borderColor: colors.text },
+  chosenOption: { borderColor: colors.primary, backgroundColor: colors.warningTint },
   texts: { flex: 1, gap: 2 },
 }));

@@ -104,7 +104,7 @@ export const SessionsSheet = ({ chapterId, isVisible, onClose }: SessionsSheetPr
 };
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.xs, paddingLeft: spacing.xs },
+  list: { gap: spacing.xs },
   session: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   row: { flex: 1 },
   pill: { alignSelf: 'center' },

@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -67,7 +68,13 @@ const WrongChoiceFields = ({ form: { wrongChoices }, errors, onChange }: FieldsP
   );
 };
 
-export const ItemFields = ({ hasPassage, ...props }: FieldsProps & { hasPassage: boolean }) => {
+interface ItemFieldsProps extends FieldsProps {
+  hasPassage: boolean;
+  promptRef: Ref<TextInput>;
+  answerRef: Ref<TextInput>;
+}
+
+export const ItemFields = ({ hasPassage, promptRef, answerRef, ...props }: ItemFieldsProps) => {
   const { form, errors, onChange } = props;
   const { t } = useTranslation();
   const isQuiz = form.mode === 'quiz';
@@ -76,6 +83,7 @@ export const ItemFields = ({ hasPassage, ...props }: FieldsProps & { hasPassage:
   return (
     <>
       <TextField
+        ref={promptRef}
         multiline
         label={t('practice.editor.prompt')}
         value={form.prompt}
@@ -85,6 +93,7 @@ export const ItemFields = ({ hasPassage, ...props }: FieldsProps & { hasPassage:
       />
       {form.mode !== 'exact' && (
         <TextField
+          ref={answerRef}
           multiline={!isQuiz}
           label={t(isQuiz ? 'practice.editor.quizAnswer' : 'practice.result.expectedAnswer')}
           value={form.answer}

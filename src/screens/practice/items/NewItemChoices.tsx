@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import type { ItemForm } from '../../../domain/practice/itemForm';
+import { spacing } from '../../../theme';
 import { layoutStyles } from '../layoutStyles';
 import { modeAppearances } from '../modes';
 import { PageChips } from '../parts/PageChips';
@@ -22,20 +23,26 @@ export const NewItemChoices = ({ chapterId, form, onChange }: NewItemChoicesProp
   const pages = useApprovedPages(chapterId);
   return (
     <>
-      <AppText variant="label">{t('practice.editor.kind')}</AppText>
-      <View style={layoutStyles.wrappingRow}>
-        {listWritableKinds().map(mode => (
-          <Chip
-            key={mode}
-            icon={modeAppearances[mode].icon}
-            label={getItemKindName(mode)}
-            isSelected={mode === form.mode}
-            onPress={() => onChange({ mode })}
-          />
-        ))}
+      <View style={styles.group}>
+        <AppText variant="label">{t('practice.editor.kind')}</AppText>
+        <View style={layoutStyles.wrappingRow}>
+          {listWritableKinds().map(mode => (
+            <Chip
+              key={mode}
+              icon={modeAppearances[mode].icon}
+              label={getItemKindName(mode)}
+              isSelected={mode === form.mode}
+              onPress={() => onChange({ mode })}
+            />
+          ))}
+        </View>
       </View>
-      <AppText variant="label">{t('practice.editor.page')}</AppText>
-      <PageChips pages={pages} pageId={form.pageId} onChange={pageId => onChange({ pageId })} />
+      <View style={styles.group}>
+        <AppText variant="label">{t('practice.editor.page')}</AppText>
+        <PageChips pages={pages} pageId={form.pageId} onChange={pageId => onChange({ pageId })} />
+      </View>
     </>
   );
 };
+
+const styles = StyleSheet.create({ group: { gap: 6, marginBottom: spacing.xs } });

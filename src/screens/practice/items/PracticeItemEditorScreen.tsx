@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
@@ -43,6 +44,8 @@ const ItemEditor = ({ chapterId, item, initialForm }: ItemEditorProps) => {
   const { practice } = useUserServices();
   const [form, setForm] = useState(initialForm);
   const [step, setStep] = useState<'editing' | 'refused' | 'saved'>('editing');
+  const promptRef = useRef<TextInput>(null);
+  const answerRef = useRef<TextInput>(null);
   const hasPassage = Boolean(item?.passageText);
   const errors = validateItemForm(form, hasPassage);
   const fields = getItemFields(form);
@@ -59,6 +62,10 @@ const ItemEditor = ({ chapterId, item, initialForm }: ItemEditorProps) => {
   const saveItem = () => {
     if (Object.keys(errors).length > 0) {
       setStep('refused');
+      // Focusing scrolls the field, which may be off screen, into view.
+      if (errors.prompt || errors.answer) {
+        (errors.prompt ? promptRef : answerRef).current?.focus();
+      }
       return;
     }
     if (!item) {
@@ -78,6 +85,8 @@ const ItemEditor = ({ chapterId, item, initialForm }: ItemEditorProps) => {
           form={form}
           errors={step === 'refused' ? errors : {}}
           hasPassage={hasPassage}
+          promptRef={promptRef}
+          answerRef={answerRef}
           onChange={changeForm}
         />
         {item && (

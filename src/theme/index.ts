@@ -3,3 +3,4 @@ export * from './metrics';
 export * from './palettes';
 export * from './ThemeProvider';
 export * from './typography';
+export * from './useIsShortWindow';

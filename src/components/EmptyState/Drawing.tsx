@@ -1,16 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import { createThemedStyles, radii, useTheme, type Palette } from '../../theme';
+import { createThemedStyles, radii, useIsShortWindow, useTheme, type Palette } from '../../theme';
 
 export type DrawingName = 'pages' | 'book' | 'cards';
 
 const WIDTH = 200;
 const HEIGHT = 196;
-/** Below this window height the drawing shrinks, which leaves room for the actions. */
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 const COMPACT_SCALE = 0.68;
 
 interface TextLinesProps {
@@ -112,7 +110,7 @@ interface DrawingProps {
 export const Drawing = ({ name, badgeIcon: BadgeIcon }: DrawingProps) => {
   const { colors } = useTheme();
   const styles = useStyles();
-  const scale = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_SCALE : 1;
+  const scale = useIsShortWindow() ? COMPACT_SCALE : 1;
   return (
     <View aria-hidden>
       <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

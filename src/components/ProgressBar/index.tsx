@@ -35,7 +35,7 @@ const useStyles = createThemedStyles(colors => ({
     height: 6,
     overflow: 'hidden',
     borderRadius: radii.round,
-    backgroundColor: colors.surfaceSubtle,
+    backgroundColor: colors.borderMedium,
   },
   fill: { height: '100%', borderRadius: radii.round },
 }));

@@ -68,7 +68,7 @@ describe('an answer', () => {
 
     expect(await screen.findByText('p. 84')).toBeOnTheScreen();
     expect(screen.getByText('Built-in tutor')).toBeOnTheScreen();
-    expect(screen.getByText('AI can be wrong. Check this against your pages.')).toBeOnTheScreen();
+    expect(screen.getByText('AI can be wrong. Check your pages.')).toBeOnTheScreen();
   });
 
   it('opens the cited page from its citation', async () => {

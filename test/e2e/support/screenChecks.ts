@@ -44,7 +44,7 @@ export const findSmallTargets = (page: Page): Promise<string[]> =>
     .evaluateAll(
       (controls: HTMLElement[], minSize) =>
         controls
-          .filter(control => !control.closest('.system-dialog'))
+          .filter(control => !control.closest('.system-dialog, [aria-hidden=true]'))
           .filter(control => !control.parentElement?.closest('[dir=auto]'))
           .filter(control => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
           .map(

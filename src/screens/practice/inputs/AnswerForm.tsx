@@ -24,7 +24,7 @@ export const AnswerForm = ({ isEmpty, isInvalid, onSubmit, children }: AnswerFor
         {isEmpty && (
           <Button
             label={t('practice.answer.giveUp')}
-            variant="secondary"
+            variant="plain"
             size="compact"
             onPress={onSubmit}
           />

@@ -89,11 +89,10 @@ const ItemEditor = ({ chapterId, item, initialForm }: ItemEditorProps) => {
           answerRef={answerRef}
           onChange={changeForm}
         />
-        {item && (
+        {item && !hasPassage && <ItemSourceLink item={item} />}
+        {item && hasPassage && (
           <Card style={layoutStyles.stack}>
-            {hasPassage && (
-              <LabelledText label={t('practice.result.source')} text={item.passageText} />
-            )}
+            <LabelledText label={t('practice.result.source')} text={item.passageText} />
             <ItemSourceLink item={item} />
           </Card>
         )}

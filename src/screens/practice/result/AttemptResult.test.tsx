@@ -50,7 +50,7 @@ it('shows the score, the key points, the grader and its warning', async () => {
     'Built-in grader',
     /AI can be wrong/,
   ].forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
-  expect(screen.queryByLabelText('Add to error notebook')).toBeNull();
+  expect(screen.queryByRole('switch', { name: 'Add to error notebook' })).toBeNull();
 });
 
 it('opens the source on its page', async () => {
@@ -76,7 +76,7 @@ it('adds a score of 40 to the notebook, with a note, and schedules it for tomorr
 it('takes the entry out of the notebook when the switch is turned off', async () => {
   const app = await failQuestion();
 
-  fireEvent(await screen.findByLabelText('Add to error notebook'), 'valueChange', false);
+  fireEvent.press(await screen.findByRole('switch', { name: 'Add to error notebook' }));
   await act(() => app.sync.syncNow());
 
   expect(server.records.list('errorEntries')).toMatchObject([{ isDismissed: true }]);

@@ -1,18 +1,19 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
-import { Switch, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
+import { Touchable } from '../../../components/Touchable';
 import { isFailedAttempt } from '../../../domain/practice/practiceRules';
 import type { Attempt } from '../../../hooks/usePractice';
 import { useRecord, useRecordState } from '../../../hooks/useRecords';
 import { useUserServices } from '../../../services/appServices';
 import { getErrorEntryId } from '../../../store/actions/createPracticeActions';
 import { selectErrorItemIds } from '../../../store/practiceSelectors';
-import { useTheme } from '../../../theme';
+import { sizes, spacing, useTheme } from '../../../theme';
 import { NoteField } from '../../notebook/NoteField';
 import { layoutStyles } from '../layoutStyles';
 
@@ -26,19 +27,25 @@ const ErrorEntryCard = ({ entryId }: { entryId: string }) => {
   }
   return (
     <Card style={layoutStyles.stack}>
-      <View style={layoutStyles.row}>
+      <Touchable
+        role="switch"
+        aria-checked={!entry.isDismissed}
+        onPress={() => practice.updateErrorEntry(entryId, { isDismissed: !entry.isDismissed })}
+        style={[layoutStyles.row, styles.switchRow]}
+      >
         <IconTile icon={NotebookPen} size={36} />
-        <AppText aria-hidden variant="subheading" style={layoutStyles.fill}>
+        <AppText variant="subheading" style={layoutStyles.fill}>
           {t('practice.result.addToNotebook')}
         </AppText>
-        <Switch
-          aria-label={t('practice.result.addToNotebook')}
-          value={!entry.isDismissed}
-          trackColor={{ false: colors.borderStrong, true: colors.success }}
-          thumbColor={colors.onInverse}
-          onValueChange={isAdded => practice.updateErrorEntry(entryId, { isDismissed: !isAdded })}
-        />
-      </View>
+        {/* The whole row is the control, because a native switch is under 44 points high. */}
+        <View aria-hidden pointerEvents="none">
+          <Switch
+            value={!entry.isDismissed}
+            trackColor={{ false: colors.borderStrong, true: colors.success }}
+            thumbColor={colors.onInverse}
+          />
+        </View>
+      </Touchable>
       {!entry.isDismissed && <NoteField entryId={entryId} />}
     </Card>
   );
@@ -67,3 +74,7 @@ export const NotebookCard = ({ attempt }: { attempt: Attempt }) =>
   ) : (
     <ResolveNotice itemId={attempt.itemId} />
   );
+
+const styles = StyleSheet.create({
+  switchRow: { minHeight: sizes.touchTarget, marginVertical: -spacing.xs },
+});

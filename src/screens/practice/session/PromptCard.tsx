@@ -8,6 +8,7 @@ import { Pill } from '../../../components/Pill';
 import type { PracticeMode } from '../../../domain/practice/practiceRules';
 import { splitRecallWords } from '../../../domain/recall/recallWords';
 import type { PracticeItem } from '../../../hooks/usePractice';
+import { useIsShortWindow } from '../../../theme';
 import { layoutStyles } from '../layoutStyles';
 import { modeAppearances } from '../modes';
 import { useSourcePage } from '../parts/useSourcePage';
@@ -19,13 +20,17 @@ export const PromptCard = ({ item, mode }: { item: PracticeItem; mode: PracticeM
     () => (item.mode === 'exact' ? splitRecallWords(item.passageText).length : 0),
     [item],
   );
+  // The length of a passage is part of its question, so that row stays on a small phone.
+  const showsDetails = !useIsShortWindow() || wordCount > 0;
   return (
     <Card style={layoutStyles.stack}>
-      <View style={layoutStyles.wrappingRow}>
-        <Pill {...modeAppearances[mode]} label={t(`practice.modes.${mode}.name`)} />
-        {page && <Pill label={t('practice.page', { label: page.displayLabel })} />}
-        {wordCount > 0 && <Pill label={t('recall.wordCount', { count: wordCount })} />}
-      </View>
+      {showsDetails && (
+        <View style={layoutStyles.wrappingRow}>
+          <Pill {...modeAppearances[mode]} label={t(`practice.modes.${mode}.name`)} />
+          {page && <Pill label={t('practice.page', { label: page.displayLabel })} />}
+          {wordCount > 0 && <Pill label={t('recall.wordCount', { count: wordCount })} />}
+        </View>
+      )}
       <AppText role="heading" variant="readingBold" style={styles.prompt}>
         {item.prompt}
       </AppText>

@@ -3,11 +3,10 @@ import moment from 'moment';
 import { randomUUID } from 'node:crypto';
 import { getLocalTime } from '../../src/domain/review/localDate';
 import { expect, saveScreenshots, signIn, test, type Learner } from './support';
+import { openTab } from './support/navigation';
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
-
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 const addAttempt = (
   learner: Learner,
@@ -74,7 +73,7 @@ test('reviews due items of mixed modes in one run', async ({ page, learner }) =>
   await pressButton(page, 'Finish');
   await pressButton(page, 'Done');
 
-  await expect(page.getByText('Your next review is tomorrow: 2 questions.')).toBeVisible();
+  await expect(page.getByText('2 questions come back tomorrow.')).toBeVisible();
   await saveScreenshots(page, 'review-nothing-due');
 });
 

@@ -49,7 +49,7 @@ test('names the next review when nothing is due', async () => {
 
   await openTab('Review');
 
-  expect(await screen.findByText('Your next review is tomorrow: 1 question.')).toBeOnTheScreen();
+  expect(await screen.findByText('1 question comes back tomorrow.')).toBeOnTheScreen();
 });
 
 test("shows a book's due count in the Library", async () => {

@@ -43,7 +43,8 @@ export const PlaybackCard = ({ recording: { file, durationMs } }: { recording: R
         label={t(isPlaying ? 'inputs.speaking.stopPlayback' : 'inputs.speaking.play')}
         fill="primary"
         color="iconOnPrimary"
-        iconSize={18}
+        iconSize={16}
+        isIconSolid
         onPress={() => {
           setPositionMs(0);
           setIsPlaying(!isPlaying);

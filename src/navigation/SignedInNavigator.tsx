@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { hideToastWithAction } from '../components/Toast';
 import { BookScreen } from '../screens/book/BookScreen';
 import { ChapterScreen } from '../screens/chapter/ChapterScreen';
 import { ReorderPagesScreen } from '../screens/chapter/ReorderPagesScreen';
@@ -27,7 +28,10 @@ const PAGE_VIEWER_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** Metro inlines each import at its use, so `getComponent` defers a screen's modules until it opens. */
 export const SignedInNavigator = () => (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
+  <Stack.Navigator
+    screenOptions={{ headerShown: false }}
+    screenListeners={{ focus: hideToastWithAction }}
+  >
     <Stack.Screen name="Tabs" component={BottomTabs} />
     <Stack.Screen name="Book" getComponent={() => BookScreen} />
     <Stack.Screen name="Chapter" getComponent={() => ChapterScreen} />

@@ -26,6 +26,13 @@ export const showToast = (toast: Toast): void => useToastStore.setState({ toast 
 
 export const hideToast = (): void => useToastStore.setState({ toast: null });
 
+/** A toast's action belongs to the screen that showed it, so it must not outlast that screen. */
+export const hideToastWithAction = (): void => {
+  if (useToastStore.getState().toast?.action) {
+    hideToast();
+  }
+};
+
 const ToastView = ({ message, action }: Toast) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

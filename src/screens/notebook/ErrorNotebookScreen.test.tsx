@@ -47,6 +47,16 @@ test('moves a resolved item to the resolved list', async () => {
   expect(await screen.findByText('What is osmosis?')).toBeOnTheScreen();
 });
 
+test('withdraws Undo once another screen opens', async () => {
+  await openNotebook();
+  await pressButton('Mark resolved');
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+
+  await pressButton('Back');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('filters by chapter', async () => {
   server.addAttempt(addItem('Offers', 'When does an offer lapse?'), { score: 0 });
   await openNotebook();

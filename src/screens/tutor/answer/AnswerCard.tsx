@@ -62,6 +62,6 @@ export const AnswerCard = ({ turn, pages, actions }: AnswerCardProps) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,9 +1,12 @@
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface PillTabsProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -11,7 +14,7 @@ interface PillTabsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Keeps part of the previous tab in view, which shows that the bar scrolls. */
+/** Keeps the previous tab within reach. */
 const SELECTED_TAB_INSET = 96;
 
 /** Switches between the sections of a screen; scrolls sideways when the labels do not fit. */
@@ -20,22 +23,32 @@ export const PillTabs = <Value extends string>({
   value,
   onChange,
 }: PillTabsProps<Value>) => {
+  const { colors } = useTheme();
   const styles = useStyles();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [tabOffsets, setTabOffsets] = useState<Partial<Record<Value, number>>>({});
-  const selectedOffset = tabOffsets[value] ?? 0;
-  useEffect(() => {
-    const x = Math.max(0, selectedOffset - SELECTED_TAB_INSET);
-    scrollView.current?.scrollTo({ x, animated: false });
-  }, [selectedOffset]);
+  const tabOffsets = useRef(new Map<Value, number>());
+  const { overflowsLeft, overflowsRight, scrollViewProps } = useScrollOverflow();
+
+  const revealTab = useCallback((tabValue: Value) => {
+    const offset = tabOffsets.current.get(tabValue);
+    if (offset !== undefined) {
+      scrollView.current?.scrollTo({
+        x: Math.max(0, offset - SELECTED_TAB_INSET),
+        animated: false,
+      });
+    }
+  }, []);
+  useEffect(() => revealTab(value), [revealTab, value]);
 
   return (
     <View role="tablist" style={styles.bar}>
       <ScrollView
         ref={scrollView}
+        {...scrollViewProps}
         horizontal
         showsHorizontalScrollIndicator={false}
         alwaysBounceHorizontal={false}
+        style={styles.viewport}
         contentContainerStyle={styles.tabs}
       >
         {options.map(option => {
@@ -46,9 +59,12 @@ export const PillTabs = <Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabOffsets(offsets => ({ ...offsets, [option.value]: layout.x }))
-              }
+              onLayout={({ nativeEvent: { layout } }) => {
+                tabOffsets.current.set(option.value, layout.x);
+                if (isSelected) {
+                  revealTab(option.value);
+                }
+              }}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
@@ -58,6 +74,16 @@ export const PillTabs = <Value extends string>({
           );
         })}
       </ScrollView>
+      {overflowsLeft && (
+        <View aria-hidden style={[styles.scrollHint, styles.leftHint]}>
+          <ChevronLeft size={16} color={colors.textSecondary} />
+        </View>
+      )}
+      {overflowsRight && (
+        <View aria-hidden style={[styles.scrollHint, styles.rightHint]}>
+          <ChevronRight size={16} color={colors.textSecondary} />
+        </View>
+      )}
     </View>
   );
 };
@@ -72,7 +98,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  tabs: { flexGrow: 1, padding: 2 },
+  viewport: { margin: 2 },
+  tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
@@ -82,4 +109,16 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.round,
   },
   selectedTab: { paddingHorizontal: spacing.md, backgroundColor: colors.primary },
+  scrollHint: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+    // Fades the label that runs under the hint.
+    boxShadow: `0 0 10px 10px ${colors.surface}`,
+    pointerEvents: 'none',
+  },
+  leftHint: { left: 0, paddingLeft: 6 },
+  rightHint: { right: 0, paddingRight: 6 },
 }));

@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client';
-import App from '../App';
 import { createAppServices } from '../src/services/appServices';
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { openWorkerDatabase } from './device/openWorkerDatabase';
@@ -23,7 +22,12 @@ const renderPreview = async (container: HTMLElement) => {
   const fontLoading = loadFonts();
   const device = await createBrowserDevice();
   const services = createAppServices({ device, apiUrl, openDatabase: openWorkerDatabase });
-  await Promise.all([fontLoading, signInFromUrl(services.session)]);
+  // As under Metro's inline requires, the screens load while the stored records are being read.
+  const [{ default: App }] = await Promise.all([
+    import('../App'),
+    fontLoading,
+    signInFromUrl(services.session),
+  ]);
   root.render(
     <SimulatedSafeArea>
       <App services={services} />
@@ -31,4 +35,4 @@ const renderPreview = async (container: HTMLElement) => {
   );
 };
 
-await renderPreview(document.getElementById('root')!);
+void renderPreview(document.getElementById('root')!);

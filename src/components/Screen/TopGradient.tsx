@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -8,7 +8,7 @@ const GRADIENT_HEIGHT = 330;
 const MIDDLE_STOP_Y = 150;
 
 /** The yellow gradient at the top of a screen. */
-export const TopGradient = () => {
+export const TopGradient = memo(() => {
   const { colors } = useTheme();
   const gradientId = useId();
   return (
@@ -23,7 +23,7 @@ export const TopGradient = () => {
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
     </Svg>
   );
-};
+});
 
 const styles = StyleSheet.create({
   gradient: { position: 'absolute', top: 0, left: 0 },

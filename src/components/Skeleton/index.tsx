@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   View,
   type DimensionValue,
   type StyleProp,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import Animated, {
@@ -17,6 +18,8 @@ import Animated, {
 import { radii, spacing, useTheme } from '../../theme';
 import { Card } from '../Card';
 
+/** A read from the device ends sooner, and setting up an animation would only delay it. */
+const PULSE_DELAY_MS = 300;
 const PULSE_DURATION_MS = 800;
 const TEXT_LINE_WIDTHS = ['55%', '100%', '94%', '98%', '90%', '96%', '62%'] as const;
 
@@ -27,14 +30,8 @@ interface SkeletonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pulsing placeholder. Reanimated skips the animation under Reduce Motion. */
-export const Skeleton = ({
-  width = '100%',
-  height = 14,
-  radius = radii.small,
-  style,
-}: SkeletonProps) => {
-  const { colors } = useTheme();
+/** Reanimated skips the animation under Reduce Motion. */
+const PulsingView = ({ style, ...viewProps }: ViewProps) => {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
@@ -42,14 +39,29 @@ export const Skeleton = ({
     opacity.value = withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true);
   }, [opacity]);
 
+  return <Animated.View {...viewProps} style={[style, pulseStyle]} />;
+};
+
+/** A placeholder, which pulses if it stays. */
+export const Skeleton = ({
+  width = '100%',
+  height = 14,
+  radius = radii.small,
+  style,
+}: SkeletonProps) => {
+  const { colors } = useTheme();
+  const [isPulsing, setIsPulsing] = useState(false);
+  const Shape = isPulsing ? PulsingView : View;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsPulsing(true), PULSE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <Animated.View
+    <Shape
       testID="skeleton"
-      style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.border },
-        pulseStyle,
-        style,
-      ]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, style]}
     />
   );
 };

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,23 +18,25 @@ interface PageTileProps {
   page: ChapterPage;
   fileName?: string;
   vocabulary: Vocabulary;
-  onOpen: () => void;
-  onOpenMenu: () => void;
+  onOpenMenu: (pageId: string) => void;
 }
 
-export const PageTile = ({ page, fileName, vocabulary, onOpen, onOpenMenu }: PageTileProps) => {
+export const PageTile = memo(({ page, fileName, vocabulary, onOpenMenu }: PageTileProps) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const uploadFraction = useUploadProgress(page.upload?.id);
   const title = getPageTitle(t, page);
   const status = getStatusPill(t, page, vocabulary, uploadFraction !== undefined);
+  const openPage = () => navigation.navigate('PageReview', { pageId: page.id });
+  const openMenu = () => onOpenMenu(page.id);
 
   return (
     <Touchable
       aria-label={[title, fileName, status.label].filter(Boolean).join(', ')}
       accessibilityActions={[{ name: 'longpress', label: t('library.optionsFor', { title }) }]}
-      onAccessibilityAction={onOpenMenu}
-      onPress={isPageRead(page) ? onOpen : onOpenMenu}
-      onLongPress={onOpenMenu}
+      onAccessibilityAction={openMenu}
+      onPress={isPageRead(page) ? openPage : openMenu}
+      onLongPress={openMenu}
       style={styles.tile}
     >
       <ChapterPageThumbnail page={page}>
@@ -58,7 +62,7 @@ export const PageTile = ({ page, fileName, vocabulary, onOpen, onOpenMenu }: Pag
       <Pill {...status} />
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   tile: { gap: 6 },

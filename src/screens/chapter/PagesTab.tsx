@@ -25,6 +25,8 @@ import { PdfUploadCard } from './PdfUploadCard';
 /** Fits the longest status on one line, with the gap to the next tile. */
 const MIN_COLUMN_WIDTH = 116;
 const GRID_PADDING = spacing.lg - 5;
+/** Enough rows to fill a phone; the list renders the rest as they come near. */
+const INITIAL_ROW_COUNT = 3;
 
 /** Changing `FlatList.numColumns` needs a remount, which would close the header's sheets on rotation. */
 const splitIntoRows = (pages: ChapterPage[], columnCount: number): ChapterPage[][] =>
@@ -52,7 +54,6 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
     Math.floor((width - 2 * GRID_PADDING) / (MIN_COLUMN_WIDTH * fontScale)),
   );
   const openImport = () => navigation.navigate('Import', { chapterId });
-  const openPage = (pageId: string) => navigation.navigate('PageReview', { pageId });
 
   if (pages.length === 0 && pdfUploads.length === 0) {
     return (
@@ -68,8 +69,7 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
         page={page}
         fileName={fileNames.get(page.id)}
         vocabulary={vocabulary}
-        onOpen={() => openPage(page.id)}
-        onOpenMenu={() => setMenuPageId(page.id)}
+        onOpenMenu={setMenuPageId}
       />
     </View>
   );
@@ -89,7 +89,8 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
     <>
       <FlatList
         data={splitIntoRows(pages, columnCount)}
-        initialNumToRender={3}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={INITIAL_ROW_COUNT}
         windowSize={5}
         keyExtractor={(_row, rowIndex) => String(rowIndex)}
         keyboardShouldPersistTaps="handled"
@@ -108,7 +109,7 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
             />
             <Button
               label={t('chapter.checkPages', { count: pagesToCheck.length })}
-              onPress={() => openPage(firstPageToCheck.id)}
+              onPress={() => navigation.navigate('PageReview', { pageId: firstPageToCheck.id })}
               style={styles.mainButton}
             />
           </>

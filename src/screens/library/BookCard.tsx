@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +9,7 @@ import { BookMenu } from './BookMenu';
 import { BookSummary } from './BookSummary';
 import type { BookOutline } from '../../store/libraryOutline';
 
-export const BookCard = ({ outline }: { outline: BookOutline }) => {
+export const BookCard = memo(({ outline }: { outline: BookOutline }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -35,7 +35,7 @@ export const BookCard = ({ outline }: { outline: BookOutline }) => {
       />
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   card: { padding: 14 },

@@ -17,7 +17,7 @@ import { ContinueCheckingCard } from './ContinueCheckingCard';
 import { SyncFailureNotice } from './SyncFailureNotice';
 
 /** Enough cards to fill a phone; the list renders the rest as they come near. */
-const INITIAL_CARD_COUNT = 6;
+const INITIAL_CARD_COUNT = 5;
 
 interface BookListProps {
   outlines: BookOutline[];
@@ -51,6 +51,7 @@ export const BookList = ({ outlines, onAddBook }: BookListProps) => {
         keyExtractor={outline => outline.book.id}
         renderItem={({ item }) => <BookCard outline={item} />}
         initialNumToRender={INITIAL_CARD_COUNT}
+        maxToRenderPerBatch={INITIAL_CARD_COUNT}
         windowSize={5}
         ListHeaderComponent={header}
         keyboardShouldPersistTaps="handled"

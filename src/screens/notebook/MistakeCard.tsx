@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,7 +35,7 @@ const Excerpt = ({ label, text, color }: ExcerptProps) => {
   ) : null;
 };
 
-export const MistakeCard = ({ group }: { group: MistakeGroup }) => {
+export const MistakeCard = memo(({ group }: { group: MistakeGroup }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -74,7 +75,7 @@ export const MistakeCard = ({ group }: { group: MistakeGroup }) => {
       </View>
     </Card>
   );
-};
+});
 
 const useStyles = createThemedStyles(colors => ({
   card: { gap: spacing.md, paddingTop: spacing.sm },

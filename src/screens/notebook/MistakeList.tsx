@@ -63,6 +63,7 @@ export const MistakeList = ({ groups }: { groups: MistakeGroup[] }) => {
           keyExtractor={group => group.itemId}
           renderItem={({ item }) => <MistakeCard group={item} />}
           initialNumToRender={INITIAL_CARD_COUNT}
+          maxToRenderPerBatch={INITIAL_CARD_COUNT}
           windowSize={5}
           contentContainerStyle={[
             layoutStyles.content,

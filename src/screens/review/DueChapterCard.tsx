@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +21,7 @@ interface DueChapterCardProps {
   items: ScheduledItem[];
 }
 
-export const DueChapterCard = ({ chapterId, items }: DueChapterCardProps) => {
+export const DueChapterCard = memo(({ chapterId, items }: DueChapterCardProps) => {
   const { t } = useTranslation();
   const chapter = useRecord('chapters', chapterId);
   const book = useRecord('books', chapter?.bookId);
@@ -64,6 +65,6 @@ export const DueChapterCard = ({ chapterId, items }: DueChapterCardProps) => {
       )}
     </Card>
   );
-};
+});
 
 const styles = StyleSheet.create({ card: { gap: spacing.sm } });

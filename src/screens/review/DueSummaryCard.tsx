@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,7 @@ import type { DueItems } from '../../store/dueItems';
 import { spacing } from '../../theme';
 import { useStartReview } from './useStartReview';
 
-export const DueSummaryCard = ({ items, itemsByChapterId }: DueItems) => {
+export const DueSummaryCard = memo(({ items, itemsByChapterId }: DueItems) => {
   const { t } = useTranslation();
   const startReview = useStartReview();
   const details = [
@@ -32,7 +33,7 @@ export const DueSummaryCard = ({ items, itemsByChapterId }: DueItems) => {
       <Button variant="accent" label={t('review.start')} onPress={() => startReview(items)} />
     </Card>
   );
-};
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, padding: 20 },

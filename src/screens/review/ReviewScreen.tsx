@@ -46,6 +46,7 @@ export const ReviewScreen = () => {
             <DueChapterCard chapterId={chapterId} items={items} />
           )}
           initialNumToRender={INITIAL_CARD_COUNT}
+          maxToRenderPerBatch={INITIAL_CARD_COUNT}
           windowSize={5}
           ListHeaderComponent={
             <View style={layoutStyles.stack}>

@@ -20,6 +20,18 @@ test('reads no page text at launch', async () => {
   expect(phone.records.getDetail('pages', page.id)).toBeUndefined();
 });
 
+test('reads the details that are requested together in one storage call', async () => {
+  const otherPage = server.addPage(page.chapterId, { text: 'Diffusion' });
+  await phone.sync.syncNow();
+  phone = await relaunchServices(phone);
+  const getMany = jest.spyOn(phone.openDatabase('dogear-details'), 'getMany');
+
+  await Promise.all([page, otherPage].map(({ id }) => phone.records.loadDetails('pages', [id])));
+
+  expect(getMany).toHaveBeenCalledTimes(1);
+  expect(phone.records.getDetail('pages', otherPage.id).editedText).toBe('Diffusion');
+});
+
 test('opens the other records when one value is unreadable', async () => {
   await corruptValue('dogear-summaries', `pages:${page.chapterId}`);
   server.setOffline(true);

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -48,10 +50,13 @@ const useItemSections = (chapterId: string, items: readonly ItemSummary[]) => {
   return [...pageSections, deletedSection].filter(section => section.data.length > 0);
 };
 
-const ItemCard = ({ item, onPress }: { item: ItemSummary; onPress: () => void }) => {
+const ItemCard = memo(({ item }: { item: ItemSummary }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const hasChanged = useRecordState(({ tables }) => isSourceChanged(item, tables.pages));
+  const openEditor = () =>
+    navigation.navigate('PracticeItemEditor', { chapterId: item.chapterId, itemId: item.id });
   const footer = (
     <View style={layoutStyles.wrappingRow}>
       <AppText variant="caption" color="textSecondary">
@@ -63,13 +68,13 @@ const ItemCard = ({ item, onPress }: { item: ItemSummary; onPress: () => void })
     </View>
   );
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={openEditor} style={styles.card}>
       <ItemRow itemId={item.id} footer={footer}>
         <ChevronRight size={20} color={colors.textSecondary} />
       </ItemRow>
     </Card>
   );
-};
+});
 
 export const PracticeItemsScreen = ({
   navigation,
@@ -82,8 +87,6 @@ export const PracticeItemsScreen = ({
   const hasApprovedPage = useApprovedPages(chapterId).length > 0;
   useLeaveWhenDeleted(!useRecord('chapters', chapterId));
 
-  const openEditor = (itemId?: string) =>
-    navigation.navigate('PracticeItemEditor', { chapterId, itemId });
   const subtitle = t('practice.items.count', { count: items.length });
 
   return (
@@ -94,7 +97,7 @@ export const PracticeItemsScreen = ({
           windowSize={5}
           stickySectionHeadersEnabled={false}
           renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
-          renderItem={({ item }) => <ItemCard item={item} onPress={() => openEditor(item.id)} />}
+          renderItem={({ item }) => <ItemCard item={item} />}
           contentContainerStyle={styles.list}
         />
       ) : (
@@ -110,7 +113,7 @@ export const PracticeItemsScreen = ({
           label={t(hasApprovedPage ? 'practice.items.write' : 'practice.picker.needsApproval')}
           icon={Plus}
           disabled={!hasApprovedPage}
-          onPress={() => openEditor()}
+          onPress={() => navigation.navigate('PracticeItemEditor', { chapterId })}
           style={layoutStyles.fill}
         />
       </ActionBar>

@@ -23,7 +23,8 @@ export const useStartPractice = (chapterId: string, onNoItems: (mode: PracticeMo
   const today = useLocalTime().localDate;
   const [startingMode, setStartingMode] = useState<PracticeMode>();
 
-  const listItemIds = (mode: PracticeMode, pageIds: string[]) => {
+  const listItemIds = (mode: PracticeMode, pages: ChapterPage[]) => {
+    const pageIds = pages.map(page => page.id);
     const { tables } = records.state.getState();
     const items = selectChildren('practiceItems', tables.practiceItems, chapterId);
     return selectPracticeQueue(tables, items, pageIds, today)
@@ -47,14 +48,13 @@ export const useStartPractice = (chapterId: string, onNoItems: (mode: PracticeMo
     );
   };
 
-  const prepareItemIds = async (mode: PracticeMode, pages: ChapterPage[]) => {
-    const pageIds = pages.map(page => page.id);
-    if (isOnline && listItemIds(mode, pageIds).length === 0) {
+  const prepareMissingItems = async (mode: PracticeMode, pages: ChapterPage[]) => {
+    if (isOnline) {
       // The items of a page that was approved a moment ago may not have been pulled yet.
       // A failed pull leaves the items that are on the device, as when offline.
       await sync.syncNow().catch(() => undefined);
     }
-    const itemIds = listItemIds(mode, pageIds);
+    const itemIds = listItemIds(mode, pages);
     return itemIds.length === 0 && getItemMode(mode) === 'typing'
       ? createFreeRecallItems(pages.slice(0, MAX_ROUND_SIZE))
       : itemIds;
@@ -72,8 +72,11 @@ export const useStartPractice = (chapterId: string, onNoItems: (mode: PracticeMo
       navigation.navigate('RecallPassage', { chapterId, pageIds: pages.map(page => page.id) });
       return;
     }
-    setStartingMode(mode);
-    const itemIds = await prepareItemIds(mode, pages).finally(() => setStartingMode(undefined));
+    let itemIds = listItemIds(mode, pages);
+    if (itemIds.length === 0) {
+      setStartingMode(mode);
+      itemIds = await prepareMissingItems(mode, pages).finally(() => setStartingMode(undefined));
+    }
     if (itemIds.length === 0) {
       onNoItems(mode);
     } else if (navigation.isFocused()) {

@@ -68,6 +68,7 @@ export const ItemStep = (props: ItemStepProps) => {
       {item && !attemptId && (
         <Question
           item={item}
+          sessionTitle={title}
           preferredInput={preferredInput}
           onAnswer={id => {
             Keyboard.dismiss();

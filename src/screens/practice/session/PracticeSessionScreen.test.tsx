@@ -50,6 +50,16 @@ it('runs mixed modes, and sums them up', async () => {
   expect(screen.getByText('Skipped')).toBeOnTheScreen();
 });
 
+it.each(['Teaching', 'Review'])('names the mode once in a session titled %s', async title => {
+  const item = server.addItem(page, { mode: 'teaching' });
+  await renderApp(server);
+
+  await openScreen('PracticeSession', { itemIds: [item.id], title });
+  await screen.findByText(item.prompt);
+
+  expect(screen.getAllByText('Teaching')).toHaveLength(1);
+});
+
 it('repeats only the failed questions of a round', async () => {
   await startSession([{}, choiceQuiz]);
   await pressButton('Skip');

@@ -13,9 +13,17 @@ import { layoutStyles } from '../layoutStyles';
 import { modeAppearances } from '../modes';
 import { useSourcePage } from '../parts/useSourcePage';
 
-export const PromptCard = ({ item, mode }: { item: PracticeItem; mode: PracticeMode }) => {
+interface PromptCardProps {
+  item: PracticeItem;
+  mode: PracticeMode;
+  /** The card names its mode unless the title above it already does. */
+  sessionTitle: string;
+}
+
+export const PromptCard = ({ item, mode, sessionTitle }: PromptCardProps) => {
   const { t } = useTranslation();
   const page = useSourcePage(item);
+  const modeName = t(`practice.modes.${mode}.name`);
   const wordCount = useMemo(
     () => (item.mode === 'exact' ? splitRecallWords(item.passageText).length : 0),
     [item],
@@ -26,7 +34,7 @@ export const PromptCard = ({ item, mode }: { item: PracticeItem; mode: PracticeM
     <Card style={layoutStyles.stack}>
       {showsDetails && (
         <View style={layoutStyles.wrappingRow}>
-          <Pill {...modeAppearances[mode]} label={t(`practice.modes.${mode}.name`)} />
+          {modeName !== sessionTitle && <Pill {...modeAppearances[mode]} label={modeName} />}
           {page && <Pill label={t('practice.page', { label: page.displayLabel })} />}
           {wordCount > 0 && <Pill label={t('recall.wordCount', { count: wordCount })} />}
         </View>

@@ -18,13 +18,20 @@ import { PromptCard } from './PromptCard';
 
 interface QuestionProps {
   item: PracticeItem;
+  sessionTitle: string;
   /** Defaults to the input of the item's last attempt. */
   preferredInput?: PracticeMode;
   onAnswer: (attemptId: string) => void;
   onDefer: () => void;
 }
 
-export const Question = ({ item, preferredInput, onAnswer, onDefer }: QuestionProps) => {
+export const Question = ({
+  item,
+  sessionTitle,
+  preferredInput,
+  onAnswer,
+  onDefer,
+}: QuestionProps) => {
   const { t } = useTranslation();
   const { practice, records } = useUserServices();
   const isOnline = useIsOnline();
@@ -54,7 +61,7 @@ export const Question = ({ item, preferredInput, onAnswer, onDefer }: QuestionPr
     });
   const header = (
     <>
-      <PromptCard item={item} mode={mode} />
+      <PromptCard item={item} mode={mode} sessionTitle={sessionTitle} />
       {inputOptions.length > 1 && (
         <SegmentedControl
           label={t('practice.session.inputChoice')}

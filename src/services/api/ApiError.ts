@@ -15,15 +15,16 @@ export class ApiError extends Error {
 export const getErrorCode = (error: unknown): AppErrorCode =>
   error instanceof ApiError ? error.code : 'internal_error';
 
-const parseErrorBody = (body: string): Partial<Schemas['Error']> | null => {
+const parseErrorBody = (body: string): Schemas['Error'] | null => {
   try {
-    return JSON.parse(body);
+    const error = JSON.parse(body);
+    return typeof error?.code === 'string' ? error : null;
   } catch {
     return null;
   }
 };
 
-/** A response without a `code` comes from a proxy or a captive portal, not from the API. */
+/** A response without a text `code` comes from a proxy or a captive portal, not from the API. */
 export const createResponseError = (status: number, body: string): ApiError => {
   const error = parseErrorBody(body);
   const proxyCode =

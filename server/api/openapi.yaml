@@ -1486,8 +1486,8 @@ components:
         prompt: { $ref: '#/components/schemas/PracticeText' }
         sourcePageIds: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/Id' } }
         passageText: { type: string, maxLength: 50000 }
-        passageStart: { type: integer, minimum: 0 }
-        passageEnd: { type: integer, minimum: 0 }
+        passageStart: { type: integer, minimum: 0, maximum: 100000 }
+        passageEnd: { type: integer, minimum: 0, maximum: 100000 }
         choices: { $ref: '#/components/schemas/QuizChoices' }
         answerKey: { $ref: '#/components/schemas/PracticeText' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }

@@ -11,9 +11,12 @@ import (
 	"dogear/server/internal/database"
 )
 
-// MaxChangeCount keeps a response of typical pages, at 3 kB of text each, near 3 MB before compression, and
-// a first sync of a large library to about 50 requests.
-const MaxChangeCount = 1000
+const (
+	// MaxChangeCount keeps a first sync of a large library to about 30 requests.
+	MaxChangeCount = 2000
+	// maxTextByteCount ends a response early, since MaxChangeCount pages can hold 400 MB of text.
+	maxTextByteCount = 1 << 20
+)
 
 // Service reads the change feed.
 type Service struct {
@@ -25,7 +28,7 @@ func NewService(db *database.DB) *Service {
 	return &Service{store: store{db: db}}
 }
 
-// ListChanges returns up to MaxChangeCount records that changed after cursor.
+// ListChanges returns the first records that changed after cursor, within MaxChangeCount and maxTextByteCount.
 //
 // It needs no snapshot. Every sequence up to the user's latest is committed, and a record that
 // changes during the call moves past that bound, into a later response.
@@ -43,9 +46,9 @@ func (s *Service) ListChanges(ctx context.Context, userID uuid.UUID, cursor int6
 	if err != nil {
 		return api.ChangeSet{}, err
 	}
-	if len(changes) > MaxChangeCount {
-		changes = changes[:MaxChangeCount]
-		set.Cursor = changes[MaxChangeCount-1].ChangeSequence
+	if changeCount := countChangesWithinLimits(changes); changeCount < len(changes) {
+		changes = changes[:changeCount]
+		set.Cursor = changes[changeCount-1].ChangeSequence
 		set.HasMore = true
 	}
 
@@ -58,4 +61,14 @@ func (s *Service) ListChanges(ctx context.Context, userID uuid.UUID, cursor int6
 		}
 	}
 	return set, nil
+}
+
+// countChangesWithinLimits includes the change that reaches maxTextByteCount, so a response is never empty.
+func countChangesWithinLimits(changes []change) int {
+	changeCount, textByteCount := 0, 0
+	for changeCount < min(len(changes), MaxChangeCount) && textByteCount < maxTextByteCount {
+		textByteCount += changes[changeCount].TextByteCount
+		changeCount++
+	}
+	return changeCount
 }

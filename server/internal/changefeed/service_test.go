@@ -2,6 +2,7 @@ package changefeed_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -87,6 +88,23 @@ func TestListChanges_PaginatesAcrossRecordTypes(t *testing.T) {
 	assert.Len(t, *first.Books, changefeed.MaxChangeCount-1)
 	assert.False(t, second.HasMore)
 	assert.Len(t, *second.Books, 2)
+}
+
+func TestListChanges_PaginatesLongTexts(t *testing.T) {
+	const itemCount = 12
+	client := apitest.Start(t).SignIn(t)
+	item := apitest.BuildPracticeItem(client.CreateChapter(client.CreateBook().ID).ID)
+	item.PassageText = strings.Repeat("細", 50_000)
+	for range itemCount {
+		client.CreatePracticeItem(item)
+	}
+
+	first := client.ListChanges(0)
+	second := client.ListChanges(first.Cursor)
+
+	assert.True(t, first.HasMore)
+	assert.False(t, second.HasMore)
+	assert.Len(t, append(*first.PracticeItems, *second.PracticeItems...), itemCount)
 }
 
 func TestListChanges_MissesNoRecordDuringConcurrentWrites(t *testing.T) {

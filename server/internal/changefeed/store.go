@@ -23,7 +23,9 @@ type sequenceRange struct {
 // source is a table with the columns user_id and change_sequence.
 type source struct {
 	emptyRow any
-	fillList func(query *gorm.DB, set *api.ChangeSet) error
+	// textSizeSQL gives the bytes in a row's long columns. It must not read their content.
+	textSizeSQL string
+	fillList    func(query *gorm.DB, set *api.ChangeSet) error
 }
 
 func newSource[Row, Item any](toAPI func(Row) Item, setList func(*api.ChangeSet, *[]Item)) source {
@@ -39,13 +41,19 @@ func newSource[Row, Item any](toAPI func(Row) Item, setList func(*api.ChangeSet,
 		setList(set, &items)
 		return nil
 	}
-	return source{emptyRow: new(Row), fillList: fillList}
+	return source{emptyRow: new(Row), textSizeSQL: "0", fillList: fillList}
+}
+
+func (s source) withTextSize(expression string) source {
+	s.textSizeSQL = expression
+	return s
 }
 
 // change is a position in the feed, and the index in sources of the table that holds it.
 type change struct {
 	ChangeSequence int64
 	SourceIndex    int
+	TextByteCount  int
 }
 
 type store struct {
@@ -67,7 +75,7 @@ func (s store) listFirstChanges(ctx context.Context, bounds sequenceRange, maxCo
 	for index, source := range sources {
 		placeholders[index] = "(?)"
 		subqueries[index] = s.selectRange(ctx, source, bounds).
-			Select(fmt.Sprintf("change_sequence, %d AS source_index", index)).Limit(maxCount)
+			Select(fmt.Sprintf("change_sequence, %d AS source_index, %s AS text_byte_count", index, source.textSizeSQL)).Limit(maxCount)
 	}
 	var changes []change
 	err := s.db.Query(ctx).Table("("+strings.Join(placeholders, " UNION ALL ")+") AS changes", subqueries...).

@@ -7,6 +7,8 @@ import (
 	"net"
 	"net/http"
 	"time"
+
+	"github.com/klauspost/compress/gzhttp"
 )
 
 const (
@@ -18,8 +20,13 @@ const (
 // Serve answers requests on listener until ctx ends. It then accepts no more, gives running requests
 // shutdownTimeout to finish, and closes the connections that remain.
 func Serve(ctx context.Context, listener net.Listener, handler http.Handler, shutdownTimeout time.Duration) error {
+	// Images are compressed already, and the tutor's events must not wait in a buffer.
+	compressJSON, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{"application/json"}), gzhttp.EnableZstd(false))
+	if err != nil {
+		return fmt.Errorf("configure compression: %w", err)
+	}
 	server := &http.Server{
-		Handler:           handler,
+		Handler:           compressJSON(handler),
 		ReadHeaderTimeout: readHeaderTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
@@ -35,7 +42,7 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler, shu
 
 	shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
-	err := server.Shutdown(shutdownContext)
+	err = server.Shutdown(shutdownContext)
 	if errors.Is(err, context.DeadlineExceeded) {
 		return server.Close()
 	}

@@ -2,9 +2,11 @@ package httpserver_test
 
 import (
 	"context"
+	"errors"
 	"io"
 	"net"
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -67,4 +69,30 @@ func TestServe_ClosesRequestThatExceedsShutdownTimeout(t *testing.T) {
 	})
 
 	assert.Error(t, err)
+}
+
+func TestServe_CompressesOnlyJSON(t *testing.T) {
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	content := strings.Repeat("0", 10_000)
+	handler := http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		writer.Header().Set("Content-Type", request.Header.Get("Accept"))
+		_, _ = io.WriteString(writer, content)
+	})
+	serveResult := make(chan error, 1)
+	go func() { serveResult <- httpserver.Serve(t.Context(), listener, handler, time.Minute) }()
+	t.Cleanup(func() { assert.NoError(t, <-serveResult) })
+
+	for contentType, isCompressed := range map[string]bool{"application/json": true, "image/jpeg": false, "text/event-stream": false} {
+		request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, "http://"+listener.Addr().String(), nil)
+		require.NoError(t, err)
+		request.Header.Set("Accept", contentType)
+		response, err := http.DefaultClient.Do(request)
+		require.NoError(t, err)
+		body, err := io.ReadAll(response.Body)
+		require.NoError(t, errors.Join(err, response.Body.Close()))
+
+		assert.Equal(t, isCompressed, response.Uncompressed, contentType)
+		assert.Equal(t, content, string(body), contentType)
+	}
 }

@@ -39,7 +39,7 @@ func (s *DraftService) SuggestTerms(ctx context.Context, userID uuid.UUID, reque
 	terms, lists := s.Terms.SuggestTerms(pages, passage)
 	return api.MemoryAidTerms{
 		Terms: append([]string{}, terms...),
-		Lists: mapSlice(lists, func(list []string) []string { return list }),
+		Lists: append([][]string{}, lists...),
 	}, nil
 }
 

@@ -14,6 +14,7 @@ import (
 
 	"dogear/server/internal/api"
 	"dogear/server/internal/apperror"
+	"dogear/server/internal/chaptertext"
 	"dogear/server/internal/database"
 	"dogear/server/internal/model"
 	"dogear/server/internal/studyengine"
@@ -22,11 +23,9 @@ import (
 // loadApprovedPages returns the only page text that an engine may read. It is page_not_approved if
 // there is none, or if passage is not in it.
 func loadApprovedPages(ctx context.Context, db *database.DB, userID, chapterID uuid.UUID, passage string) ([]studyengine.Page, error) {
-	var pages []studyengine.Page
-	err := db.Query(ctx).Model(&model.Page{}).Select("id, edited_text AS text").Order("sort_order, id").
-		Where("user_id = ? AND chapter_id = ? AND status = ?", userID, chapterID, api.PageStatusApproved).Scan(&pages).Error
+	pages, err := chaptertext.ListApprovedPages(db.Query(ctx).Where("chapter_id = ?", chapterID), userID)
 	if err != nil {
-		return nil, fmt.Errorf("list approved pages of chapter id=%s: %w", chapterID, err)
+		return nil, err
 	}
 	isSource := func(page studyengine.Page) bool {
 		return strings.TrimSpace(page.Text) != "" && strings.Contains(page.Text, passage)

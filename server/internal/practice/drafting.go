@@ -10,6 +10,7 @@ import (
 
 	"dogear/server/internal/api"
 	"dogear/server/internal/apperror"
+	"dogear/server/internal/chaptertext"
 	"dogear/server/internal/database"
 	"dogear/server/internal/jobqueue"
 	"dogear/server/internal/model"
@@ -74,7 +75,7 @@ func completeDraft(tx *database.UserTransaction, page model.Page, drafts []study
 }
 
 func (d *Drafter) draftItems(ctx context.Context, page model.Page) ([]studyengine.Item, error) {
-	chapterPages, err := listApprovedPages(d.db.Query(ctx).Where("chapter_id = ?", page.ChapterID), page.UserID)
+	chapterPages, err := chaptertext.ListApprovedPages(d.db.Query(ctx).Where("chapter_id = ?", page.ChapterID), page.UserID)
 	index := slices.IndexFunc(chapterPages, func(approved studyengine.Page) bool { return approved.ID == page.ID.String() })
 	if err != nil || index < 0 {
 		return nil, err

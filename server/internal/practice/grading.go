@@ -7,6 +7,7 @@ import (
 
 	"dogear/server/internal/api"
 	"dogear/server/internal/apperror"
+	"dogear/server/internal/chaptertext"
 	"dogear/server/internal/database"
 	"dogear/server/internal/model"
 	"dogear/server/internal/ratelimit"
@@ -57,7 +58,7 @@ func (s *Service) buildGradingRequest(ctx context.Context, attempt model.Attempt
 		Answer: attempt.ConfirmedText,
 	}
 	for index, pageID := range item.SourcePageIDs {
-		pages, err := listApprovedPages(s.db.Query(ctx).Where("id = ?", pageID), attempt.UserID)
+		pages, err := chaptertext.ListApprovedPages(s.db.Query(ctx).Where("id = ?", pageID), attempt.UserID)
 		if err != nil {
 			return request, err
 		}

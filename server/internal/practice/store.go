@@ -6,23 +6,10 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"dogear/server/internal/api"
 	"dogear/server/internal/database"
 	"dogear/server/internal/jobqueue"
 	"dogear/server/internal/model"
-	"dogear/server/internal/studyengine"
 )
-
-// listApprovedPages returns the user's approved pages that match query, in reading order.
-func listApprovedPages(query *gorm.DB, userID uuid.UUID) ([]studyengine.Page, error) {
-	var pages []studyengine.Page
-	err := query.Model(&model.Page{}).Select("id, page_label AS label, edited_text AS text").
-		Where("user_id = ? AND status = ?", userID, api.PageStatusApproved).Order("sort_order, id").Scan(&pages).Error
-	if err != nil {
-		return nil, fmt.Errorf("list approved pages of user id=%s: %w", userID, err)
-	}
-	return pages, nil
-}
 
 // listPageItems returns the items whose passage is from page.
 func listPageItems(tx *database.UserTransaction, page model.Page) ([]model.PracticeItem, error) {

@@ -22,8 +22,8 @@ export const clampScale = (scale: number, canvas: Size, frame: Size): number => 
 /** The offsets at which the canvas covers the frame; a shorter canvas is centred. */
 export const getOffsetRange = (canvasLength: number, frameLength: number): [number, number] => {
   'worklet';
-  const slack = frameLength - canvasLength;
-  return slack > 0 ? [slack / 2, slack / 2] : [slack, 0];
+  const excessLength = frameLength - canvasLength;
+  return excessLength > 0 ? [excessLength / 2, excessLength / 2] : [excessLength, 0];
 };
 
 /** Returns the allowed viewport nearest to showing `canvasPoint` at `framePoint`. */

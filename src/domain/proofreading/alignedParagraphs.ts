@@ -20,3 +20,5 @@ export const splitAlignedParagraphs = (
     return { ...paragraph, words: ownWords, isHeading };
   });
 };
+
+export type AlignedParagraph = ReturnType<typeof splitAlignedParagraphs>[number];

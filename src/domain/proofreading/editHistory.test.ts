@@ -1,4 +1,4 @@
-import { emptyHistory, getHistoryForText, recordEdit, redoEdit, undoEdit } from './editHistory';
+import { EMPTY_HISTORY, getHistoryForText, recordEdit, redoEdit, undoEdit } from './editHistory';
 
 const buildEdit = (textBefore, textAfter, groupKey) => ({
   textBefore,
@@ -7,7 +7,7 @@ const buildEdit = (textBefore, textAfter, groupKey) => ({
   corrections: [],
   groupKey,
 });
-const record = (...edits) => edits.reduce(recordEdit, emptyHistory);
+const record = (...edits) => edits.reduce(recordEdit, EMPTY_HISTORY);
 
 test('redo reverses undo', () => {
   const history = record(buildEdit('a', 'b'), buildEdit('b', 'c'));
@@ -25,7 +25,7 @@ test('a new edit discards the undone ones', () => {
 });
 
 test('a history does not apply to text that changed elsewhere', () => {
-  expect(getHistoryForText(record(buildEdit('a', 'b')), 'other')).toBe(emptyHistory);
+  expect(getHistoryForText(record(buildEdit('a', 'b')), 'other')).toBe(EMPTY_HISTORY);
 });
 
 test('a fully undone history applies to the original text', () => {

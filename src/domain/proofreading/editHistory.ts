@@ -18,7 +18,7 @@ export interface EditHistory {
   redoStack: readonly Edit[];
 }
 
-export const emptyHistory: EditHistory = { undoStack: [], redoStack: [] };
+export const EMPTY_HISTORY: EditHistory = { undoStack: [], redoStack: [] };
 
 export const recordEdit = ({ undoStack }: EditHistory, edit: Edit): EditHistory => {
   const previous = undoStack.at(-1);
@@ -49,5 +49,5 @@ export const redoEdit = ({ undoStack, redoStack }: EditHistory): EditHistory => 
  */
 export const getHistoryForText = (history: EditHistory, text: string): EditHistory => {
   const expectedText = history.undoStack.at(-1)?.textAfter ?? history.redoStack.at(-1)?.textBefore;
-  return expectedText === text ? history : emptyHistory;
+  return expectedText === text ? history : EMPTY_HISTORY;
 };

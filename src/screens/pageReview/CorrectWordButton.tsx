@@ -1,31 +1,23 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import type { AlignedWord } from '../../domain/proofreading';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
-import { findSelectedWords, type SelectionStore } from './selection';
+import { findSelectedWords, useSelectionState, type SelectionStore } from './selection';
 
 const PencilIcon = memo(() => <Pencil size={16} color={useTheme().colors.accent} />);
 
-interface CorrectWordButtonProps {
-  words: readonly AlignedWord[];
-  selectionStore: SelectionStore;
+interface WordButtonProps {
+  word: AlignedWord;
   onPress: (word: AlignedWord) => void;
 }
 
-/** Floats over the text pane while a word is selected. */
-export const CorrectWordButton = ({ words, selectionStore, onPress }: CorrectWordButtonProps) => {
+const WordButton = memo(({ word, onPress }: WordButtonProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const selection = useStore(selectionStore, state => state.selection);
-  const [word] = findSelectedWords(words, selection);
-  if (!word) {
-    return null;
-  }
   return (
     <Touchable onPress={() => onPress(word)} style={styles.button}>
       <PencilIcon />
@@ -34,6 +26,17 @@ export const CorrectWordButton = ({ words, selectionStore, onPress }: CorrectWor
       </AppText>
     </Touchable>
   );
+});
+
+interface CorrectWordButtonProps extends Omit<WordButtonProps, 'word'> {
+  words: readonly AlignedWord[];
+  selectionStore: SelectionStore;
+}
+
+/** Floats over the text pane while a word is selected. */
+export const CorrectWordButton = ({ words, selectionStore, onPress }: CorrectWordButtonProps) => {
+  const [word] = findSelectedWords(words, useSelectionState(selectionStore).selection);
+  return word ? <WordButton word={word} onPress={onPress} /> : null;
 };
 
 const useStyles = createThemedStyles(colors => ({

@@ -155,7 +155,7 @@ export const Proofreading = (props: ProofreadingProps) => {
           newReading={newReading}
         />
         {editor.isEditing ? (
-          <EditorPane editor={editor} />
+          <EditorPane {...editor.paneProps} />
         ) : (
           <TextPane
             proofreader={proofreader}

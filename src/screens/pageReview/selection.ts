@@ -1,4 +1,5 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { useDeferredValue } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 
 import {
   findSpanAtOffset,
@@ -19,6 +20,14 @@ export type SelectionStore = StoreApi<{
   /** A left-out line, which the image shows in place of the selection. */
   lineBox?: Quadrilateral;
 }>;
+
+/** The pane that was tapped shows the new selection first, and the rest of the screen follows. */
+export const useSelectionState = (store: SelectionStore, pane?: Selection['origin']) => {
+  const state = useStore(store);
+  const deferredState = useDeferredValue(state);
+  const origin = state.selection?.origin;
+  return origin === undefined || origin === pane ? state : deferredState;
+};
 
 export const selectOffset = (offset: number, origin?: Selection['origin']): Selection => ({
   start: offset,

@@ -3,7 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import {
   alignWords,
   buildVocabulary,
-  emptyHistory,
+  EMPTY_HISTORY,
   findFlaggedWords,
   getHistoryForText,
   recordEdit,
@@ -43,7 +43,7 @@ export const useProofreader = ({ page, bookId, text, extraction }: ProofreaderOp
     [words, extraction, vocabulary],
   );
 
-  const [recordedHistory, setHistory] = useState(emptyHistory);
+  const [recordedHistory, setHistory] = useState(EMPTY_HISTORY);
   const history = getHistoryForText(recordedHistory, text);
   const correctionIds = useRef(new Map<Correction, string>());
 

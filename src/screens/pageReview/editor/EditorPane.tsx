@@ -1,16 +1,37 @@
+import { useEffect, useImperativeHandle, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { createThemedStyles, spacing, typography, useTheme } from '../../../theme';
-import type { TextEditor } from './useTextEditor';
+import { useCaret, type Caret } from './useCaret';
+import { runAfterPaint, useDeferredText } from './useDeferredText';
 
-export const EditorPane = ({ editor }: { editor: TextEditor }) => {
+export interface EditorPaneProps {
+  text: string;
+  initialOffset: number;
+  onChangeText: (text: string) => void;
+  onCaretChange: (offset: number) => void;
+  ref: Ref<Caret>;
+}
+
+export const EditorPane = ({ text, initialOffset, ref, ...props }: EditorPaneProps) => {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const { inputProps, caret } = useCaret({
+    ...useDeferredText(text, props.onChangeText),
+    // After the text, to which the offset refers.
+    onCaretChange: offset => runAfterPaint(() => props.onCaretChange(offset)),
+  });
+  useImperativeHandle(ref, () => caret);
+
+  const moveCaret = useStableCallback(caret.moveCaret);
+  useEffect(() => moveCaret(initialOffset), [moveCaret, initialOffset]);
+
   return (
     <TextInput
-      {...editor.inputProps}
+      {...inputProps}
       multiline
       disableFullscreenUI
       aria-label={t('pageReview.editor.label')}

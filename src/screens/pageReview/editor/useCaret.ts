@@ -13,10 +13,7 @@ interface CaretOptions {
 /** Tracks a text field's caret, and moves it or inserts text at it on request. */
 export const useCaret = ({ value, onChangeText, onCaretChange }: CaretOptions) => {
   const input = useRef<TextInput>(null);
-  const caret = useRef<Range>({
-    start: value.length,
-    end: value.length,
-  });
+  const range = useRef<Range>({ start: value.length, end: value.length });
   // A `selection` prop that is always set fights Android's keyboard, so it is set only on request.
   const [requestedCaret, setRequestedCaret] = useState<Range>();
 
@@ -27,19 +24,19 @@ export const useCaret = ({ value, onChangeText, onCaretChange }: CaretOptions) =
     }
   }, [requestedCaret]);
 
-  const recordCaret = (range: Range) => {
-    caret.current = range;
-    onCaretChange?.(range.start);
+  const recordCaret = (newRange: Range) => {
+    range.current = newRange;
+    onCaretChange?.(newRange.start);
   };
 
   const moveCaret = (offset: number) => {
     recordCaret({ start: offset, end: offset });
-    setRequestedCaret(caret.current);
+    setRequestedCaret(range.current);
   };
 
   const insertText = useStableCallback((text: string) => {
-    onChangeText(replaceRange(value, caret.current, text));
-    moveCaret(caret.current.start + text.length);
+    onChangeText(replaceRange(value, range.current, text));
+    moveCaret(range.current.start + text.length);
   });
 
   const inputProps = {
@@ -56,5 +53,8 @@ export const useCaret = ({ value, onChangeText, onCaretChange }: CaretOptions) =
       recordCaret(nativeEvent.selection),
   } as const;
 
-  return { inputProps, moveCaret, insertText, getCaretOffset: () => caret.current.start };
+  const getCaretOffset = () => range.current.start;
+  return { inputProps, caret: { moveCaret, insertText, getCaretOffset } };
 };
+
+export type Caret = ReturnType<typeof useCaret>['caret'];

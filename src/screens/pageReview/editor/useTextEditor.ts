@@ -10,7 +10,8 @@ import {
 } from '../../../domain/proofreading';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Proofreader } from '../useProofreader';
-import { useCaret } from './useCaret';
+import type { EditorPaneProps } from './EditorPane';
+import type { Caret } from './useCaret';
 
 /** Keystrokes closer together than this are undone as one edit. */
 const TYPING_PAUSE_MS = 1000;
@@ -23,7 +24,10 @@ interface TextEditorOptions {
 /** Free editing of the whole text. Android's back button ends it instead of leaving the page. */
 export const useTextEditor = ({ proofreader, onCaretChange }: TextEditorOptions) => {
   const { text, words, extraction, vocabulary } = proofreader;
-  const [isEditing, setIsEditing] = useState(false);
+  /** The caret's first position; null while the editor is closed. */
+  const [initialOffset, setInitialOffset] = useState<number | null>(null);
+  const isEditing = initialOffset !== null;
+  const caret = useRef<Caret>(null);
   const typing = useRef({ startedAt: 0, lastKeystrokeAt: 0 });
 
   const typeText = (newText: string) => {
@@ -39,30 +43,40 @@ export const useTextEditor = ({ proofreader, onCaretChange }: TextEditorOptions)
     });
   };
 
-  const caret = useCaret({ value: text, onChangeText: typeText, onCaretChange });
-
-  const startEditing = (offset: number) => {
-    setIsEditing(true);
-    caret.moveCaret(offset);
-  };
+  const moveCaret = (offset: number) => caret.current?.moveCaret(offset);
+  const insertText = useStableCallback((symbol: string) => caret.current?.insertText(symbol));
 
   const stopEditing = useStableCallback(() => {
     const corrections = findNewCorrections(words, extraction, vocabulary);
     proofreader.addCorrections(corrections);
-    setIsEditing(false);
+    setInitialOffset(null);
   });
   usePreventRemove(isEditing, stopEditing);
 
   const removeParagraph = useStableCallback(() => {
-    const paragraph = findSpanAtOffset(splitParagraphs(text), caret.getCaretOffset());
+    const paragraph = findSpanAtOffset(splitParagraphs(text), caret.current?.getCaretOffset() ?? 0);
     if (paragraph) {
       const newText = removeRange(text, paragraph);
       proofreader.editText(newText, { offset: paragraph.start });
-      caret.moveCaret(Math.min(paragraph.start, newText.length));
+      moveCaret(Math.min(paragraph.start, newText.length));
     }
   });
 
-  return { ...caret, isEditing, startEditing, stopEditing, removeParagraph };
-};
+  const paneProps: EditorPaneProps = {
+    text,
+    initialOffset: initialOffset ?? 0,
+    onChangeText: typeText,
+    onCaretChange,
+    ref: caret,
+  };
 
-export type TextEditor = ReturnType<typeof useTextEditor>;
+  return {
+    isEditing,
+    paneProps,
+    startEditing: (offset: number) => setInitialOffset(offset),
+    stopEditing,
+    moveCaret,
+    insertText,
+    removeParagraph,
+  };
+};

@@ -13,7 +13,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import type { PageImageState } from '../../../hooks/usePageImage';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
-import { useImageShare, usePaneArrangement } from './paneLayoutStore';
+import { useImageFraction, usePaneArrangement } from './paneLayoutStore';
 
 type MarkProps = Pick<
   PageViewerProps,
@@ -29,7 +29,7 @@ interface ImagePaneProps extends MarkProps {
 const EnlargeButton = memo(() => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isEnlarged, toggleEnlarged } = useImageShare();
+  const { isEnlarged, toggleEnlarged } = useImageFraction();
   return (
     <IconButton
       icon={isEnlarged ? Minimize2 : Maximize2}

@@ -1,5 +1,4 @@
 import { useMemo, type Ref } from 'react';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { PageViewerHandle } from '../../../components/PageViewer';
@@ -10,7 +9,7 @@ import {
   type Quadrilateral,
 } from '../../../domain/proofreading';
 import type { PageImageState } from '../../../hooks/usePageImage';
-import { findSelectedWords, type SelectionStore } from '../selection';
+import { findSelectedWords, useSelectionState, type SelectionStore } from '../selection';
 import type { Proofreader } from '../useProofreader';
 import { ImagePane } from './ImagePane';
 
@@ -33,7 +32,7 @@ export const LinkedImagePane = ({
   selectionStore,
   ...paneProps
 }: LinkedImagePaneProps) => {
-  const { selection, lineBox } = useStore(selectionStore);
+  const { selection, lineBox } = useSelectionState(selectionStore, 'image');
   const listBoxes = (list: readonly AlignedWord[]) =>
     list.flatMap(word => getWordBoxes(word, extraction));
   const selectedWords = findSelectedWords(words, selection);

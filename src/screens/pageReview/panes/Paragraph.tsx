@@ -7,85 +7,80 @@ import { splitWords } from '../../../domain/proofreading';
 import { i18next } from '../../../i18n';
 import { createThemedStyles } from '../../../theme';
 
-/** A paragraph renders in runs, so that a tap costs the same however long the paragraph is. */
-const WORDS_PER_RUN = 32;
-const WORD_RUN_PATTERN = new RegExp(`\\s*\\S+(?:\\s+\\S+){0,${WORDS_PER_RUN - 1}}`, 'g');
-
 interface WordProps {
-  /** The white space before the word. */
-  separator: string;
+  /** The plain text between the previous `Word` and this one. */
+  precedingText: string;
   text: string;
-  index: number;
+  offset: number;
   isFlagged: boolean;
-  style: TextStyle | undefined;
-  onPress: (index: number) => void;
+  style: TextStyle;
+  onPress: (offset: number) => void;
 }
 
-const Word = memo(({ separator, text, index, isFlagged, style, onPress }: WordProps) => (
+const Word = memo(({ precedingText, text, offset, isFlagged, style, onPress }: WordProps) => (
   <>
-    {separator}
+    {precedingText}
     <Text
       aria-label={isFlagged ? i18next.t('pageReview.flaggedWord', { word: text }) : undefined}
       style={style}
-      onPress={() => onPress(index)}
+      onPress={() => onPress(offset)}
     >
       {text}
     </Text>
   </>
 ));
 
-/** Indexes of the paragraph's words. */
+/** Offsets within the paragraph. */
 interface MarkProps {
-  flaggedIndexes: readonly number[];
-  selectedIndexes: readonly number[];
+  flaggedOffsets: readonly number[];
+  selectedOffsets: readonly number[];
+  /** Unflagged words outside this range are plain text, which costs far less than a `Text` each. */
+  pressableStart: number;
+  pressableEnd: number;
 }
-
-const hasEqualProps = <Props extends MarkProps>(previous: Props, next: Props): boolean =>
-  (Object.keys(next) as (keyof Props)[]).every(key => shallow(previous[key], next[key]));
-
-interface WordRunProps extends MarkProps {
-  /** The run's words, with the white space before the first. */
-  text: string;
-  firstIndex: number;
-  onPressWord: (index: number) => void;
-}
-
-const WordRun = memo(
-  ({ text, firstIndex, flaggedIndexes, selectedIndexes, onPressWord }: WordRunProps) => {
-    const styles = useStyles();
-    return splitWords(text).map((word, runIndex, words) => {
-      const index = firstIndex + runIndex;
-      const isFlagged = flaggedIndexes.includes(index);
-      const unselectedStyle = isFlagged ? styles.flagged : undefined;
-      return (
-        <Word
-          key={index}
-          separator={text.slice(words[runIndex - 1]?.end ?? 0, word.start)}
-          text={word.text}
-          index={index}
-          isFlagged={isFlagged}
-          style={selectedIndexes.includes(index) ? styles.selected : unselectedStyle}
-          onPress={onPressWord}
-        />
-      );
-    });
-  },
-  hasEqualProps,
-);
 
 /** Marks bypass the paragraph's `Text`, whose own render can render every `Text` inside it. */
-const MarksContext = createContext<MarkProps>({ flaggedIndexes: [], selectedIndexes: [] });
+const MarksContext = createContext<MarkProps>({
+  flaggedOffsets: [],
+  selectedOffsets: [],
+  pressableStart: 0,
+  pressableEnd: 0,
+});
 
-const MarkedWordRun = (props: Omit<WordRunProps, keyof MarkProps>) => {
-  const { flaggedIndexes, selectedIndexes } = useContext(MarksContext);
-  const isInRun = (index: number) =>
-    index >= props.firstIndex && index < props.firstIndex + WORDS_PER_RUN;
+interface WordsProps {
+  text: string;
+  onPressWord: (offset: number) => void;
+}
+
+const Words = ({ text, onPressWord }: WordsProps) => {
+  const styles = useStyles();
+  const { flaggedOffsets, selectedOffsets, pressableStart, pressableEnd } =
+    useContext(MarksContext);
+  const words = useMemo(() => splitWords(text), [text]);
+  const flaggedOffsetSet = new Set(flaggedOffsets);
+  const pressableWords = words.filter(
+    ({ start }) => (start >= pressableStart && start < pressableEnd) || flaggedOffsetSet.has(start),
+  );
+
   return (
-    <WordRun
-      {...props}
-      flaggedIndexes={flaggedIndexes.filter(isInRun)}
-      selectedIndexes={selectedIndexes.filter(isInRun)}
-    />
+    <>
+      {pressableWords.map((word, index) => {
+        const isFlagged = flaggedOffsetSet.has(word.start);
+        const unselectedStyle = isFlagged ? styles.flagged : styles.word;
+        return (
+          <Word
+            key={word.start}
+            precedingText={text.slice(pressableWords[index - 1]?.end ?? 0, word.start)}
+            text={word.text}
+            offset={word.start}
+            isFlagged={isFlagged}
+            style={selectedOffsets.includes(word.start) ? styles.selected : unselectedStyle}
+            onPress={onPressWord}
+          />
+        );
+      })}
+      {text.slice(pressableWords.at(-1)?.end ?? 0)}
+    </>
   );
 };
 
@@ -93,37 +88,34 @@ interface ParagraphProps extends MarkProps {
   text: string;
   index: number;
   isHeading: boolean;
-  onPressWord: (paragraphIndex: number, wordIndex: number) => void;
+  onPressWord: (paragraphIndex: number, offset: number) => void;
   onLayout: (paragraphIndex: number, layout: LayoutRectangle) => void;
 }
+
+const hasEqualProps = (previous: ParagraphProps, next: ParagraphProps): boolean =>
+  (Object.keys(next) as (keyof ParagraphProps)[]).every(key => shallow(previous[key], next[key]));
 
 /** Its props hold no page offsets, so an edit or a tap elsewhere does not render it again. */
 export const Paragraph = memo(
   ({ text, index, isHeading, onPressWord, onLayout, ...marks }: ParagraphProps) => {
-    const content = useMemo(() => {
-      const pressWord = (wordIndex: number) => onPressWord(index, wordIndex);
-      return (
+    const content = useMemo(
+      () => (
         <View onLayout={event => onLayout(index, event.nativeEvent.layout)}>
           <AppText variant={isHeading ? 'readingBold' : 'reading'}>
-            {text.match(WORD_RUN_PATTERN)?.map((runText, runIndex) => (
-              <MarkedWordRun
-                key={runIndex}
-                text={runText}
-                firstIndex={runIndex * WORDS_PER_RUN}
-                onPressWord={pressWord}
-              />
-            ))}
+            <Words text={text} onPressWord={offset => onPressWord(index, offset)} />
           </AppText>
         </View>
-      );
-    }, [text, index, isHeading, onPressWord, onLayout]);
-
+      ),
+      [text, index, isHeading, onPressWord, onLayout],
+    );
     return <MarksContext value={marks}>{content}</MarksContext>;
   },
   hasEqualProps,
 );
 
 const useStyles = createThemedStyles(colors => ({
+  // With the marks' radius, marking a word changes colours only, which needs no new layout.
+  word: { borderRadius: 4 },
   flagged: {
     borderRadius: 4,
     backgroundColor: colors.highlight,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createThemedStyles, sizes, spacing } from '../../../theme';
-import { changeImageShare, useImageShare, usePaneArrangement } from './paneLayoutStore';
+import { changeImageFraction, useImageFraction, usePaneArrangement } from './paneLayoutStore';
 
 const DIVIDER_THICKNESS = 20;
 const ACCESSIBILITY_STEP = 0.1;
@@ -20,7 +20,7 @@ export const SplitPanes = ({ imagePane, children }: SplitPanesProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isSideBySide } = usePaneArrangement();
-  const { imageShare } = useImageShare();
+  const { imageFraction } = useImageFraction();
   const [length, setLength] = useState(1);
 
   const drag = useMemo(
@@ -29,7 +29,7 @@ export const SplitPanes = ({ imagePane, children }: SplitPanesProps) => {
         .runOnJS(true)
         .minDistance(2)
         .onChange(({ changeX, changeY }) =>
-          changeImageShare(isSideBySide, (isSideBySide ? changeX : changeY) / length),
+          changeImageFraction(isSideBySide, (isSideBySide ? changeX : changeY) / length),
         ),
     [isSideBySide, length],
   );
@@ -41,20 +41,20 @@ export const SplitPanes = ({ imagePane, children }: SplitPanesProps) => {
         setLength(Math.max(isSideBySide ? layout.width : layout.height, 1))
       }
     >
-      <View style={[isSideBySide ? styles.leftImage : styles.topImage, { flex: imageShare }]}>
+      <View style={[isSideBySide ? styles.leftImage : styles.topImage, { flex: imageFraction }]}>
         {imagePane}
       </View>
       <GestureDetector gesture={drag}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={t('pageReview.divider')}
           aria-valuemin={0}
           aria-valuemax={100}
-          aria-valuenow={Math.round(imageShare * 100)}
+          aria-valuenow={Math.round(imageFraction * 100)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            changeImageShare(
+            changeImageFraction(
               isSideBySide,
               actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP,
             )
@@ -64,7 +64,7 @@ export const SplitPanes = ({ imagePane, children }: SplitPanesProps) => {
           <View style={[styles.grip, isSideBySide && styles.verticalGrip]} />
         </View>
       </GestureDetector>
-      <View style={[styles.textPane, { flex: 1 - imageShare }]}>{children}</View>
+      <View style={[styles.textPane, { flex: 1 - imageFraction }]}>{children}</View>
     </View>
   );
 };

@@ -1,17 +1,12 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { splitAlignedParagraphs, type AlignedWord } from '../../../domain/proofreading';
-import { useStableCallback } from '../../../hooks/useStableCallback';
 import { spacing } from '../../../theme';
-import { findSelectedWords, type SelectionStore } from '../selection';
+import type { SelectionStore } from '../selection';
 import type { Proofreader } from '../useProofreader';
-import { Paragraph } from './Paragraph';
+import { ParagraphList } from './ParagraphList';
 import { useParagraphScrolling } from './useParagraphScrolling';
-
-/** More than a screenful. The text after it is rendered once the screen has appeared. */
-const INITIAL_CHARACTER_COUNT = 900;
 
 interface TextPaneProps {
   proofreader: Proofreader;
@@ -22,58 +17,27 @@ interface TextPaneProps {
   footer?: ReactNode;
 }
 
-export const TextPane = ({
-  proofreader: { text, words, flaggedWords, extraction },
-  selectionStore,
-  onPressWord,
-  onScrollToOffset,
-  header,
-  footer,
-}: TextPaneProps) => {
-  const selection = useStore(selectionStore, state => state.selection);
+export const TextPane = ({ onScrollToOffset, header, footer, ...listProps }: TextPaneProps) => {
+  const { text, words, extraction } = listProps.proofreader;
   const paragraphs = useMemo(
     () => splitAlignedParagraphs(text, words, extraction),
     [text, words, extraction],
   );
-  const renderedLength = useDeferredValue(Infinity, INITIAL_CHARACTER_COUNT);
-  const { scrollViewProps, recordParagraphLayout } = useParagraphScrolling(
+  const { scrollViewProps, nearbyRange, recordParagraphLayout } = useParagraphScrolling(
     paragraphs,
-    selection,
+    listProps.selectionStore,
     onScrollToOffset,
   );
-
-  const pressWord = useStableCallback((paragraphIndex: number, wordIndex: number) => {
-    const word = paragraphs[paragraphIndex]?.words[wordIndex];
-    if (word) {
-      onPressWord(word);
-    }
-  });
-  const recordLayout = useStableCallback(recordParagraphLayout);
-
-  const selectedWords = findSelectedWords(words, selection);
-  const renderParagraph = (paragraph: (typeof paragraphs)[number], index: number) => {
-    const listIndexes = (marked: readonly AlignedWord[]) =>
-      marked
-        .filter(word => word.start >= paragraph.start && word.end <= paragraph.end)
-        .map(word => paragraph.words.indexOf(word));
-    return (
-      <Paragraph
-        key={index}
-        onLayout={recordLayout}
-        text={paragraph.text}
-        index={index}
-        isHeading={paragraph.isHeading}
-        flaggedIndexes={listIndexes(flaggedWords)}
-        selectedIndexes={listIndexes(selectedWords)}
-        onPressWord={pressWord}
-      />
-    );
-  };
 
   return (
     <ScrollView testID="text-pane" contentContainerStyle={styles.content} {...scrollViewProps}>
       {header}
-      {paragraphs.filter(({ start }) => start < renderedLength).map(renderParagraph)}
+      <ParagraphList
+        {...listProps}
+        paragraphs={paragraphs}
+        pressableRange={nearbyRange}
+        onLayout={recordParagraphLayout}
+      />
       {footer}
     </ScrollView>
   );

@@ -2,15 +2,15 @@ import { useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 640;
-const MIN_IMAGE_SHARE = 0.2;
-const MAX_IMAGE_SHARE = 0.8;
+const MIN_IMAGE_FRACTION = 0.2;
+const MAX_IMAGE_FRACTION = 0.8;
 
 type Arrangement = 'stacked' | 'sideBySide';
 
-const DEFAULT_IMAGE_SHARES: Record<Arrangement, number> = { stacked: 0.4, sideBySide: 0.45 };
+const DEFAULT_IMAGE_FRACTIONS: Record<Arrangement, number> = { stacked: 0.4, sideBySide: 0.45 };
 
 /** The learner's choices, which carry over from page to page. */
-const usePaneLayoutStore = create(() => ({ isToggled: false, imageShares: DEFAULT_IMAGE_SHARES }));
+const usePaneLayoutStore = create(() => ({ isToggled: false, imageFractions: DEFAULT_IMAGE_FRACTIONS }));
 
 export const usePaneArrangement = () => {
   const isWide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
@@ -24,27 +24,27 @@ export const usePaneArrangement = () => {
 const getArrangement = (isSideBySide: boolean): Arrangement =>
   isSideBySide ? 'sideBySide' : 'stacked';
 
-export const changeImageShare = (isSideBySide: boolean, change: number): void =>
-  usePaneLayoutStore.setState(({ imageShares }) => {
+export const changeImageFraction = (isSideBySide: boolean, change: number): void =>
+  usePaneLayoutStore.setState(({ imageFractions }) => {
     const arrangement = getArrangement(isSideBySide);
-    const share = Math.min(
-      Math.max(imageShares[arrangement] + change, MIN_IMAGE_SHARE),
-      MAX_IMAGE_SHARE,
+    const fraction = Math.min(
+      Math.max(imageFractions[arrangement] + change, MIN_IMAGE_FRACTION),
+      MAX_IMAGE_FRACTION,
     );
-    return { imageShares: { ...imageShares, [arrangement]: share } };
+    return { imageFractions: { ...imageFractions, [arrangement]: fraction } };
   });
 
-/** The image's share of the space that the two panes have. */
-export const useImageShare = () => {
+/** The image's fraction of the space that the two panes have. */
+export const useImageFraction = () => {
   const { isSideBySide } = usePaneArrangement();
   const arrangement = getArrangement(isSideBySide);
-  const imageShare = usePaneLayoutStore(state => state.imageShares[arrangement]);
-  const defaultShare = DEFAULT_IMAGE_SHARES[arrangement];
-  const isEnlarged = imageShare > (defaultShare + MAX_IMAGE_SHARE) / 2;
+  const imageFraction = usePaneLayoutStore(state => state.imageFractions[arrangement]);
+  const defaultFraction = DEFAULT_IMAGE_FRACTIONS[arrangement];
+  const isEnlarged = imageFraction > (defaultFraction + MAX_IMAGE_FRACTION) / 2;
   return {
-    imageShare,
+    imageFraction,
     isEnlarged,
     toggleEnlarged: () =>
-      changeImageShare(isSideBySide, (isEnlarged ? defaultShare : MAX_IMAGE_SHARE) - imageShare),
+      changeImageFraction(isSideBySide, (isEnlarged ? defaultFraction : MAX_IMAGE_FRACTION) - imageFraction),
   };
 };

@@ -1,98 +1,123 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { LayoutRectangle, ScrollView, ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { findSpanAtOffset, type Range } from '../../../domain/proofreading';
+import type { Range } from '../../../domain/proofreading';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { typography } from '../../../theme';
-import type { Selection } from '../selection';
+import type { Selection, SelectionStore } from '../selection';
+import { getOffsetAtY, getOffsetY } from './paragraphLayouts';
 
 const LINE_HEIGHT = typography.reading.lineHeight;
 /** The learner's eye is taken to be this far down the pane. */
-const READING_LINE_SHARE = 0.35;
+const READING_LINE_FRACTION = 0.35;
+/** More than a phone's pane holds. */
+const INITIAL_NEARBY_RANGE: Range = { start: 0, end: 900 };
+/** Text within this many points of the pane must be in the nearby range. */
+const NEARBY_MARGIN = 6 * LINE_HEIGHT;
 
 /**
  * Scrolls a selection into view, and reports the offset being read while it is out of view.
- * A phone cannot measure a span inside a `Text`, so positions are interpolated within the
- * paragraph, which is accurate to about a line.
+ * `nearbyRange` covers the text in and around the pane.
  */
 export const useParagraphScrolling = (
   paragraphs: readonly Range[],
-  selection: Selection | null,
+  selectionStore: SelectionStore,
   onScrollToOffset: (offset: number) => void,
 ) => {
   const scrollView = useRef<ScrollView>(null);
-  const metrics = useRef({ scrollY: 0, height: 0, layouts: new Map<number, LayoutRectangle>() });
+  const metrics = useRef({ scrollY: 0, height: 0 });
+  const [layouts] = useState(() => new Map<number, LayoutRectangle>());
+  const [nearbyRange, setNearbyRange] = useState(INITIAL_NEARBY_RANGE);
   const pendingOffset = useRef<number | null>(null);
   const isRevealing = useRef(false);
   const isAnimated = !useReducedMotion();
 
-  /** Returns undefined until the paragraph has been laid out. */
-  const getOffsetY = (offset: number): number | undefined => {
-    const paragraph = findSpanAtOffset(paragraphs, offset);
-    const layout = paragraph && metrics.current.layouts.get(paragraphs.indexOf(paragraph));
-    return (
-      layout &&
-      layout.y + ((offset - paragraph.start) / (paragraph.end - paragraph.start)) * layout.height
-    );
+  const getRangeAroundPane = (margin: number): Range => {
+    const { scrollY, height } = metrics.current;
+    return {
+      start: getOffsetAtY(scrollY - margin, paragraphs, layouts),
+      end: getOffsetAtY(scrollY + height + margin, paragraphs, layouts),
+    };
   };
 
-  const getOffsetAtY = (y: number): number => {
-    for (const [index, { start, end }] of paragraphs.entries()) {
-      const layout = metrics.current.layouts.get(index);
-      if (layout && y < layout.y + layout.height) {
-        return Math.round(start + (Math.max(y - layout.y, 0) / layout.height) * (end - start));
-      }
+  /** A new range has twice the margin, so that most scroll events render nothing. */
+  const updateNearbyRange = () => {
+    const { start, end } = getRangeAroundPane(NEARBY_MARGIN);
+    const isLaidOut = layouts.size >= paragraphs.length;
+    if (isLaidOut && (start < nearbyRange.start || end > nearbyRange.end)) {
+      setNearbyRange(getRangeAroundPane(2 * NEARBY_MARGIN));
     }
-    return paragraphs.at(-1)?.end ?? 0;
   };
 
   const revealPendingOffset = () => {
     const { scrollY, height } = metrics.current;
-    const y = pendingOffset.current === null ? undefined : getOffsetY(pendingOffset.current);
+    const offset = pendingOffset.current;
+    const y = offset === null ? undefined : getOffsetY(offset, paragraphs, layouts);
     if (y === undefined || height === 0) {
       return;
     }
     pendingOffset.current = null;
     if (y < scrollY + LINE_HEIGHT || y > scrollY + height - 3 * LINE_HEIGHT) {
       isRevealing.current = true;
-      const top = Math.max(y - height * READING_LINE_SHARE, 0);
+      const top = Math.max(y - height * READING_LINE_FRACTION, 0);
       scrollView.current?.scrollTo({ y: top, animated: isAnimated });
     }
   };
 
-  const revealedSelection = useRef<Selection | null>(null);
-  useEffect(() => {
-    if (selection !== revealedSelection.current) {
-      revealedSelection.current = selection;
-      isRevealing.current = false;
-      pendingOffset.current = selection && selection.origin !== 'text' ? selection.start : null;
-      revealPendingOffset();
-    }
+  const revealSelection = useStableCallback((selection: Selection | null) => {
+    isRevealing.current = false;
+    pendingOffset.current = selection && selection.origin !== 'text' ? selection.start : null;
+    revealPendingOffset();
   });
+
+  useEffect(() => {
+    revealSelection(selectionStore.getState().selection);
+    return selectionStore.subscribe(({ selection }, previous) => {
+      if (selection !== previous.selection) {
+        revealSelection(selection);
+      }
+    });
+  }, [selectionStore, revealSelection]);
+
+  // An edit moves offsets, and may change no layout.
+  useEffect(updateNearbyRange);
+
+  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    const scrollY = nativeEvent.contentOffset.y;
+    const { height } = metrics.current;
+    metrics.current.scrollY = scrollY;
+    updateNearbyRange();
+    const { selection } = selectionStore.getState();
+    const selectionY = (selection && getOffsetY(selection.start, paragraphs, layouts)) ?? NaN;
+    if (selectionY >= scrollY && selectionY <= scrollY + height) {
+      isRevealing.current = false;
+    } else if (!isRevealing.current) {
+      onScrollToOffset(getOffsetAtY(scrollY + height * READING_LINE_FRACTION, paragraphs, layouts));
+    }
+  };
 
   const scrollViewProps: ScrollViewProps = {
     scrollEventThrottle: 100,
-    onScroll: ({ nativeEvent }) => {
-      const scrollY = nativeEvent.contentOffset.y;
-      const { height } = metrics.current;
-      metrics.current.scrollY = scrollY;
-      const selectionY = (selection && getOffsetY(selection.start)) ?? NaN;
-      if (selectionY >= scrollY && selectionY <= scrollY + height) {
-        isRevealing.current = false;
-      } else if (!isRevealing.current) {
-        onScrollToOffset(getOffsetAtY(scrollY + height * READING_LINE_SHARE));
-      }
-    },
+    onScroll: handleScroll,
+    // Throttling can drop the last scroll event.
+    onMomentumScrollEnd: handleScroll,
     onLayout: ({ nativeEvent }) => {
       metrics.current.height = nativeEvent.layout.height;
+      updateNearbyRange();
       revealPendingOffset();
     },
   };
 
   const recordParagraphLayout = (index: number, layout: LayoutRectangle) => {
-    metrics.current.layouts.set(index, layout);
+    layouts.set(index, layout);
+    updateNearbyRange();
     revealPendingOffset();
   };
 
-  return { scrollViewProps: { ...scrollViewProps, ref: scrollView }, recordParagraphLayout };
+  return {
+    scrollViewProps: { ...scrollViewProps, ref: scrollView },
+    nearbyRange,
+    recordParagraphLayout,
+  };
 };

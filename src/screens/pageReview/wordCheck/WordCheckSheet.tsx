@@ -21,6 +21,7 @@ import {
 import { fonts, spacing } from '../../../theme';
 import { SymbolRow } from '../editor/SymbolRow';
 import { useCaret } from '../editor/useCaret';
+import { useDeferredText } from '../editor/useDeferredText';
 import type { Proofreader } from '../useProofreader';
 import type { WordCheck } from './useWordCheck';
 
@@ -59,10 +60,13 @@ const StepButtons = ({ check }: { check: WordCheck }) => {
 const WordField = ({ check, suggestions, likeliest }: WordSuggestions & { check: WordCheck }) => {
   const { t } = useTranslation();
   const [wasFocused, setWasFocused] = useState(false);
-  const { inputProps, insertText } = useCaret({
-    value: check.draft,
-    onChangeText: check.typeDraft,
-  });
+  const draft = useDeferredText(check.draft, check.typeDraft);
+  const { inputProps, caret } = useCaret(draft);
+
+  const submitDraft = () => {
+    draft.discardPendingText();
+    check.settleWord(draft.value);
+  };
 
   return (
     <>
@@ -72,11 +76,11 @@ const WordField = ({ check, suggestions, likeliest }: WordSuggestions & { check:
         isLabelHidden
         returnKeyType="done"
         onFocus={() => setWasFocused(true)}
-        onSubmitEditing={() => check.settleWord(check.draft)}
+        onSubmitEditing={submitDraft}
         style={styles.field}
       />
       {suggestions.length === 0 || wasFocused ? (
-        <SymbolRow onInsert={insertText} />
+        <SymbolRow onInsert={caret.insertText} />
       ) : (
         <ScrollView
           horizontal

@@ -6,6 +6,7 @@ import {
   misreadPage,
   openPage,
   renderPageReview,
+  typeAndSave,
 } from '../../../test/fixtures/pageReview';
 import { fillField, pressButton } from '../../../test/pressButton';
 import { openScreen } from '../../../test/renderApp';
@@ -138,7 +139,7 @@ describe('pages that could not be read well', () => {
     await openPage(id);
 
     await pressButton('Type it in');
-    await fillField('Page text', 'Typed by hand');
+    await typeAndSave('Page text', 'Typed by hand');
 
     expect(await getServerPage(id)).toMatchObject({
       editedText: 'Typed by hand',
@@ -187,7 +188,7 @@ describe('two devices', () => {
   test('a change from another device is announced and cannot be undone here', async () => {
     const { server, pageId, getServerPage } = await renderPageReview([cleanPage]);
     await pressButton('Edit text');
-    await fillField('Page text', 'First edit');
+    await typeAndSave('Page text', 'First edit');
     await getServerPage();
 
     await act(async () => server.pages.writeText(pageId, { text: 'Second edit' }));

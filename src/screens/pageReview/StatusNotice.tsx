@@ -73,10 +73,13 @@ const useReadingNotice = ({ page, newReading }: StatusNoticeProps): NoticeConten
   const { retakeUpload } = newReading;
 
   if (retakeUpload?.failureCode) {
-    return createError(getErrorMessage(retakeUpload.failureCode), {
-      label: t('common.retry'),
-      onPress: () => uploads.retryUpload(retakeUpload.id),
-    });
+    const retry = { label: t('common.retry'), onPress: () => uploads.retryUpload(retakeUpload.id) };
+    const discard = {
+      label: t('pageReview.actions.discardPhoto'),
+      onPress: () => uploads.removeUpload(retakeUpload.id),
+    };
+    const isRefusedFile = retakeUpload.failureCode.startsWith('image_');
+    return createError(getErrorMessage(retakeUpload.failureCode), isRefusedFile ? discard : retry);
   }
   if (retakeUpload || newReading.isReading) {
     const messageKey = retakeUpload && !isOnline ? 'retakeWaiting' : 'rereading';

@@ -5,6 +5,7 @@ import {
   getWord,
   misreadPage,
   renderPageReview,
+  typeAndSave,
 } from '../../../../test/fixtures/pageReview';
 import { fillField, pressButton } from '../../../../test/pressButton';
 
@@ -24,7 +25,7 @@ const placeCaret = offset =>
 test('editing an approved page makes it need review again', async () => {
   const { getServerPage } = await startEditing(cleanPage, { status: 'approved' });
 
-  await fillField('Page text', 'The cell membrane.');
+  await typeAndSave('Page text', 'The cell membrane.');
 
   expect(await getServerPage()).toMatchObject({
     editedText: 'The cell membrane.',
@@ -40,6 +41,17 @@ test('symbols are inserted at the caret, one after another', async () => {
   await pressButton('⁺');
 
   expect(getEditor()).toHaveDisplayValue('Ca²⁺ ions');
+});
+
+test('a symbol follows a keystroke that has not been saved yet', async () => {
+  await startEditing({ text: 'C' });
+  fireEvent.changeText(getEditor(), 'Ca');
+  placeCaret(2);
+
+  fireEvent.press(screen.getByLabelText('²'));
+  await pressButton('Done');
+
+  expect(getWord('Ca²')).toBeOnTheScreen();
 });
 
 test('the first key of the symbol row reaches the Greek letters', async () => {
@@ -64,7 +76,7 @@ test('Remove paragraph deletes the paragraph that holds the caret', async () => 
 
 test('Undo and Redo reverse an edit', async () => {
   await startEditing();
-  await fillField('Page text', 'Changed');
+  await typeAndSave('Page text', 'Changed');
 
   await pressButton('Undo');
   expect(getEditor()).toHaveDisplayValue(cleanPage.text);

@@ -7,24 +7,30 @@ import { createThemedStyles, spacing, typography, useTheme } from '../../../them
 import { useCaret, type Caret } from './useCaret';
 import { runAfterPaint, useDeferredText } from './useDeferredText';
 
+export interface EditorPaneHandle extends Caret {
+  flushPendingText: () => void;
+}
+
 export interface EditorPaneProps {
   text: string;
   initialOffset: number;
   onChangeText: (text: string) => void;
   onCaretChange: (offset: number) => void;
-  ref: Ref<Caret>;
+  ref: Ref<EditorPaneHandle>;
 }
 
 export const EditorPane = ({ text, initialOffset, ref, ...props }: EditorPaneProps) => {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const { value, onChangeText, flushPendingText } = useDeferredText(text, props.onChangeText);
   const { inputProps, caret } = useCaret({
-    ...useDeferredText(text, props.onChangeText),
+    value,
+    onChangeText,
     // After the text, to which the offset refers.
     onCaretChange: offset => runAfterPaint(() => props.onCaretChange(offset)),
   });
-  useImperativeHandle(ref, () => caret);
+  useImperativeHandle(ref, () => ({ ...caret, flushPendingText }));
 
   const moveCaret = useStableCallback(caret.moveCaret);
   useEffect(() => moveCaret(initialOffset), [moveCaret, initialOffset]);

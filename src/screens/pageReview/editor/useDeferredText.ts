@@ -15,21 +15,26 @@ export const useDeferredText = (value: string, onChangeText: (text: string) => v
   const [typedText, setTypedText] = useState<string>();
   const pending = useRef<PendingText>(undefined);
 
-  const reportPendingText = () => {
-    pending.current?.report(pending.current.text);
-    discardPendingText();
-  };
-
   const discardPendingText = () => {
     pending.current = undefined;
     setTypedText(undefined);
   };
 
+  const flushPendingText = () => {
+    pending.current?.report(pending.current.text);
+    discardPendingText();
+  };
+
   const changeText = (text: string) => {
     pending.current = { text, report: pending.current?.report ?? onChangeText };
     setTypedText(text);
-    runAfterPaint(reportPendingText);
+    runAfterPaint(flushPendingText);
   };
 
-  return { value: typedText ?? value, onChangeText: changeText, discardPendingText };
+  return {
+    value: typedText ?? value,
+    onChangeText: changeText,
+    flushPendingText,
+    discardPendingText,
+  };
 };

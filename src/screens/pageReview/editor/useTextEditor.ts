@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import {
   findChangedRange,
@@ -10,8 +10,7 @@ import {
 } from '../../../domain/proofreading';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Proofreader } from '../useProofreader';
-import type { EditorPaneProps } from './EditorPane';
-import type { Caret } from './useCaret';
+import type { EditorPaneHandle, EditorPaneProps } from './EditorPane';
 
 /** Keystrokes closer together than this are undone as one edit. */
 const TYPING_PAUSE_MS = 1000;
@@ -27,7 +26,7 @@ export const useTextEditor = ({ proofreader, onCaretChange }: TextEditorOptions)
   /** The caret's first position; null while the editor is closed. */
   const [initialOffset, setInitialOffset] = useState<number | null>(null);
   const isEditing = initialOffset !== null;
-  const caret = useRef<Caret>(null);
+  const pane = useRef<EditorPaneHandle>(null);
   const typing = useRef({ startedAt: 0, lastKeystrokeAt: 0 });
 
   const typeText = (newText: string) => {
@@ -43,18 +42,26 @@ export const useTextEditor = ({ proofreader, onCaretChange }: TextEditorOptions)
     });
   };
 
-  const moveCaret = (offset: number) => caret.current?.moveCaret(offset);
-  const insertText = useStableCallback((symbol: string) => caret.current?.insertText(symbol));
+  const moveCaret = (offset: number) => pane.current?.moveCaret(offset);
+  const insertText = useStableCallback((symbol: string) => pane.current?.insertText(symbol));
 
   const stopEditing = useStableCallback(() => {
-    const corrections = findNewCorrections(words, extraction, vocabulary);
-    proofreader.addCorrections(corrections);
+    pane.current?.flushPendingText();
     setInitialOffset(null);
   });
   usePreventRemove(isEditing, stopEditing);
 
+  // Runs after the render that closes the editor, whose words include the last keystroke.
+  const wasEditing = useRef(false);
+  useEffect(() => {
+    if (wasEditing.current && !isEditing) {
+      proofreader.addCorrections(findNewCorrections(words, extraction, vocabulary));
+    }
+    wasEditing.current = isEditing;
+  });
+
   const removeParagraph = useStableCallback(() => {
-    const paragraph = findSpanAtOffset(splitParagraphs(text), caret.current?.getCaretOffset() ?? 0);
+    const paragraph = findSpanAtOffset(splitParagraphs(text), pane.current?.getCaretOffset() ?? 0);
     if (paragraph) {
       const newText = removeRange(text, paragraph);
       proofreader.editText(newText, { offset: paragraph.start });
@@ -67,7 +74,7 @@ export const useTextEditor = ({ proofreader, onCaretChange }: TextEditorOptions)
     initialOffset: initialOffset ?? 0,
     onChangeText: typeText,
     onCaretChange,
-    ref: caret,
+    ref: pane,
   };
 
   return {

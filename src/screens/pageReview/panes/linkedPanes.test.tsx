@@ -51,14 +51,30 @@ test('a tap gesture on the image selects the word under it', async () => {
   expect(getWord('The')).toHaveStyle(selectedStyle);
 });
 
-test('a word far into a long paragraph is the one that is marked', async () => {
-  const text = Array.from({ length: 70 }, (_, index) => `word${index}`).join(' ');
-  await renderPageReview([{ text }]);
+describe('a long page', () => {
+  const text = Array.from({ length: 1000 }, (_, index) => `word${index}`).join(' ');
+  const createLayoutEvent = height => ({
+    nativeEvent: { layout: { x: 0, y: 0, width: 375, height } },
+  });
 
-  fireEvent.press(getWord('word65'));
+  test('shows its whole text, with separate words only around the pane', async () => {
+    await renderPageReview([{ text }]);
 
-  expect(getWord('word65')).toHaveStyle(selectedStyle);
-  expect(screen.getByTestId('text-pane')).toHaveTextContent(text);
+    expect(screen.getByTestId('text-pane')).toHaveTextContent(text);
+    expect(screen.queryByText('word990')).not.toBeOnTheScreen();
+  });
+
+  test('marks a word that has been scrolled to', async () => {
+    await renderPageReview([{ text }]);
+    const pane = screen.getByTestId('text-pane');
+    fireEvent(pane, 'layout', createLayoutEvent(300));
+    fireEvent(screen.getByText(text), 'layout', createLayoutEvent(5000));
+    fireEvent.scroll(pane, { nativeEvent: { contentOffset: { y: 4700 } } });
+
+    fireEvent.press(getWord('word990'));
+
+    expect(getWord('word990')).toHaveStyle(selectedStyle);
+  });
 });
 
 test('a search match opens marked', async () => {

@@ -10,7 +10,10 @@ type Arrangement = 'stacked' | 'sideBySide';
 const DEFAULT_IMAGE_FRACTIONS: Record<Arrangement, number> = { stacked: 0.4, sideBySide: 0.45 };
 
 /** The learner's choices, which carry over from page to page. */
-const usePaneLayoutStore = create(() => ({ isToggled: false, imageFractions: DEFAULT_IMAGE_FRACTIONS }));
+const usePaneLayoutStore = create(() => ({
+  isToggled: false,
+  imageFractions: DEFAULT_IMAGE_FRACTIONS,
+}));
 
 export const usePaneArrangement = () => {
   const isWide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
@@ -45,6 +48,9 @@ export const useImageFraction = () => {
     imageFraction,
     isEnlarged,
     toggleEnlarged: () =>
-      changeImageFraction(isSideBySide, (isEnlarged ? defaultFraction : MAX_IMAGE_FRACTION) - imageFraction),
+      changeImageFraction(
+        isSideBySide,
+        (isEnlarged ? defaultFraction : MAX_IMAGE_FRACTION) - imageFraction,
+      ),
   };
 };

@@ -86,6 +86,16 @@ test('Retake uploads a new photo of the page', async () => {
   await waitFor(() => expect(server.countRequests('POST /pages/{id}/image')).toBe(1));
 });
 
+test('a retaken photo that the server refuses can be discarded', async () => {
+  const { server, app } = await renderPageReview([{ text: '', notices: ['blurred'] }]);
+  server.failRequests('POST /pages/{id}/image', 'image_corrupt');
+  await pressButton('Retake');
+
+  await pressButton('Discard photo');
+
+  await waitFor(() => expect(app.uploads.queue.getUploads()).toEqual([]));
+});
+
 test('a page that was approved cannot move to another chapter', async () => {
   await renderPageReview([cleanPage], { status: 'approved' });
 

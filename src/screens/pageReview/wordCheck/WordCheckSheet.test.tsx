@@ -6,6 +6,7 @@ import {
   misreadPage,
   openPage,
   renderPageReview,
+  typeAndSave,
 } from '../../../../test/fixtures/pageReview';
 import { fillField, pressButton } from '../../../../test/pressButton';
 import { restartApp } from '../../../../test/renderApp';
@@ -47,6 +48,17 @@ test('the primary button takes the typed text', async () => {
 
   expect((await getServerPage()).editedText).toContain('The Golgi body moves');
   expect(screen.getByText('Word 2 of 3')).toBeOnTheScreen();
+});
+
+test('the return key settles a keystroke that has not been saved yet', async () => {
+  const { getServerPage } = await startChecking();
+  const field = await screen.findByLabelText('Word');
+
+  fireEvent.changeText(field, 'Golgi body');
+  fireEvent(field, 'submitEditing');
+
+  expect((await getServerPage()).editedText).toContain('The Golgi body moves');
+  expect(screen.getByLabelText('Word')).toHaveDisplayValue('lons,');
 });
 
 test('Join next repairs a word that was read in two parts', async () => {
@@ -119,7 +131,7 @@ test('a kept word is not flagged on another page of the book', async () => {
 test('a half-typed word survives killing the app while offline', async () => {
   const { server, app, pageId } = await startChecking();
   act(() => server.setOffline(true));
-  await fillField('Word', 'Golgi’s');
+  await typeAndSave('Word', 'Golgi’s');
 
   await restartApp(app);
   await openPage(pageId);

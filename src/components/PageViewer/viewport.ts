@@ -13,7 +13,7 @@ export interface Viewport extends Point {
   scale: number;
 }
 
-export const clampScale = (scale: number, canvas: Size, frame: Size): number => {
+const clampScale = (scale: number, canvas: Size, frame: Size): number => {
   'worklet';
   const wholePageScale = Math.min(frame.width / canvas.width, frame.height / canvas.height);
   return Math.max(wholePageScale, Math.min(scale, MAX_SCALE));

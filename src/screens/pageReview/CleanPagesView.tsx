@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ViewToken } from 'react-native';
 
@@ -10,7 +10,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
-import { isCleanPdfPage, splitParagraphs } from '../../domain/proofreading';
+import { alignWords, isCleanPdfPage, splitAlignedParagraphs } from '../../domain/proofreading';
+import { useExtraction } from '../../hooks/queries/useExtraction';
 import { useBookVocabulary } from '../../hooks/useBookVocabulary';
 import { usePageTexts } from '../../hooks/usePageText';
 import type { ChapterPage } from '../../store/chapterPages';
@@ -24,6 +25,15 @@ interface PageRow extends SeenPage {
 }
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 1 };
+
+const PageParagraphs = memo(({ extractionId, text }: { extractionId?: string; text: string }) => {
+  const extraction = useExtraction(extractionId).data ?? null;
+  return splitAlignedParagraphs(text, alignWords(text, extraction), extraction).map(paragraph => (
+    <AppText key={paragraph.start} variant={paragraph.isHeading ? 'readingBold' : 'reading'}>
+      {paragraph.text}
+    </AppText>
+  ));
+});
 
 interface CleanPagesViewProps {
   bookId: string;
@@ -78,11 +88,7 @@ export const CleanPagesView = ({ bookId, chapterPages, ...props }: CleanPagesVie
             onPress={() => props.onOpenPage(page.id)}
           />
         </View>
-        {splitParagraphs(text).map(paragraph => (
-          <AppText key={paragraph.start} variant="reading">
-            {paragraph.text}
-          </AppText>
-        ))}
+        <PageParagraphs extractionId={page.extractionId} text={text} />
       </View>
     );
 

@@ -1,8 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
+import { hideToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import type { AlignedWord } from '../../domain/proofreading';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
@@ -18,6 +19,8 @@ interface WordButtonProps {
 const WordButton = memo(({ word, onPress }: WordButtonProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The previous page's approval toast would cover this button, with Undo under the thumb.
+  useEffect(hideToast, []);
   return (
     <Touchable onPress={() => onPress(word)} style={styles.button}>
       <PencilIcon />

@@ -1,12 +1,11 @@
 import Files from 'lucide-react-native/icons/files';
-import ImageIcon from 'lucide-react-native/icons/image';
 import Languages from 'lucide-react-native/icons/languages';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
 import { isCleanPdfPage, type Vocabulary } from '../../domain/proofreading';
 import type { ChapterPage } from '../../store/chapterPages';
+import { NoTextMessage } from './NoTextMessage';
 
 interface PageNoticesProps {
   page: ChapterPage;
@@ -21,22 +20,11 @@ export const PageNotices = ({ page, chapterPages, vocabulary, ...props }: PageNo
   const { t } = useTranslation();
   const { status, hasText, notices } = page;
 
-  if (status === 'approved' && !hasText) {
-    return <Notice icon={ImageIcon} message={t('pageReview.notices.keptAsPicture')} />;
+  if (!hasText && (status === 'approved' || status === 'needs_review')) {
+    return <NoTextMessage page={page} />;
   }
   if (status !== 'needs_review') {
     return null;
-  }
-  if (!hasText) {
-    const cause = (['blurred', 'blank', 'picture'] as const).find(name => notices.includes(name));
-    const isPoorPhoto = cause === 'blurred' || cause === 'blank';
-    return (
-      <Notice
-        tone={isPoorPhoto ? 'warning' : 'neutral'}
-        icon={isPoorPhoto ? TriangleAlert : ImageIcon}
-        message={t(`pageReview.notices.${cause ?? 'empty'}`)}
-      />
-    );
   }
 
   const cleanPageCount = isCleanPdfPage(page, vocabulary)
@@ -47,7 +35,6 @@ export const PageNotices = ({ page, chapterPages, vocabulary, ...props }: PageNo
       {notices.includes('blurred') && (
         <Notice
           tone="warning"
-          icon={TriangleAlert}
           message={t('pageReview.notices.blurred')}
           action={{ label: t('pageReview.actions.retake'), onPress: props.onRetake }}
         />

@@ -92,11 +92,12 @@ export const PageReviewScreen = ({ route, navigation }: SignedInScreenProps<'Pag
   const approvedCount = chapterPages.filter(
     ({ id, status }) => status === 'approved' && approvedPageIds.includes(id),
   ).length;
+  const total = approvedCount + pagesToReview.length;
   const subtitle =
-    page.status === 'needs_review'
+    page.status === 'needs_review' && total > 1
       ? t('pageReview.position', {
           position: approvedCount + pagesToReview.indexOf(page) + 1,
-          total: approvedCount + pagesToReview.length,
+          total,
         })
       : chapter.title;
   const hasMatch = matchStart !== undefined && matchEnd !== undefined;

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import type { SignedInParamList } from '../../navigation/routes';
-import type { ChapterPage } from '../../store/chapterPages';
+import { hasApprovedText, type ChapterPage } from '../../store/chapterPages';
 import type { Chapter } from '../../store/records';
 
 interface ReviewSummaryProps {
@@ -28,7 +28,7 @@ export const ReviewSummary = ({ chapter, chapterPages, onOpenPage }: ReviewSumma
   const readingCount = countPages('uploading', 'extracting');
   const failedCount = countPages('failed');
   const nextPage = chapterPages.find(page => page.status === 'needs_review');
-  const canStudy = chapterPages.some(page => page.status === 'approved' && page.hasText);
+  const canStudy = chapterPages.some(hasApprovedText);
   const isComplete = approvedCount === chapterPages.length;
 
   const sentences = [

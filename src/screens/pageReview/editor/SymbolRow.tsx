@@ -8,14 +8,14 @@ import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../theme';
 
 const SYMBOL_GROUPS = {
-  common: { sample: '±', symbols: '²⁺⁻₂₃Δ°±−×→⇌μ“”‘’–—½¼¾⅓⅔≤≥≈≠√∞·÷' },
-  superscripts: { sample: 'x²', symbols: '⁺⁻¹²³⁴⁵⁶⁷⁸⁹⁰ⁿ⁽⁾' },
-  subscripts: { sample: 'x₂', symbols: '₁₂₃₄₅₆₇₈₉₀₊₋ₙₓ₍₎' },
-  greek: { sample: 'αβ', symbols: 'αβγδΔεζηθκλμνξπρσΣτφχψωΩΓΘΛΠΦΨ' },
+  common: '²⁺⁻₂₃Δ°±−×→⇌μ“”‘’–—½¼¾⅓⅔≤≥≈≠√∞·÷',
+  superscripts: '⁺⁻¹²³⁴⁵⁶⁷⁸⁹⁰ⁿ⁽⁾',
+  subscripts: '₁₂₃₄₅₆₇₈₉₀₊₋ₙₓ₍₎',
+  greek: 'αβγδΔεζηθκλμνξπρσΣτφχψωΩΓΘΛΠΦΨ',
 };
 
 /** Their keys show a base letter, without which ⁺ looks like +. */
-const SCRIPT_SYMBOLS = SYMBOL_GROUPS.superscripts.symbols + SYMBOL_GROUPS.subscripts.symbols;
+const SCRIPT_SYMBOLS = SYMBOL_GROUPS.superscripts + SYMBOL_GROUPS.subscripts;
 
 type GroupName = keyof typeof SYMBOL_GROUPS;
 
@@ -43,7 +43,7 @@ export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => voi
         onPress={() => setGroupName(nextGroupName)}
         style={[styles.key, styles.switchKey]}
       >
-        <AppText variant="reading">{SYMBOL_GROUPS[nextGroupName].sample}</AppText>
+        <AppText variant="label">{t('pageReview.symbols.more')}</AppText>
         <ChevronsUpDown size={13} color={colors.text} />
       </Touchable>
       <ScrollView
@@ -53,7 +53,7 @@ export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => voi
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >
-        {Array.from(SYMBOL_GROUPS[groupName].symbols, symbol => (
+        {Array.from(SYMBOL_GROUPS[groupName], symbol => (
           <Touchable
             key={symbol}
             aria-label={symbol}
@@ -88,7 +88,7 @@ const useStyles = createThemedStyles(colors => ({
   switchKey: {
     flexDirection: 'row',
     gap: 2,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.sm,
     backgroundColor: colors.highlight,
   },
   symbol: { fontSize: 21 },

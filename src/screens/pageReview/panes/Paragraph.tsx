@@ -5,7 +5,12 @@ import { shallow } from 'zustand/shallow';
 import { AppText } from '../../../components/AppText';
 import { splitWords } from '../../../domain/proofreading';
 import { i18next } from '../../../i18n';
-import { createThemedStyles } from '../../../theme';
+import { createThemedStyles, typography } from '../../../theme';
+
+const NARROW_TEXT_STYLE: TextStyle = {
+  fontSize: typography.excerpt.fontSize,
+  lineHeight: typography.excerpt.lineHeight,
+};
 
 interface WordProps {
   /** The plain text between the previous `Word` and this one. */
@@ -88,6 +93,7 @@ interface ParagraphProps extends MarkProps {
   text: string;
   index: number;
   isHeading: boolean;
+  isNarrow: boolean;
   onPressWord: (paragraphIndex: number, offset: number) => void;
   onLayout: (paragraphIndex: number, layout: LayoutRectangle) => void;
 }
@@ -97,16 +103,19 @@ const hasEqualProps = (previous: ParagraphProps, next: ParagraphProps): boolean 
 
 /** Its props hold no page offsets, so an edit or a tap elsewhere does not render it again. */
 export const Paragraph = memo(
-  ({ text, index, isHeading, onPressWord, onLayout, ...marks }: ParagraphProps) => {
+  ({ text, index, isHeading, isNarrow, onPressWord, onLayout, ...marks }: ParagraphProps) => {
     const content = useMemo(
       () => (
         <View onLayout={event => onLayout(index, event.nativeEvent.layout)}>
-          <AppText variant={isHeading ? 'readingBold' : 'reading'}>
+          <AppText
+            variant={isHeading ? 'readingBold' : 'reading'}
+            style={isNarrow && NARROW_TEXT_STYLE}
+          >
             <Words text={text} onPressWord={offset => onPressWord(index, offset)} />
           </AppText>
         </View>
       ),
-      [text, index, isHeading, onPressWord, onLayout],
+      [text, index, isHeading, isNarrow, onPressWord, onLayout],
     );
     return <MarksContext value={marks}>{content}</MarksContext>;
   },

@@ -27,6 +27,7 @@ interface ParagraphListProps {
   proofreader: Proofreader;
   selectionStore: SelectionStore;
   pressableRange: Range;
+  isNarrow: boolean;
   onPressWord: (word: AlignedWord) => void;
   onLayout: (paragraphIndex: number, layout: LayoutRectangle) => void;
 }
@@ -37,6 +38,7 @@ export const ParagraphList = ({
   proofreader: { words, flaggedWords },
   selectionStore,
   pressableRange,
+  isNarrow,
   onPressWord,
   onLayout,
 }: ParagraphListProps) => {
@@ -62,6 +64,7 @@ export const ParagraphList = ({
       text={paragraph.text}
       index={index}
       isHeading={paragraph.isHeading}
+      isNarrow={isNarrow}
       flaggedOffsets={flaggedOffsetLists[index] ?? NO_OFFSETS}
       selectedOffsets={listOffsetsInParagraph(selectedWords, paragraph)}
       pressableStart={toParagraphOffset(pressableRange.start, paragraph)}

@@ -5,6 +5,7 @@ import { splitAlignedParagraphs, type AlignedWord } from '../../../domain/proofr
 import { spacing } from '../../../theme';
 import type { SelectionStore } from '../selection';
 import type { Proofreader } from '../useProofreader';
+import { usePaneArrangement } from './paneLayoutStore';
 import { ParagraphList } from './ParagraphList';
 import { useParagraphScrolling } from './useParagraphScrolling';
 
@@ -19,6 +20,7 @@ interface TextPaneProps {
 
 export const TextPane = ({ onScrollToOffset, header, footer, ...listProps }: TextPaneProps) => {
   const { text, words, extraction } = listProps.proofreader;
+  const { hasNarrowPanes } = usePaneArrangement();
   const paragraphs = useMemo(
     () => splitAlignedParagraphs(text, words, extraction),
     [text, words, extraction],
@@ -30,11 +32,16 @@ export const TextPane = ({ onScrollToOffset, header, footer, ...listProps }: Tex
   );
 
   return (
-    <ScrollView testID="text-pane" contentContainerStyle={styles.content} {...scrollViewProps}>
+    <ScrollView
+      testID="text-pane"
+      contentContainerStyle={[styles.content, hasNarrowPanes && styles.narrowContent]}
+      {...scrollViewProps}
+    >
       {header}
       <ParagraphList
         {...listProps}
         paragraphs={paragraphs}
+        isNarrow={hasNarrowPanes}
         pressableRange={nearbyRange}
         onLayout={recordParagraphLayout}
       />
@@ -45,5 +52,6 @@ export const TextPane = ({ onScrollToOffset, header, footer, ...listProps }: Tex
 
 const styles = StyleSheet.create({
   // The bottom padding lets the last line scroll clear of the floating button.
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: 64 },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: 64 },
+  narrowContent: { paddingLeft: 0, paddingRight: spacing.sm },
 });

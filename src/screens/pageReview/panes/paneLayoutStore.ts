@@ -20,6 +20,8 @@ export const usePaneArrangement = () => {
   const isToggled = usePaneLayoutStore(state => state.isToggled);
   return {
     isSideBySide: isWide !== isToggled,
+    /** Side by side on an upright phone, where the text needs a smaller size. */
+    hasNarrowPanes: isToggled && !isWide,
     toggleArrangement: () => usePaneLayoutStore.setState({ isToggled: !isToggled }),
   };
 };

@@ -143,7 +143,7 @@ export const CandidateSheet = ({
       )}
       {!comparison && !error && <SkeletonList rowCount={1} />}
       {comparison && changes.length === 0 && (
-        <AppText variant="paragraph" color="textSecondary" style={styles.message}>
+        <AppText variant="paragraph" color="textSecondary">
           {t('pageReview.candidate.noChanges')}
         </AppText>
       )}
@@ -173,8 +173,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.xs,
   },
   fill: { flex: 1 },
-  message: { paddingHorizontal: spacing.xs },
 });

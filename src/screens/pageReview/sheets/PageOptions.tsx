@@ -59,7 +59,7 @@ export const PageOptions = ({ isVisible, page, newReading, onClose }: PageOption
     },
     { label: t('pageReview.menu.retake'), icon: Camera, onPress: newReading.retakePhoto },
     {
-      label: t('pageReview.menu.reorder'),
+      label: t('chapter.organisePages'),
       icon: ArrowDownUp,
       onPress: () => navigation.navigate('ReorderPages', { chapterId: page.chapterId }),
     },

@@ -10,6 +10,7 @@ import (
 
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
 
 	"dogear/server/internal/api"
 	"dogear/server/internal/apperror"
@@ -23,6 +24,16 @@ var outageSQLStates = []string{"57P01", "57P02", "57P03", "53300", "53100", "250
 // whereas they suspend a write after five internal errors.
 type outageDialector struct {
 	postgres.Dialector
+}
+
+// Initialize also translates the errors of Scan and Rows, which GORM does not pass to Translate.
+func (d outageDialector) Initialize(db *gorm.DB) error {
+	if err := d.Dialector.Initialize(db); err != nil {
+		return err
+	}
+	return db.Callback().Row().After("gorm:row").Register("translate_outage", func(query *gorm.DB) {
+		query.Error = d.Translate(query.Error)
+	})
 }
 
 // Translate implements gorm.ErrorTranslator.

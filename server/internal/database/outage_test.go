@@ -19,6 +19,13 @@ func TestQuery_ReportsClosedConnectionAsUnavailable(t *testing.T) {
 	assert.Equal(t, api.ErrorCodeServiceUnavailable, apperror.GetCode(err))
 }
 
+func TestScan_ReportsClosedConnectionAsUnavailable(t *testing.T) {
+	var isTerminated bool
+	err := databasetest.Open(t).Query(t.Context()).Raw(closeOwnConnection).Scan(&isTerminated).Error
+
+	assert.Equal(t, api.ErrorCodeServiceUnavailable, apperror.GetCode(err), "error=%v", err)
+}
+
 func TestRunUserTransaction_ReportsCommitOnClosedConnectionAsUnavailable(t *testing.T) {
 	err := databasetest.Open(t).RunUserTransaction(t.Context(), databasetest.CreateUser(t), func(tx *database.UserTransaction) error {
 		tx.Query().Exec(closeOwnConnection)

@@ -18,8 +18,12 @@ import (
 	"dogear/server/internal/transcription"
 )
 
-// reconciliationInterval bounds how long a lost job or a due file deletion waits.
-const reconciliationInterval = 15 * time.Second
+const (
+	// reconciliationInterval bounds how long a lost job or a due file deletion waits.
+	reconciliationInterval = 15 * time.Second
+	// orphanCheckInterval bounds how long a killed worker's job waits once its lease has expired.
+	orphanCheckInterval = 3 * time.Second
+)
 
 // WorkerOptions holds what the worker needs besides its Backends.
 type WorkerOptions struct {
@@ -53,6 +57,10 @@ func RunWorker(ctx context.Context, backends *Backends, options WorkerOptions) e
 		jobqueue.RunPeriodically(ctx, "reconciliation", reconciliationInterval, func(ctx context.Context) error {
 			return errors.Join(transcriptions.PublishAvailability(ctx, options.Transcriber), Reconcile(ctx, backends, time.Now()))
 		})
+		return nil
+	})
+	group.Go(func() error {
+		jobqueue.RunPeriodically(ctx, "orphaned task check", orphanCheckInterval, backends.Jobs.ReplaceOrphanedTasks)
 		return nil
 	})
 	slog.InfoContext(ctx, "waiting for jobs")

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"testing"
+	"time"
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
@@ -44,6 +45,44 @@ func TestEnqueue_RestoresArchivedJob(t *testing.T) {
 	require.NoError(t, asynq.NewInspectorFromRedisClient(connection).ArchiveTask(queue, job.ID.String()))
 	require.NoError(t, jobqueue.NewClient(connection).Enqueue(t.Context(), queue, job))
 	assert.Equal(t, 1, countPendingTasks(t, connection))
+}
+
+func TestEnqueue_IgnoresWaitingJobAfterRedisLostItsData(t *testing.T) {
+	connection, job := enqueueJob(t)
+	client := jobqueue.NewClient(connection)
+	require.NoError(t, client.Enqueue(t.Context(), queue, job))
+	require.NoError(t, connection.FlushAll(t.Context()).Err())
+
+	require.NoError(t, client.Enqueue(t.Context(), queue, job))
+	require.NoError(t, client.Enqueue(t.Context(), queue, job))
+
+	assert.Equal(t, 1, countPendingTasks(t, connection))
+}
+
+// startTask leaves job in Redis as asynq does when a worker takes it. Its lease cannot be shortened any other way.
+func startTask(t *testing.T, connection *redis.Client, job jobqueue.Job, leaseExpiry time.Time) {
+	t.Helper()
+	const keyPrefix = "asynq:{" + queue + "}:"
+	require.NoError(t, connection.RPopLPush(t.Context(), keyPrefix+"pending", keyPrefix+"active").Err())
+	require.NoError(t, connection.ZAdd(t.Context(), keyPrefix+"lease", redis.Z{Score: float64(leaseExpiry.Unix()), Member: job.ID.String()}).Err())
+}
+
+func TestReplaceOrphanedTasks_EnqueuesOneCopyAfterLeaseExpires(t *testing.T) {
+	connection, job := enqueueJob(t)
+	startTask(t, connection, job, time.Now().Add(-time.Second))
+
+	for range 2 {
+		require.NoError(t, jobqueue.NewClient(connection).ReplaceOrphanedTasks(t.Context()))
+	}
+
+	assert.Equal(t, 1, countPendingTasks(t, connection))
+}
+
+func TestReplaceOrphanedTasks_IgnoresRunningTask(t *testing.T) {
+	connection, job := enqueueJob(t)
+	startTask(t, connection, job, time.Now().Add(time.Hour))
+	require.NoError(t, jobqueue.NewClient(connection).ReplaceOrphanedTasks(t.Context()))
+	assert.Zero(t, countPendingTasks(t, connection))
 }
 
 func TestPool_RetriesFailedJob(t *testing.T) {

@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"bytes"
+	"encoding/binary"
 	"fmt"
 	"image"
 	"image/jpeg"
@@ -41,12 +42,35 @@ func BuildJPEG(t testing.TB, width, height int) []byte {
 	return content.Bytes()
 }
 
+// BuildJPEGWithHeaderSize returns a small JPEG whose header claims width by height pixels.
+func BuildJPEGWithHeaderSize(t testing.TB, width, height int) []byte {
+	t.Helper()
+	const sizeOffset = 5 // After the start-of-frame marker, its length and the precision.
+	file := BuildJPEG(t, 60, 80)
+	size := file[bytes.Index(file, []byte{0xFF, 0xC0})+sizeOffset:]
+	binary.BigEndian.PutUint16(size, uint16(height))
+	binary.BigEndian.PutUint16(size[2:], uint16(width))
+	return file
+}
+
+// BuildPhotoForm returns the body of POST /pages. overrides replace the generated fields.
+func BuildPhotoForm(t testing.TB, chapterID uuid.UUID, file []byte, overrides JSON) RawBody {
+	t.Helper()
+	fields := JSON{"id": uuid.New(), "chapterId": chapterID, "importId": uuid.New(), "sortOrder": 0}
+	maps.Copy(fields, overrides)
+	return BuildForm(t, fields, file)
+}
+
+// BuildPDFForm returns the body of POST /imports.
+func BuildPDFForm(t testing.TB, importID, chapterID uuid.UUID, file []byte) RawBody {
+	t.Helper()
+	return BuildForm(t, JSON{"id": importID, "chapterId": chapterID, "fileName": "Biology.pdf"}, file)
+}
+
 // SendPhoto posts file as a page of the chapter. overrides replace the generated fields.
 func (c *Client) SendPhoto(chapterID uuid.UUID, file []byte, overrides JSON) *Response {
 	c.t.Helper()
-	fields := JSON{"id": uuid.New(), "chapterId": chapterID, "importId": uuid.New(), "sortOrder": 0}
-	maps.Copy(fields, overrides)
-	return c.Post("/pages", BuildForm(c.t, fields, file))
+	return c.Post("/pages", BuildPhotoForm(c.t, chapterID, file, overrides))
 }
 
 // UploadPhoto creates a page whose extraction is pending.
@@ -58,7 +82,7 @@ func (c *Client) UploadPhoto(chapterID uuid.UUID) api.Page {
 // SendPDF posts file as an import into the chapter.
 func (c *Client) SendPDF(importID, chapterID uuid.UUID, file []byte) *Response {
 	c.t.Helper()
-	return c.Post("/imports", BuildForm(c.t, JSON{"id": importID, "chapterId": chapterID, "fileName": "Biology.pdf"}, file))
+	return c.Post("/imports", BuildPDFForm(c.t, importID, chapterID, file))
 }
 
 // UploadPDF stores a PDF and returns the path of its import.

@@ -78,6 +78,13 @@ func TestDecodeImage_RejectsTooManyPixelsFromTheHeader(t *testing.T) {
 	assert.ErrorIs(t, err, extraction.ErrImageTooLarge)
 }
 
+func TestDecodeImage_RejectsAnEdgeBeyondTheLimit(t *testing.T) {
+	var content bytes.Buffer
+	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, extraction.MaxEdgeLength+1, 1))))
+	_, err := extraction.DecodeImage(content.Bytes())
+	assert.ErrorIs(t, err, extraction.ErrImageTooLarge)
+}
+
 func TestDecodeImage_RejectsATruncatedFile(t *testing.T) {
 	content := encodeJPEG(t, 512, 512)
 	_, err := extraction.DecodeImage(content[:len(content)/2])

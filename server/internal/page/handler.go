@@ -1,7 +1,6 @@
 package page
 
 import (
-	"bytes"
 	"context"
 
 	"dogear/server/internal/api"
@@ -35,9 +34,12 @@ func (h *PageHandler) UploadPage(ctx context.Context, request api.UploadPageRequ
 		ImportID:  form.GetID("importId"),
 		SortOrder: form.GetInteger("sortOrder", model.MaxSortOrder),
 	}
-	if photo.Content, err = readPhoto(form); err != nil {
+	spool, err := form.SpoolFile(photoLimit)
+	if err != nil {
 		return nil, err
 	}
+	defer spool.Close()
+	photo.File = spool.NewReader()
 	page, err := h.service.UploadPhoto(ctx, auth.GetUserID(ctx), photo)
 	if err != nil {
 		return nil, err
@@ -52,21 +54,16 @@ func (h *PageHandler) RetakePage(ctx context.Context, request api.RetakePageRequ
 		return nil, err
 	}
 	extractionID := form.GetID("extractionId")
-	content, err := readPhoto(form)
+	spool, err := form.SpoolFile(photoLimit)
 	if err != nil {
 		return nil, err
 	}
-	page, err := h.service.RetakePhoto(ctx, auth.GetUserID(ctx), request.ID, extractionID, content)
+	defer spool.Close()
+	page, err := h.service.RetakePhoto(ctx, auth.GetUserID(ctx), request.ID, extractionID, spool.NewReader())
 	if err != nil {
 		return nil, err
 	}
 	return api.RetakePage200JSONResponse{PageJSONResponse: api.PageJSONResponse(page.ToAPI())}, nil
-}
-
-func readPhoto(form *upload.Form) ([]byte, error) {
-	var content bytes.Buffer
-	err := form.CopyFile(&content, photoLimit)
-	return content.Bytes(), err
 }
 
 // UpdatePage implements PATCH /pages/{id}.

@@ -89,7 +89,8 @@ func (e *Extractor) loadImage(ctx context.Context, record model.Extraction) (ima
 	if err != nil {
 		return nil, apperror.Wrap(err, api.ErrorCodeServiceUnavailable, "download of key=%s was interrupted", record.ImageKey)
 	}
-	return decodeImage(content)
+	decoded, err := extraction.DecodeImage(content)
+	return decoded, convertImageError(err)
 }
 
 func (e *Extractor) readPDFPage(ctx context.Context, page model.Page, pdfKey string, bookTerms []string) reading {

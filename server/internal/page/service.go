@@ -50,23 +50,23 @@ type ItemDraftQueue interface {
 
 // Service implements the operations on pages.
 type Service struct {
-	db          *database.DB
-	files       Files
-	limiter     Limiter
-	jobs        JobQueue
-	itemDrafts  ItemDraftQueue
-	decodeSlots *semaphore.Weighted
+	db             *database.DB
+	files          Files
+	limiter        Limiter
+	jobs           JobQueue
+	itemDrafts     ItemDraftQueue
+	decodingPixels *semaphore.Weighted
 }
 
 // NewService returns a Service.
 func NewService(db *database.DB, files Files, limiter Limiter, jobs JobQueue, itemDrafts ItemDraftQueue) *Service {
 	return &Service{
-		db:          db,
-		files:       files,
-		limiter:     limiter,
-		jobs:        jobs,
-		itemDrafts:  itemDrafts,
-		decodeSlots: semaphore.NewWeighted(maxConcurrentDecodeCount),
+		db:             db,
+		files:          files,
+		limiter:        limiter,
+		jobs:           jobs,
+		itemDrafts:     itemDrafts,
+		decodingPixels: semaphore.NewWeighted(maxDecodingPixelCount),
 	}
 }
 

@@ -1,10 +1,8 @@
 package page_test
 
 import (
-	"bytes"
 	"context"
 	"image"
-	"image/jpeg"
 	"net/http"
 	"slices"
 	"testing"
@@ -33,21 +31,10 @@ func (f fixture) waitUntilExtracted(subject api.Page) api.Page {
 	return f.GetPage(subject.ID)
 }
 
-func renderPhoto(t *testing.T, lines ...string) []byte {
-	t.Helper()
-	document, err := pdftest.Opener{}.Open(t.Context(), bytes.NewReader(pdftest.Build(pdftest.NewTextPage(lines...))), "")
-	require.NoError(t, err)
-	defer document.Close()
-	rendered, err := document.RenderPage(0, pdfdocument.MaxLongEdge)
-	require.NoError(t, err)
-	var photo bytes.Buffer
-	require.NoError(t, jpeg.Encode(&photo, rendered, nil))
-	return photo.Bytes()
-}
-
 func TestWorker_ReadsPhotoWithRealEngine(t *testing.T) {
 	f := newFixture(t)
-	photo := renderPhoto(t, "The cell membrane controls which substances", "enter the cell and which of them leave it.")
+	printedPage := pdftest.NewTextPage("The cell membrane controls which substances", "enter the cell and which of them leave it.")
+	photo := pdftest.RenderJPEG(t, printedPage, pdfdocument.MaxLongEdge)
 	f.server.StartWorker(t, extractiontest.NewEngine(t))
 	uploaded := apitest.Decode[api.Page](f.SendPhoto(f.chapter.ID, photo, nil))
 	extracted := f.waitUntilExtracted(uploaded)

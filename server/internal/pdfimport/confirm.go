@@ -12,6 +12,7 @@ import (
 	"dogear/server/internal/database"
 	"dogear/server/internal/model"
 	"dogear/server/internal/pdfdocument"
+	"dogear/server/internal/upload"
 )
 
 const maxPagesPerImport = 50
@@ -62,7 +63,7 @@ func (s *Service) ConfirmRange(ctx context.Context, userID, importID uuid.UUID, 
 
 func (s *Service) stageRange(ctx context.Context, userID, importID uuid.UUID, selection api.PdfRange) (stagedRange, error) {
 	var staged stagedRange
-	unlockedCopy, err := createSpoolFile()
+	unlockedCopy, err := upload.CreateSpoolFile()
 	if err != nil {
 		return staged, err
 	}

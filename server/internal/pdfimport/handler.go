@@ -28,14 +28,11 @@ func (h *PDFImportHandler) UploadPdf(ctx context.Context, request api.UploadPdfR
 		return nil, err
 	}
 	pdf := Upload{ImportID: form.GetID("id"), ChapterID: form.GetID("chapterId"), FileName: form.GetText("fileName")}
-	spool, err := createSpoolFile()
+	spool, err := form.SpoolFile(pdfLimit)
 	if err != nil {
 		return nil, err
 	}
 	defer spool.Close()
-	if err := form.CopyFile(spool, pdfLimit); err != nil {
-		return nil, err
-	}
 	pdf.File = spool.NewReader()
 	if err := h.service.UploadPDF(ctx, auth.GetUserID(ctx), pdf); err != nil {
 		return nil, err

@@ -5,7 +5,6 @@ package pdfimport
 import (
 	"bytes"
 	"context"
-	"crypto/sha256"
 	"fmt"
 	"io"
 	"time"
@@ -17,6 +16,7 @@ import (
 	"dogear/server/internal/database"
 	"dogear/server/internal/model"
 	"dogear/server/internal/pdfdocument"
+	"dogear/server/internal/upload"
 	"dogear/server/internal/usertext"
 )
 
@@ -73,9 +73,9 @@ func (s *Service) UploadPDF(ctx context.Context, userID uuid.UUID, pdf Upload) e
 	if err := checkSignature(pdf.File); err != nil {
 		return err
 	}
-	hash := sha256.New()
-	if _, err := io.Copy(hash, io.NewSectionReader(pdf.File, 0, pdf.File.Size())); err != nil {
-		return fmt.Errorf("hash PDF: %w", err)
+	fileHash, err := upload.HashFile(pdf.File)
+	if err != nil {
+		return err
 	}
 	fileKey, err := s.files.StageFile(ctx, model.MediaTypePDF, pdf.File)
 	if err != nil {
@@ -90,7 +90,7 @@ func (s *Service) UploadPDF(ctx context.Context, userID uuid.UUID, pdf Upload) e
 			ID:        pdf.ImportID,
 			ChapterID: &pdf.ChapterID,
 			FileName:  usertext.Truncate(usertext.NormalizeLine(pdf.FileName), maxFileNameLength),
-			FileHash:  fmt.Sprintf("%x", hash.Sum(nil)),
+			FileHash:  fileHash,
 			FileKey:   fileKey,
 			ExpiresAt: time.Now().Add(retentionPeriod),
 		})

@@ -1,7 +1,6 @@
 package transcription
 
 import (
-	"bytes"
 	"context"
 
 	"dogear/server/internal/api"
@@ -34,11 +33,12 @@ func (h *TranscriptionHandler) CreateTranscription(
 	if !purpose.Valid() {
 		return nil, apperror.New(api.ErrorCodeInvalidRequest, "field purpose must be answer or recitation and precede the file")
 	}
-	var recording bytes.Buffer
-	if err := form.CopyFile(&recording, recordingLimit); err != nil {
+	recording, err := form.SpoolFile(recordingLimit)
+	if err != nil {
 		return nil, err
 	}
-	record, err := h.service.CreateTranscription(ctx, auth.GetUserID(ctx), chapterID, purpose, recording.Bytes())
+	defer recording.Close()
+	record, err := h.service.CreateTranscription(ctx, auth.GetUserID(ctx), chapterID, purpose, recording.NewReader())
 	if err != nil {
 		return nil, err
 	}

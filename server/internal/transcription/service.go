@@ -2,9 +2,9 @@
 package transcription
 
 import (
-	"bytes"
 	"context"
 	"errors"
+	"io"
 	"log/slog"
 	"time"
 
@@ -41,7 +41,7 @@ type Service struct {
 
 // CreateTranscription stores recording and queues its transcription.
 func (s *Service) CreateTranscription(
-	ctx context.Context, userID, chapterID uuid.UUID, purpose api.TranscriptionPurpose, recording []byte,
+	ctx context.Context, userID, chapterID uuid.UUID, purpose api.TranscriptionPurpose, recording io.ReadSeeker,
 ) (model.Transcription, error) {
 	record := model.Transcription{
 		ID: uuid.New(), UserID: userID, ChapterID: chapterID, Purpose: purpose,
@@ -51,7 +51,7 @@ func (s *Service) CreateTranscription(
 	if err != nil {
 		return record, err
 	}
-	if record.RecordingKey, err = s.Files.StageFile(ctx, model.MediaTypeRecording, bytes.NewReader(recording)); err != nil {
+	if record.RecordingKey, err = s.Files.StageFile(ctx, model.MediaTypeRecording, recording); err != nil {
 		return record, err
 	}
 	defer s.Files.DiscardStagedFiles(ctx, record.RecordingKey)

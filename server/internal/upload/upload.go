@@ -100,7 +100,19 @@ func (f *Form) CopyFile(destination io.Writer, limit Limit) error {
 		return apperror.Wrap(err, api.ErrorCodeServiceUnavailable, "upload was interrupted at byteCount=%d", byteCount)
 	}
 	if byteCount > limit.ByteCount {
-		return apperror.New(limit.ErrorCode, "file exceeds maxByteCount=%d", limit.ByteCount)
+		return apperror.New(limit.ErrorCode, "the file exceeds the limit of %d MB", limit.ByteCount>>20)
 	}
 	return nil
+}
+
+// SpoolFile is CopyFile into a temporary file, which the caller closes.
+func (f *Form) SpoolFile(limit Limit) (*SpoolFile, error) {
+	spool, err := CreateSpoolFile()
+	if err != nil {
+		return nil, err
+	}
+	if err := f.CopyFile(spool, limit); err != nil {
+		return nil, errors.Join(err, spool.Close())
+	}
+	return spool, nil
 }

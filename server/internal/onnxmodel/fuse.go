@@ -15,6 +15,9 @@ const (
 	biasInputIndex
 )
 
+// hardSwishSlope is the slope of the hard sigmoid within a hard swish.
+const hardSwishSlope = 1.0 / 6
+
 var (
 	affineOperators = []string{"Mul", "Add"}
 	// hardSwishOperators compute x * clip(x + 3, 0, 6) / 6.
@@ -58,8 +61,8 @@ func (g *graph) fuseActivation(index, channelCount int) {
 	replacement := []*node{
 		// HardSigmoid keeps the blocked layout only as the fused activation of a convolution.
 		g.createAffineConvolution(input, identity, affineMap{scale: 1}, channelCount),
-		{operator: "HardSigmoid", inputs: []string{identity}, outputs: []string{gate}, otherFields: message{newFloatAttribute("alpha", 1.0/6)}},
-		{operator: "Mul", inputs: []string{input, gate}, outputs: []string{product}},
+		newNode("HardSigmoid", []string{identity}, gate, newFloatAttribute("alpha", hardSwishSlope)),
+		newNode("Mul", []string{input, gate}, product),
 	}
 	if consumers := g.findConsumers(output); len(consumers) == 1 && g.isPointwiseConvolution(consumers[0]) {
 		g.foldInputAffine(consumers[0], affine)
@@ -86,12 +89,7 @@ func (g *graph) createAffineConvolution(input, output string, affine affineMap, 
 	weightsName, biasName := output+".weights", output+".bias"
 	g.constants[weightsName] = tensor{shape: []int{channelCount, 1, 1, 1}, values: slices.Repeat([]float32{affine.scale}, channelCount)}
 	g.constants[biasName] = tensor{shape: []int{channelCount}, values: slices.Repeat([]float32{affine.offset}, channelCount)}
-	return &node{
-		operator:    "Conv",
-		inputs:      []string{input, weightsName, biasName},
-		outputs:     []string{output},
-		otherFields: message{newIntegerAttribute("group", channelCount)},
-	}
+	return newNode("Conv", []string{input, weightsName, biasName}, output, newIntegerAttribute("group", channelCount))
 }
 
 // matchAffine recognises Mul(scale, x) at index, then Add(product, offset), with scalar constants.

@@ -23,6 +23,7 @@ const (
 	nodeOutputField    = 2
 	nodeOperatorField  = 4
 	nodeAttributeField = 5
+	nodeDomainField    = 7
 
 	attributeNameField     = 1
 	attributeFloatField    = 2
@@ -39,6 +40,7 @@ const (
 	tensorNameField     = 8
 	tensorRawDataField  = 9
 	float32DataType     = 1
+	int8DataType        = 3
 
 	valueNameField         = 1
 	valueTypeField         = 2
@@ -70,6 +72,10 @@ type node struct {
 type tensor struct {
 	shape  []int
 	values []float32
+}
+
+func newNode(operator string, inputs []string, output string, otherFields ...field) *node {
+	return &node{operator: operator, inputs: inputs, outputs: []string{output}, otherFields: otherFields}
 }
 
 func parseGraph(encodedModel []byte) (*graph, error) {
@@ -149,12 +155,16 @@ func (t tensor) encodeField(name string) field {
 	for _, value := range t.values {
 		rawData = binary.LittleEndian.AppendUint32(rawData, math.Float32bits(value))
 	}
+	return newInitializerField(name, float32DataType, t.shape, rawData)
+}
+
+func newInitializerField(name string, dataType int, shape []int, rawData []byte) field {
 	fields := message{
 		newStringField(tensorNameField, name),
-		newIntegerField(tensorDataTypeField, float32DataType),
+		newIntegerField(tensorDataTypeField, dataType),
 		{number: tensorRawDataField, wireType: protowire.BytesType, value: rawData},
 	}
-	for _, size := range t.shape {
+	for _, size := range shape {
 		fields = append(fields, newIntegerField(tensorShapeField, size))
 	}
 	return newMessageField(graphInitializerField, fields...)

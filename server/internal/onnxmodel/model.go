@@ -33,6 +33,9 @@ type Spec struct {
 	InputName   string
 	OutputName  string
 	ThreadCount int // Threads within one Run call.
+	// IsQuantized computes the large pointwise convolutions in 8-bit integers, which changes the
+	// output slightly. Run then takes one image at a time.
+	IsQuantized bool
 	// SelectClasses, if set, receives each class's bias in the final layer and returns the classes
 	// to compute. The output then holds their probabilities alone, in that order.
 	SelectClasses func(biases []float32) []int
@@ -57,6 +60,9 @@ func Open(spec Spec) (*Model, error) {
 	modelGraph.declareImageInput(spec.InputName)
 	modelGraph.padAveragePools()
 	modelGraph.fuseElementwiseNodes()
+	if spec.IsQuantized {
+		modelGraph.quantizePointwiseConvolutions()
+	}
 	if spec.SelectClasses != nil {
 		if err := modelGraph.restrictClasses(spec.SelectClasses); err != nil {
 			return nil, fmt.Errorf("select classes: path=%s: %w", spec.Path, err)

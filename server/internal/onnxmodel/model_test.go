@@ -73,6 +73,26 @@ func TestOpenPreservesTheOutputOfTheModelFile(t *testing.T) {
 	}
 }
 
+func TestQuantizationChangesTheProbabilitiesOnlySlightly(t *testing.T) {
+	const stepCount, maxMeanDistance = inputWidth / 8, 0.05
+	spec, _ := readModel(t, modelCases[0].fileName, modelCases[0].outputName)
+	exact, err := onnxmodel.Open(spec)
+	require.NoError(t, err)
+	spec.IsQuantized = true
+	quantized, err := onnxmodel.Open(spec)
+	require.NoError(t, err)
+
+	expected, actual := runOnText(t, exact, inputHeight), runOnText(t, quantized, inputHeight)
+
+	// The total variation distance between the distributions of each step.
+	meanDistance := 0.0
+	for index := range expected {
+		meanDistance += math.Abs(float64(actual[index]-expected[index])) / 2 / stepCount
+	}
+	require.Positive(t, meanDistance)
+	require.Less(t, meanDistance, maxMeanDistance)
+}
+
 func TestFusionReplacesEveryHardSwish(t *testing.T) {
 	for _, current := range modelCases {
 		t.Run(current.fileName, func(t *testing.T) {

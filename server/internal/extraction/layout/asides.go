@@ -32,11 +32,13 @@ func (a *analysis) markFootnotes(blocks []*block) {
 	}
 }
 
-// isNotePrint reports whether item is in small print, or opens with a raised number. OCR misjudges
+// isNotePrint reports whether item is in small print, or opens with a raised number. In a text
+// layer, a note mark and any size below the body's will do. OCR misjudges
 // the size of a short note, so a bare number and any size below the body's will do there.
 func (a *analysis) isNotePrint(item *block) bool {
 	mark := item.lines[0].words[0].Text
 	return a.isSmallPrint(item.fontSize) || strings.Trim(mark, "⁰¹²³⁴⁵⁶⁷⁸⁹") == "" ||
+		a.page.IsTextLayer && item.fontSize*exactBodySizeTolerance < a.bodySize && hasNoteMark(item) ||
 		!a.page.IsTextLayer && item.fontSize < a.bodySize && lineNumberPattern.MatchString(mark) && !isProse(item.lines) && endsSentence(getLast(item.lines).text)
 }
 

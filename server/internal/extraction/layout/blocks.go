@@ -95,7 +95,7 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 	linesBelow, linesAbove := map[*textLine][]*textLine{}, map[*textLine][]*textLine{}
 	for index, line := range lines {
 		for _, below := range findLinesBelow(lines, index, maxPitchRatio*a.linePitchEms) {
-			if a.isSameSize(line.fontSize, below.fontSize) {
+			if a.isSameSize(line.fontSize, below.fontSize) && !hasHorizontalRule(a.page.Image, line, below) {
 				linesBelow[line], linesAbove[below] = append(linesBelow[line], below), append(linesAbove[below], line)
 			}
 		}
@@ -114,7 +114,7 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 			continue
 		}
 		chain := []*textLine{line}
-		for next := findNext(line); next != nil; next = findNext(next) {
+		for next := findNext(line); next != nil && !isWholeCaption(chain); next = findNext(next) {
 			chain, isChained[next] = append(chain, next), true
 		}
 		item := newBlock(chain, ParagraphBody)
@@ -126,6 +126,12 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 		blocks = append(blocks, item)
 	}
 	return blocks
+}
+
+// isWholeCaption reports whether lines are a caption whose last line is short and ends a sentence.
+func isWholeCaption(lines []*textLine) bool {
+	last := getLast(lines)
+	return startsCaption(lines[0]) && endsSentence(last.text) && last.getWidth() < lines[0].getWidth()/2
 }
 
 // selectContinuation returns the one of neighbors that is the same text as line, or nil. Of two, it

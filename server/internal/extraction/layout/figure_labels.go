@@ -19,6 +19,10 @@ const (
 	maxFigureHeightEms = 30
 	// maxRowGapEms is the widest space between two rows of a table.
 	maxRowGapEms = 2.5
+	// minDrawnCellShare of a grid's cells are near a drawing when they are its labels.
+	minDrawnCellShare = 0.5
+	// maxCellRuleDepthEms is the distance from the middle of a cell's last line to its border.
+	maxCellRuleDepthEms = 1.1
 	// maxFragmentLength characters on their own are a speck or part of a drawing that was read as text.
 	maxFragmentLength = 2
 )
@@ -26,7 +30,14 @@ const (
 // removeFigureLabels leaves out short blocks that stand apart from the text and belong to a
 // figure: they are near a drawing, above a figure's caption, or near other labels.
 func (a *analysis) removeFigureLabels(blocks []*block) []*block {
-	candidates, text := partition(blocks, func(b *block) bool { return a.isShort(b) && !isGridCell(b, blocks) })
+	short, text := partition(blocks, a.isShort)
+	// A grid is a table, unless it is part of a captioned drawing: a flow chart, or a chart's values.
+	cells, candidates := partition(short, func(b *block) bool { return isGridCell(b, blocks) })
+	figureCells, tableCells := partition(cells, func(b *block) bool { return a.isBesideFigureCaption(b, text) })
+	if getShare(figureCells, a.isDrawnCell) < minDrawnCellShare {
+		figureCells, tableCells = nil, cells
+	}
+	text = append(text, tableCells...)
 	for {
 		attached, detached := partition(candidates, func(b *block) bool { return a.isAttachedToText(b, text) })
 		if len(attached) == 0 {
@@ -36,6 +47,7 @@ func (a *analysis) removeFigureLabels(blocks []*block) []*block {
 	}
 
 	labels, others := partition(candidates, func(b *block) bool { return a.isBesideFigureCaption(b, text) || a.ink.isNearDrawing(b) })
+	labels = append(labels, figureCells...)
 	for index := 0; index < len(labels); index++ {
 		var near []*block
 		near, others = partition(others, func(b *block) bool { return b.getGap(labels[index].rectangle) <= labelClusterEms*a.bodySize })
@@ -47,6 +59,11 @@ func (a *analysis) removeFigureLabels(blocks []*block) []*block {
 	return append(text, others...)
 }
 
+// isDrawnCell reports whether the ink around cell is a drawing, and not the rules of a table.
+func (a *analysis) isDrawnCell(cell *block) bool {
+	return a.ink.isNearDrawing(cell) && !hasRuleBelow(a.page.Image, getLast(cell.lines), maxCellRuleDepthEms*cell.fontSize)
+}
+
 // isShort reports whether item could be a label by its words and size alone.
 func (a *analysis) isShort(item *block) bool {
 	words := collectWords(item.lines)
@@ -56,7 +73,7 @@ func (a *analysis) isShort(item *block) bool {
 		!slices.ContainsFunc(item.lines, func(l *textLine) bool {
 			isItem := startsWithListMarker(l) && !a.isSmallPrint(l.fontSize)
 			isEquation := isFormula(l) && l.getWidthInEms() >= minProseLineEms/2
-			return isItem || isEquation || l.isMonospace() || divisionPattern.MatchString(l.text) ||
+			return isItem || isEquation || l.isMonospace() || divisionPattern.MatchString(l.text) || sourceNotePattern.MatchString(l.text) ||
 				len(filter(l.words, func(w *word) bool { return hasLetter(w.Text) })) > maxLabelWordCount
 		})
 }

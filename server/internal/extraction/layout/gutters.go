@@ -73,7 +73,7 @@ func (a *analysis) isGutter(leftWords, rightWords []*word, spaceEms float64, pag
 	gapEms := gap.getWidth() / fontSize
 	isSeparateInput := left.sources[0].Line != right.sources[0].Line
 	switch {
-	case gapEms < narrowGutterEms, gapEms < narrowSpaceRatio*spaceEms && !isSeparateInput:
+	case gapEms < narrowGutterEms, gapEms < min(narrowSpaceRatio*spaceEms, wideGutterEms) && !isSeparateInput:
 		return false
 	case gap.getWidth() > maxWordGapEms*max(left.fontSize, right.fontSize), hasVerticalRule(a.page.Image, left.Box, right.Box):
 		return true

@@ -17,9 +17,6 @@ const (
 	minDrawingCellCount = 4
 	// minRuleShare of the cells of a row or column hold ink where a rule or a frame crosses the window.
 	minRuleShare = 0.8
-	// ruleReach is how far a rule runs above and below the middle of a line, in heights of the line.
-	// No letter does.
-	ruleReach = 0.75
 	// minPictureShare of all cells hold ink in a photograph or a dense drawing.
 	minPictureShare = 0.4
 )
@@ -100,29 +97,6 @@ func (m *inkMap) readCell(cell image.Point) bool {
 	}
 	m.hasInk[cell] = brightest-darkest > minInkContrast*brightest
 	return m.hasInk[cell]
-}
-
-// hasVerticalRule reports whether a rule, such as the border of a cell, runs between two words.
-func hasVerticalRule(pageImage image.Image, left, right Quadrilateral) bool {
-	if pageImage == nil {
-		return false
-	}
-	origin := pageImage.Bounds().Min
-	start, end := left.getRightCenter(), right.getLeftCenter()
-	down := Point{right[3].X - right[0].X, right[3].Y - right[0].Y}
-	stepCount := min(int(getDistance(start, end)), pageImage.Bounds().Dx())
-	// A rule is the only column of the gap whose brightest pixel is dark.
-	darkest, brightest := 255.0, 0.0
-	for step := 1; step < stepCount; step++ {
-		share := float64(step) / float64(stepCount)
-		columnBrightness := 0.0
-		for offset := -ruleReach; offset <= ruleReach; offset += ruleReach / 4 {
-			x, y := start.X+share*(end.X-start.X)+offset*down.X, start.Y+share*(end.Y-start.Y)+offset*down.Y
-			columnBrightness = max(columnBrightness, getBrightness(pageImage, origin.X+int(x), origin.Y+int(y)))
-		}
-		darkest, brightest = min(darkest, columnBrightness), max(brightest, columnBrightness)
-	}
-	return brightest-darkest > minInkContrast*brightest
 }
 
 func getBrightness(pageImage image.Image, x, y int) float64 {

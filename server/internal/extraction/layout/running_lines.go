@@ -156,7 +156,8 @@ func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool)
 		!startsWithListMarker(row.inner) && !isCode(row.inner) && a.isSameSize(row.inner.fontSize, a.bodySize)
 	pitchRatio := (row.inner.getCenterY() - row.getCenterY()) / (a.linePitchEms * a.bodySize)
 	switch {
-	case len(row.parts) > 1 && row.edgeShare <= runningZoneShare && a.isSmallPrint(row.fontSize):
+	case len(row.parts) > 1 && row.edgeShare <= runningZoneShare && a.isSmallPrint(row.fontSize),
+		len(row.parts) > 1 && row.edgeShare <= pageMarginShare && !a.isLargePrint(row.fontSize/largePrintRatio):
 		return true
 	case isSentence:
 		// A browser prints the page's address in the header.
@@ -181,6 +182,9 @@ func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool)
 // each part of row stands over or under one part of it. A number beside words is not a column: it
 // is the page number above a margin note.
 func (a *analysis) isTableRow(row edgeRow) bool {
+	if len(row.parts) > 1 && len(row.innerParts) > maxRunningPartCount && -row.getOverlapY(row.inner.rectangle) < row.fontSize {
+		return true
+	}
 	isTwoLineHeader := len(row.parts) == 2 && row.edgeShare <= pageMarginShare
 	if len(row.parts) < 2 || len(row.innerParts) != len(row.parts) || isTwoLineHeader || -row.getOverlapY(row.inner.rectangle) > 2*row.fontSize {
 		return false
@@ -201,7 +205,7 @@ func isFootnoteRow(row edgeRow, number pageNumber) bool {
 		return false
 	}
 	return number.evidence == numberMissing || endsSentence(row.text) || strings.Contains(row.text, "://") ||
-		footnoteStartPattern.MatchString(row.inner.text)
+		footnoteStartPattern.MatchString(row.inner.text) && -row.getOverlapY(row.inner.rectangle) < maxAttachedGapEms*row.inner.fontSize
 }
 
 var noticePattern = regexp.MustCompile(`(?i)©|copyright|rights reserved|www\.|https?:|doi|licen[cs]e|downloaded`)

@@ -1,6 +1,9 @@
 package layout
 
-import "slices"
+import (
+	"slices"
+	"unicode"
+)
 
 const (
 	// rowPitchRatio times the pitch of the lines within a cell parts two rows.
@@ -19,7 +22,7 @@ func (a *analysis) buildTableRows(columns [][]*block) []*block {
 	}
 	cells := slices.Concat(columns...)
 	var rows [][]*textLine
-	if hasProse(cells) && a.hasAlignedCells(columns) {
+	if hasProse(cells) && a.hasAlignedCells(columns) && !slices.ContainsFunc(cells, isStackOfValues) {
 		for _, band := range groupIntoBands(cells, bandToleranceEms*a.bodySize) {
 			rows = append(rows, collectLines(band))
 		}
@@ -33,6 +36,11 @@ func (a *analysis) buildTableRows(columns [][]*block) []*block {
 		blocks[index] = newBlock(orderCellLines(lines, columnIndexes), ParagraphTableRow)
 	}
 	return blocks
+}
+
+// isStackOfValues reports whether item is the numbers of several rows, and so not one cell.
+func isStackOfValues(item *block) bool {
+	return len(filter(item.lines, func(l *textLine) bool { return len(l.words) == 1 && unicode.IsDigit(rune(l.text[0])) })) > max(1, len(item.lines)/2)
 }
 
 // groupLinesIntoRows finds the rows of a table of short cells, by the space between them if there
@@ -49,7 +57,7 @@ func (a *analysis) groupLinesIntoRows(lines []*textLine, columnIndexes map[*text
 
 	rows := [][]*textLine{textRows[0]}
 	for index, textRow := range textRows[1:] {
-		if isWide(gaps[index]) || repeatsValue(textRow, getLast(rows)) ||
+		if isWide(gaps[index]) || repeatsValue(textRow, getLast(rows)) || a.isRuledOff(textRows[index], textRow) ||
 			!isSpaced && startsTableRow(sortBy(textRow, getLeft), getLast(rows), columnIndexes) {
 			rows = append(rows, nil)
 		}
@@ -83,6 +91,11 @@ func measureTextRows(lines []*textLine) (textRows [][]*textLine, gaps []float64)
 		gaps = append(gaps, uniteBounds(textRow).top-uniteBounds(textRows[index]).bottom)
 	}
 	return textRows, gaps
+}
+
+// isRuledOff reports whether a rule runs under every line of upperRow, above lowerRow.
+func (a *analysis) isRuledOff(upperRow, lowerRow []*textLine) bool {
+	return getShare(upperRow, func(l *textLine) bool { return hasHorizontalRule(a.page.Image, l, lowerRow[0]) }) == 1
 }
 
 // repeatsValue reports whether textRow has a number under a number of previousRow: a cell holds one.

@@ -11,7 +11,7 @@ import (
 // Read returns the lines of page. isUsable is false when the page must go to OCR instead: it has
 // no text, it is a scan, or its fonts map to the wrong characters.
 func Read(page *pdfdocument.Page, words *lexicon.Lexicon) (result layout.Page, isUsable bool) {
-	glyphs := readGlyphs(page)
+	glyphs := removeDotLeaders(readGlyphs(page))
 	restoreSmallCapitals(glyphs)
 	if isScan(page, glyphs) {
 		return layout.Page{}, false

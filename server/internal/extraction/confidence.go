@@ -10,7 +10,7 @@ import (
 )
 
 // minConfidence is the probability below which a word is flagged.
-const minConfidence = 0.9
+const minConfidence = 0.93
 
 // formulaPattern matches what the model cannot be trusted with, however sure it is.
 var formulaPattern = regexp.MustCompile(strings.Join([]string{
@@ -31,11 +31,14 @@ func assessTextLayerWord(word layout.ParagraphWord) Word {
 // assessWord gives a recognised word its confidence and suggestions.
 func (p recognizedPage) assessWord(source layout.ParagraphWord) Word {
 	readings := p.collectReadings(source)
-	best := readings[0]
+	confidence := recognition.EstimateConfidence(readings)
+	for _, index := range source.Sources {
+		confidence *= p.lines[index.Line].words[index.Word].SpacingProbability
+	}
 	word := Word{
-		Text:            best.Text,
-		Confidence:      float32(best.Probability),
-		IsLowConfidence: best.Probability < minConfidence || formulaPattern.MatchString(best.Text),
+		Text:            readings[0].Text,
+		Confidence:      float32(confidence),
+		IsLowConfidence: confidence < minConfidence || formulaPattern.MatchString(readings[0].Text),
 	}
 	if word.IsLowConfidence {
 		word.Suggestions, word.IsSuggestionLikelier = p.decoder.Suggest(readings)

@@ -62,12 +62,21 @@ func (e *Engine) ExtractImage(ctx context.Context, source image.Image, bookTerms
 	if err != nil {
 		return nil, err
 	}
+	if detected.lines, err = e.detector.RefineSmallPrint(detected.gray, detected.lines); err != nil {
+		return nil, err
+	}
 	recognized, err := e.recognizePage(ctx, detected, bookTerms)
 	if err != nil {
 		return nil, err
 	}
+	words := e.lexicon.WithTerms(bookTerms)
+	// A first analysis spares the left-out lines, which hold many doubtful words, a second recognition.
+	draft := layout.Analyze(createLayoutPage(detected.image, recognized.lines), words)
+	if err := e.rereadDoubtfulWords(ctx, detected.gray, recognized, draft); err != nil {
+		return nil, err
+	}
 	page := createLayoutPage(detected.image, recognized.lines)
-	result := assembleResult(page, layout.Analyze(page, e.lexicon.WithTerms(bookTerms)), recognized.assessWord)
+	result := assembleResult(page, layout.Analyze(page, words), recognized.assessWord)
 	result.Notices = recognized.findNotices(detected.gray, len(result.Words) > 0)
 	return result, nil
 }

@@ -13,31 +13,12 @@ import (
 )
 
 const (
-	// linePitch is the width in strip pixels that a character gets. Time is linear in it, and near
-	// two steps a character the model starts to omit letters and commas.
-	linePitch = 17.0
-	// compactHeight is the height in pixels of the model's input. The model halves it four times, so
-	// 32 takes two thirds of the time of 48, and 33 nearly as long as 40.
-	compactHeight = 32
-	// A page whose sample lines stay below minClearPageLikelihood is small or blurred, and needs more
-	// steps and the full height.
-	unclearLinePitch       = 19.5
-	minClearPageLikelihood = 0.975
-	// minLinePitch is the pitch below which a line in narrower type than the rest is recognised again.
-	minLinePitch = 14.5
-	// The pitchSampleCount longest lines are recognised first, at sampleStretch, to measure the page's pitch.
-	pitchSampleCount = 2
-	sampleStretch    = 0.85
 	// endPaddingRatio extends each line, in line heights: detection often stops short of a hyphen
 	// or a quotation mark.
 	endPaddingRatio = 0.2
+	// maxRevisionProbability selects the words whose readings are ranked a second time.
+	maxRevisionProbability = 0.95
 )
-
-// stripScale is the size at which the model sees a line.
-type stripScale struct {
-	stretch float64
-	height  int
-}
 
 // recognizedPage is a page's legible lines before layout analysis.
 type recognizedPage struct {
@@ -66,22 +47,21 @@ func (e *Engine) recognizePage(ctx context.Context, detected detectedPage, bookT
 	}
 	page := recognizedPage{lengths: measureTextLengths(lines)}
 	page.lines = removeInventedLines(lines, page.lengths)
-	if page.isEnglish = isEnglish(page.lines, words); !page.isEnglish {
-		page.removeLexiconCorrections()
-		return page, nil
-	}
-	page.decoder.Lexicon = e.lexicon.WithTerms(slices.Concat(bookTerms, findPageTerms(page.lines, words)))
-	return page, processLines(ctx, page.lines, func(line *recognizedLine) error {
-		return e.rereadDoubtfulWords(detected.gray, line, page.decoder)
-	})
-}
-
-func (p recognizedPage) removeLexiconCorrections() {
-	for _, line := range p.lines {
-		for index, word := range line.words {
-			line.words[index] = recognition.Decoder{}.Revise(word)
+	if page.isEnglish = isEnglish(page.lines, words); page.isEnglish {
+		page.decoder = recognition.Decoder{
+			Lexicon: e.lexicon.WithTerms(slices.Concat(bookTerms, findPageTerms(page.lines, words))),
+			Style:   measureStyle(page.lines, words),
 		}
 	}
+	// The decoder now knows the page's own terms and style, or has no lexicon for another language.
+	return page, processInParallel(ctx, page.lines, func(line *recognizedLine) error {
+		for index, word := range line.words {
+			if !page.isEnglish || word.Readings[0].Probability < maxRevisionProbability {
+				line.words[index] = page.decoder.Revise(word)
+			}
+		}
+		return nil
+	})
 }
 
 func (e *Engine) recognizeLines(ctx context.Context, page detectedPage, decoder recognition.Decoder) ([]*recognizedLine, error) {
@@ -91,56 +71,48 @@ func (e *Engine) recognizeLines(ctx context.Context, page detectedPage, decoder 
 		lines[index] = &recognizedLine{TextLine: line}
 	}
 	recognizeBatch := func(batch []*recognizedLine, scale stripScale) error {
-		return processLines(ctx, batch, func(line *recognizedLine) error { return e.recognizeLine(page.gray, line, scale, decoder) })
+		return processInParallel(ctx, batch, func(line *recognizedLine) error { return e.recognizeLine(page.gray, line, scale, decoder) })
 	}
-	sample := lines[:min(pitchSampleCount, len(lines))]
+	sampleStart := findTypicalLineIndex(lines)
+	sampleEnd := min(sampleStart+pitchSampleCount, len(lines))
+	sample := lines[sampleStart:sampleEnd]
 	if err := recognizeBatch(sample, stripScale{stretch: sampleStretch, height: compactHeight}); err != nil {
 		return nil, err
 	}
-	return lines, recognizeBatch(lines[len(sample):], choosePageScale(sample))
-}
-
-func choosePageScale(sample []*recognizedLine) stripScale {
-	meanPitch, meanLikelihood := 0.0, 0.0
-	for _, line := range sample {
-		meanPitch += line.naturalPitch / float64(len(sample))
-		meanLikelihood += line.characterLikelihood / float64(len(sample))
-	}
-	if meanLikelihood < minClearPageLikelihood {
-		return stripScale{stretch: computeStretch(meanPitch, unclearLinePitch), height: recognition.StripHeight}
-	}
-	return stripScale{stretch: computeStretch(meanPitch, linePitch), height: compactHeight}
+	return lines, recognizeBatch(slices.Concat(lines[:sampleStart], lines[sampleEnd:]), choosePageScale(sample))
 }
 
 func (e *Engine) recognizeLine(gray *image.Gray, line *recognizedLine, scale stripScale, decoder recognition.Decoder) error {
 	padding := endPaddingRatio * line.Height
+	// A short line is padded anyway, so it may as well keep its natural width.
+	naturalWidth := (line.ComputeLength() + 2*padding) / line.Height * recognition.StripHeight
+	scale.stretch = max(scale.stretch, min(1, recognition.MinInputWidth/naturalWidth))
 	line.window = newStripWindow(line.TextLine, -padding, line.ComputeLength()+padding, scale.stretch)
 	strip := line.window.sampleStrip(gray, line.TextLine)
 	lattice, err := e.recognizer.Recognize(recognition.CompactStrip(strip, scale.height))
 	if err != nil {
 		return err
 	}
-	pitch := lattice.MeasurePitch()
-	line.naturalPitch = pitch / scale.stretch
-	if widerStretch := computeStretch(line.naturalPitch, linePitch); pitch < minLinePitch && widerStretch > scale.stretch {
-		return e.recognizeLine(gray, line, stripScale{stretch: widerStretch, height: scale.height}, decoder)
-	}
+	line.naturalPitch = lattice.MeasurePitch() / scale.stretch
 	line.characterLikelihood = lattice.MeasureCharacterLikelihood()
 	line.isForeignScript = lattice.IsForeignScript()
+	if retryScale, isNeeded := chooseRetryScale(line, scale); isNeeded {
+		return e.recognizeLine(gray, line, retryScale, decoder)
+	}
 	line.words = decoder.Decode(lattice, strip)
 	return nil
 }
 
-// processLines calls process for every line, on all cores.
-func processLines(ctx context.Context, lines []*recognizedLine, process func(*recognizedLine) error) error {
+// processInParallel calls process for every item, on all cores.
+func processInParallel[Item any](ctx context.Context, items []Item, process func(Item) error) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.SetLimit(runtime.GOMAXPROCS(0))
-	for _, line := range lines {
+	for _, item := range items {
 		group.Go(func() error {
 			if err := ctx.Err(); err != nil {
 				return err
 			}
-			return process(line)
+			return process(item)
 		})
 	}
 	return group.Wait()

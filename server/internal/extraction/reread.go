@@ -1,37 +1,47 @@
 package extraction
 
 import (
+	"context"
 	"image"
 
+	"dogear/server/internal/extraction/layout"
 	"dogear/server/internal/extraction/recognition"
 )
 
 const (
-	// maxRereadProbability selects the words that are recognised a second time.
-	maxRereadProbability = 0.8
+	// maxRereadConfidence selects the words that are recognised a second time.
+	maxRereadConfidence = 0.88
 	// rereadPitch gives thin letters, ligatures and quotation marks steps of their own.
 	rereadPitch = 25.0
 	// contextRatio is the margin around such a word, in line heights.
 	contextRatio = 0.5
 )
 
-// rereadDoubtfulWords recognises each doubtful word again, wider, and combines the two results.
-func (e *Engine) rereadDoubtfulWords(gray *image.Gray, line *recognizedLine, decoder recognition.Decoder) error {
-	for index, word := range line.words {
-		if word.Readings[0].Probability < minConfidence {
-			// The lexicon now holds the page's own terms.
-			word = decoder.Revise(word)
-		}
-		if word.Readings[0].Probability < maxRereadProbability && !recognition.HasScripts(word.Readings[0].Text) {
-			lattice, err := e.recognizeWord(gray, line, word)
-			if err != nil {
-				return err
-			}
-			word = decoder.Revise(word, lattice)
-		}
-		line.words[index] = word
+// rereadDoubtfulWords recognises each doubtful word of draft's paragraphs again, wider, and combines
+// the two results.
+func (e *Engine) rereadDoubtfulWords(ctx context.Context, gray *image.Gray, page recognizedPage, draft layout.Result) error {
+	if !page.isEnglish {
+		return nil
 	}
-	return nil
+	var indexes []layout.WordIndex
+	for _, paragraph := range draft.Paragraphs {
+		for _, word := range paragraph.Words {
+			indexes = append(indexes, word.Sources...)
+		}
+	}
+	return processInParallel(ctx, indexes, func(index layout.WordIndex) error {
+		line := page.lines[index.Line]
+		word := line.words[index.Word]
+		if recognition.EstimateConfidence(word.Readings) >= maxRereadConfidence || recognition.HasScripts(word.Readings[0].Text) {
+			return nil
+		}
+		lattice, err := e.recognizeWord(gray, line, word)
+		if err != nil {
+			return err
+		}
+		line.words[index.Word] = page.decoder.Revise(word, lattice)
+		return nil
+	})
 }
 
 func (e *Engine) recognizeWord(gray *image.Gray, line *recognizedLine, word recognition.Word) (recognition.Lattice, error) {

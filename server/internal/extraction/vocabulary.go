@@ -1,9 +1,11 @@
 package extraction
 
 import (
+	"regexp"
 	"strings"
 	"unicode"
 
+	"dogear/server/internal/extraction/recognition"
 	"dogear/server/internal/lexicon"
 )
 
@@ -21,23 +23,53 @@ const (
 	minTermCount      = 2
 )
 
-// isEnglish judges by the words as the model saw them, before any correction. Capitalised words
-// are skipped because many are names.
+var singleQuotationPattern = regexp.MustCompile(`^\(?'\pL|[.,!?]'$|[^s\PL]'[.,]$`)
+
 func isEnglish(lines []*recognizedLine, words *lexicon.Lexicon) bool {
-	wordCount, knownCount := 0, 0
+	return 1-measureUnknownShare(lines, words, 0) >= minEnglishShare
+}
+
+// measureUnknownShare judges by the words as the model saw them, before any correction, from
+// minLikelihood up. Capitalised words are skipped because many are names.
+func measureUnknownShare(lines []*recognizedLine, words *lexicon.Lexicon, minLikelihood float64) float64 {
+	wordCount, unknownCount := 0, 0
 	for _, line := range lines {
-		for _, word := range line.words {
-			text := trimToLetters(word.GetLiteralReading().Text)
-			if len(text) < minCountedWordLength || strings.ContainsFunc(text, isNotLowerCase) {
+		for index, word := range line.words {
+			literal := word.GetLiteralReading()
+			text := trimToLetters(literal.Text)
+			// A hyphen may have cut the first and the last word of a line.
+			isAtLineEnd := minLikelihood > 0 && (index == 0 || index == len(line.words)-1)
+			if literal.Likelihood < minLikelihood || isAtLineEnd || len(text) < minCountedWordLength || strings.ContainsFunc(text, isNotLowerCase) {
 				continue
 			}
 			wordCount++
-			if words.Contains(text) {
-				knownCount++
+			if !words.Contains(text) {
+				unknownCount++
 			}
 		}
 	}
-	return wordCount < minLanguageWordCount || float64(knownCount) >= minEnglishShare*float64(wordCount)
+	if wordCount < minLanguageWordCount {
+		return 0
+	}
+	return float64(unknownCount) / float64(wordCount)
+}
+
+func measureStyle(lines []*recognizedLine, words *lexicon.Lexicon) recognition.Style {
+	singleQuoteExcess := 0
+	for _, line := range lines {
+		for _, word := range line.words {
+			switch literal := word.GetLiteralReading(); {
+			case strings.Contains(word.Readings[0].Text, `"`):
+				singleQuoteExcess--
+			case literal.Likelihood >= minTermLikelihood && singleQuotationPattern.MatchString(literal.Text):
+				singleQuoteExcess++
+			}
+		}
+	}
+	return recognition.Style{
+		UnknownWordShare: measureUnknownShare(lines, words, minTermLikelihood),
+		UsesSingleQuotes: singleQuoteExcess >= minTermCount,
+	}
 }
 
 // findPageTerms returns the names and technical terms that the page repeats.

@@ -11,8 +11,6 @@ import (
 	"slices"
 	"sync"
 
-	"github.com/kovidgoyal/imaging"
-
 	"dogear/server/internal/onnxmodel"
 )
 
@@ -68,13 +66,15 @@ func (d *Detector) Close() error {
 
 // DetectLines returns the text lines of page, in no particular order.
 func (d *Detector) DetectLines(page *image.Gray) ([]TextLine, error) {
-	size := page.Rect.Size()
-	scale := inputLongEdge / float64(max(size.X, size.Y))
-	lines, err := d.detectInRegion(page, page.Rect, scale)
-	if err != nil || len(lines) < minSmallPrintLineCount || computeMedianHeight(lines)*scale >= minLineHeight {
-		return lines, err
+	return d.detectInRegion(page, page.Rect, computePageScale(page))
+}
+
+// RefineSmallPrint returns lines, the result of DetectLines, unless they are small print. There the
+// model loses words and merges lines, so the text's region is detected again, enlarged.
+func (d *Detector) RefineSmallPrint(page *image.Gray, lines []TextLine) ([]TextLine, error) {
+	if len(lines) < minSmallPrintLineCount || computeMedianHeight(lines)*computePageScale(page) >= minLineHeight {
+		return lines, nil
 	}
-	// In small print the model loses words and merges lines, so the text's region is enlarged.
 	region := findTextRegion(lines).Intersect(page.Rect)
 	largerScale := min(enlargedLineHeight/computeMedianHeight(lines), math.Sqrt(maxInputPixelCount/float64(region.Dx()*region.Dy())))
 	return d.detectInRegion(page, region, largerScale)
@@ -82,7 +82,7 @@ func (d *Detector) DetectLines(page *image.Gray) ([]TextLine, error) {
 
 func (d *Detector) detectInRegion(page *image.Gray, region image.Rectangle, scale float64) ([]TextLine, error) {
 	width, height := roundToInputEdge(float64(region.Dx())*scale), roundToInputEdge(float64(region.Dy())*scale)
-	input := createInput(page.SubImage(region), width, height)
+	input := createInput(resizeRegion(page, region, image.Pt(width, height)))
 	d.runMutex.Lock()
 	probabilities, err := d.model.Run(input, 1, 3, int64(height), int64(width))
 	d.runMutex.Unlock()
@@ -95,6 +95,10 @@ func (d *Detector) detectInRegion(page *image.Gray, region image.Rectangle, scal
 	}
 	components := findComponents(probabilityMap{values: probabilities, width: width, height: height})
 	return fitLines(joinFragments(components, fitLines(components, cells)), cells), nil
+}
+
+func computePageScale(page *image.Gray) float64 {
+	return inputLongEdge / float64(max(page.Rect.Dx(), page.Rect.Dy()))
 }
 
 func computeMedianHeight(lines []TextLine) float64 {
@@ -121,13 +125,12 @@ func roundToInputEdge(length float64) int {
 	return max(1, int(math.Round(length/inputEdgeMultiple))) * inputEdgeMultiple
 }
 
-func createInput(page image.Image, width, height int) []float32 {
-	resized := imaging.AsNRGBA(imaging.Resize(page, width, height, imaging.Linear))
-	pixelCount := width * height
-	input := make([]float32, 3*pixelCount)
+func createInput(pixels []float32) []float32 {
+	input := make([]float32, 3*len(pixels))
 	for channel, mean := range channelMeans {
-		for index := range pixelCount {
-			input[channel*pixelCount+index] = (float32(resized.Pix[4*index])/255 - mean) / channelDeviations[channel]
+		offset, factor := 255*mean, 1/(255*channelDeviations[channel])
+		for index, value := range pixels {
+			input[channel*len(pixels)+index] = (value - offset) * factor
 		}
 	}
 	return input

@@ -33,12 +33,14 @@ func (l Lattice) searchSpellings() []string {
 
 func (b beam) advance(step Step) beam {
 	next := beam{}
-	for _, prefix := range b.selectBest() {
+	prefixes := b.selectBest()
+	minProbability := minRelativeProbability * b[prefixes[0]].getTotal() * step[0].Probability
+	for _, prefix := range prefixes {
 		probability := b[prefix]
 		lastCharacter, _ := utf8.DecodeLastRuneInString(prefix)
 		next.add(prefix, probability.getTotal()*step.getGapProbability(), 0)
 		for _, candidate := range step {
-			if !isPrintable(candidate.Character) || candidate.Probability < minRelativeProbability {
+			if !isPrintable(candidate.Character) || probability.getTotal()*candidate.Probability < minProbability {
 				continue
 			}
 			extending := probability.getTotal()

@@ -38,6 +38,8 @@ type Word struct {
 	StartX, EndX float64
 	// SpanStartX and SpanEndX also take in half of the space on each side.
 	SpanStartX, SpanEndX float64
+	// SpacingProbability is the posterior probability that spaces bound the word, and none is within it.
+	SpacingProbability float64
 
 	position       wordPosition
 	ligatureFactor float64
@@ -54,6 +56,14 @@ func (w Word) GetLiteralReading() Reading {
 type Decoder struct {
 	// Lexicon may be nil, for text that is not English.
 	Lexicon *lexicon.Lexicon
+	Style   Style
+}
+
+// Style is what a first reading shows of a page's habits. The zero value suits most pages.
+type Style struct {
+	// UnknownWordShare is the share of the clear lower-case words that the lexicon lacks.
+	UnknownWordShare float64
+	UsesSingleQuotes bool
 }
 
 // Decode returns the words of one line from left to right. lattice is the recognition of strip,
@@ -66,18 +76,19 @@ func (d Decoder) Decode(lattice Lattice, strip *image.Gray) []Word {
 	gaps := measureGaps(lattice, glyphs, strip)
 	markScripts(lattice, glyphs, gaps, strip)
 	applyTypographyRules(glyphs, gaps)
-	spaces := d.chooseSpaces(glyphs, gaps)
+	spans := d.divideIntoWords(glyphs, gaps)
 
-	words := make([]Word, len(spaces)-1)
-	for index := range words {
-		start, end := spaces[index], spaces[index+1]
+	words := make([]Word, len(spans))
+	for index, span := range spans {
+		start, end := span.start, span.end
 		words[index] = d.Revise(Word{
-			StartX:         start.endX,
-			EndX:           end.startX,
-			SpanStartX:     float64(start.step * StepWidth),
-			SpanEndX:       float64(end.step * StepWidth),
-			position:       getPosition(glyphs, start, end),
-			ligatureFactor: measureLigatureFactor(glyphs[start.glyphIndex:end.glyphIndex], start.endX, strip),
+			StartX:             start.endX,
+			EndX:               end.startX,
+			SpanStartX:         float64(start.step * StepWidth),
+			SpanEndX:           float64(end.step * StepWidth),
+			SpacingProbability: span.probability,
+			position:           getPosition(glyphs, start, end),
+			ligatureFactor:     measureLigatureFactor(glyphs[start.glyphIndex:end.glyphIndex], start.endX, strip),
 		}, lattice[start.step:end.step])
 	}
 	return words
@@ -91,7 +102,7 @@ func (d Decoder) Revise(word Word, lattices ...Lattice) Word {
 		likelihoods[normalizeSpelling(spelling)] += combineLikelihoods(word.lattices, spelling)
 	}
 	d.addLigatureReadings(likelihoods, word.ligatureFactor)
-	addCommaReadings(likelihoods, word.position)
+	d.addCommaReadings(likelihoods, word.position)
 	word.Readings = d.weighReadings(likelihoods, word.position)
 	return word
 }

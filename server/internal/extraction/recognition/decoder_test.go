@@ -59,6 +59,11 @@ func TestDecode_ChoosesThePlausibleSpelling(t *testing.T) {
 		"no space inside punctuation":        {buildLattice(`he said : " No ! "`), `he said: "No!"`},
 		"two apostrophes as a quotation":     {buildLattice("teach him,'' he said"), `teach him," he said`},
 		"beginning of a word at a line end":  {buildLattice("a corner and rec*g-", Step{{'o', 0.9}, {'a', 0.1}}), "a corner and recog-"},
+		"acronym that starts with a word":    {buildLattice("makes AT* from sugar", Step{{'P', 0.6}, {blank, 0.4}}), "makes ATP from sugar"},
+		"no capital in mid-sentence":         {buildLattice("it *as wet", Step{{'W', 0.6}, {'w', 0.4}}), "it was wet"},
+		"speck after a short common word":    {buildLattice("it was* wet", Step{{'.', 0.7}, {blank, 0.3}}), "it was wet"},
+		"quotation stroke read as a comma":   {buildLattice("it is there.', He left"), `it is there." He left`},
+		"no space after a closed dash":       {buildLattice("one thing— liberty"), "one thing—liberty"},
 		"doubled letter across a blank step": {buildLattice("a cell wall"), "a cell wall"},
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -76,6 +81,34 @@ func TestDecode_PrefersABookTerm(t *testing.T) {
 func TestDecode_CorrectsNothingWithoutALexicon(t *testing.T) {
 	lattice := buildLattice("in t*e cell", Step{{'b', 0.8}, {'h', 0.2}})
 	assert.Equal(t, "in tbe cell", spellWords(decodeLattice(Decoder{}, lattice)))
+}
+
+func TestDecode_KeepsSingleQuotationMarksOnAPageThatUsesThem(t *testing.T) {
+	lattice := buildLattice("a *cell wall", Step{{'\'', 0.6}, {'"', 0.4}})
+	decoder := Decoder{Lexicon: lexicontest.Load(t), Style: Style{UsesSingleQuotes: true}}
+	assert.Equal(t, "a 'cell wall", spellWords(decodeLattice(decoder, lattice)))
+}
+
+func TestDecode_TrustsAnUnknownWordAmongManyOthers(t *testing.T) {
+	lattice := buildLattice("in *get nisi", Step{{'e', 0.97}, {blank, 0.03}})
+	decoder := Decoder{Lexicon: lexicontest.Load(t), Style: Style{UnknownWordShare: 0.3}}
+	assert.Greater(t, EstimateConfidence(decodeLattice(decoder, lattice)[1].Readings), 0.9)
+}
+
+func TestDecode_DoubtsOnlyTheWordsBesideAnUncertainSpace(t *testing.T) {
+	lattice := buildLattice("the work*place is", Step{{blank, 0.85}, {space, 0.15}})
+	words := decodeLattice(Decoder{Lexicon: lexicontest.Load(t)}, lattice)
+	assert.Greater(t, words[0].SpacingProbability, 0.99)
+	assert.Less(t, words[1].SpacingProbability, 0.8)
+}
+
+func TestEstimateConfidence_WeighsARivalByItsKind(t *testing.T) {
+	estimateAgainst := func(rivalText string) float64 {
+		return EstimateConfidence([]Reading{{Text: "sea-cow", Probability: 0.8}, {Text: rivalText, Probability: 0.2}})
+	}
+	assert.InDelta(t, 1, estimateAgainst("sea—cow"), 1e-9)
+	assert.Less(t, estimateAgainst("Sea-cow"), estimateAgainst("sea—cow"))
+	assert.Less(t, estimateAgainst("sea-crow"), estimateAgainst("Sea-cow"))
 }
 
 func TestRevise_LowersConfidenceWhenLatticesDisagree(t *testing.T) {

@@ -1,6 +1,7 @@
 package recognition
 
 import (
+	"math"
 	"regexp"
 	"slices"
 	"strings"
@@ -23,6 +24,14 @@ const (
 	// Names and acronyms are missing from the lexicon far more often than lower-case words.
 	unknownNameCost = 3.2
 	unknownWordCost = 5.5
+	// unknownWordCost holds where usualUnknownShare of a page's words are unknown. It falls as that
+	// share grows, in a technical text or a Latin quotation, down to minUnknownWordCost.
+	usualUnknownShare  = 0.01
+	minUnknownWordCost = 2.5
+	// acronymCost is for capitals among lower-case words, where "ATP" is as likely as "AT".
+	acronymCost = 2.5
+	// misplacedCapitalCost is for a capital in mid-sentence: "w" and "W" differ only in size.
+	misplacedCapitalCost = 1.0
 	// mixedCaseCost is added for "GlS", and mixedDigitCost for "1o0".
 	mixedCaseCost  = 4.0
 	mixedDigitCost = 6.0
@@ -30,16 +39,6 @@ const (
 	compoundCost = 0.5
 	// oddPunctuationCost is for punctuation that English does not put in that position.
 	oddPunctuationCost = 4.5
-	// misplacedStopCost is for a full stop before a lower-case word, which is usually a blurred
-	// comma unless the word is short enough to be an abbreviation.
-	misplacedStopCost = 4.0
-	// looseDashCost is for a hyphen or a dash with a space on one side only.
-	looseDashCost = 3.0
-	// quotationBonus favours a double quotation mark, which the model often omits or reads as a single one.
-	quotationBonus = 0.6
-	// nestedQuotationCost is for a single quotation mark beside a double one, which is usually one
-	// of the double mark's own strokes.
-	nestedQuotationCost = 3.0
 	// addressCost is for a whole web or email address, whose parts follow no rule.
 	addressCost = 3.0
 	// An unknown word costs more for each letter beyond longWordLength: it may be several words.
@@ -56,9 +55,8 @@ var (
 	symbolWordPattern  = regexp.MustCompile(`^(?:[-—•&=+×÷<>≈≠≤≥±→←⇋/|*§©%]|\.\.\.)$`)
 	scriptPattern      = regexp.MustCompile("[" + raisedCharacters + loweredCharacters + "]")
 	addressPattern     = regexp.MustCompile(`^\(?(?:https?://|www\.|[\w.]+@)\w`)
-	sentenceEndPattern = regexp.MustCompile(`\pL{5}\.$`)
-	finalDashPattern   = regexp.MustCompile(`\pL[-—]$`)
-	initialDashPattern = regexp.MustCompile(`^["']?[-—]\pL`)
+	acronymPattern     = regexp.MustCompile(`^\p{Lu}{2,6}$|^\p{Lu}{3,6}s$`)
+	capitalizedPattern = regexp.MustCompile(`^\p{Lu}\p{Ll}`)
 	numberPattern      = regexp.MustCompile(`^\d+(?:st|nd|rd|th|s|'s)?$`)
 )
 
@@ -66,6 +64,8 @@ var (
 type wordPosition struct {
 	isLineStart, isLineEnd bool
 	precedesLowerCase      bool
+	// followsLowerCase is true after a lower-case letter or a comma, and so in mid-sentence.
+	followsLowerCase bool
 }
 
 // computeCost returns how implausible text is as one word of a page.
@@ -81,35 +81,22 @@ func (d Decoder) computeCost(text string, position wordPosition) float64 {
 	leading, trailing := text[:cores[0][0]], text[cores[len(cores)-1][1]:]
 	cost := chargeUnless(leadingPattern.MatchString(leading), oddPunctuationCost) +
 		chargeUnless(trailingPattern.MatchString(trailing), oddPunctuationCost)
-	cost += computeContextCost(text, position)
+	cost += d.computePunctuationCost(text, position)
+	if position.followsLowerCase && capitalizedPattern.MatchString(text) {
+		cost += misplacedCapitalCost
+	}
 	for index, bounds := range cores {
 		core := text[bounds[0]:bounds[1]]
 		cost += d.computeCoreCost(core, wordPosition{
-			isLineStart: position.isLineStart && bounds[0] == 0,
-			isLineEnd:   position.isLineEnd && index == len(cores)-1 && (trailing == "" || trailing == "-"),
+			isLineStart:       position.isLineStart && bounds[0] == 0,
+			isLineEnd:         position.isLineEnd && index == len(cores)-1 && (trailing == "" || trailing == "-"),
+			precedesLowerCase: position.precedesLowerCase,
+			followsLowerCase:  position.followsLowerCase,
 		})
 		if index > 0 {
 			previous := cores[index-1]
 			cost += computeJointCost(text[previous[0]:previous[1]], text[previous[1]:bounds[0]], core)
 		}
-	}
-	return cost
-}
-
-// computeContextCost prices punctuation that is plausible only elsewhere in a line.
-func computeContextCost(text string, position wordPosition) float64 {
-	cost := -quotationBonus * float64(min(strings.Count(text, `"`), 2))
-	if strings.Contains(text, `"'`) || strings.Contains(text, `'"`) {
-		cost += nestedQuotationCost
-	}
-	if position.precedesLowerCase && sentenceEndPattern.MatchString(text) {
-		cost += misplacedStopCost
-	}
-	if !position.isLineEnd && finalDashPattern.MatchString(text) {
-		cost += looseDashCost
-	}
-	if !position.isLineStart && initialDashPattern.MatchString(text) {
-		cost += looseDashCost
 	}
 	return cost
 }
@@ -144,9 +131,9 @@ func (d Decoder) computeSpellingCost(core string, position wordPosition) float64
 	if d.Lexicon == nil {
 		return fragmentCost
 	}
-	cost := unknownWordCost
+	cost := max(minUnknownWordCost, unknownWordCost-math.Log(max(1, d.Style.UnknownWordShare/usualUnknownShare)))
 	if startsWithUpper(core) {
-		cost = unknownNameCost
+		cost = min(cost, unknownNameCost)
 	}
 	cost += costPerExtraLetter * float64(max(0, len(core)-longWordLength))
 	level, isKnown := d.Lexicon.GetLevel(core)
@@ -155,6 +142,10 @@ func (d Decoder) computeSpellingCost(core string, position wordPosition) float64
 	}
 	if isShortForm(core, isKnown && level <= lexicon.LevelCommon) {
 		cost = shortWordCost
+	}
+	isAmongLowerCase := position.followsLowerCase || position.precedesLowerCase
+	if isAmongLowerCase && acronymPattern.MatchString(core) && level != lexicon.LevelTerm {
+		cost = acronymCost
 	}
 	if (position.isLineEnd && d.Lexicon.HasPrefix(core)) || (position.isLineStart && !startsWithUpper(core) && d.Lexicon.HasSuffix(core)) {
 		cost = min(cost, fragmentCost)
@@ -168,11 +159,12 @@ func isShortForm(core string, isCommon bool) bool {
 	return (length == 1 && !slices.Contains([]string{"a", "A", "I"}, core)) || (length == 2 && !isCommon)
 }
 
-// hasRegularCase reports whether core is in lower case, capitalised, or in upper case.
+// hasRegularCase reports whether core is in lower case, capitalised, in upper case, or an acronym's plural.
 func hasRegularCase(core string) bool {
 	core = strings.TrimSuffix(core, "'s")
 	_, firstSize := utf8.DecodeRuneInString(core)
-	return !strings.ContainsFunc(core[firstSize:], unicode.IsUpper) || !strings.ContainsFunc(core, unicode.IsLower)
+	return !strings.ContainsFunc(core[firstSize:], unicode.IsUpper) || !strings.ContainsFunc(core, unicode.IsLower) ||
+		acronymPattern.MatchString(core)
 }
 
 func startsWithUpper(text string) bool {

@@ -15,12 +15,12 @@ const (
 	StripHeight = 48
 	// StepWidth is the width in strip pixels of one step of a Lattice.
 	StepWidth = 8
+	// MinInputWidth is the narrowest input that the model reads reliably; narrower strips are padded.
+	MinInputWidth = 160
 
 	modelFileName   = "ch_PP-OCRv4_rec_infer.onnx"
 	keysFileName    = "ppocr_keys_v1.txt"
 	modelOutputName = "softmax_11.tmp_0"
-	// minInputWidth is the narrowest input that the model reads reliably; narrower strips are padded.
-	minInputWidth = 160
 )
 
 // Recognizer runs the PP-OCRv4 line recognition model. Each call uses one thread, and calls may
@@ -43,6 +43,7 @@ func NewRecognizer(modelDirectory string) (*Recognizer, error) {
 		InputName:   "x",
 		OutputName:  modelOutputName,
 		ThreadCount: 1,
+		IsQuantized: true,
 		SelectClasses: func(biases []float32) []int {
 			classes := selectClasses(classCharacters, biases)
 			for _, class := range classes {
@@ -65,7 +66,7 @@ func (r *Recognizer) Close() error {
 // Recognize returns the character probabilities of strip, which is 32 to StripHeight pixels high.
 func (r *Recognizer) Recognize(strip *image.Gray) (Lattice, error) {
 	stepCount := (strip.Rect.Dx() + StepWidth - 1) / StepWidth
-	inputWidth := max(stepCount*StepWidth, minInputWidth)
+	inputWidth := max(stepCount*StepWidth, MinInputWidth)
 	output, err := r.model.Run(createInput(strip, inputWidth), 1, 3, int64(strip.Rect.Dy()), int64(inputWidth))
 	if err != nil {
 		return nil, fmt.Errorf("recognize line: %w", err)

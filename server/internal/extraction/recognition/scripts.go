@@ -3,6 +3,7 @@ package recognition
 import (
 	"image"
 	"strings"
+	"unicode"
 )
 
 const (
@@ -45,7 +46,7 @@ func markScripts(lattice Lattice, glyphs []glyph, gaps []boundary, strip *image.
 		switch {
 		case isRaised && (isDigit || followsCharacter):
 			glyphs[index] = lattice.replaceGlyph(current, []rune(raisedCharacters)[plainIndex])
-		case isDigit && followsCharacter && drop >= minDigitDrop && -rise >= minDigitDrop:
+		case isDigit && followsCharacter && !unicode.IsDigit(glyphs[index-1].character) && drop >= minDigitDrop && -rise >= minDigitDrop:
 			glyphs[index] = lattice.replaceGlyph(current, []rune(loweredCharacters)[plainIndex])
 		}
 	}

@@ -29,38 +29,73 @@ type boundary struct {
 	startX, endX float64
 }
 
-func getPosition(glyphs []glyph, start, end boundary) wordPosition {
-	isLineEnd := end.glyphIndex == len(glyphs)
-	return wordPosition{
-		isLineStart:       start.glyphIndex == 0,
-		isLineEnd:         isLineEnd,
-		precedesLowerCase: !isLineEnd && unicode.IsLower(glyphs[end.glyphIndex].character),
-	}
+// wordSpan is a run of glyphs that may be a word.
+type wordSpan struct {
+	start, end boundary
+	// logWeight combines the word's prior with the odds of the space after it.
+	logWeight   float64
+	probability float64
 }
 
-// chooseSpaces returns the gaps that give the best total of space odds and word priors, with both
-// ends of the line.
-func (d Decoder) chooseSpaces(glyphs []glyph, gaps []boundary) []boundary {
+func getPosition(glyphs []glyph, start, end boundary) wordPosition {
+	position := wordPosition{isLineStart: start.glyphIndex == 0, isLineEnd: end.glyphIndex == len(glyphs)}
+	position.precedesLowerCase = !position.isLineEnd && unicode.IsLower(glyphs[end.glyphIndex].character)
+	if !position.isLineStart {
+		previous := glyphs[start.glyphIndex-1].character
+		position.followsLowerCase = unicode.IsLower(previous) || previous == ','
+	}
+	return position
+}
+
+// divideIntoWords returns the spans that give the best total of space odds and word priors.
+func (d Decoder) divideIntoWords(glyphs []glyph, gaps []boundary) []wordSpan {
+	spans := d.listSpans(glyphs, gaps)
+	// By glyph index, the log weight of the best division up to it, and of all divisions before and after it.
+	best, forward, backward := map[int]float64{0: 0}, map[int]float64{0: 0}, map[int]float64{len(glyphs): 0}
+	bestLastSpans := map[int]wordSpan{}
+	for _, span := range spans {
+		start, end := span.start.glyphIndex, span.end.glyphIndex
+		if bestWeight, isReached := best[end]; !isReached || best[start]+span.logWeight > bestWeight {
+			best[end], bestLastSpans[end] = best[start]+span.logWeight, span
+		}
+		addLogWeight(forward, end, forward[start]+span.logWeight)
+	}
+	for _, span := range slices.Backward(spans) {
+		addLogWeight(backward, span.start.glyphIndex, backward[span.end.glyphIndex]+span.logWeight)
+	}
+	var words []wordSpan
+	for end := len(glyphs); end > 0; end = bestLastSpans[end].start.glyphIndex {
+		span := bestLastSpans[end]
+		span.probability = math.Exp(forward[span.start.glyphIndex] + span.logWeight + backward[end] - backward[0])
+		words = append(words, span)
+	}
+	slices.Reverse(words)
+	return words
+}
+
+// listSpans returns every span that crosses no certain space, in the order of their ends.
+func (d Decoder) listSpans(glyphs []glyph, gaps []boundary) []wordSpan {
 	candidates := slices.DeleteFunc(gaps, func(gap boundary) bool { return gap.logOdds <= certainJointLogOdds })
-	// scores[i] and paths[i] are the best division of the line up to candidates[i].
-	scores := make([]float64, len(candidates))
-	paths := make([][]boundary, len(candidates))
-	paths[0] = candidates[:1]
-	for end := 1; end < len(candidates); end++ {
-		scores[end] = math.Inf(-1)
-		for start := end - 1; start >= max(0, end-maxJoinedGapCount); start-- {
-			text := spellGlyphs(glyphs[candidates[start].glyphIndex:candidates[end].glyphIndex])
-			position := wordPosition{isLineStart: start == 0, isLineEnd: end == len(candidates)-1}
-			cost := d.computeCost(normalizeSpelling(text), position)
-			if score := scores[start] - cost + candidates[end].logOdds; score > scores[end] {
-				scores[end], paths[end] = score, append(slices.Clone(paths[start]), candidates[end])
-			}
-			if candidates[start].logOdds >= certainSpaceLogOdds {
+	var spans []wordSpan
+	for endIndex, end := range candidates {
+		for _, start := range slices.Backward(candidates[max(0, endIndex-maxJoinedGapCount):endIndex]) {
+			text := normalizeSpelling(spellGlyphs(glyphs[start.glyphIndex:end.glyphIndex]))
+			position := wordPosition{isLineStart: start.glyphIndex == 0, isLineEnd: end.glyphIndex == len(glyphs)}
+			spans = append(spans, wordSpan{start: start, end: end, logWeight: end.logOdds - d.computeCost(text, position)})
+			if start.logOdds >= certainSpaceLogOdds {
 				break
 			}
 		}
 	}
-	return paths[len(paths)-1]
+	return spans
+}
+
+// addLogWeight adds a weight to sums[key], both as logarithms.
+func addLogWeight(sums map[int]float64, key int, logWeight float64) {
+	if sum, isPresent := sums[key]; isPresent {
+		logWeight = max(sum, logWeight) + math.Log1p(math.Exp(-math.Abs(sum-logWeight)))
+	}
+	sums[key] = logWeight
 }
 
 // measureGaps returns the boundary before each glyph, and the one after the last.

@@ -20,7 +20,9 @@ const (
 var (
 	// The model often emits one label per stroke of a double quotation mark, and per half of a dash.
 	doubledQuotationPattern = regexp.MustCompile(`""+|''`)
-	doubledDashPattern      = regexp.MustCompile(`[-—]*—[-—]*|\b--\b`)
+	// The second stroke of a closing quotation mark after a stop also comes out as a comma.
+	commaStrokePattern = regexp.MustCompile(`(\pL{2}[.,!?])["'],$`)
+	doubledDashPattern = regexp.MustCompile(`[-—]*—[-—]*|--+`)
 )
 
 // listSpellings returns the distinct spellings of word that are worth scoring.
@@ -53,9 +55,9 @@ func (d Decoder) listNeighborSpellings(spelling string, position wordPosition) [
 }
 
 // addCommaReadings offers a comma for a full stop that cannot end a sentence.
-func addCommaReadings(likelihoods map[string]float64, position wordPosition) {
+func (d Decoder) addCommaReadings(likelihoods map[string]float64, position wordPosition) {
 	for text, likelihood := range maps.Clone(likelihoods) {
-		if position.precedesLowerCase && sentenceEndPattern.MatchString(text) {
+		if strings.HasSuffix(text, ".") && d.hasMisplacedStop(text, position) {
 			likelihoods[strings.TrimSuffix(text, ".")+","] += commaShare * likelihood
 		}
 	}
@@ -74,5 +76,6 @@ func copyCase(model, word string) string {
 
 func normalizeSpelling(spelling string) string {
 	spelling = doubledQuotationPattern.ReplaceAllString(spelling, `"`)
+	spelling = commaStrokePattern.ReplaceAllString(spelling, `$1"`)
 	return doubledDashPattern.ReplaceAllString(spelling, "—")
 }

@@ -12,6 +12,10 @@ const (
 
 	// digitGapPenalty allows for the wide gaps around a narrow "1": all digits have one width.
 	digitGapPenalty = 2.5
+	// quotationGapWeight turns the difference of the gaps around a quotation mark, in pitches, into log odds.
+	quotationGapWeight = 5.0
+	// logOddsAfterColon favours an opening mark there.
+	logOddsAfterColon = 2.0
 	// After punctuation the model often misses a space; these floors leave the choice to the prior.
 	minLogOddsAfterComma       = 0.0
 	minLogOddsAfterPunctuation = -2.0
@@ -29,6 +33,8 @@ func applyTypographyRules(glyphs []glyph, gaps []boundary) {
 			gaps[index].logOdds = certainJointLogOdds
 		case strings.ContainsRune(closingPunctuation, right) && (right != '.' || !startsWord):
 			gaps[index].logOdds = certainJointLogOdds
+		case left == '—' && index > 1 && !isSpace(index-1):
+			gaps[index].logOdds = certainJointLogOdds // A dash has a space on both sides or on neither.
 		case unicode.IsDigit(left) && unicode.IsDigit(right):
 			gaps[index].logOdds -= digitGapPenalty
 		case left == '\'' && strings.ContainsRune("st", right) && !startsWord:
@@ -40,10 +46,27 @@ func applyTypographyRules(glyphs []glyph, gaps []boundary) {
 		}
 	}
 	for index, current := range glyphs {
-		if strings.ContainsRune(quotationMarks, current.character) && isSpace(index) && isSpace(index+1) && len(glyphs) > 1 {
+		switch {
+		case current.character == '"' && isBetweenWords(glyphs, index):
+			// The mark belongs to the word that is nearer in the ink, and the model knows no better.
+			leftGap, rightGap := gaps[index].endX-gaps[index].startX, gaps[index+1].endX-gaps[index+1].startX
+			gaps[index].logOdds = quotationGapWeight * (leftGap - rightGap) / measurePitch(glyphs)
+			if glyphs[index-1].character == ':' {
+				gaps[index].logOdds += logOddsAfterColon
+			}
+			gaps[index+1].logOdds = -gaps[index].logOdds
+		case strings.ContainsRune(quotationMarks, current.character) && isSpace(index) && isSpace(index+1) && len(glyphs) > 1:
 			gaps[chooseQuotationSide(glyphs, index)].logOdds = certainJointLogOdds
 		}
 	}
+}
+
+func isBetweenWords(glyphs []glyph, index int) bool {
+	if index == 0 || index == len(glyphs)-1 {
+		return false
+	}
+	left := glyphs[index-1].character
+	return (isAlphanumeric(left) || strings.ContainsRune(closingPunctuation, left)) && unicode.IsLetter(glyphs[index+1].character)
 }
 
 // chooseQuotationSide returns the gap to close beside a free-standing quotation mark: the narrower one.

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -57,10 +57,13 @@ export const ReviewScreen = () => {
           ListEmptyComponent={<NothingDue next={dueItems.next} />}
           contentContainerStyle={[
             layoutStyles.content,
-            { paddingBottom: tabBarInset + spacing.lg },
+            // `NothingDue` fills the rest of the screen, and clears the tab bar itself.
+            hasDueItems ? { paddingBottom: tabBarInset + spacing.lg } : styles.emptyContent,
           ]}
         />
       )}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1, paddingBottom: 0 } });

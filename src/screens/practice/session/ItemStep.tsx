@@ -9,8 +9,8 @@ import { SkeletonList } from '../../../components/Skeleton';
 import { TitleBar } from '../../../components/TitleBar';
 import type { PracticeMode } from '../../../domain/practice/practiceRules';
 import { usePracticeItem } from '../../../hooks/usePractice';
+import { useRecord } from '../../../hooks/useRecords';
 import { spacing } from '../../../theme';
-import { useSourcePage } from '../parts/useSourcePage';
 import { AttemptResult } from '../result/AttemptResult';
 import { Question } from './Question';
 import type { Outcome } from './useRounds';
@@ -33,8 +33,7 @@ export const ItemStep = (props: ItemStepProps) => {
   const [attemptId, setAttemptId] = useState<string>();
   const hasOtherItems = itemCount > 1;
   const position = t('practice.session.position', { position: index + 1, count: itemCount });
-  const page = useSourcePage(item);
-  const pageName = page && t('practice.page', { label: page.displayLabel });
+  const chapter = useRecord('chapters', item?.chapterId);
   const lastLabel = t(hasOtherItems ? 'practice.session.finish' : 'common.done');
 
   const skipButton = hasOtherItems && !attemptId && (
@@ -52,7 +51,7 @@ export const ItemStep = (props: ItemStepProps) => {
       header={
         <TitleBar
           title={title}
-          subtitle={hasOtherItems ? position : pageName}
+          subtitle={hasOtherItems ? position : chapter?.title}
           actions={skipButton}
         />
       }

@@ -88,7 +88,7 @@ func (b batch) addLine(line []byte) error {
 	case "/type/edition":
 		return b.addEdition(document)
 	case "/type/author":
-		return b.addAuthor(string(key), document)
+		return b.addAuthor(normalizeText(string(key)), document)
 	default:
 		return nil
 	}
@@ -104,7 +104,7 @@ func (b batch) addEdition(document []byte) error {
 		return nil
 	}
 	if len(edition.Authors) > 0 {
-		entry.AuthorKey = usertext.Normalize(edition.Authors[0].Key)
+		entry.AuthorKey = normalizeText(edition.Authors[0].Key)
 	}
 	// A removed cover has the id -1.
 	if index := slices.IndexFunc(edition.Covers, func(id int64) bool { return id > 0 }); index >= 0 {

@@ -58,6 +58,7 @@ func readResponse(response *http.Response, onChunk func(text string)) error {
 	}
 	var finishErr error
 	lines := bufio.NewScanner(io.LimitReader(response.Body, maxResponseBytes))
+	lines.Buffer(nil, maxResponseBytes)
 	for lines.Scan() {
 		data, isData := bytes.CutPrefix(lines.Bytes(), []byte("data:"))
 		if !isData {

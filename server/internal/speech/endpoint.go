@@ -27,6 +27,9 @@ const (
 // annotationPattern matches Whisper's notes on sounds, such as "[BLANK_AUDIO]".
 var annotationPattern = regexp.MustCompile(`\[[^\]]*\]`)
 
+// endpointClient follows no redirect, which would send the recording to an address that is not in the configuration.
+var endpointClient = &http.Client{CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }}
+
 // endpoint calls a server with the interface of whisper.cpp's /inference.
 type endpoint struct {
 	settings config.Speech
@@ -37,7 +40,7 @@ func (e endpoint) decodeSpeech(ctx context.Context, directory string, request Re
 	if err != nil {
 		return "", fmt.Errorf("build transcription request: %w", err)
 	}
-	response, err := http.DefaultClient.Do(httpRequest)
+	response, err := endpointClient.Do(httpRequest)
 	if err != nil {
 		return "", fmt.Errorf("call transcription endpoint: %w", err)
 	}
@@ -45,10 +48,14 @@ func (e endpoint) decodeSpeech(ctx context.Context, directory string, request Re
 	if response.StatusCode != http.StatusOK {
 		return "", fmt.Errorf("transcription endpoint returned status=%d", response.StatusCode)
 	}
+	return parseEndpointResponse(response.Body)
+}
+
+func parseEndpointResponse(content io.Reader) (string, error) {
 	var body struct {
 		Text *string `json:"text"`
 	}
-	if err := json.NewDecoder(io.LimitReader(response.Body, maxResponseBytes)).Decode(&body); err != nil || body.Text == nil {
+	if err := json.NewDecoder(io.LimitReader(content, maxResponseBytes)).Decode(&body); err != nil || body.Text == nil {
 		return "", errors.New(`transcription endpoint returned no JSON field "text"`)
 	}
 	return strings.Join(strings.Fields(annotationPattern.ReplaceAllString(*body.Text, " ")), " "), nil

@@ -88,9 +88,13 @@ func (p *pocketsphinx) decodeSpeech(ctx context.Context, directory string, reque
 	if err != nil {
 		return "", fmt.Errorf("read hypothesis: %w", err)
 	}
-	// The line is "words (recording score)".
-	words, _, _ := strings.Cut(string(hypothesis), "(")
-	return spelling.NewVocabulary(request.PageTexts).RestoreCase(strings.Fields(words)), nil
+	return parseHypothesis(string(hypothesis), request.PageTexts), nil
+}
+
+// parseHypothesis returns the words of the line "words (recording score)", with the capitals of pageTexts.
+func parseHypothesis(line string, pageTexts []string) string {
+	words, _, _ := strings.Cut(line, "(")
+	return spelling.NewVocabulary(pageTexts).RestoreCase(strings.Fields(words))
 }
 
 func (p *pocketsphinx) writeInputs(directory string, request Request) error {

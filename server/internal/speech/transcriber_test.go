@@ -99,3 +99,12 @@ func TestTranscribe_ReportsEndpointFailure(t *testing.T) {
 	})
 	assert.ErrorContains(t, err, `no JSON field "text"`)
 }
+
+func TestTranscribe_DoesNotFollowRedirectOfEndpoint(t *testing.T) {
+	target := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { t.Error("unexpected request") }))
+	defer target.Close()
+
+	_, err := transcribeAtEndpoint(t, http.RedirectHandler(target.URL, http.StatusTemporaryRedirect).ServeHTTP)
+
+	assert.ErrorContains(t, err, "status=307")
+}

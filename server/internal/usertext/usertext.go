@@ -11,9 +11,9 @@ import (
 	"dogear/server/internal/apperror"
 )
 
-// Normalize returns text in NFC and without NUL, which PostgreSQL cannot store.
+// Normalize returns text in NFC, without NUL and invalid UTF-8, which PostgreSQL cannot store.
 func Normalize(text string) string {
-	return norm.NFC.String(strings.ReplaceAll(text, "\x00", ""))
+	return norm.NFC.String(strings.ToValidUTF8(strings.ReplaceAll(text, "\x00", ""), "\uFFFD"))
 }
 
 // NormalizeLine is Normalize for a one-line field: it also trims white space and collapses its runs.

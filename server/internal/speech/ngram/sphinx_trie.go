@@ -4,8 +4,10 @@ import (
 	"bytes"
 	"encoding/binary"
 	"errors"
+	"fmt"
 	"math"
 	"math/bits"
+	"slices"
 	"strings"
 )
 
@@ -48,7 +50,7 @@ func ReadSphinxTrie(content []byte) (*Model, error) {
 	bigramOffset := unigramOffset + (wordCount+1)*unigramBytes
 	wordsOffset := bigramOffset + getArrayBytes(bigramCount, bigramBitCount) + getArrayBytes(trigramCount, wordBitCount+quantizationBitCount) + 4
 	words := strings.Split(string(content[min(wordsOffset, len(content)):]), "\x00")
-	if len(words) <= wordCount {
+	if len(words) <= wordCount || slices.Contains(words[:wordCount], "") {
 		return nil, errors.New("language model is truncated")
 	}
 
@@ -65,8 +67,15 @@ func ReadSphinxTrie(content []byte) (*Model, error) {
 	}
 	for index, word := range words[:wordCount] {
 		entryOffset := unigramOffset + index*unigramBytes
-		for bigram := readInteger(entryOffset + 8); bigram < readInteger(entryOffset+unigramBytes+8); bigram++ {
+		firstBigram, endBigram := readInteger(entryOffset+8), readInteger(entryOffset+unigramBytes+8)
+		if firstBigram > endBigram || endBigram > bigramCount {
+			return nil, fmt.Errorf("language model has bigrams %d to %d, outside bigramCount=%d", firstBigram, endBigram, bigramCount)
+		}
+		for bigram := firstBigram; bigram < endBigram; bigram++ {
 			previous := readBits(bigramOffset, bigram*bigramBitCount, wordBitCount)
+			if previous >= wordCount {
+				return nil, fmt.Errorf("language model has word index=%d, outside wordCount=%d", previous, wordCount)
+			}
 			level := readBits(bigramOffset, bigram*bigramBitCount+wordBitCount+quantizationBitCount, quantizationBitCount)
 			probability := readProbability(quantizationOffset + 4*level)
 			if frequencies[previous]*probability >= minBigramFrequency && min(frequencies[previous], frequencies[index]) >= minUnigramFrequency {

@@ -10,8 +10,8 @@ import (
 )
 
 var (
-	// referencePattern matches "[S3, S7]", and a marker that the model wrote by itself.
-	referencePattern = regexp.MustCompile(` ?\[(?:S\d+(?:[,;–-] ?S?\d+)*|\^\d+)\]`)
+	// referencePattern matches "[S3, S7]", a marker that the model wrote by itself, and any other caret.
+	referencePattern = regexp.MustCompile(` ?\[(?:S\d+(?:[,;–-] ?S?\d+)*|\^\d+)\]|\^`)
 	// openReferencePattern matches an ending that the next chunk may turn into a reference.
 	openReferencePattern = regexp.MustCompile(` ?(?:\[[S^\d,;– -]{0,80})?$`)
 	labelPattern         = regexp.MustCompile(`\d+`)
@@ -48,6 +48,9 @@ func (r *citationRewriter) writeText(text string) {
 }
 
 func (r *citationRewriter) rewriteReference(reference string) string {
+	if reference == "^" { // Unescaped, it could form a marker once a reference beside it is dropped.
+		return `\^`
+	}
 	if strings.Contains(reference, "^") {
 		return ""
 	}

@@ -53,7 +53,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderMedium,
     borderRadius: radii.medium,
     backgroundColor: colors.surfaceSubtle,
   },

@@ -56,7 +56,12 @@ const ModeTile = ({
           <ModeIcon mode={mode} />
           {mode === startingMode && <ActivityIndicator aria-hidden color={colors.primary} />}
         </View>
-        <AppText variant="subheading" color={isDisabled ? 'textSecondary' : 'text'}>
+        <AppText
+          variant="subheading"
+          color={isDisabled ? 'textSecondary' : 'text'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {t(`practice.modes.${mode}.name`)}
         </AppText>
         <AppText variant="caption" color="textSecondary">

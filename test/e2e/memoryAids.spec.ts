@@ -27,8 +27,6 @@ const LOCI = [
 ] as const;
 
 const writePalace = async (page: Page) => {
-  await pressButton(page, /^Memory palace/);
-  await saveScreenshots(page, 'aid-palace-new');
   await getField(page, 'Title').fill('Transport, through my flat');
   for (const [index, [place, item]] of LOCI.entries()) {
     if (index > 0) {
@@ -47,6 +45,8 @@ test('acceptance 11: two of three loci remain in order after a restart', async (
   await signIn(page, learner);
   await openTab(page);
   await saveScreenshots(page, 'aid-empty');
+  await pressButton(page, /^Memory palace/);
+  await saveScreenshots(page, 'aid-palace-new');
   await writePalace(page);
   await saveScreenshots(page, 'aid-palace-editor');
   await pressButton(page, 'Generate');
@@ -77,6 +77,7 @@ test('drags a locus offline', async ({ page, context, learner }) => {
   await signIn(page, learner);
   await openTab(page);
   await context.setOffline(true);
+  await pressButton(page, /^Memory palace/);
   await writePalace(page);
   await saveScreenshots(page, 'aid-offline');
 

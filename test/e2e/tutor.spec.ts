@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { apiUrl, expect, saveScreenshots, signIn, test, type Learner } from './support';
 import { StreamProxy } from './support/StreamProxy';
+import { askQuestion } from './support/tutor';
 
 const openChapter = async (page: Page, learner: Learner) => {
   await signIn(page, learner);
@@ -9,11 +10,6 @@ const openChapter = async (page: Page, learner: Learner) => {
 };
 
 const openExplain = (page: Page) => page.getByRole('tab', { name: 'Explain' }).click();
-
-const askQuestion = async (page: Page, question: string) => {
-  await page.getByRole('textbox', { name: 'Your question' }).fill(question);
-  await page.getByRole('button', { name: 'Send' }).click();
-};
 
 test('check 4: Explain is disabled until a page is approved', async ({ page, learner }) => {
   await learner.importPdf((await learner.createChapter()).chapterId);

@@ -5,7 +5,6 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 
 	"dogear/server/internal/lexicon"
 	"dogear/server/internal/studyengine"
@@ -86,16 +85,6 @@ func GetInitial(term string) string {
 		}
 	}
 	return ""
-}
-
-// Capitalize returns text with its first word capitalised, unless that word has a capital already, as "pH" does.
-func Capitalize(text string) string {
-	firstWord, _, _ := strings.Cut(text, " ")
-	if text == "" || strings.ContainsFunc(firstWord, unicode.IsUpper) {
-		return text
-	}
-	characters := []rune(text)
-	return strings.ToUpper(string(characters[0])) + string(characters[1:])
 }
 
 // joinStems puts a space on each side of every stem, so that a substring match is a match of whole words.

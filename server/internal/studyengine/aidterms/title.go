@@ -3,6 +3,8 @@ package aidterms
 import (
 	"fmt"
 	"strings"
+
+	"dogear/server/internal/studyengine/textanalysis"
 )
 
 // maxNamedTermCount is the number of terms that fit in a title.
@@ -14,5 +16,5 @@ func BuildTitle(terms []string) string {
 	if len(terms) > maxNamedTermCount {
 		return fmt.Sprintf("From %s to %s", terms[0], terms[lastIndex])
 	}
-	return Capitalize(strings.Join(terms[:lastIndex], ", ") + " and " + terms[lastIndex])
+	return textanalysis.Capitalize(strings.Join(terms[:lastIndex], ", ") + " and " + terms[lastIndex])
 }

@@ -40,7 +40,7 @@ func writeAcrostic(terms []string, variation int, random *rand.Rand) string {
 		words = append(words, word)
 		sentence.WriteString(" " + word)
 	}
-	return aidterms.Capitalize(strings.TrimSpace(sentence.String())) + "."
+	return textanalysis.Capitalize(strings.TrimSpace(sentence.String())) + "."
 }
 
 // choosePattern falls back on two separate clauses only if no connective has the initial needed.

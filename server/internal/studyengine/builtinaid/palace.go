@@ -6,7 +6,7 @@ import (
 	"strings"
 
 	"dogear/server/internal/studyengine"
-	"dogear/server/internal/studyengine/aidterms"
+	"dogear/server/internal/studyengine/textanalysis"
 )
 
 // stop is a locus, with what a cue does there.
@@ -72,7 +72,7 @@ func writeLoci(images []image, ownPlaces []string, variation int) []studyengine.
 		loci[index].Place = stops[index].place
 	}
 	for index, image := range images {
-		subject := aidterms.Capitalize(addArticle(image.cue.phrase))
+		subject := textanalysis.Capitalize(addArticle(image.cue.phrase))
 		loci[index].Item = fmt.Sprintf("%s %s%s: %s", subject, stops[index].action, image.describeProp(variation+index), image.term.Text)
 		if image.term.IsDefined && (index == 0 || image.term.Meaning != images[index-1].term.Meaning) {
 			loci[index].Item += "\n“" + image.term.Meaning + "”"

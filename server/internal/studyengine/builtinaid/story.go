@@ -5,7 +5,7 @@ import (
 	"math/rand/v2"
 	"strings"
 
-	"dogear/server/internal/studyengine/aidterms"
+	"dogear/server/internal/studyengine/textanalysis"
 )
 
 // plot is a chain in which each character runs into the next, which fixes their order.
@@ -77,7 +77,7 @@ func writeStory(images []image, variation int, random *rand.Rand) string {
 	linkOrder := random.Perm(len(plot.links))
 	var paragraphs, names []string
 	for index, image := range images {
-		name := aidterms.Capitalize(image.term.Text)
+		name := textanalysis.Capitalize(image.term.Text)
 		character := addArticle(image.cue.phrase) + " called " + name + image.describeProp(variation+index)
 		paragraph := fmt.Sprintf(plot.opening, character)
 		if index > 0 {

@@ -4,8 +4,6 @@ import (
 	"maps"
 	"slices"
 	"strings"
-	"unicode"
-	"unicode/utf8"
 
 	"dogear/server/internal/studyengine/retrieval"
 	"dogear/server/internal/studyengine/textanalysis"
@@ -37,7 +35,7 @@ func (c *composer) composeComparison(asked question) answer {
 	for side, name := range names {
 		maps.Copy(composed.boldStems, sides[side].MatchedStems)
 		if !sides[side].isCovered {
-			composed.addSection(section{heading: capitalize(name), note: "The chosen pages don’t cover this."})
+			composed.addSection(section{heading: textanalysis.Capitalize(name), note: "The chosen pages don’t cover this."})
 			continue
 		}
 		own := slices.DeleteFunc(slices.Clone(rankings[side]), func(sentenceIndex int) bool {
@@ -46,7 +44,7 @@ func (c *composer) composeComparison(asked question) answer {
 		if len(own) == 0 {
 			sharedCount = max(sharedCount, 1)
 		}
-		composed.addSection(section{heading: capitalize(name), sentenceIndexes: c.addAntecedents(takeFirst(own, c.getCount(sideCounts)))})
+		composed.addSection(section{heading: textanalysis.Capitalize(name), sentenceIndexes: c.addAntecedents(takeFirst(own, c.getCount(sideCounts)))})
 	}
 	shared = removeAll(shared, composed.listSentenceIndexes())
 	composed.addSection(section{heading: "Both", sentenceIndexes: c.addAntecedents(takeFirst(shared, sharedCount))})
@@ -67,9 +65,4 @@ func completeSharedNoun(names [2]string) [2]string {
 		names[0] += " " + second[1].Text
 	}
 	return names
-}
-
-func capitalize(text string) string {
-	first, size := utf8.DecodeRuneInString(text)
-	return string(unicode.ToUpper(first)) + text[size:]
 }

@@ -6,6 +6,7 @@ import (
 
 	"dogear/server/internal/studyengine"
 	"dogear/server/internal/studyengine/aidterms"
+	"dogear/server/internal/studyengine/textanalysis"
 )
 
 func validateParts(request studyengine.AidRequest, parts []part) error {
@@ -42,7 +43,7 @@ func assembleAid(request studyengine.AidRequest, terms []aidterms.Term, parts []
 	}
 	switch request.Type {
 	case studyengine.AidTypeMnemonic:
-		aid.Terms, aid.Body = request.Terms, aidterms.Capitalize(strings.TrimRight(strings.Join(texts, " "), ".!?"))+"."
+		aid.Terms, aid.Body = request.Terms, textanalysis.Capitalize(strings.TrimRight(strings.Join(texts, " "), ".!?"))+"."
 	case studyengine.AidTypeStory:
 		aid.Terms, aid.Body = request.Terms, strings.Join(texts, "\n\n")
 	case studyengine.AidTypeAssociation:

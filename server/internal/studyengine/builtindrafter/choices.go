@@ -11,6 +11,8 @@ import (
 const (
 	minWrongChoiceCount = 2
 	maxWrongChoiceCount = 3
+	// minSimilarityCount keeps out a heading or a named term that a learner rules out at a glance.
+	minSimilarityCount = 2
 )
 
 // arrangeChoices returns the answer shuffled among the best wrong choices, or nil if they are too few.
@@ -22,106 +24,76 @@ func arrangeChoices(item studyengine.Item, wrongChoices []string) []string {
 	return studyengine.ShuffleChoices(item.Prompt, choices)
 }
 
-// quizTerm is a term with what comparing it with another needs.
-type quizTerm struct {
-	words phrase
-	key   string
-	// articleBalance is its uses with an article minus those without. It tells countable things
-	// ("the aorta") from processes and substances ("osmosis").
-	articleBalance int
-	// meaningStems and classStems come from its definition, and from that definition's opening.
-	meaningStems, classStems []string
-}
-
-func (s *source) newQuizTerm(words phrase) quizTerm {
-	term := quizTerm{words: words, key: words.getKey()}
-	if defined, isDefined := s.definitionByKey[term.key]; isDefined {
-		term.articleBalance = len(defined.subject) - len(defined.term)
-		term.meaningStems, term.classStems = defined.meaning.listStems(), defined.getMeaningOpening().listStems()
-	}
-	return term
-}
-
-func (s *source) collectQuizTerms() []quizTerm {
-	var terms []quizTerm
-	indexByText := map[string]int{}
-	for _, other := range s.sentences {
-		for _, chunk := range findNounChunks(other.tokens) {
-			if !s.isQuizTerm(chunk.words) {
-				continue
-			}
-			text := chunk.words.joinLower()
-			if _, isSeen := indexByText[text]; !isSeen {
-				indexByText[text], terms = len(terms), append(terms, s.newQuizTerm(chunk.words))
-			}
-			switch term := &terms[indexByText[text]]; {
-			case term.meaningStems != nil: // Its definition shows the usage.
-			case other.tokens.getToken(chunk.start-1).hasTag("DT", "PRP$"):
-				term.articleBalance++
-			default:
-				term.articleBalance--
-			}
+// listTaughtTerms returns each term that the pages define, name or have as a heading. The last two kinds have no meaning.
+func (s *source) listTaughtTerms() []definition {
+	terms := slices.Clone(s.definitions)
+	for _, next := range s.sentences {
+		named, isNamed := findNaming(next.tokens)
+		subject := named.subject
+		if next.IsHeading {
+			subject = s.findInProse(splitTokens(removeHeadingNumber(next.Text)).removeArticle())
+		}
+		found := newDefinition(next, s.lowerTitleCase(subject), nil)
+		isListed := slices.ContainsFunc(terms, func(other definition) bool { return other.key == found.key })
+		if (isNamed && !named.isAlias || next.IsHeading) && isTerm(found.term) && !isListed && !found.term.containsAny(furnitureWords) && !s.isGarbled(found.term) {
+			terms = append(terms, found)
 		}
 	}
 	return terms
 }
 
-// findWrongTerms returns the pages' terms that fit the grammar of answerWords and cannot also be
-// right, most plausible first. minSimilarityCount is a lower bound on countSimilarities.
-func (s *source) findWrongTerms(answerWords phrase, about sentence, minSimilarityCount float64) []string {
-	if answerWords.isName() {
-		return nil
-	}
-	answer, text := s.newQuizTerm(answerWords), answerWords.joinLower()
-	if index := slices.IndexFunc(s.quizTerms, func(term quizTerm) bool { return term.key == answer.key && term.words.joinLower() == text }); index >= 0 {
-		answer = s.quizTerms[index]
-	}
-	statementKey := about.tokens.getKey()
-	var ranked []quizTerm
-	scoreByKey := map[string]float64{}
-	for _, term := range s.quizTerms {
-		fitsGrammar := term.words.isPlural() == answerWords.isPlural() && (term.articleBalance > 0) == (answer.articleBalance > 0)
-		similarityCount := countSimilarities(term, answer)
-		if fitsGrammar && similarityCount >= minSimilarityCount && !containsKey(statementKey, term.key) && !mayAlsoBeRight(term, answer) {
-			ranked, scoreByKey[term.key] = append(ranked, term), s.termWeights[term.key]+similarityCount
+// findInProse returns a heading as a sentence has it, in that sentence's case and with its tags, or nil.
+func (s *source) findInProse(title phrase) phrase {
+	words := title.joinLower()
+	for _, next := range s.sentences {
+		for _, chunk := range findNounChunks(next.tokens) {
+			if len(chunk.words) == len(title) && chunk.words.joinLower() == words {
+				return chunk.words
+			}
 		}
 	}
-	slices.SortStableFunc(ranked, func(first, second quizTerm) int { return cmp.Compare(scoreByKey[second.key], scoreByKey[first.key]) })
-	var selected []phrase
-	var texts []string
-	for _, next := range ranked {
-		if len(selected) < maxWrongChoiceCount && !slices.ContainsFunc(selected, func(other phrase) bool { return isNested(other, next.words) }) {
-			selected, texts = append(selected, next.words), append(texts, next.words.String())
-		}
+	return nil
+}
+
+// findWrongTerms returns the taught terms that fit the grammar of the answer and cannot also be right, most similar first.
+func (s *source) findWrongTerms(answer definition) []string {
+	others := slices.DeleteFunc(slices.Clone(s.getTaughtTerms()), func(other definition) bool {
+		return other.term.containsName() || other.term.isPlural() != answer.term.isPlural() || other.meaning == nil && countSimilarities(other, answer) < minSimilarityCount ||
+
+			containsKey(answer.statement.key, other.key) || mayAlsoBeRight(other, answer) || s.areAliases(other.term, answer.term)
+	})
+	slices.SortStableFunc(others, func(first, second definition) int {
+		return cmp.Compare(countSimilarities(second, answer), countSimilarities(first, answer))
+	})
+	texts := make([]string, len(others))
+	for index, other := range others {
+		texts[index] = other.term.String()
 	}
 	return texts
 }
 
-func (t quizTerm) getHead() string {
-	return t.words[len(t.words)-1].lower
-}
-
 // mayAlsoBeRight is true for a longer or shorter form of answer ("forest", "rainforest"), and for a
 // term that is defined as a kind of answer or the reverse, as osmosis is a kind of diffusion.
-func mayAlsoBeRight(term, answer quizTerm) bool {
-	includes := func(whole, part quizTerm) bool {
-		isCompound := whole.getHead() != part.getHead() && strings.HasSuffix(whole.getHead(), part.getHead())
-		return isCompound || containsKey(whole.key, part.key) || containsKey(strings.Join(whole.classStems, " "), part.key)
+func mayAlsoBeRight(other, answer definition) bool {
+	includes := func(whole, part definition) bool {
+		wholeHead, partHead := whole.term.getLast().lower, part.term.getLast().lower
+		isCompound := wholeHead != partHead && strings.HasSuffix(wholeHead, partHead)
+		return isCompound || containsKey(whole.key, part.key) || containsTerm(whole.meaning[:findClassIndex(whole.meaning)+1], part.term)
 	}
-	return includes(term, answer) || includes(answer, term)
+	return includes(other, answer) || includes(answer, other)
 }
 
-// countSimilarities counts the signs that term is the same kind of thing as answer.
-func countSimilarities(term, answer quizTerm) float64 {
+// countSimilarities counts the signs that two terms name the same kind of thing.
+func countSimilarities(first, second definition) int {
 	const suffixLength = 3
-	count := 0.0
+	secondHead, count := second.term.getLast().lower, 0
 	for _, isAlike := range []bool{
-		containsAnyStem(term.words.listStems(), answer.words.listStems()),
-		strings.HasSuffix(term.getHead(), answer.getHead()[max(0, len(answer.getHead())-suffixLength):]),
-		len(term.words) == len(answer.words),
-		term.meaningStems != nil,
-		containsAnyStem(term.meaningStems, answer.meaningStems),
-		containsAnyStem(term.classStems, answer.classStems),
+		containsAnyStem(first.term.listStems(), second.term.listStems()),
+		strings.HasSuffix(first.term.getLast().lower, secondHead[max(0, len(secondHead)-suffixLength):]),
+		first.statement.PageIndex == second.statement.PageIndex,
+		containsAnyStem(first.meaning.listStems(), second.meaning.listStems()),
+		len(first.term) == len(second.term),
+		first.getClass().lower == second.getClass().lower,
 	} {
 		if isAlike {
 			count++

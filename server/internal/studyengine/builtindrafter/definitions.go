@@ -1,18 +1,11 @@
 package builtindrafter
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 
-	"dogear/server/internal/studyengine"
 	"dogear/server/internal/studyengine/textanalysis"
-)
-
-const (
-	// meaningOpeningLength is how many tokens of a meaning hold its head noun and that noun's modifiers.
-	meaningOpeningLength = 4
-	// maxNamingLength is the length past which "called X" is an aside and not the point of its sentence.
-	maxNamingLength = 26
 )
 
 // definition is a statement that says what a concept is.
@@ -22,108 +15,256 @@ type definition struct {
 	term      phrase
 	// subject is term with its article.
 	subject phrase
-	// meaning is set for "Osmosis is ...", and empty for "... is called osmosis".
 	meaning phrase
+	// copula is "is" or "are" for "Osmosis is ...", and empty for a wording that marks term as a term.
+	copula string
 }
 
-// opinionWords show that "X is a ..." judges or ranks X and does not define it.
-var opinionWords = textanalysis.NewWordSet(`
-	important good great bad major key main only same very most more less critical crucial essential big huge serious
-	example result reason issue challenge bit little lot matter must subject member home common popular significant`)
+// definitionRules each report false for a statement that is not of their form.
+var definitionRules = []func(*source, sentence) (definition, bool){
+	(*source).parseExplicitDefinition,
+	(*source).parseNamedDescription,
+	(*source).parseGlossaryEntry,
+	(*source).parseCopularDefinition,
+}
 
-// findDefinition applies the definition patterns of textanalysis to one clause, and checks the match against its grammar.
 func (s *source) findDefinition(statement sentence) (definition, bool) {
-	page := studyengine.Page{Text: formatSentence(statement.tokens)}
-	matches := textanalysis.AnalyzePages([]studyengine.Page{page}).FindDefinitions()
-	if len(matches) == 0 {
+	if statement.role == roleExercise {
 		return definition{}, false
 	}
-	tokens, termTokens := statement.tokens, splitTokens(matches[0].Term)
-	start, meaningStart := tokens.findWords(termTokens.joinLower()), tokens.findWords(splitTokens(matches[0].Meaning).joinLower())
-	if start < 0 || meaningStart < 0 {
-		return definition{}, false
-	}
-	end := start + len(termTokens)
-	found := definition{statement: statement, key: matches[0].Key, term: tokens[start:end], subject: tokens[start:end]}
-	if tokens.getToken(start-1).tag == "DT" {
-		found.subject = tokens[start-1 : end]
-	}
-	if meaningStart < end {
-		return found, found.isNaming(tokens[end:])
-	}
-	found.meaning = cutAtSecondPredicate(tokens[meaningStart:])
-	return found, s.isConceptDefinition(found) && found.statesClass()
-}
-
-// cutAtSecondPredicate drops "and contains cells" from "the outer layer and contains cells".
-func cutAtSecondPredicate(meaning phrase) phrase {
-	if index := slices.IndexFunc(meaning, token.isFiniteVerb); meaning.getToken(index-1).lower == "and" {
-		return meaning[:index-1].trimPunctuation()
-	}
-	return meaning
-}
-
-// statesClass rejects "is controlled by hormones", "is the next layer" and a value in a worked example.
-func (d definition) statesClass() bool {
-	isAdjective := d.meaning.getToken(0).isAdjective() && d.meaning.getToken(1).hasTag(",", "IN", "TO", "")
-	isParticiple := strings.HasSuffix(d.term.joinLower(), "ied")
-	isVagueTerm := vagueNouns[d.term[0].lower] && (d.term.getToken(1).lower == "of" || d.term.isName()) || isParticiple
-	isArgument := d.meaning.findWords(", because") >= 0
-	// "Tajikistan is the Land of the Tajiks" renames, where "Sheng is a cant" classifies.
-	isRenaming := d.term.isName() && d.term.containsName() && d.meaning.startsWith("the")
-	return !isArgument && !isAdjective && !isVagueTerm && !isRenaming && !d.meaning.getToken(0).hasTag("VBN", "VBD") &&
-		!d.getMeaningOpening().containsAny(sequenceWords) && d.term[0].lower != "new" && !d.meaning.refersToContext()
-}
-
-// isNaming rejects "known as a centre of trade", which describes, and "called A and B", which names two things.
-func (d definition) isNaming(following phrase) bool {
-	tokens := d.statement.tokens
-	parsed, _ := parseClause(tokens)
-	isOneOfSeveral := following.startsWith("and") || following.startsWith(", the")
-	isNickname := parsed.subject.isName() || tokens.findWords("would") >= 0
-	return !isNickname && d.term[len(d.term)-1].isNoun() && !d.term.isName() && !isOneOfSeveral && len(tokens) <= maxNamingLength &&
-		!d.term.containsAny(vagueNouns) && !d.term.containsAny(opinionWords) &&
-		!tokens.containsAny(contextWords) && !pronouns[tokens[0].lower] && tokens.findWords(", they are") < 0 &&
-		tokens.findWords(", which is called") < 0 && tokens[0].lower != "such"
-}
-
-func (s *source) isConceptDefinition(d definition) bool {
-	opening := d.getMeaningOpening()
-	isRanking := slices.ContainsFunc(opening, func(token token) bool { return token.hasTag("JJS", "RBS", "JJR") })
-	isGerund := len(d.term) == 1 && strings.HasSuffix(d.term[0].lower, "ing")
-	isVague := len(d.term) == 1 && vagueNouns[d.term[0].lower] && d.subject[0].lower != "a" && d.subject[0].lower != "an"
-	isIdentified := d.subject[0].lower != "the" || s.isSpecific(d.subject) && (len(d.term) > 1 || s.isSpecialistTerm(d.term))
-	// "Scholars refer to X as Y" does not define scholars.
-	isReport := d.statement.tokens.findWords("refer to") > 0 && d.meaning.findWords("as") > 0
-	// "X is the oxidant, not the fuel" contrasts.
-	isContrast := d.meaning.findWords(", not") >= 0
-	// "X is a strengthening of that conjecture" points back.
-	isDependent := d.meaning.findWords("of that") >= 0
-	// "A masterpiece of the period is a 10th-century ewer" gives an instance.
-	isInstance := digitPattern.MatchString(opening.String()) && articles[d.subject[0].lower]
-	return !isInstance && !isDependent && !isReport && !isContrast && (isGerund || isNounPhrase(d.term)) && isIdentified &&
-		!isVague && !isRanking && !d.statement.isExample && !isPersonName(d.subject) &&
-		!opening.containsAny(opinionWords) && !opinionWords[d.term[0].lower] && !d.term.containsAny(sequenceWords)
-}
-
-func (d definition) getMeaningOpening() phrase {
-	return d.meaning[:min(len(d.meaning), meaningOpeningLength)]
-}
-
-// listPageDefinitions returns the page's first definition of each term.
-func (s *source) listPageDefinitions() []definition {
-	var definitions []definition
-	for _, next := range s.definitions {
-		if next.statement.PageIndex == s.pageIndex && !slices.ContainsFunc(definitions, func(other definition) bool { return other.key == next.key }) {
-			definitions = append(definitions, next)
+	for _, parse := range definitionRules {
+		if found, isFound := parse(s, statement); isFound {
+			found.subject, found.term = s.lowerTitleCase(found.subject), s.lowerTitleCase(found.term)
+			return found, isTerm(found.term) && s.isInformative(found) && !s.isGarbled(found.term)
 		}
 	}
-	return definitions
+	return definition{}, false
+}
+
+// lowerTitleCase writes a term that its definition prints in capitals, "Isotopes", as the other sentences write it.
+func (s *source) lowerTitleCase(term phrase) phrase {
+	lowered := slices.Clone(term)
+	for index, word := range term {
+		if !articles[word.lower] && !s.innerSpellings[word.lower] {
+			return term
+		}
+		lowered[index].text = word.lower
+	}
+	return lowered
+}
+
+func newDefinition(statement sentence, subject, meaning phrase) definition {
+	subject = subject.removeQuotes()
+	term := subject.removeArticle()
+	return definition{statement: statement, key: term.getKey(), term: term, subject: subject, meaning: meaning}
+}
+
+var definingVerbs = []string{
+	"can be defined as", "may be defined as", "is defined as", "are defined as", "refers to", "refer to", "means",
+}
+
+// parseExplicitDefinition reads "Osmosis refers to ..." and "Osmosis is defined as ...".
+func (s *source) parseExplicitDefinition(statement sentence) (definition, bool) {
+	for _, verb := range definingVerbs {
+		subject, meaning, isFound := removeField(statement.tokens).cutAround(verb)
+		if !isFound {
+			continue
+		}
+		if subject.startsWith("the term") {
+			subject = subject[2:]
+		}
+		found := newDefinition(statement, subject, trimMeaning(meaning.removeQuotes()))
+		// "Scholars refer to X as Y" does not define scholars.
+		isReport := verb == "refer to" && (meaning.findWords("as") > 0 || !s.isCentral(found.term))
+		return found, !isReport && isDescription(found.meaning) && (verb != "means" || s.isCentral(found.term) && !found.term.containsName())
+	}
+	return definition{}, false
+}
+
+// parseNamedDescription reads "The diffusion of water is called osmosis" and "When A happens, it is called B".
+func (s *source) parseNamedDescription(statement sentence) (definition, bool) {
+	named, isFound := findNaming(statement.tokens)
+	if !isFound || !named.isPredicate || named.isAlias {
+		return definition{}, false
+	}
+	found := newDefinition(statement, named.subject, replaceDemonstrative(removeField(named.before)))
+	if condition, pronoun, _ := named.before.cutAround(","); condition.startsWith("when") && pronoun.joinLower() == "it" {
+		found.meaning = condition
+		return found, s.isSelfContained(condition[1:])
+	}
+	// "The area inside the folds" needs the sentence that introduced the folds.
+	const maxBriefStemCount = 4
+	isBrief := len(found.meaning.listStems()) <= maxBriefStemCount
+	isGeneral := statement.role == roleExposition && !hasBareReference(found.meaning) && (!isBrief || !s.hasUnintroducedReference(found.meaning[min(1, len(found.meaning)):]))
+	return found, isDescription(found.meaning) && isGeneral && !found.isRemark() && statement.tokens[:named.start].findWords(",") < len(named.before)-len(found.meaning)
+}
+
+// replaceDemonstrative turns "those animals which lay eggs" into "the animals which lay eggs": the relative clause says which.
+func replaceDemonstrative(description phrase) phrase {
+	if (description.startsWith("those") || description.startsWith("this")) && slices.ContainsFunc(description, token.isRelative) {
+		return slices.Concat(phrase{newToken("the", "DT")}, description[1:])
+	}
+	return description
+}
+
+// parseGlossaryEntry reads "Osmosis: the diffusion of water".
+func (s *source) parseGlossaryEntry(statement sentence) (definition, bool) {
+	index := slices.IndexFunc(statement.tokens, func(word token) bool { return word.text == ":" || word.text == "–" || word.text == "—" })
+	if index < 1 || !statement.IsParagraphStart || !articles[statement.tokens.getToken(index+1).lower] {
+		return definition{}, false
+	}
+	meaning := slices.Clone(statement.tokens[index+1:])
+	meaning[0].text = meaning[0].lower
+	found := newDefinition(statement, statement.tokens[:index], trimMeaning(meaning))
+	// "Latitude: the temperature falls towards the poles" labels a remark.
+	isClassified := !meaning.startsWith("the") || found.hasDefiningClass() && !slices.ContainsFunc(meaning, token.isVerb)
+	return found, isTerm(found.term) && isDescription(meaning) && isClassified && !found.term.containsAny(furnitureWords) && !found.term.isName()
+}
+
+// minFullMeaningStemCount is the length from which "An X is a ..." is a definition whatever its words.
+const minFullMeaningStemCount = 5
+
+// parseCopularDefinition reads "Osmosis is the diffusion of water". Most sentences of this form only
+// remark on their subject, so the term or its class has to look technical.
+func (s *source) parseCopularDefinition(statement sentence) (definition, bool) {
+	tokens := removeField(statement.tokens)
+	index := slices.IndexFunc(tokens, func(word token) bool { return word.lower == "is" || word.lower == "are" })
+	if index < 1 || statement.role != roleExposition || statement.isExample {
+		return definition{}, false
+	}
+	found := newDefinition(statement, tokens[:index], trimMeaning(tokens[index+1:]))
+	// "The mass of an object is the amount of matter in it" defines mass.
+	quantity, _, isQuantity := tokens[:index].cutAround("of a")
+	if isQuantity = isQuantity && found.meaning.startsWith("the") && quantityNouns[found.getClass().lower]; isQuantity {
+		found.term, found.key = quantity.removeArticle(), quantity.getKey()
+	}
+	found.copula = tokens[index].lower
+	isClassified := articles[found.meaning.getToken(0).lower] || found.meaning.startsWith("any")
+	if found.copula == "are" {
+		isClassified = found.getClass().tag == "NNS" || isClassified && !found.subject.startsWith("the")
+	}
+	if !isTerm(found.term) || !isClassified || !isDescription(found.meaning) || found.isRemark() ||
+		containsFigure(found.meaning) && !quantityNouns[found.getClass().lower] {
+		return definition{}, false
+	}
+	hasDefiningClass := found.hasDefiningClass()
+	relativeIndex := slices.IndexFunc(found.meaning, token.isRelative)
+	hasRestriction := relativeIndex > 0 && found.meaning[relativeIndex-1].text != ","
+	isFull := addsInformation(found.term.String(), found.meaning, minFullMeaningStemCount)
+	isGeneric := !found.subject.startsWith("the")
+	switch {
+	case found.term.containsName():
+		return found, hasDefiningClass && s.isCentral(found.term) && !isPersonName(found.term) && !found.meaning.startsWith("the")
+	case isQuantity, isGeneric && len(found.subject) > len(found.term) && articles[found.meaning[0].lower] && isFull:
+		return found, true
+	case s.isSpecialistTerm(found.term) || s.isInHeading(found.term):
+		return found, hasDefiningClass || hasRestriction || isFull && s.isCentral(found.term) && found.meaning.findWords(",") < 0
+	case len(found.term) > 1:
+		return found, hasDefiningClass || hasRestriction && isGeneric && s.isCentral(found.term)
+	default:
+		return found, isGeneric && s.isCentral(found.term) && (hasDefiningClass || hasRestriction && len(found.subject) > 1)
+	}
+}
+
+// removeField drops an opening such as "In economics,".
+func removeField(tokens phrase) phrase {
+	if field, rest, isFound := tokens.cutAround(","); isFound && field.startsWith("in") && isTerm(field[1:]) && !field.containsName() {
+		return rest
+	}
+	return tokens
+}
+
+// maxTermLength is the length of "law of diminishing returns", in tokens.
+const maxTermLength = 4
+
+// isTerm reports whether words can be the name of a concept.
+func isTerm(words phrase) bool {
+	if len(words) == 0 || len(words) > maxTermLength || words.containsAny(sequenceWords) || words.containsAny(opinionWords) || words.containsAny(ordinalWords) {
+		return false
+	}
+	for index, word := range words {
+		isInnerOf := word.lower == "of" && index > 0 && index < len(words)-1 && !vagueNouns[words[0].lower] && !relationalNouns[words[0].lower]
+		if !isInnerOf && (len(word.stems) == 0 || word.isSymbol() || parseCount(word) > 0 || word.hasTag("RB", "JJS") || quantifiers[word.lower]) {
+			return false
+		}
+	}
+	head := words.getLast()
+	if relationalNouns[head.lower] && head.tag == "NNS" || words.containsAny(wordParts) {
+		return false
+	}
+	return !head.hasTag("VBD", "VBN", "JJ", "JJR") && (len(words) > 1 || !vagueNouns[head.lower] && !relationalNouns[head.lower]) || len(words) == 1 && scientificEndingPattern.MatchString(head.lower)
+}
+
+// isInformative rejects a meaning that is circular, too long to recall, or tied to a figure or an example.
+func (s *source) isInformative(d definition) bool {
+	const maxMeaningLength = 32
+	minStemCount := 3
+	if d.hasDefiningClass() && s.isSpecialistTerm(d.term) { // "Osmosis is the diffusion of water."
+		minStemCount--
+	}
+	return addsInformation(d.term.String(), d.meaning, minStemCount) && len(d.meaning) <= maxMeaningLength &&
+		!d.meaning.refersToContext() && !d.meaning.containsSymbol() && !hasDemonstrative(d.meaning) && d.meaning.hasBalancedQuotes() &&
+		d.meaning.findWords(":") < 0 && !containsTerm(d.meaning, d.term) && !strings.HasSuffix(d.statement.Text, ":") && !d.meaning.containsAny(evasiveWords)
+}
+
+// isRemark is true for "X is an important tool", "X is a result of Y" and "X is the oxidant, not the fuel".
+func (d definition) isRemark() bool {
+	opening := d.meaning[:findClassIndex(d.meaning)+1]
+	isRanking := slices.ContainsFunc(opening, func(word token) bool { return word.hasTag("JJS", "RBS", "JJR", "RBR", "RB", "CD") })
+	return isRanking || opening.containsAny(opinionWords) || opening.containsAny(sequenceWords) || opening.containsAny(ordinalWords) ||
+		remarkNouns[d.getClass().getSingular()] || d.meaning.findWords("because") >= 0 || d.meaning.findWords(", not") >= 0 || d.meaning.findWords("and not") >= 0 ||
+		d.meaning.findWords("large number") >= 0 || d.meaning.findWords("role") >= 0 || partNouns[d.meaning.getLast().lower] && d.meaning.containsAny(opinionWords)
+}
+
+// formatEntry returns the definition as a sentence.
+func (d definition) formatEntry() string {
+	return formatSentence(slices.Concat(d.subject, phrase{newToken(cmp.Or(d.copula, "means"), "VBZ")}, d.meaning))
+}
+
+func (d definition) hasDefiningClass() bool {
+	class := d.getClass().getSingular()
+	return definingNouns[class] || processNouns[class]
+}
+
+// getClass returns the head noun of the meaning: "vessel" in "a tiny vessel that carries blood".
+func (d definition) getClass() token {
+	return d.meaning.getToken(findClassIndex(d.meaning))
+}
+
+// listPageDefinitions returns the page's definitions of terms that no earlier sentence defines.
+func (s *source) listPageDefinitions() []definition {
+	return slices.DeleteFunc(slices.Clone(s.definitions), func(next definition) bool { return next.statement.PageIndex != s.pageIndex })
 }
 
 func (s *source) addDefinition(found definition) {
-	s.definitions = append(s.definitions, found)
 	if _, isDefined := s.definitionByKey[found.key]; !isDefined {
+		s.definitions = append(s.definitions, found)
 		s.definitionByKey[found.key] = found
 	}
 }
+
+var (
+	// opinionWords show that "X is a ..." judges or ranks X and does not define it.
+	opinionWords = textanalysis.NewWordSet(`
+		important good great bad major key main only same very most more less critical crucial essential big huge serious
+		little common popular significant useful effective powerful vital integral fundamental basic excellent ideal typical
+		new unique necessary central interesting well-known famous prime chief real true valuable universal dominant different
+		principal peculiar certain difficult easy rich poor strong frequent familiar classic usual possible potential likely`)
+	wordParts    = textanalysis.NewWordSet(`prefix suffix word`)
+	ordinalWords = textanalysis.NewWordSet(`first second third fourth fifth last`)
+	// remarkNouns relate their subject to something else, and name no class that it belongs to.
+	remarkNouns = textanalysis.NewWordSet(`
+		example result reason issue challenge bit lot matter must subject member home symbol sign source cause consequence outcome
+		feature aspect factor basis problem threat concern topic case exception alternative solution key focus goal aim target
+		product term trend country city town village application characteristic requirement prerequisite step contributor indicator indication reflection hallmark backbone foundation opposite`)
+	quantityNouns = textanalysis.NewWordSet(`amount number ratio rate sum distance measure`)
+	// definingNouns are the classes that textbook definitions put a term in.
+	definingNouns = textanalysis.NewWordSet(`
+		ability act action agreement amount area asset arrangement association belief body branch capacity cell change chemical class
+		collection combination compound condition contract degree device difference disease disorder distance document enzyme
+		field flow force form group hormone idea increase instrument kind layer length loss measure mechanism method mixture
+		molecule movement network number organ organelle organisation organism organization pattern percentage period person
+		phase phenomenon policy practice principle procedure process program property proportion protein protocol quantity range rate ratio
+		reaction region representation relationship rise rule science sequence series set situation state statement strategy structure study substance
+		sum system tax technique tendency theory time tissue transfer type unit value vessel`)
+)

@@ -43,23 +43,37 @@ func draftAnswerKeys(t *testing.T, text string) map[string]string {
 func TestDraftItems_AsksEachKindOfQuestion(t *testing.T) {
 	for _, next := range []struct{ text, prompt, answerKey string }{
 		{"Inflation is a general rise in prices.", "What is inflation?", "A general rise in prices."},
+		{"Osmosis is the diffusion of water.", "What is osmosis?", "The diffusion of water."},
 		{"An anode is an electrode that attracts anions, and a cathode is an electrode that attracts cations.", "What is a cathode?", "An electrode that attracts cations."},
 		{"Glucose cannot cross the bilayer because it is large and polar.", "Why can glucose not cross the bilayer?", "Because it is large and polar."},
 		{"During exercise the diaphragm moves faster because muscles need more oxygen.", "Why does the diaphragm move faster during exercise?", "Because muscles need more oxygen."},
 		{"The Romans built aqueducts in order to supply clean water.", "Why did the Romans build aqueducts?", "In order to supply clean water."},
 		{"Enzymes accelerate reactions by lowering the activation energy.", "How do enzymes accelerate reactions?", "By lowering the activation energy."},
 		{"When interest rates rise, households borrow less money.", "What happens when interest rates rise?", "Households borrow less money."},
-		{"The pancreas secretes insulin when blood glucose rises.", "When does the pancreas secrete insulin?", "When blood glucose rises."},
+		{"Condensation occurs when moist air cools.", "When does condensation occur?", "When moist air cools."},
 		{"Glycogen is stored in the liver and muscles.", "Where is glycogen stored?", "In the liver and muscles."},
 		{"The purpose of a tariff is to protect domestic producers.", "What is the purpose of a tariff?", "To protect domestic producers."},
 		{"William Harvey showed in 1628 that blood travels in a circuit.", "What did William Harvey show in 1628?", "Blood travels in a circuit."},
 		{"There are three types of rock: igneous, sedimentary and metamorphic.", "There are three types of rock. Name all three.", "Igneous; sedimentary; metamorphic"},
 		{"A stanza is a group of lines. It consists of rhymed or unrhymed verses.", "What does a stanza consist of?", "Rhymed or unrhymed verses."},
+		{"The loss of water from leaves is called transpiration.", "What is meant by “transpiration”?", "The loss of water from leaves."},
+		{"Those animals which feed on dead matter are known as scavengers.", "What is meant by “scavengers”?", "The animals which feed on dead matter."},
+		{"Erosion refers to the removal of soil by wind.", "Which term means “the removal of soil by wind”?", "erosion"},
+		{"Tariff: A tax on imported goods.", "What is meant by “tariff”?", "A tax on imported goods."},
+		{"The mass of a body is the amount of matter that it contains.", "What is the mass of a body?", "The amount of matter that it contains."},
+		{"Air pressure is measured in weather stations with an instrument called a barometer.", "Fill in the gap: Air pressure is measured in weather stations with an instrument called a(n) _____.", "barometer"},
+		{"Plants lose water vapour through small pores. This process is called transpiration.", "Plants lose water vapour through small pores. What is this process called?", "transpiration"},
+		{"Rocks are of three types — igneous, sedimentary and metamorphic.", "Rocks are of three types. Name all three.", "Igneous; sedimentary; metamorphic"},
+		{"There are two kinds of cells. These are prokaryotes and eukaryotes.", "There are two kinds of cells. Name both.", "Prokaryotes; eukaryotes"},
+		{
+			"A direct tax is a tax that falls on personal income. An indirect tax is a tax that falls on traded goods.",
+			"What is the difference between a direct tax and an indirect tax?",
+			"A direct tax is a tax that falls on personal income. An indirect tax is a tax that falls on traded goods.",
+		},
 		{"An insect has six legs.", "How many legs does an insect have?", "six"},
 		{"Alexander Fleming discovered penicillin in London in 1928.", "Fill in the year: Alexander Fleming discovered penicillin in London in _____.", "1928"},
 		{"Unlike veins, arteries have thick muscular walls.", "How do arteries differ from veins?", "Arteries have thick muscular walls."},
 		{"Potato blight destroyed the Irish harvest, causing widespread famine.", "Potato blight destroyed the Irish harvest. What was the result?", "Widespread famine."},
-		{"Ice has an open lattice. As a result, icebergs are buoyant in seawater.", "Why are icebergs buoyant in seawater?", "Ice has an open lattice."},
 		{"If interest rates rise, households borrow less money.", "Suppose that interest rates rise. What would you expect to follow?", "Households borrow less money."},
 		{"A neuron consists of a cell body, dendrites and an axon.", "Draw a diagram of a neuron and label the main parts.", "a cell body; dendrites; an axon"},
 	} {
@@ -86,6 +100,99 @@ func TestDraftItems_AsksNothingThatNeedsThePage(t *testing.T) {
 	} {
 		assert.Empty(t, draftAnswerKeys(t, text), text)
 	}
+}
+
+func TestDraftItems_SkipsTextThatIsNotSubjectMatter(t *testing.T) {
+	const definition = "Inflation is a general rise in prices."
+	for kind, text := range map[string]string{
+		"statement to judge":  "State whether true or false:\n\n1. " + definition,
+		"exercise":            "Review Questions\n\n" + definition,
+		"scenario":            "Suppose that a town has one bank. " + definition,
+		"worked example":      "Example 3\n\n" + definition,
+		"first-person story":  "My aunt kept a shop. " + definition,
+		"caption":             "Figure 3.1 " + definition,
+		"end of the page":     "Inflation is a general rise in prices and",
+		"start of the page":   "inflation is a general rise in prices.",
+		"list introduction":   "Planning is a process of government which involves:",
+		"calculation":         "Wheat costs 12 dollars because farmers need 8 hours of labour.",
+		"sentence of symbols": "Impulse is the quantity that equals F × t for constant force.",
+	} {
+		assert.Empty(t, draftAnswerKeys(t, text), kind)
+	}
+}
+
+func TestDraftItems_TakesNoRemarkForADefinition(t *testing.T) {
+	for kind, text := range map[string]string{
+		"judgement":        "Electroplating is a useful process in heavy industry.",
+		"rank":             "Promotion is the first stage in the life of a company.",
+		"relation":         "Chlorofluorocarbons are products of modern human activity.",
+		"place":            "Belgium is a small country in western Europe.",
+		"no differentia":   "A reinforcer is a pleasant external stimulus.",
+		"circular":         "Conditioning of operant behaviour is called operant conditioning.",
+		"inference":        "Inflation means that price signals are harder to read.",
+		"second name":      "The medium of a network is also called the channel.",
+		"labelled remark":  "Latitude: The temperature of sea water decreases towards the poles.",
+		"earlier sentence": "The area surrounded by the folds is called the matrix.",
+	} {
+		assert.Empty(t, draftAnswerKeys(t, text), kind)
+	}
+}
+
+func TestDraftItems_AsksNoQuestionWithoutOneClearAnswer(t *testing.T) {
+	for kind, text := range map[string]string{
+		"one apparatus":        "When the lever falls, a food pellet drops onto a plate.",
+		"name in an example":   "Britain has an absolute advantage because cloth takes less labour in Britain.",
+		"condition, no reason": "A firm needs raw materials in order to produce finished goods.",
+		"announced answer":     "Photosynthesis is important because there are several reasons for plant growth.",
+		"undated event":        "Wages fell sharply because new machines replaced skilled workers.",
+		"position in a list":   "The second function of a constitution is to allocate political power.",
+		"phrasal verb":         "Chloroplasts carry out photosynthesis in bright light.",
+	} {
+		assert.Empty(t, draftAnswerKeys(t, text), kind)
+	}
+}
+
+func TestDraftItems_AsksForNoDrawingOfAnAbstraction(t *testing.T) {
+	for prompt := range draftAnswerKeys(t, "A constitution consists of a preamble, articles and schedules.") {
+		assert.NotContains(t, prompt, "diagram")
+	}
+}
+
+const monsoonParagraph = "Monsoon winds blow from the ocean towards the heated land in early summer, bringing heavy rain. " +
+	"They carry moist air across the coastal plains and over the hills. Monsoon winds reverse in winter, when the land cools faster than the sea."
+
+func listTeachingItems(t *testing.T, text string) []studyengine.Item {
+	t.Helper()
+	return slices.DeleteFunc(draftItems(t, []studyengine.Page{{Text: text}}, 0), func(item studyengine.Item) bool { return item.Mode != studyengine.ItemModeTeaching })
+}
+
+func TestDraftItems_TeachesAHeadingWithoutItsNumberAndCapitals(t *testing.T) {
+	items := listTeachingItems(t, "(B) MONSOON WINDS\n\n"+monsoonParagraph)
+
+	require.Len(t, items, 1)
+	assert.Contains(t, items[0].Prompt, "“Monsoon winds”")
+}
+
+func TestDraftItems_LeavesSignpostsOutOfATeachingPassage(t *testing.T) {
+	items := listTeachingItems(t, "Monsoon Winds\n\nYou have read about winds before. "+monsoonParagraph+" Their path is shown in Figure 4.")
+
+	require.Len(t, items, 1)
+	assert.Equal(t, monsoonParagraph, items[0].Passage)
+}
+
+func TestDraftItems_TakesNoFigureLabelsForAHeading(t *testing.T) {
+	for _, item := range listTeachingItems(t, "Ocean Land\n\n"+monsoonParagraph) {
+		assert.NotContains(t, item.Prompt, "Ocean Land")
+	}
+}
+
+func TestDraftItems_OffersNoSecondNameAsAWrongChoice(t *testing.T) {
+	items := draftItems(t, []studyengine.Page{{Text: "A direct tax is a tax that falls on personal earnings. A wealth tax is a tax that falls on private property. " +
+		"A sales tax is a tax that falls on consumer goods. An income tax is a tax that workers pay on earnings. A direct tax is also called an income tax."}}, 0)
+	index := slices.IndexFunc(items, func(item studyengine.Item) bool { return item.AnswerKey == "direct tax" })
+
+	require.GreaterOrEqual(t, index, 0)
+	assert.ElementsMatch(t, []string{"direct tax", "wealth tax", "sales tax"}, items[index].Choices)
 }
 
 func TestDraftItems_AsksForNoIncidentalNumber(t *testing.T) {

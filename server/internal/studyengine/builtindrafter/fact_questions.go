@@ -11,12 +11,12 @@ import (
 // These close a predicate whose complement is worth recalling: "What does X depend on?"
 var (
 	activeRelations = []string{
-		"consists of", "consist of", "consisted of", "depends on", "depend on", "leads to", "lead to", "led to",
-		"results in", "result in", "resulted in", "requires", "require", "measures", "involves",
+		"consists of", "consist of", "consisted of", "depends on", "depend on",
+		"measures",
 	}
 	passiveRelations = []string{
-		"composed of", "made up of", "made of", "caused by", "determined by", "characterized by", "characterised by",
-		"responsible for", "used for", "used to", "divided into", "converted into", "based on", "derived from", "due to",
+		"composed of", "made up of", "caused by", "determined by",
+		"responsible for", "used for", "divided into", "converted into", "derived from",
 	}
 	// listRelations are asked about only when several things follow.
 	listRelations = []string{"contains", "contain", "includes", "include", "comprises", "comprise"}
@@ -24,7 +24,8 @@ var (
 
 func askForComplement(s *source, tokens phrase) (question, bool) {
 	parsed, isParsed := parseClause(tokens)
-	if !isParsed || parsed.subject.containsAny(quantifiers) || beForms[parsed.verb.lower] && parsed.verb.tag == "VBD" && !parsed.subject.isName() {
+	if !isParsed || !isTermOrProperty(parsed.subject) || tokens.findWords(":") >= 0 || tokens.findWords(";") >= 0 ||
+		beForms[parsed.verb.lower] && parsed.verb.tag == "VBD" && !parsed.subject.isName() {
 		return question{}, false
 	}
 	start, relations := len(tokens)-len(parsed.rest)-1, activeRelations
@@ -38,17 +39,16 @@ func askForComplement(s *source, tokens phrase) (question, bool) {
 		if !tokens[start:].startsWith(relation) {
 			continue
 		}
-		// Without a setting, a past event has led to many things.
-		if (relation == "led to" || relation == "resulted in") && len(parsed.setting) == 0 {
-			break
-		}
-		stem := tokens[:end]
-		if relation == "used to" {
-			stem, end = slices.Concat(tokens[:end-1], phrase{newToken("for", "IN")}), end-1
-		}
-		return s.buildQuestion("What", stem, cutAtClauseEnd(tokens[end:].trimPunctuation()))
+		return s.buildQuestion("What", tokens[:end], cutAtClauseEnd(tokens[end:].trimPunctuation()))
 	}
 	return question{}, false
+}
+
+// isTermOrProperty is true for "diffusion" and "the rate of diffusion".
+func isTermOrProperty(subject phrase) bool {
+	head, complement, hasComplement := subject.cutAround("of")
+	isProperty := hasComplement && (propertyNouns[head.getLast().getSingular()] || head.containsAny(classNouns)) && isTerm(complement.removeArticle())
+	return isProperty || isTerm(subject.removeArticle())
 }
 
 var classNouns = textanalysis.NewWordSet(`
@@ -72,7 +72,7 @@ var (
 	meansParticiples = textanalysis.NewWordSet(`
 		produced formed made measured calculated obtained created controlled detected treated transmitted prevented estimated
 		determined extracted generated regulated elected chosen appointed funded`)
-	meansPrepositions = textanalysis.NewWordSet(`by through using from when via`)
+	meansPrepositions = textanalysis.NewWordSet(`by through using when via`)
 	placeParticiples  = textanalysis.NewWordSet(`found located situated stored produced made formed absorbed digested`)
 	placePrepositions = textanalysis.NewWordSet(`in inside within near beneath between`)
 )
@@ -81,7 +81,7 @@ var (
 func askForMeansOrPlace(s *source, tokens phrase) (question, bool) {
 	parsed, isParsed := parseClause(tokens)
 	index, isPassive := findBeComplement(tokens, parsed)
-	if !isParsed || !isPassive || parsed.verb.tag == "VBD" || parsed.subject.containsAny(quantifiers) {
+	if !isParsed || !isPassive || parsed.verb.tag == "VBD" || !isTermOrProperty(parsed.subject) || hasCoordinatedVerb(parsed) {
 		return question{}, false
 	}
 	switch participle, preposition := tokens.getToken(index).lower, tokens.getToken(index+1).lower; {
@@ -99,25 +99,19 @@ var relationalNouns = textanalysis.NewWordSet(`
 	purpose function role aim goal objective cause causes source effect result advantage advantages disadvantage benefit
 	drawback difference unit basis reason consequence feature characteristic property task`)
 
-// askForIdentity asks for the complement of "The purpose of X is", "The largest X is" or "Name was a".
+// askForIdentity asks for the complement of "The purpose of X is".
 func askForIdentity(s *source, tokens phrase) (question, bool) {
 	parsed, isParsed := parseClause(tokens)
 	if !isParsed || !beForms[parsed.verb.lower] || !parsed.rest.getToken(0).hasTag("DT", "TO", "NN", "NNP", "NNS") && !parsed.rest.startsWith("that") {
 		return question{}, false
 	}
-	subject, questionWord := parsed.subject, "What"
+	subject := parsed.subject
 	chunks := findNounChunks(subject)
-	head := chunks[0].words[len(chunks[0].words)-1]
-	isRelational := len(chunks) > 1 && (relationalNouns[head.lower] || subject.getToken(1).hasTag("JJS", "RBS"))
-	isNamed := isPersonName(subject) && s.termCounts[subject.getKey()] > 1 && parsed.verb.lower == "was" &&
-		(parsed.rest.startsWith("a") || parsed.rest.startsWith("an"))
-	if isNamed {
-		questionWord = "Who"
-	}
+	isRelational := len(chunks) > 1 && relationalNouns[chunks[0].words.getLast().lower] && subject.startsWith("the") && !subject.containsAny(ordinalWords)
 	opening := tokens[:len(tokens)-len(parsed.rest)]
 	inverted, isInverted := s.formatInverted(clause{setting: parsed.setting, subject: subject, verb: parsed.verb})
-	isAsked := (isRelational && subject[0].lower == "the" || isNamed) && isInverted && s.isSelfContained(opening)
-	return question{prompt: questionWord + " " + inverted + "?", answer: cutAtClauseEnd(parsed.rest)}, isAsked
+	isAsked := isRelational && isInverted && s.isSelfContained(opening)
+	return question{prompt: "What " + inverted + "?", topic: subject, answer: cutAtClauseEnd(parsed.rest)}, isAsked
 }
 
 var achievementVerbs = textanalysis.NewWordSet(`develop discover establish invent propose`)
@@ -137,17 +131,20 @@ var effectVerbs = textanalysis.NewWordSet(`cause increase decrease lower raise e
 
 func askForEffect(s *source, tokens phrase) (question, bool) {
 	parsed, isEffect := s.parseFunction(tokens, effectVerbs)
-	if !isEffect || !parsed.rest.getToken(0).hasTag("DT", "JJ", "NN", "NNS") {
+	if !isEffect {
 		return question{}, false
 	}
 	inverted, _ := s.formatInverted(clause{setting: parsed.setting, subject: parsed.subject, verb: newToken("has", parsed.verb.tag)})
-	return question{prompt: "What effect " + inverted + "?", answer: cutAtClauseEnd(tokens)}, true
+	return question{prompt: "What effect " + inverted + "?", topic: parsed.subject, answer: cutAtClauseEnd(tokens)}, true
 }
 
 // cutAtClauseEnd drops a following clause, which the question does not ask for.
 func cutAtClauseEnd(tokens phrase) phrase {
-	for _, boundary := range []string{";", ", but", ", which", ", while", ", whereas", ", although", ", though", ", so"} {
-		tokens, _, _ = tokens.cutAround(boundary)
+	for _, boundary := range []string{";", ", but", ", which", ", while", ", whereas", ", although", ", though", ", so", "while", "whereas", "—", ", and if", "and its", "namely"} {
+		// In "cells, which lack a wall, burst", the clause goes on after the aside.
+		if before, after, isFound := tokens.cutAround(boundary); isFound && (boundary != ", which" || after.findWords(",") < 0) {
+			tokens = before
+		}
 	}
 	return tokens
 }
@@ -155,20 +152,22 @@ func cutAtClauseEnd(tokens phrase) phrase {
 // functionVerbs say what their subject is for.
 var functionVerbs = textanalysis.NewWordSet(`
 	absorb allow carry catalyse catalyze collect connect control convert detect digest enable ensure filter generate
-	help keep link maintain prevent produce protect provide pump receive reduce regulate release remove secrete send
+	link maintain prevent produce protect pump receive reduce regulate release remove secrete send
 	separate stop store supply support transfer transmit transport`)
 
 // parseFunction reports false unless tokens say what a named thing does, with one of verbs.
 func (s *source) parseFunction(tokens phrase, verbs map[string]bool) (clause, bool) {
 	parsed, isParsed := parseClause(tokens)
-	if !isParsed || !parsed.verb.hasTag("VBZ", "VBP") || !verbs[findBaseForm(parsed.verb, s.dictionary)] || parsed.rest.getToken(0).tag == "VBG" {
+	if !isParsed || !parsed.verb.hasTag("VBZ", "VBP") || !verbs[findBaseForm(parsed.verb, s.dictionary)] {
 		return parsed, false
 	}
 	if parsed.adverb.startsWith("also") { // A second function is not the subject's role.
 		return parsed, false
 	}
-	isTerm := s.termWeights[parsed.subject.getKey()] > 0 || len(findNounChunks(parsed.subject)) == 1
-	return parsed, isTerm && !parsed.subject.containsAny(quantifiers) && !parsed.subject.containsName() &&
+	term := parsed.subject.removeArticle()
+	_, isDefined := s.definitionByKey[term.getKey()]
+	hasObject := parsed.rest.getToken(0).hasTag("DT", "JJ", "NN", "NNS") && !parsed.rest.startsWith("no")
+	return parsed, isTerm(term) && (isDefined || s.isScientificWord(term.getLast()) || s.isMechanism(term)) && hasObject && !term.containsName() &&
 		s.isSelfContained(tokens[:len(tokens)-len(parsed.rest)])
 }
 
@@ -176,5 +175,5 @@ func askForFunction(s *source, tokens phrase) (question, bool) {
 	parsed, isFunction := s.parseFunction(tokens, functionVerbs)
 	subject := strings.TrimSpace(parsed.subject.String() + " " + parsed.setting.String())
 	answer := slices.Concat(parsed.subject, parsed.adverb, phrase{parsed.verb}, cutAtClauseEnd(parsed.rest))
-	return question{prompt: fmt.Sprintf("What is the role of %s?", subject), answer: answer}, isFunction
+	return question{prompt: fmt.Sprintf("What is the role of %s?", subject), topic: parsed.subject, answer: answer}, isFunction
 }

@@ -2,6 +2,7 @@ package builtindrafter
 
 import (
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -11,9 +12,13 @@ import (
 
 const (
 	maxListEntryCount = 7
+	// maxListItemWordCount separates a list of names from a list of explanations.
+	maxListItemWordCount = 12
 	// maxInlineEntryLength separates an entry of "a, b and c" from a clause, in tokens.
 	maxInlineEntryLength = 6
 )
+
+var listEntryEndPattern = regexp.MustCompile(`[.,;]*(?: and| or)?[.,;]*$`)
 
 // countedList is a list whose introduction says how many entries it has.
 type countedList struct {
@@ -25,26 +30,61 @@ type countedList struct {
 	passage    string
 }
 
-// findCountedLists finds "X has three parts:" followed by three entries, in its sentence or as list items.
+var (
+	listOpenings      = []string{":", "—", "–", "namely", ", i . e", ", viz"}
+	listAnnouncements = []string{"these are", "they are"}
+)
+
+// findCountedLists finds "X has three parts" followed by three entries: in its sentence, in the next one or as list items.
 func (s *source) findCountedLists() []countedList {
 	var lists []countedList
-	for _, sentence := range s.pageStatements {
-		introduction, rest, _ := sentence.tokens.cutAround(":")
+	for _, statement := range s.pageStatements {
+		introduction, rest := splitListIntroduction(statement.tokens)
 		countIndex := slices.IndexFunc(introduction, func(word token) bool { return parseCount(word) > 0 })
-		if countIndex < 0 || introduction.containsAny(contextWords) || introduction.containsAny(pronouns) ||
-			hasBareReference(introduction) || len(introduction) > maxQuestionLength {
+		if countIndex < 0 || statement.role != roleExposition || !s.isListIntroduction(introduction, countIndex) {
 			continue
 		}
-		entries, lastIndex := splitInlineList(rest), sentence.Index
-		for len(rest) == 0 && lastIndex < s.pageStatements[len(s.pageStatements)-1].Index && s.sentences[lastIndex+1].IsListItem {
-			lastIndex++
-			entries = append(entries, strings.TrimRight(s.sentences[lastIndex].Text, ".,;"))
+		entries, lastIndex := splitInlineList(rest), statement.Index
+		if len(rest) == 0 {
+			entries, lastIndex = s.listFollowingEntries(statement.Index)
 		}
 		if len(entries) == parseCount(introduction[countIndex]) {
-			lists = append(lists, countedList{sentence, introduction, countIndex, entries, s.getPassage(sentence.passageStartIndex, lastIndex)})
+			lists = append(lists, countedList{statement, introduction, countIndex, entries, s.getPassage(statement.passageStartIndex, lastIndex)})
 		}
 	}
 	return lists
+}
+
+func splitListIntroduction(tokens phrase) (introduction, rest phrase) {
+	for _, opening := range listOpenings {
+		if introduction, rest, isFound := tokens.cutAround(opening); isFound {
+			return introduction, rest
+		}
+	}
+	return tokens, nil
+}
+
+// isListIntroduction reports whether tokens stand alone, and say of what they count the members.
+func (s *source) isListIntroduction(tokens phrase, countIndex int) bool {
+	isOpenEnded := tokens.getLast().isNoun() && tokens.getLast().lower != "things" || countIndex == 0
+	isExistential := (tokens.startsWith("there are") || tokens.startsWith("there were")) && !tokens.refersToContext() &&
+		!tokens.containsAny(pronouns) && !tokens.containsAny(sequenceWords) && !hasBareReference(tokens)
+	return isOpenEnded && len(tokens) <= maxQuestionLength && s.namesCentralTerm(tokens) && (isExistential || s.isSelfContained(tokens))
+}
+
+// listFollowingEntries returns the list items after the sentence at index, or the entries of a following "These are a, b and c".
+func (s *source) listFollowingEntries(index int) (entries []string, lastIndex int) {
+	following := s.sentences[index+1 : s.pageStatements[len(s.pageStatements)-1].Index+1]
+	if len(following) > 0 && slices.ContainsFunc(listAnnouncements, following[0].tokens.startsWith) {
+		return splitInlineList(following[0].tokens[2:].trimPunctuation()), index + 1
+	}
+	for _, next := range following {
+		if !next.IsListItem || len(next.Words) > maxListItemWordCount {
+			break
+		}
+		entries = append(entries, listEntryEndPattern.ReplaceAllString(next.Text, ""))
+	}
+	return entries, index + len(entries)
 }
 
 // splitInlineList returns the entries of "a, b and c", or nil if tokens are not such a list.
@@ -52,11 +92,11 @@ func splitInlineList(tokens phrase) []string {
 	var entries []string
 	start := 0
 	for index := range len(tokens) + 1 {
-		if word := tokens.getToken(index).lower; word != "," && word != ";" && word != "and" && word != "" {
+		if word := tokens.getToken(index).lower; word != "," && word != ";" && word != "and" && word != "or" && word != "and/or" && word != "" {
 			continue
 		}
 		entry := tokens[start:index]
-		if len(entry) > maxInlineEntryLength || slices.ContainsFunc(entry, token.isFiniteVerb) {
+		if len(entry) > maxInlineEntryLength || slices.ContainsFunc(entry, token.isFiniteVerb) || containsFigure(entry) || entry.containsAny(contextWords) || entry.containsAny(evasiveWords) {
 			return nil
 		}
 		if len(entry) > 0 {

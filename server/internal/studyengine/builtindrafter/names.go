@@ -17,7 +17,7 @@ func (s *source) isAgent(tokens phrase, chunk nounChunk) bool {
 
 // draftNameGaps asks who achieved a milestone, if the pages name enough other people.
 func draftNameGaps(s *source, statement sentence, tokens phrase) []candidate {
-	if parsed, _ := parseClause(tokens); !isMilestone(parsed) {
+	if parsed, _ := parseClause(tokens); !isMilestone(parsed) || parsed.rest.startsWith("that") {
 		return nil
 	}
 	var candidates []candidate

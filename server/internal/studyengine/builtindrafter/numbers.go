@@ -35,7 +35,8 @@ func draftCountQuestions(s *source, statement sentence) []candidate {
 		return nil
 	}
 	chunks := findNounChunks(parsed.rest)
-	if len(chunks) != 1 || chunks[0].start != 1 || len(chunks[0].words) != len(parsed.rest)-1 {
+	if len(chunks) != 1 || chunks[0].start != 1 || len(chunks[0].words) != len(parsed.rest)-1 ||
+		!s.isCentral(chunks[0].words) && !partNouns[chunks[0].words.getLast().lower] {
 		return nil
 	}
 	parsed.rest = nil
@@ -50,7 +51,8 @@ func draftCountQuestions(s *source, statement sentence) []candidate {
 
 // milestoneStems name the events whose year or author is worth remembering.
 var milestoneStems = textanalysis.ListContentStems(textanalysis.SplitWords(`
-	abolish coin conquer crown discover founded independence invent prove ratify rebellion revolution treaty unify war`))
+	abolish adopt annex coin conquer crown declare defeat discover enact establish formed founded independence invade invent launch
+	partition passed proclaim prove ratify rebellion revolution signed treaty unify war`))
 
 // isMilestone reports whether the verb or the subject of a clause names such an event.
 func isMilestone(parsed clause) bool {
@@ -64,13 +66,13 @@ func isMilestone(parsed clause) bool {
 
 // isLastingProperty is true for a present fact about a key term, and false for a statistic about a place or a company.
 func (s *source) isLastingProperty(parsed clause) bool {
-	return parsed.verb.hasTag("VBZ", "VBP") && s.termWeights[parsed.subject.getKey()] > 0 && !slices.ContainsFunc(parsed.subject, token.isCapitalized)
+	return parsed.verb.hasTag("VBZ", "VBP") && s.termWeights[parsed.subject.getKey()] > 0 && isTerm(parsed.subject.removeArticle()) && parsed.isSimple() && !slices.ContainsFunc(parsed.subject, token.isCapitalized)
 }
 
 // draftNumberGaps asks for the only year of a milestone, or the only quantity in a property of a key term.
 func draftNumberGaps(s *source, statement sentence, tokens phrase) []candidate {
 	parsed, _ := parseClause(tokens)
-	isDatedMilestone := isMilestone(parsed) && !parsed.rest.startsWith("that") && len(tokens) <= maxQuestionLength
+	isDatedMilestone := isMilestone(parsed) && parsed.verb.tag == "VBD" && s.namesCentralName(tokens) && !s.hasUnintroducedReference(tokens) && !parsed.rest.startsWith("that") && len(tokens) <= maxQuestionLength
 	item := studyengine.Item{Mode: studyengine.ItemModeQuiz}
 	if index := findOnlyMatch(tokens, yearPattern); index > 0 && isDatedMilestone && introducesYear(tokens[:index]) &&
 		!tokens.getToken(index+1).hasTag("NN", "NNS", "CC") {
@@ -131,4 +133,14 @@ func listWrongQuantities(number string, unit token) []string {
 		}
 	}
 	return quantities
+}
+
+// periodPattern matches a year, a decade or an ordinal.
+var periodPattern = regexp.MustCompile(`^(?:(?:1\d|20)\d\ds?|\d+(?:st|nd|rd|th))$`)
+
+// containsFigure reports whether tokens have a number that is not a date, as the sentences of a calculation do.
+func containsFigure(tokens phrase) bool {
+	return slices.ContainsFunc(tokens, func(word token) bool {
+		return digitPattern.MatchString(word.text[:1]) && !periodPattern.MatchString(word.text)
+	})
 }

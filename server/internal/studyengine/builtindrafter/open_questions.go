@@ -3,7 +3,6 @@ package builtindrafter
 import (
 	"fmt"
 	"slices"
-	"strings"
 
 	"dogear/server/internal/studyengine"
 	"dogear/server/internal/studyengine/textanalysis"
@@ -15,12 +14,14 @@ const (
 	factPriority        = 1
 	// An answer outside these bounds is too thin or too long to recall.
 	minAnswerStemCount = 2
-	maxAnswerLength    = 40
+	maxAnswerLength    = 28
 )
 
 // question is an open question with the words of its sentence that answer it.
 type question struct {
 	prompt string
+	// topic is the part of the sentence that prompt repeats.
+	topic  phrase
 	answer phrase
 }
 
@@ -45,13 +46,11 @@ var questionRules = []struct {
 }
 
 func draftOpenQuestions(s *source) []candidate {
-	candidates := slices.Concat(draftDefinitionQuestions(s), draftListQuestions(s), draftConsequenceQuestions(s))
-	for _, sentence := range s.pageStatements {
+	candidates := slices.Concat(draftDefinitionQuestions(s), draftComparisonQuestions(s), draftListQuestions(s))
+	for _, statement := range s.listExpositoryStatements() {
 		for _, rule := range questionRules {
-			if asked, isAsked := rule.ask(s, sentence.tokens); isAsked && asked.isAnswerable() {
-				if rule.priority > factPriority || s.hasRecurringSubject(sentence.tokens) {
-					candidates = append(candidates, s.newCandidate(sentence, rule.priority, asked.toItem(studyengine.ItemModeTyping)))
-				}
+			if asked, isAsked := rule.ask(s, statement.tokens); isAsked && s.isWorthAsking(asked) && (rule.priority > factPriority || s.hasTechnicalSubject(statement.tokens)) {
+				candidates = append(candidates, s.newCandidate(statement, rule.priority, asked.toItem(studyengine.ItemModeTyping)))
 				break
 			}
 		}
@@ -59,19 +58,31 @@ func draftOpenQuestions(s *source) []candidate {
 	return candidates
 }
 
-// hasRecurringSubject reports whether a plain fact is about something that matters to the pages.
-func (s *source) hasRecurringSubject(tokens phrase) bool {
+// hasTechnicalSubject keeps plain facts to the vocabulary that the pages teach.
+func (s *source) hasTechnicalSubject(tokens phrase) bool {
 	parsed, _ := parseClause(tokens)
 	return slices.ContainsFunc(findNounChunks(parsed.subject), func(chunk nounChunk) bool {
-		isCode := digitPattern.MatchString(chunk.words.String())
-		return !isCode && (s.termCounts[chunk.words.getKey()] > 1 || !chunk.words.isName() && s.isSpecialistTerm(chunk.words))
+		_, isDefined := s.definitionByKey[chunk.words.getKey()]
+		return isDefined || len(chunk.words) > 1 && !vagueNouns[chunk.words.getLast().lower] || s.isScientificWord(chunk.words.getLast()) || s.isMechanism(chunk.words)
 	})
 }
 
-func (q question) isAnswerable() bool {
-	return addsInformation(q.prompt, q.answer, minAnswerStemCount) && len(q.answer) <= maxAnswerLength &&
-		!q.answer.refersToContext() && !q.answer.startsWith("no")
+// wordingWords show that a sentence is about a name, a guess or the book, and not about the subject.
+var wordingWords = textanalysis.NewWordSet(`called defined refer refers term termed known said must may might perhaps probably studied`)
+
+// isWorthAsking reports whether the question is about something central, and its answer is new, whole and short enough.
+func (s *source) isWorthAsking(q question) bool {
+	return (s.namesCentralTerm(q.topic) || q.topic.containsName() && s.namesCentralTerm(q.answer)) && !splitTokens(q.prompt).containsAny(wordingWords) && !s.hasUnintroducedReference(q.topic) && !containsFigure(q.topic) &&
+		addsInformation(q.prompt, q.answer, minAnswerStemCount) && len(q.answer) <= maxAnswerLength && isWholeAnswer(q.answer) && !s.isGarbled(q.answer)
 }
+
+func isWholeAnswer(answer phrase) bool {
+	return !answer.refersToContext() && !answer.startsWith("no") && answer.findWords(":") < 0 && !answer.containsSymbol() &&
+		!hasDemonstrative(answer) && answer.hasBalancedQuotes() && !answer.getLast().isFunctionWord() && !answer.containsAny(evasiveWords)
+}
+
+// evasiveWords show that an answer announces its content and does not give it.
+var evasiveWords = textanalysis.NewWordSet(`various several diverse reasons ways purposes variety`)
 
 func (q question) toItem(mode studyengine.ItemMode) studyengine.Item {
 	return studyengine.Item{Mode: mode, Prompt: q.prompt, AnswerKey: formatSentence(q.answer)}
@@ -80,39 +91,40 @@ func (q question) toItem(mode studyengine.ItemMode) studyengine.Item {
 func draftDefinitionQuestions(s *source) []candidate {
 	var candidates []candidate
 	for _, defined := range s.listPageDefinitions() {
-		asked := question{prompt: fmt.Sprintf("What is meant by “%s”?", defined.term), answer: defined.statement.tokens}
-		if defined.meaning != nil {
-			asked = question{prompt: fmt.Sprintf("What %s %s?", selectBeForm(defined.term), defined.subject), answer: cutAtClauseEnd(defined.meaning)}
+		asked := question{prompt: fmt.Sprintf("What is meant by “%s”?", defined.term), answer: defined.meaning}
+		if defined.copula != "" && (defined.copula == "are") == defined.term.isPlural() {
+			asked.prompt = fmt.Sprintf("What %s %s?", defined.copula, defined.subject)
 		}
-		if asked.isAnswerable() {
-			candidates = append(candidates, s.newCandidate(defined.statement, definitionPriority, asked.toItem(studyengine.ItemModeTyping)))
-		}
+		candidates = append(candidates, s.newCandidate(defined.statement, definitionPriority, asked.toItem(studyengine.ItemModeTyping)))
 	}
 	return candidates
-}
-
-func selectBeForm(subject phrase) string {
-	if subject.isPlural() {
-		return "are"
-	}
-	return "is"
 }
 
 // buildQuestion puts questionWord before the inverted statement.
 func (s *source) buildQuestion(questionWord string, statement, answer phrase) (question, bool) {
 	parsed, isParsed := parseClause(statement)
-	if !isParsed || !parsed.isSimple() || parsed.verb.lower == "would" || !s.isSelfContained(statement) ||
+	if !isParsed || !parsed.isSimple() || parsed.verb.lower == "would" || parsed.verb.lower == "will" || !s.isSelfContained(statement) ||
 		statement[len(statement)-1].hasTag("RB", "CC", "DT") && len(parsed.rest) < 3 {
 		return question{}, false
 	}
 	inverted, isInverted := s.formatInverted(parsed)
-	isComplete := len(parsed.rest) > 0 || !beForms[parsed.verb.lower]
-	return question{prompt: questionWord + " " + inverted + "?", answer: answer}, isInverted && isComplete
+	isComplete := (len(parsed.rest) > 0 || !beForms[parsed.verb.lower]) && !parsed.subject.containsAny(quantifiers)
+	return question{prompt: questionWord + " " + inverted + "?", topic: statement, answer: answer}, isInverted && isComplete && s.isAnchored(parsed)
+}
+
+// isAnchored is false for a past event without a name or a date, which could be any of several, and for
+// a name in the present tense, as in "Britain exports cloth", which belongs to an example.
+func (s *source) isAnchored(parsed clause) bool {
+	if words := slices.Concat(parsed.setting, parsed.subject, parsed.rest); parsed.verb.tag == "VBD" {
+		return (s.isAboutCentralTerm(parsed.subject) || isPersonName(parsed.subject)) && (words.containsName() || findOnlyMatch(words, yearPattern) >= 0)
+	}
+	isNamedActor := parsed.subject.isName() && parsed.subject.containsName() && !parsed.subject.startsWith("the")
+	return s.isAboutCentralTerm(parsed.subject) && !isNamedActor
 }
 
 var (
-	reasonMarkers  = []string{"because", ", since", "in order to", "so that", "due to", "as a result of"}
-	reasonOpenings = []string{"because", "due to", "owing to", "as a result of", "in order to"}
+	reasonMarkers  = []string{"because", ", since", "in order to", "so that"}
+	reasonOpenings = []string{"because", "due to", "owing to"}
 	hedgeWords     = textanalysis.NewWordSet(`partly mainly largely mostly primarily simply only just not perhaps possibly probably`)
 )
 
@@ -127,40 +139,66 @@ func askForReason(s *source, tokens phrase) (question, bool) {
 		return s.buildQuestion("Why", result, reason)
 	}
 	for _, marker := range reasonMarkers {
-		if index := tokens.findWords(marker); index > 0 && !hedgeWords[tokens[index-1].lower] && (marker != "so that" || tokens[index-1].text != ",") {
-			asked, isAsked := s.buildQuestion("Why", tokens[:index].trimPunctuation(), cutAtClauseEnd(tokens[index:].trimPunctuation()))
-			if isAsked && !strings.Contains(asked.prompt, "due to") && tokens.findWords("was to") < 0 && tokens.findWords("is to") < 0 {
-				return asked, true
-			}
+		if index := tokens.findWords(marker); index > 0 && givesReason(tokens[:index], tokens[index:]) && !hedgeWords[tokens[index-1].lower] && (marker != "so that" || tokens[index-1].text != ",") {
+			statement := tokens[:index].trimPunctuation()
+			asked, isAsked := s.buildQuestion("Why", statement, cutAtClauseEnd(tokens[index:].trimPunctuation()))
+			return asked, isAsked && tokens.findWords("was to") < 0 && tokens.findWords("is to") < 0 && (marker != "in order to" || isDeliberateAct(statement))
 		}
 	}
 	return question{}, false
 }
 
+// givesReason is false for "because of its size" after a general statement, which names a factor and explains nothing.
+func givesReason(statement, reason phrase) bool {
+	parsed, _ := parseClause(statement)
+	return (!reason.startsWith("because of") || parsed.verb.tag == "VBD") && !slices.ContainsFunc(reason, token.isQuote)
+}
+
+// isDeliberateAct is true for "the Romans built aqueducts". After any other clause, "in order to" gives a condition and no reason.
+func isDeliberateAct(tokens phrase) bool {
+	parsed, _ := parseClause(tokens)
+	return parsed.verb.tag == "VBD" && !beForms[parsed.verb.lower] && parsed.subject.isName() && !slices.ContainsFunc(parsed.rest, token.isVerb)
+}
+
+// minMethodStemCount keeps out "How does science begin?", which has many answers, and "By trading", which says little.
+const minMethodStemCount = 3
+
 func askForMethod(s *source, tokens phrase) (question, bool) {
 	index := tokens.findWords("by")
-	if index < 1 || tokens.getToken(index+1).tag != "VBG" {
+	if index < 1 || tokens.getToken(index+1).tag != "VBG" || tokens[:index].findWords("that") >= 0 ||
+		len(tokens[:index].listStems()) < minMethodStemCount {
 		return question{}, false
 	}
-	return s.buildQuestion("How", tokens[:index].trimPunctuation(), tokens[index:])
+	asked, isAsked := s.buildQuestion("How", tokens[:index].trimPunctuation(), cutAtClauseEnd(tokens[index:]))
+	isPhrase := !slices.ContainsFunc(asked.answer, token.isFiniteVerb) && addsInformation(asked.prompt, asked.answer, minMethodStemCount)
+	return asked, isAsked && isPhrase && (s.hasTechnicalSubject(tokens) || tokens[:index].containsName()) && !tokens.containsAny(wordingWords)
 }
 
 func askForOutcome(s *source, tokens phrase) (question, bool) {
 	condition, outcome, isFound := s.splitConditional(tokens, "when")
-	verb := "happens"
-	if slices.ContainsFunc(condition, func(word token) bool { return word.tag == "VBD" }) {
-		verb, isFound = "happened", isFound && outcome.getToken(0).tag != "PRP"
-	}
-	return question{prompt: fmt.Sprintf("What %s when %s?", verb, condition), answer: cutAtClauseEnd(outcome)}, isFound
+	prompt := fmt.Sprintf("What happens when %s?", condition)
+	return question{prompt: prompt, topic: condition, answer: outcome}, isFound && describesChange(condition) && addsInformation(prompt, outcome, minAnswerStemCount+1)
 }
 
+var changeStems = textanalysis.ListContentStems(textanalysis.SplitWords(`
+	rise fall increase decrease decline grow shrink expand contract exceed heat cool burn dissolve react collide combine mix`))
+
+// describesChange reports whether the verb of a clause is a change that has one predictable effect.
+func describesChange(tokens phrase) bool {
+	parsed, _ := parseClause(tokens)
+	return containsAnyStem(changeStems, slices.Concat(parsed.verb.stems, parsed.rest.getToken(0).stems))
+}
+
+var onsetVerbs = textanalysis.NewWordSet(`occur happen arise exist form result develop`)
+
+// askForCondition turns "Inflation occurs when ..." into "When does inflation occur?".
 func askForCondition(s *source, tokens phrase) (question, bool) {
-	index := tokens.findWords("when")
-	if parsed, _ := parseClause(tokens); index < 1 || !parsed.verb.hasTag("VBZ", "VBP") || parsed.subject.isName() || tokens[:index].findWords("that") >= 0 ||
-		tokens[index-1].hasTag(",", "RB", "JJ") {
+	event, condition, isFound := tokens.cutAround("when")
+	parsed, _ := parseClause(event)
+	if !isFound || !parsed.verb.hasTag("VBZ", "VBP") || !onsetVerbs[findBaseForm(parsed.verb, s.dictionary)] || len(parsed.rest) > 0 || !isTerm(parsed.subject.removeArticle()) {
 		return question{}, false
 	}
-	return s.buildQuestion("When", tokens[:index], cutAtClauseEnd(tokens[index:]))
+	return s.buildQuestion("When", event, cutAtClauseEnd(tokens[len(tokens)-len(condition)-1:]))
 }
 
 var claimVerbs = textanalysis.NewWordSet(`
@@ -175,7 +213,7 @@ func askForClaim(s *source, tokens phrase) (question, bool) {
 		return question{}, false
 	}
 	claimed, hasSubject := parseClause(claim)
-	if hasSubject && s.isSpecific(claimed.subject) && !claimed.subject.containsAny(quantifiers) && parsed.subject.isName() {
+	if hasSubject && (!claimed.subject.isName() || claimed.subject.startsWith("the")) && isTerm(claimed.subject.removeArticle()) && s.isSpecific(claimed.subject) && !claimed.subject.containsAny(quantifiers) && parsed.subject.isName() {
 		opening = slices.Concat(opening, phrase{newToken("about", "IN")}, claimed.subject)
 	} else if isDated := len(parsed.setting)+len(parsed.rest) > 0 && isPersonName(parsed.subject); !isDated && !parsed.subject.containsAny(doctrineNouns) {
 		return question{}, false
@@ -185,20 +223,23 @@ func askForClaim(s *source, tokens phrase) (question, bool) {
 
 var doctrineNouns = textanalysis.NewWordSet(`law principle theorem theory hypothesis conjecture rule doctrine postulate`)
 
-// splitConditional splits "When A, B" if A is self-contained.
+// splitConditional splits "When A, B" if it states a general truth. "When the lever is pressed" describes one apparatus.
 func (s *source) splitConditional(tokens phrase, conjunction string) (condition, outcome phrase, isFound bool) {
 	opening, outcome, hasComma := tokens.cutAround(",")
 	if !hasComma || opening.findWords(conjunction) != 0 || len(opening) > maxQuestionLength {
 		return nil, nil, false
 	}
-	condition = opening[1:]
-	if outcome.findWords("then") == 0 {
+	condition, outcome = opening[1:], cutAtClauseEnd(outcome)
+	if outcome.startsWith("then") {
 		outcome = outcome[1:]
 	}
 	parsed, _ := parseClause(condition)
-	isHypothetical := conjunction == "if" && (parsed.verb.tag == "VBD" || beForms[parsed.verb.lower] && parsed.rest.startsWith("to"))
-	_, hasNounSubject := parseClause(outcome)
-	isClause := hasNounSubject || outcome.getToken(0).tag == "PRP"
-	isNaming := outcome.findWords("called") >= 0 || outcome.findWords("said to") >= 0
-	return condition, outcome, isClause && !isNaming && !isHypothetical && s.isSelfContained(condition)
+	isGeneral := parsed.verb.hasTag("VBZ", "VBP") && !parsed.rest.startsWith("to") && !digitPattern.MatchString(tokens.String()) &&
+		(!parsed.subject.startsWith("the") || parsed.subject.findWords("of") > 0 && parsed.subject.findWords("of the") < 0) && !parsed.subject.isName() &&
+		!parsed.subject.containsAny(quantifiers)
+	result, hasNounSubject := parseClause(outcome)
+	isEvent := hasNounSubject && !beForms[result.verb.lower] || hasNounSubject && result.rest.getToken(0).tag == "VBN" ||
+		refersToSubject(outcome.getToken(0), opening[0], parsed.subject) && outcome.getToken(1).isFiniteVerb() && !beForms[outcome[1].lower]
+	isNaming := outcome.containsAny(wordingWords) || outcome.findWords("if") >= 0 || outcome.findWords("means") >= 0
+	return condition, outcome, isGeneral && isEvent && !isNaming && parsed.isSimple() && s.isSelfContained(condition)
 }

@@ -39,6 +39,33 @@ func (t token) isCapitalized() bool {
 	return unicode.IsUpper(first)
 }
 
+func (t token) isRelative() bool { return t.hasTag("WDT", "WP", "WP$", "WRB") || t.lower == "that" }
+
+func (t token) isFunctionWord() bool { return t.hasTag("DT", "CC", "WDT", "WP", "WRB", "TO") }
+
+var quotes = textanalysis.NewWordSet(`" “ ” ‘ ’ '`)
+
+func (t token) isQuote() bool { return quotes[t.text] }
+
+// symbolPattern matches a variable such as "x", "q₁" or "∆t", and an operator. It spares "a", "A" and "I".
+var symbolPattern = regexp.MustCompile(`^(?:[b-zB-HJ-Z]|[a-z][\d₀-₉]+|.*\p{Greek}.*|\p{Sm}|[_*{}^#@\\])$`)
+
+func (t token) isSymbol() bool { return symbolPattern.MatchString(t.text) }
+
+// getSingular returns a regular noun in the singular.
+func (t token) getSingular() string {
+	switch {
+	case t.tag != "NNS":
+		return t.lower
+	case strings.HasSuffix(t.lower, "ies") && t.lower != "series":
+		return strings.TrimSuffix(t.lower, "ies") + "y"
+	case strings.HasSuffix(t.lower, "sses"), strings.HasSuffix(t.lower, "xes"):
+		return strings.TrimSuffix(t.lower, "es")
+	default:
+		return strings.TrimSuffix(t.lower, "s")
+	}
+}
+
 // phrase is a sequence of tokens from one sentence.
 type phrase []token
 
@@ -77,6 +104,10 @@ func (p phrase) getToken(index int) token {
 		return token{}
 	}
 	return p[index]
+}
+
+func (p phrase) getLast() token {
+	return p.getToken(len(p) - 1)
 }
 
 // findWords returns the index of the space-separated lower-case words, or -1.
@@ -122,10 +153,45 @@ func (p phrase) trimPunctuation() phrase {
 	for separators[p.getToken(0).text] {
 		p = p[1:]
 	}
-	for separators[p.getToken(len(p)-1).text] {
+	for separators[p.getLast().text] {
 		p = p[:len(p)-1]
 	}
 	return p
+}
+
+func (p phrase) removeArticle() phrase {
+	if articles[p.getToken(0).lower] {
+		return p[1:]
+	}
+	return p
+}
+
+func (p phrase) removeQuotes() phrase {
+	var kept phrase
+	for index, word := range p {
+		if previous := p.getToken(index - 1); previous.isQuote() {
+			word.hasSpaceBefore = word.hasSpaceBefore || previous.hasSpaceBefore
+		}
+		if !word.isQuote() {
+			kept = append(kept, word)
+		}
+	}
+	return kept.trimPunctuation()
+}
+
+func (p phrase) hasBalancedQuotes() bool {
+	text := p.String()
+	return strings.Count(text, `"`)%2 == 0 && strings.Count(text, "“") == strings.Count(text, "”") && strings.Count(text, "‘") <= strings.Count(text, "’")
+}
+
+// containsSymbol reports whether the phrase has a variable or an operator. The initial in "J. Watson" is neither.
+func (p phrase) containsSymbol() bool {
+	for index, word := range p {
+		if word.isSymbol() && p.getToken(index+1).text != "." {
+			return true
+		}
+	}
+	return false
 }
 
 // removeBrackets drops asides and reference numbers, and reports false if the brackets are unbalanced
@@ -167,12 +233,12 @@ func (p phrase) isPlural() bool {
 	if index := slices.IndexFunc(p, func(word token) bool { return word.tag == "IN" }); index > 0 {
 		head = p[:index]
 	}
-	return head.getToken(len(head)-1).hasTag("NNS", "NNPS") || head.findWords("and") > 0
+	return head.getLast().hasTag("NNS", "NNPS") || head.findWords("and") > 0
 }
 
 // isName reports whether the phrase ends in a proper noun.
 func (p phrase) isName() bool {
-	return p.getToken(len(p) - 1).isCapitalized()
+	return p.getLast().isCapitalized()
 }
 
 // containsName reports whether a word has the capital of a proper noun. An acronym such as "DNA" is not one.

@@ -3,33 +3,26 @@ package builtindrafter
 import (
 	"fmt"
 	"slices"
-	"strings"
 
-	"dogear/server/internal/lexicon"
 	"dogear/server/internal/studyengine"
 )
 
 const (
-	blank = "_____"
+	blank               = "_____"
+	shortAnswerInterval = 3
 	// A gap sentence outside these bounds gives too little to go on, or too much to read. In tokens.
 	minGapSentenceLength = 7
 	maxGapSentenceLength = 32
-	// minGapTermWeight keeps gaps to terms that matter.
-	minGapTermWeight = 0.25
-	// minGapSimilarityCount keeps out wrong choices that the rest of the sentence rules out at a glance.
-	minGapSimilarityCount = 2
 )
 
 func draftQuizItems(s *source) []candidate {
-	candidates := draftDefinitionQuizItems(s)
-	for _, sentence := range s.pageStatements {
-		candidates = append(candidates, draftCountQuestions(s, sentence)...)
-		tokens := cutAtAfterthought(cutAtClauseEnd(sentence.tokens))
-		isListIntroduction := strings.HasSuffix(sentence.Text, ":")
-		if len(tokens) < minGapSentenceLength || len(tokens) > maxGapSentenceLength || isListIntroduction || sentence.isExample || !s.isSelfContained(tokens) {
-			continue
+	candidates := slices.Concat(draftDefinitionQuizItems(s), draftNamedProcessQuestions(s))
+	for _, statement := range s.listExpositoryStatements() {
+		candidates = append(candidates, draftCountQuestions(s, statement)...)
+		tokens := cutAtAfterthought(cutAtClauseEnd(statement.tokens))
+		if len(tokens) >= minGapSentenceLength && len(tokens) <= maxGapSentenceLength && s.isSelfContained(tokens) {
+			candidates = slices.Concat(candidates, draftNamingGaps(s, statement, tokens), draftNumberGaps(s, statement, tokens), draftNameGaps(s, statement, tokens))
 		}
-		candidates = slices.Concat(candidates, draftTermGaps(s, sentence, tokens), draftNumberGaps(s, sentence, tokens), draftNameGaps(s, sentence, tokens))
 	}
 	return candidates
 }
@@ -46,26 +39,18 @@ func cutAtAfterthought(tokens phrase) phrase {
 	return tokens
 }
 
-// draftDefinitionQuizItems asks for each defined term: with choices and as a short answer in turn.
+// draftDefinitionQuizItems asks for each defined term: twice with choices, if there are enough, and then as a short answer.
 func draftDefinitionQuizItems(s *source) []candidate {
 	var candidates []candidate
 	for index, defined := range s.listPageDefinitions() {
-		tokens, clue := defined.statement.tokens, cutAtClauseEnd(defined.meaning)
-		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, AnswerKey: defined.term.String()}
-		if clue.containsAny(pronouns) && defined.statement.clauseStart > 0 {
+		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: fmt.Sprintf("Which term means “%s”?", defined.meaning), AnswerKey: defined.term.String()}
+		// In "..., and diastole is the phase in which it relaxes", the pronoun points at the first clause.
+		isDependent := defined.statement.clauseStart > 0 && defined.meaning.containsAny(pronouns)
+		if isDependent || defined.term.containsName() || revealsAnswer(item.Prompt, defined.term) {
 			continue
 		}
-		if len(clue) > 0 && !defined.term.isName() {
-			item.Prompt = fmt.Sprintf("Which term means “%s”?", clue)
-		} else if !defined.term.isName() && s.isSelfContained(tokens) {
-			start := tokens.findWords(defined.term.joinLower())
-			item.Prompt = formatGapPrompt(tokens, start, start+len(defined.term))
-		}
-		if item.Prompt == "" || len(clue) > maxGapSentenceLength || revealsAnswer(item.Prompt, defined.term) {
-			continue
-		}
-		if index%2 == 0 {
-			item.Choices = arrangeChoices(item, s.findWrongTerms(defined.term, defined.statement, 1))
+		if (index+1)%shortAnswerInterval != 0 {
+			item.Choices = arrangeChoices(item, s.findWrongTerms(defined))
 		}
 		next := s.newCandidate(defined.statement, definitionPriority, item)
 		next.topic = defined.key
@@ -80,67 +65,46 @@ func revealsAnswer(prompt string, answer phrase) bool {
 	return len(stems) == 0 || slices.Contains(splitTokens(prompt).listStems(), stems[0])
 }
 
-// draftTermGaps blanks a defined term, or the subject, of a general truth. In a narrative, or elsewhere
-// in a sentence, several of the pages' terms tend to fit.
-func draftTermGaps(s *source, sentence sentence, tokens phrase) []candidate {
-	parsed, _ := parseClause(tokens)
-	if !parsed.verb.hasTag("VBZ", "VBP") || parsed.rest.startsWith("not") || tokens.findWords("also") >= 0 || parsed.subject.findWords("new") >= 0 {
+// draftNamingGaps blanks the term in "... an instrument called the voltmeter". The noun before it makes one answer right.
+func draftNamingGaps(s *source, statement sentence, tokens phrase) []candidate {
+	named, isFound := findNaming(tokens)
+	term := named.getTerm()
+	if !isFound || named.isPredicate || named.isAlias || !named.before.getLast().isNoun() || tokens.getToken(named.end).lower == "or" || named.before.containsAny(ordinalWords) ||
+		!s.isCentral(term) && (term.containsName() || s.isEverydayWord(term.getLast())) || s.isGarbled(term) {
 		return nil
 	}
+	item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: formatGapPrompt(tokens, named.start, named.end), AnswerKey: term.String()}
+	if _, hasSecondNaming := findNaming(tokens[named.end:]); hasSecondNaming || revealsAnswer(item.Prompt, term) || !s.hasClue(slices.Concat(named.before, tokens[named.end:])) {
+		return nil
+	}
+	next := s.newCandidate(statement, explanationPriority, item)
+	next.topic = term.getKey()
+	return []candidate{next}
+}
+
+// draftNamedProcessQuestions turns "Water enters the roots. This process is called uptake." into
+// "Water enters the roots. What is this process called?".
+func draftNamedProcessQuestions(s *source) []candidate {
 	var candidates []candidate
-	for _, chunk := range findNounChunks(tokens) {
-		key, end := chunk.words.getKey(), chunk.start+len(chunk.words)
-		_, isDefined := s.definitionByKey[key]
-		isSubject := key == parsed.subject.getKey()
-		isFairGap := isSubject && (isDefined || !chunk.words.containsName()) || isDefined && (len(chunk.words) > 1 || !s.isEverydayWord(chunk.words[0]))
-		if !isFairGap || !s.isQuizTerm(chunk.words) || s.termWeights[key] < minGapTermWeight || !isWholeNounPhrase(tokens, chunk) {
+	for _, named := range s.listNamedPassages() {
+		description := named.sentences[len(named.sentences)-2]
+		naming, _ := findNaming(named.sentences[len(named.sentences)-1].tokens)
+		prompt := fmt.Sprintf("%s What is %s called?", formatSentence(description.tokens), naming.before)
+		if len(description.tokens) > maxGapSentenceLength || description.isExample || !s.isSelfContained(description.tokens) ||
+			s.hasUnintroducedReference(description.tokens) || !s.hasClue(description.tokens) || revealsAnswer(prompt, naming.getTerm()) {
 			continue
 		}
-		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: formatGapPrompt(tokens, chunk.start, end), AnswerKey: chunk.words.String()}
-		if revealsAnswer(item.Prompt, chunk.words) || !s.hasClue(slices.Concat(tokens[:chunk.start], tokens[end:])) {
-			continue
-		}
-		if item.Choices = arrangeChoices(item, s.findWrongTerms(chunk.words, sentence, minGapSimilarityCount)); item.Choices != nil {
-			next := s.newCandidate(sentence, s.termWeights[key], item)
-			next.topic = key
-			candidates = append(candidates, next)
-		}
+		next := s.newCandidate(description, explanationPriority, studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: prompt, AnswerKey: naming.getTerm().String()})
+		next.Passage, next.topic = s.getPassage(description.Index, description.Index+1), naming.getTerm().getKey()
+		candidates = append(candidates, next)
 	}
 	return candidates
-}
-
-// isQuizTerm reports whether term is technical vocabulary of the pages. A name is not: nothing tells
-// a person from a place, so its wrong choices would not be plausible.
-func (s *source) isQuizTerm(term phrase) bool {
-	key := term.getKey()
-	if term.isName() || term.containsAny(sequenceWords) || term.containsAny(opinionWords) || len(term.listStems()) < len(term) {
-		return false
-	}
-	if _, isDefined := s.definitionByKey[key]; isDefined {
-		return true
-	}
-	isTechnical := len(term) > 1 && s.termCounts[key] > 1 || s.termCounts[key] > 2 && !s.isEverydayWord(term[0])
-	return isTechnical && !vagueNouns[term[len(term)-1].lower]
-}
-
-func (s *source) isEverydayWord(word token) bool {
-	level, isListed := s.dictionary.GetLevel(word.lower)
-	return isListed && level <= lexicon.LevelGeneral
-}
-
-// isWholeNounPhrase rejects part of a longer phrase, and an entry of a list, where other terms would fit too.
-func isWholeNounPhrase(tokens phrase, chunk nounChunk) bool {
-	previous, next := tokens.getToken(chunk.start-1), tokens.getToken(chunk.start+len(chunk.words))
-	return !previous.hasTag("CC", ",", "POS", "VBN", "VBG", "JJR", "JJS") && previous.lower != "as" && previous.lower != "like" &&
-		!next.hasTag("CC", "POS", "JJ", "VBG") && (next.text != "," || chunk.start <= 1)
 }
 
 // hasClue reports whether the words around a gap name something that ties the sentence to its subject matter.
 func (s *source) hasClue(tokens phrase) bool {
 	const minClueStemCount = 5
-	return len(tokens.listStems()) >= minClueStemCount && slices.ContainsFunc(findNounChunks(tokens), func(chunk nounChunk) bool {
-		return s.termWeights[chunk.words.getKey()] > 0 || chunk.words.isName()
-	})
+	return len(tokens.listStems()) >= minClueStemCount && (s.namesCentralTerm(tokens) || tokens.containsName())
 }
 
 const gapInstruction = "Fill in the gap: "

@@ -20,7 +20,7 @@ var (
 	// sequenceWords tie a sentence to the one before it.
 	sequenceWords = textanalysis.NewWordSet(`
 		however therefore thus hence instead again then later now another other others same similar further meanwhile
-		subsequently afterwards eventually finally too remaining next original final`)
+		additional resulting subsequently afterwards eventually finally too remaining next original final`)
 	quantifiers = textanalysis.NewWordSet(`some many most several few all each every any no such various certain`)
 	monthNames  = textanalysis.NewWordSet(`january february march april may june july august september october november december`)
 	pronouns    = textanalysis.NewWordSet(`it its they them their he him his she her itself themselves`)
@@ -31,7 +31,7 @@ var (
 		year years day days number numbers part parts type types kind kinds form forms use fact issue issues area areas
 		group groups city town museum library university college collection school country region building project program programme company team government model data value values
 		step steps stage effect effects difference change changes people person work total majority amount level end
-		event period side sides order goal purpose aim job rate count counts levels designation one ones lot others`)
+		phylum genus event period side sides order goal purpose aim job rate count counts levels designation one ones lot others`)
 )
 
 // diagramLabelPattern matches "S0" and "point B", and spares "O2".
@@ -52,21 +52,31 @@ func (s *source) isSelfContained(tokens phrase) bool {
 	if len(parsed.subject) == 1 && parsed.subject.containsName() && parsed.verb.tag == "VBZ" && parsed.verb.lower != "is" && parsed.verb.lower != "has" {
 		return false
 	}
-	if strings.Count(tokens.String(), `"`)%2 == 1 || strings.Count(tokens.String(), "“") != strings.Count(tokens.String(), "”") {
+	if !tokens.hasBalancedQuotes() || tokens.containsSymbol() || hasDemonstrative(tokens) || s.isGarbled(tokens) {
 		return false
 	}
 	for index, word := range tokens {
 		next := tokens.getToken(index + 1)
-		isDemonstrative := word.lower == "that" && (word.tag == "DT" || tokens.getToken(index-1).tag == "IN" && next.isNoun()) ||
-			word.lower == "such" && next.lower != "as" || word.lower == "there" && word.tag != "EX" ||
-			(word.lower == "above" || word.lower == "below") && !next.hasTag("DT", "CD", "NN", "JJ")
 		isContraction := (next.text == "'" || next.text == "’") && !tokens.getToken(index+2).hasSpaceBefore
 		isDangling := pronouns[word.lower] && !refersToSubject(word, tokens.getToken(index-1), parsed.subject)
-		if isDemonstrative || isContraction || isDangling {
+		if isContraction || isDangling {
 			return false
 		}
 	}
 	return !hasBareReference(tokens)
+}
+
+// hasDemonstrative is true for "that theory", "such cells", "there" and "as noted above".
+func hasDemonstrative(tokens phrase) bool {
+	for index, word := range tokens {
+		next := tokens.getToken(index + 1)
+		if word.lower == "that" && (word.tag == "DT" && !next.isVerb() || tokens.getToken(index-1).tag == "IN" && next.isNoun()) ||
+			word.lower == "such" && next.lower != "as" || word.lower == "there" && word.tag != "EX" ||
+			(word.lower == "above" || word.lower == "below") && !next.hasTag("DT", "CD", "NN", "JJ") {
+			return true
+		}
+	}
+	return false
 }
 
 func hasBareReference(tokens phrase) bool {
@@ -76,6 +86,21 @@ func hasBareReference(tokens phrase) bool {
 		}
 	}
 	return false
+}
+
+// uniqueNouns take "the" without an introduction.
+var uniqueNouns = textanalysis.NewWordSet(`sun moon earth world body blood brain heart skin air atmosphere environment economy government internet public past future`)
+
+// hasUnintroducedReference is true for "the lever": an everyday noun with "the" that nothing qualifies or defines.
+func (s *source) hasUnintroducedReference(tokens phrase) bool {
+	return slices.ContainsFunc(findNounChunks(tokens), func(chunk nounChunk) bool {
+		next := tokens.getToken(chunk.start + len(chunk.words))
+		_, isDefined := s.definitionByKey[chunk.words.getKey()]
+		isIdentified := next.lower == "of" || next.lower == "between" || next.isRelative() || isDefined || chunk.words.containsName() ||
+			uniqueNouns[chunk.words.getLast().lower] || s.isMechanism(chunk.words) || !s.isEverydayWord(chunk.words.getLast()) ||
+			(len(chunk.words) > 1 || s.isSpecialistTerm(chunk.words)) && s.isCentral(chunk.words)
+		return tokens.getToken(chunk.start-1).lower == "the" && !isIdentified
+	})
 }
 
 // isBareReference reports whether tokens open with a phrase such as "the method" or "the three forms", with nothing to say which.
@@ -125,21 +150,12 @@ func (s *source) isSpecific(nounPhrase phrase) bool {
 			return isCompound && s.termCounts[key] > 1 || len(chunk.words) > 2
 		case nounPhrase.getToken(chunk.start-1).lower == "the":
 			headKey := chunk.words[len(chunk.words)-1:].getKey()
-			return s.termWeights[headKey] >= minTopicWeight || isCompound && s.termWeights[key] > 0 || s.isSpecialistTerm(chunk.words)
+			return s.termWeights[headKey] >= minTopicWeight || uniqueNouns[chunk.words.getLast().lower] || isCompound && s.termWeights[key] > 0 || s.isSpecialistTerm(chunk.words)
 		default:
 			// Without "the", a noun speaks of things in general.
 			return s.termWeights[key] > 0 || isCompound || s.isSpecialistTerm(chunk.words) ||
 				len(nounPhrase) == 1 || len(nounPhrase) == 2 && articles[nounPhrase[0].lower]
 		}
-	})
-}
-
-// minSpecialistRarity is the rarity of a word outside the 11,000 most frequent.
-const minSpecialistRarity = 0.8
-
-func (s *source) isSpecialistTerm(term phrase) bool {
-	return slices.ContainsFunc(textanalysis.SplitWords(term.String()), func(word textanalysis.Word) bool {
-		return len(word.Text) > 2 && !word.IsNumber() && textanalysis.MeasureRarity(word, s.dictionary) >= minSpecialistRarity
 	})
 }
 

@@ -3,7 +3,6 @@ package builtindrafter
 import (
 	"fmt"
 	"slices"
-	"strings"
 
 	"dogear/server/internal/studyengine"
 )
@@ -17,14 +16,15 @@ func askForResult(s *source, tokens phrase) (question, bool) {
 		if !isFound || len(cause) > maxQuestionLength || !s.isSelfContained(cause) {
 			continue
 		}
+		parsed, _ := parseClause(cause)
 		verb := "is"
-		if parsed, _ := parseClause(cause); parsed.verb.tag == "VBD" {
+		if parsed.verb.tag == "VBD" {
 			verb = "was"
 		}
 		if result.findWords("to") > 0 { // "forcing them to leave" needs its verb.
 			result = tokens[len(cause)+1:]
 		}
-		return question{prompt: fmt.Sprintf("%s What %s the result?", formatSentence(cause), verb), answer: cutAtClauseEnd(result)}, true
+		return question{prompt: fmt.Sprintf("%s What %s the result?", formatSentence(cause), verb), topic: cause, answer: cutAtClauseEnd(result)}, s.isAnchored(parsed)
 	}
 	return question{}, false
 }
@@ -33,7 +33,8 @@ func askForResult(s *source, tokens phrase) (question, bool) {
 func askForContrast(s *source, tokens phrase) (question, bool) {
 	opening, statement, _ := tokens.cutAround(",")
 	parsed, isParsed := parseClause(statement)
-	if !opening.startsWith("unlike") || !isParsed || !isNounPhrase(opening[1:]) || opening.containsAny(contextWords) || !s.isSpecific(parsed.subject) {
+	if !opening.startsWith("unlike") || !isParsed || !isNounPhrase(opening[1:]) || opening.containsAny(contextWords) || !s.isSpecific(parsed.subject) ||
+		parsed.subject.isPlural() != opening[1:].isPlural() || parsed.subject.getToken(0).tag == "DT" != (opening[1].tag == "DT") {
 		return question{}, false
 	}
 	auxiliary := "does"
@@ -42,28 +43,29 @@ func askForContrast(s *source, tokens phrase) (question, bool) {
 	} else if parsed.subject.isPlural() {
 		auxiliary = "do"
 	}
-	return question{prompt: fmt.Sprintf("How %s %s differ from %s?", auxiliary, parsed.subject, opening[1:]), answer: cutAtClauseEnd(statement)}, true
+	return question{prompt: fmt.Sprintf("How %s %s differ from %s?", auxiliary, parsed.subject, opening[1:]), topic: slices.Concat(opening, parsed.subject), answer: cutAtClauseEnd(statement)}, true
 }
 
-var consequenceOpenings = []string{"as a result ,", "as a consequence ,", "consequently ,", "for this reason ,", "because of this ,", "therefore ,"}
+// maxComparedDistance is how many sentences apart two definitions can be for a page to contrast them.
+const maxComparedDistance = 3
 
-// draftConsequenceQuestions asks why a sentence that opens with "As a result" is so. The sentence before it answers.
-func draftConsequenceQuestions(s *source) []candidate {
+// draftComparisonQuestions asks for the difference between two neighbouring terms of one kind.
+func draftComparisonQuestions(s *source) []candidate {
 	var candidates []candidate
-	for index, statement := range s.pageStatements {
-		openingIndex := slices.IndexFunc(consequenceOpenings, statement.tokens.startsWith)
-		if openingIndex < 0 || index == 0 || statement.IsParagraphStart {
+	definitions := s.listPageDefinitions()
+	for index := 1; index < len(definitions); index++ {
+		first, second := definitions[index-1], definitions[index]
+		isSameKind := first.term.getLast().lower == second.term.getLast().lower || first.getClass().lower == second.getClass().lower && first.getClass().isNoun()
+		if !isSameKind || second.statement.Index-first.statement.Index > maxComparedDistance || isNested(first.term, second.term) {
 			continue
 		}
-		cause := s.sentences[s.pageStatements[index-1].Index]
-		if _, isParsed := parseClause(cause.tokens); !isParsed {
-			continue
-		}
-		consequence := statement.tokens[len(strings.Fields(consequenceOpenings[openingIndex])):]
-		if asked, isAsked := s.buildQuestion("Why", cutAtClauseEnd(consequence), cause.tokens); isAsked && asked.isAnswerable() && cause.Index < statement.Index {
-			statement.passageStartIndex = cause.Index
-			candidates = append(candidates, s.newCandidate(statement, explanationPriority, asked.toItem(studyengine.ItemModeTyping)))
-		}
+		next := s.newCandidate(second.statement, explanationPriority, studyengine.Item{
+			Mode:      studyengine.ItemModeTyping,
+			Prompt:    fmt.Sprintf("What is the difference between %s and %s?", first.subject, second.subject),
+			AnswerKey: first.formatEntry() + " " + second.formatEntry(),
+		})
+		next.Passage, next.topic = s.getPassage(first.statement.Index, second.statement.Index), "comparison" // One for each page.
+		candidates = append(candidates, next)
 	}
 	return candidates
 }

@@ -1,7 +1,10 @@
 package builtindrafter
 
 import (
+	"regexp"
+	"slices"
 	"strings"
+	"sync"
 
 	"github.com/jdkato/prose/v3/tag"
 
@@ -22,12 +25,14 @@ type source struct {
 	definitionByKey map[string]definition
 	// pageStatements are the independent clauses of the page that items are drafted from.
 	pageStatements []sentence
-	// quizTerms has each term that can be a choice once.
-	quizTerms []quizTerm
+	// getTaughtTerms caches listTaughtTerms.
+	getTaughtTerms func() []definition
 	// termWeights rates each key term, by its key, from 0 to 1.
 	termWeights map[string]float64
 	// termCounts has the number of occurrences of each key term.
 	termCounts map[string]int
+	// headingKeys has the key of each heading.
+	headingKeys map[string]bool
 	// innerSpellings holds every word as it is written inside a sentence, where a capital marks a name.
 	innerSpellings map[string]bool
 }
@@ -41,8 +46,10 @@ func analyzeSource(pages []studyengine.Page, pageIndex int, dictionary *lexicon.
 		definitionByKey: map[string]definition{},
 		termWeights:     map[string]float64{},
 		termCounts:      map[string]int{},
+		headingKeys:     map[string]bool{},
 		innerSpellings:  listInnerSpellings(document),
 	}
+	s.getTaughtTerms = sync.OnceValue(s.listTaughtTerms)
 	terms := document.FindKeyTerms(document.FindDefinitions(), dictionary)
 	for _, term := range terms {
 		s.termWeights[term.Key] = term.Score / terms[0].Score
@@ -50,7 +57,11 @@ func analyzeSource(pages []studyengine.Page, pageIndex int, dictionary *lexicon.
 	}
 	for _, plain := range document.Sentences {
 		s.sentences = append(s.sentences, s.analyzeSentence(plain, tagger))
+		if plain.IsHeading {
+			s.headingKeys[splitTokens(removeHeadingNumber(plain.Text)).getKey()] = true
+		}
 	}
+	assignRoles(s.sentences)
 	for _, whole := range s.sentences {
 		for _, statement := range splitStatements(whole) {
 			if found, isFound := s.findDefinition(statement); isFound {
@@ -61,8 +72,21 @@ func analyzeSource(pages []studyengine.Page, pageIndex int, dictionary *lexicon.
 			}
 		}
 	}
-	s.quizTerms = s.collectQuizTerms()
 	return s
+}
+
+// headingNumberPattern matches "4.2 ", "(B) " and "iv. ".
+var headingNumberPattern = regexp.MustCompile(`^(?:[\d.]+|\(?(?:\pL|[ivxIVX]+)[.)])\s+`)
+
+func removeHeadingNumber(heading string) string {
+	return headingNumberPattern.ReplaceAllString(heading, "")
+}
+
+// listExpositoryStatements returns the page's statements of subject matter, without its examples.
+func (s *source) listExpositoryStatements() []sentence {
+	return slices.DeleteFunc(slices.Clone(s.pageStatements), func(next sentence) bool {
+		return len(next.tokens) == 0 || next.role != roleExposition || next.isExample || strings.HasSuffix(next.Text, ":")
+	})
 }
 
 func (s *source) addPageStatement(statement sentence) {

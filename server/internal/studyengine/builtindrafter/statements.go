@@ -16,6 +16,9 @@ type sentence struct {
 	// tokens read as they would inside another sentence: without the opening capital, an opening
 	// "However,", asides in brackets and the full stop. They are empty unless it is a statement.
 	tokens phrase
+	// key is the MakePhraseKey of the whole sentence.
+	key  string
+	role role
 	// isExample marks a sentence that opened with "For example".
 	isExample bool
 	// passageStartIndex is the sentence's own index, or that of the earlier one that its subject came from.
@@ -30,11 +33,13 @@ var (
 		"however ,", "in addition ,", "in fact ,", "moreover ,", "furthermore ,", "in general ,", "in contrast ,",
 		"by contrast ,", "on the other hand ,", "also ,", "additionally ,", "similarly ,", "indeed ,", "of course ,",
 		"in short ,", "in summary ,", "in other words ,", "in turn ,", "in particular ,", "in practice ,", "after all ,", "but",
+		"basically ,", "generally ,", "broadly ,", "simply put ,", "in simple terms ,", "conversely ,", "likewise ,", "typically ,",
+		"conventionally ,", "recall that", "note that", "remember that", "we know that", "you know that", "we have learnt that", "you have learnt that",
 	}
 )
 
 func (s *source) analyzeSentence(plain textanalysis.Sentence, tagger *tag.Tagger) sentence {
-	analyzed := sentence{Sentence: plain, passageStartIndex: plain.Index, clauseEnd: len(plain.Text)}
+	analyzed := sentence{Sentence: plain, key: textanalysis.MakePhraseKey(plain.Words), passageStartIndex: plain.Index, clauseEnd: len(plain.Text)}
 	tokens, isBalanced := splitTokens(plain.GetProse()).removeBrackets()
 	if !plain.IsStatement() || !isBalanced || len(tokens) == 0 || plain.Words[0].IsNumber() {
 		return analyzed
@@ -63,53 +68,11 @@ func (s *source) opensWithName(tokens phrase) bool {
 		return false
 	case textanalysis.Capitalize(first.lower) != first.text || second.isCapitalized() || second.text == ".":
 		return true
-	case s.innerSpellings[first.lower] || second.lower == "are" || scientificEndingPattern.MatchString(first.lower) && second.lower == "is":
-		return false
+	case s.innerSpellings[first.lower] || s.innerSpellings[first.text]:
+		return !s.innerSpellings[first.lower]
 	default:
-		return s.innerSpellings[first.text] || !s.dictionary.Contains(words[0].Folded)
-	}
-}
-
-// tagTokens corrects the errors that a tagger trained on news makes most in textbooks.
-func (s *source) tagTokens(tokens phrase, tagger *tag.Tagger) {
-	texts := make([]string, len(tokens))
-	for index, token := range tokens {
-		texts[index] = strings.ReplaceAll(token.text, "’", "'")
-	}
-	for index, tagged := range tagger.Tag(texts) {
-		tokens[index].tag = tagged.Tag
-		switch {
-		case tokens[index].lower == "cannot":
-			tokens[index].tag = "MD"
-		case separators[tagged.Tag] && s.dictionary.Contains(tagged.Text):
-			tokens[index].tag = "NN"
-		}
-	}
-	// A statement opens with its subject: "Stroke volume is", "Training enlarges".
-	isBareSubject := tokens.getToken(1).isFiniteVerb() && tokens[0].hasTag("JJ", "VB", "VBG", "RB") && len(tokens[0].stems) > 0
-	if isBareSubject || tokens[0].isFiniteVerb() || tokens[0].tag == "VB" && s.termWeights[tokens[:min(2, len(tokens))].getKey()] > 0 {
-		tokens[0].tag = "NN"
-	}
-	hasFiniteVerb := slices.ContainsFunc(tokens, token.isFiniteVerb)
-	for index, token := range tokens {
-		if token.isFiniteVerb() || subordinators[token.lower] && index > 0 {
-			return
-		}
-		previous, next := tokens.getToken(index-1), tokens.getToken(index+1)
-		switch {
-		// "The heart pumps blood"
-		case token.tag == "NNS" && previous.hasTag("NN", "NNP") && next.hasTag("DT", "JJ", "NN", "NNS", "PRP$", "RB", "RBR", "JJR", "RP") && next.lower != "also":
-			tokens[index].tag = "VBZ"
-		// "Valves stop the blood"
-		case token.hasTag("NN", "VB", "RB", "JJ") && previous.tag == "NNS" && len(token.stems) > 0 && next.hasTag("DT", "PRP$"):
-			tokens[index].tag = "VBP"
-		// "The Romans built aqueducts"
-		case token.tag == "VBN" && previous.isNoun() && next.hasTag("DT", "NN", "NNS", "JJ") && !hasFiniteVerb:
-			tokens[index].tag = "VBD"
-		default:
-			continue
-		}
-		return
+		isCommonNoun := second.lower == "are" || scientificEndingPattern.MatchString(first.lower) && second.lower == "is"
+		return !isCommonNoun && !s.dictionary.Contains(words[0].Folded)
 	}
 }
 

@@ -83,7 +83,7 @@ func (s *source) listNamedPassages() []section {
 	var sections []section
 	for _, statement := range s.listExpositoryStatements() {
 		named, isFound := findNaming(statement.tokens)
-		isReference := named.before.startsWith("this") && len(named.before) <= maxReferenceLength && !slices.ContainsFunc(named.before, token.isVerb)
+		isReference := statement.clauseStart == 0 && named.before.startsWith("this") && len(named.before) <= maxReferenceLength && !slices.ContainsFunc(named.before, token.isVerb)
 		if !isFound || !isReference || !named.isPredicate || named.isAlias || s.isGarbled(named.subject) {
 			continue
 		}

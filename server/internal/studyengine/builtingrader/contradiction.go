@@ -15,7 +15,9 @@ const minAlignedShare = 0.6
 var (
 	negators    = textanalysis.NewWordSet(`not no never cannot cant dont doesnt didnt isnt arent wont neither none nothing false untrue`)
 	denialWords = textanalysis.NewWordSet(`false untrue`)
-	truthWords  = textanalysis.NewWordSet(`true case`)
+	// limitWords make "not only" and "no more than" something other than a negation.
+	limitWords = textanalysis.NewWordSet(`only just more less fewer`)
+	truthWords = textanalysis.NewWordSet(`true case`)
 	// implicitNegators can stand for "not" in a paraphrase, so a clause that has one has no clear polarity.
 	implicitNegators = textanalysis.NewWordSet(`
 		without lack lacks lacking avoid avoids avoiding prevent prevents preventing stop stops stopped block blocks blocked unable
@@ -31,11 +33,19 @@ func (a *assessment) findContradiction() (clause, bool) {
 	}
 	for _, stated := range a.answer.clauses {
 		aligned := a.listAlignedClauses(stated)
-		if len(aligned) > 0 && !slices.ContainsFunc(aligned, func(source clause) bool { return !a.reversesMeaning(stated, source) }) {
+		if len(aligned) > 0 && !slices.ContainsFunc(aligned, func(source clause) bool { return !a.reversesMeaning(stated, source) }) &&
+			!a.affirmsClause(aligned[0]) {
 			return aligned[0], true
 		}
 	}
 	return clause{}, false
+}
+
+// affirmsClause reports whether a clause of the answer states source. Another that seems to deny it is then about something else.
+func (a *assessment) affirmsClause(source clause) bool {
+	return slices.ContainsFunc(a.answer.clauses, func(stated clause) bool {
+		return measureTopicShare(source.terms, stated.terms) >= minAlignedShare && !a.reversesMeaning(stated, source)
+	})
 }
 
 // listAlignedClauses returns the source clauses that tie for the most overlap with stated.
@@ -111,7 +121,7 @@ func (a *assessment) reversesMeaning(stated, source clause) bool {
 		return false
 	}
 	// "not small" agrees with "large".
-	return isNegated != (replacesWithOpposite(stated, source) || swapsDirection(stated, source))
+	return isNegated != (replacesWithOpposite(stated, source) || swapsDirection(stated, source) || swapsRoles(stated, source))
 }
 
 func isNegator(word textanalysis.Word) bool {
@@ -136,7 +146,7 @@ func isNegative(target, other clause) bool {
 	for index, word := range target.words {
 		scope := target.words[index+1 : min(len(target.words), index+1+negationScopeLength)]
 		switch {
-		case !isNegator(word) || len(scope) > 0 && (scope[0].Folded == "only" || scope[0].Folded == "just"):
+		case !isNegator(word) || len(scope) > 0 && limitWords[scope[0].Folded]:
 		// "It is false that", "It is not the case that" and "... is not true" deny the whole clause.
 		case denialWords[word.Folded] || len(scope) == 0 || containsAnyWord(scope[:min(2, len(scope))], truthWords):
 			isDenied = true

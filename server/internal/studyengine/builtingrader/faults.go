@@ -17,6 +17,7 @@ const (
 	faultKeywordList
 	faultContradiction
 	faultWrongNumber
+	faultWrongTerm
 	faultNoExample
 )
 
@@ -24,6 +25,8 @@ type fault struct {
 	kind faultKind
 	// sourceClause is the part of the source that the answer contradicts.
 	sourceClause clause
+	// replaced is set for faultWrongTerm.
+	replaced substitution
 }
 
 // rejectsPoint reports whether the fault undoes the answer's match with a key point.
@@ -31,7 +34,7 @@ func (f fault) rejectsPoint(keyPoint point) bool {
 	switch f.kind {
 	case faultRepeatedQuestion, faultKeywordList:
 		return true
-	case faultContradiction, faultWrongNumber:
+	case faultContradiction, faultWrongNumber, faultWrongTerm:
 		return measureMatchedShare(keyPoint.terms, f.sourceClause.terms) >= minAlignedShare
 	default:
 		return false
@@ -46,10 +49,13 @@ func (a *assessment) findFault() fault {
 		return fault{kind: faultKeywordList}
 	}
 	if sourceClause, isFound := a.findWrongNumber(); isFound {
-		return fault{faultWrongNumber, sourceClause}
+		return fault{kind: faultWrongNumber, sourceClause: sourceClause}
 	}
 	if sourceClause, isFound := a.findContradiction(); isFound {
-		return fault{faultContradiction, sourceClause}
+		return fault{kind: faultContradiction, sourceClause: sourceClause}
+	}
+	if found, isFound := a.findSubstitution(); isFound {
+		return found
 	}
 	if a.lacksOwnExample() {
 		return fault{kind: faultNoExample}

@@ -24,6 +24,8 @@ func (a *assessment) writeFeedback(score int) string {
 		return fmt.Sprintf("Part of your answer seems to say the opposite of the source: “%s”.", a.fault.sourceClause.text)
 	case faultWrongNumber:
 		return fmt.Sprintf("Check your numbers against the source: “%s”.", a.fault.sourceClause.text)
+	case faultWrongTerm:
+		return fmt.Sprintf("Nearly: the source has “%s” where you have “%s”.", a.fault.replaced.expected.Text, a.fault.replaced.stated.Text)
 	case faultNoExample:
 		return "Stating the idea is only half of the task. Describe a situation of your own, and show where the idea appears in it."
 	default:

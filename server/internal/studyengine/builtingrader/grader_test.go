@@ -41,6 +41,9 @@ var (
 		Prompt:  "Explain osmosis in your own words.",
 		Passage: "Osmosis is the diffusion of water across a selectively permeable membrane. It happens because solutes lower the water potential.",
 	}
+	antibodies = studyengine.Item{Prompt: "How does the body fight infection?", AnswerKey: "Antibodies attack antigens in the blood."}
+	liver      = studyengine.Item{Prompt: "What does the liver do after a meal?", AnswerKey: "It converts glucose into glycogen."}
+	metals     = studyengine.Item{Prompt: "How do the two metals compare?", AnswerKey: "Lead is denser than aluminium."}
 	freeRecall = studyengine.Item{Prompt: "Write down what you remember of page 84.", Passage: studyenginetest.MembranePages[0].Text}
 )
 
@@ -80,6 +83,11 @@ func TestGradeAnswer_PassesAFairAnswer(t *testing.T) {
 		{energy, "It happens without the cell using energy."},
 		{energy, "The cell doesn't have to spend energy."},
 		{heart, "It has 4 chambers and moves five litres of blood each minute."},
+		{antibodies, "Antigens are attacked by antibodies in the blood."},
+		{liver, "It makes glycogen from glucose."},
+		{metals, "Aluminium is not denser than lead."},
+		{atrium, "A chamber that collects blood."},
+		{studyengine.Item{Prompt: "What is a binary tree?", AnswerKey: "A tree with at most two children per node."}, "A tree with no more than two children per node."},
 		{demand, "People purchase fewer of them."},
 		{treaty, "It finished the conflict and let the princes control religion."},
 		{factors, "temperature, surface area, gradient"},
@@ -109,6 +117,10 @@ func TestGradeAnswer_FailsAFaultyAnswerAndSaysWhy(t *testing.T) {
 			{enzymes, "It is false that in a living cell most enzymes speed up reactions by lowering the activation energy."},
 			{energy, "It needs energy from the cell."},
 			{demand, "Consumers buy more of it."},
+			{antibodies, "Antigens attack antibodies in the blood."},
+			{liver, "It converts glycogen into glucose."},
+			{metals, "Aluminium is denser than lead."},
+			{studyengine.Item{Prompt: "What happens in diastole?", AnswerKey: "The heart muscle relaxes."}, "The heart muscle contracts."},
 			{treaty, "The treaty of 1648 did not end the war and did not give the princes control of religion."},
 		},
 		"Check your numbers": {
@@ -117,6 +129,10 @@ func TestGradeAnswer_FailsAFaultyAnswerAndSaysWhy(t *testing.T) {
 			{heart, "The heart has five chambers, and it pumps about 4 litres of blood a minute."},
 			{freezing, "The brine freezes at 21 degrees and boils at 108 degrees."},
 			{treaty, "The treaty of 1658 ended the war and gave the princes control of religion."},
+		},
+		"where you have": {
+			{liver, "It converts glucose into cellulose."},
+			{studyengine.Item{Prompt: "What ended the war?", AnswerKey: "A treaty signed with France in Paris."}, "A treaty signed with Spain in Paris."},
 		},
 		"repeats the question": {
 			{diffusion, "What is diffusion?"},
@@ -143,6 +159,17 @@ func TestGradeAnswer_FailsAFaultyAnswerAndSaysWhy(t *testing.T) {
 			assert.Contains(t, grade.Feedback, expectedFeedback, next.answer)
 		}
 	}
+}
+
+func TestGradeAnswer_FailsAWordThatThePageSaysOfSomethingElse(t *testing.T) {
+	page := studyengine.Page{Text: "An atrium is a chamber that receives blood, and a ventricle is a chamber that pumps it out."}
+	request := studyengine.GradingRequest{Item: atrium, Pages: []studyengine.Page{page}, Answer: "A chamber that pumps blood."}
+
+	grade, err := builtingrader.New(lexicontest.Load(t)).GradeAnswer(t.Context(), request)
+
+	require.NoError(t, err)
+	assert.Less(t, grade.Score, studyengine.PassingScore)
+	assert.Equal(t, "Nearly: the source has “receives” where you have “pumps”.", grade.Feedback)
 }
 
 func TestGradeAnswer_ListsCoveredAndMissedPoints(t *testing.T) {

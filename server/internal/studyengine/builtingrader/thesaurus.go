@@ -42,6 +42,7 @@ func sharesGroup(first, second []int) bool {
 var opposingPrefixes = [][2]string{
 	{"un", ""}, {"non", ""}, {"im", ""}, {"in", ""}, {"ir", ""}, {"dis", ""}, {"de", ""}, {"an", ""},
 	{"hyper", "hypo"}, {"endo", "exo"}, {"intra", "extra"}, {"intra", "inter"}, {"homo", "hetero"}, {"micro", "macro"},
+	{"in", "ex"}, {"im", "ex"}, {"over", "under"}, {"pre", "post"}, {"mono", "poly"}, {"uni", "multi"}, {"pro", "anti"},
 }
 
 // minPrefixedStemLength keeps "input" from being the opposite of "put".

@@ -33,7 +33,7 @@ func draftApplyPrompts(s *source) []candidate {
 		item := studyengine.Item{Mode: studyengine.ItemModeApply}
 		_, function, _ := defined.meaning.cutAround("that")
 		switch {
-		case defined.term.containsName():
+		case defined.term.containsName() || defined.meaning.containsName():
 			continue
 		case s.isMechanism(defined.term) && mechanismVerbs[findBaseForm(function.getToken(0), s.dictionary)]:
 			item.Prompt, item.AnswerKey = formatFailurePrompt(defined.subject), formatSentence(defined.statement.tokens)

@@ -2,6 +2,7 @@ package builtindrafter
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -32,10 +33,14 @@ func (s *source) findDefinition(statement sentence) (definition, bool) {
 	if statement.role == roleExercise {
 		return definition{}, false
 	}
+	// A definition stands by itself even where it sums up the sentences before it.
+	if summingWords[statement.tokens.getToken(0).lower] {
+		statement.tokens = statement.tokens[1:].trimPunctuation()
+	}
 	for _, parse := range definitionRules {
 		if found, isFound := parse(s, statement); isFound {
 			found.subject, found.term = s.lowerTitleCase(found.subject), s.lowerTitleCase(found.term)
-			return found, isTerm(found.term) && s.isInformative(found) && !s.isGarbled(found.term)
+			return found, isTerm(found.term) && s.isUnambiguous(found) && s.isInformative(found) && !s.isGarbled(found.term)
 		}
 	}
 	return definition{}, false
@@ -132,7 +137,12 @@ func (s *source) parseCopularDefinition(statement sentence) (definition, bool) {
 	if index < 1 || statement.role != roleExposition || statement.isExample {
 		return definition{}, false
 	}
-	found := newDefinition(statement, tokens[:index], trimMeaning(tokens[index+1:]))
+	meaning := tokens[index+1:]
+	// In "Natural fibres are those which grow", the pronoun stands for "the fibres".
+	if meaning.startsWith("those") && meaning.getToken(1).isRelative() && index > 1 {
+		meaning = slices.Concat(phrase{newToken("the", "DT"), tokens[index-1]}, meaning[1:])
+	}
+	found := newDefinition(statement, tokens[:index], trimMeaning(meaning))
 	// "The mass of an object is the amount of matter in it" defines mass.
 	quantity, _, isQuantity := tokens[:index].cutAround("of a")
 	if isQuantity = isQuantity && found.meaning.startsWith("the") && quantityNouns[found.getClass().lower]; isQuantity {
@@ -143,7 +153,9 @@ func (s *source) parseCopularDefinition(statement sentence) (definition, bool) {
 	if found.copula == "are" {
 		isClassified = found.getClass().tag == "NNS" || isClassified && !found.subject.startsWith("the")
 	}
-	if !isTerm(found.term) || !isClassified || !isDescription(found.meaning) || found.isRemark() ||
+	// What follows ", which" adds to a description and does not narrow it.
+	essence, _, _ := found.meaning.cutAround(", which")
+	if !isTerm(found.term) || !isClassified || !isDescription(essence) || found.isRemark() ||
 		containsFigure(found.meaning) && !quantityNouns[found.getClass().lower] {
 		return definition{}, false
 	}
@@ -158,7 +170,7 @@ func (s *source) parseCopularDefinition(statement sentence) (definition, bool) {
 	case isQuantity, isGeneric && len(found.subject) > len(found.term) && articles[found.meaning[0].lower] && isFull:
 		return found, true
 	case s.isSpecialistTerm(found.term) || s.isInHeading(found.term):
-		return found, hasDefiningClass || hasRestriction || isFull && s.isCentral(found.term) && found.meaning.findWords(",") < 0
+		return found, hasDefiningClass || hasRestriction || isFull && s.isCentral(found.term) && found.meaning.findWords(",") < 0 && !found.meaning.startsWith("the")
 	case len(found.term) > 1:
 		return found, hasDefiningClass || hasRestriction && isGeneric && s.isCentral(found.term)
 	default:
@@ -168,7 +180,7 @@ func (s *source) parseCopularDefinition(statement sentence) (definition, bool) {
 
 // removeField drops an opening such as "In economics,".
 func removeField(tokens phrase) phrase {
-	if field, rest, isFound := tokens.cutAround(","); isFound && field.startsWith("in") && isTerm(field[1:]) && !field.containsName() {
+	if field, rest, isFound := tokens.cutAround(","); isFound && field.startsWith("in") && isTerm(field[1:].removeArticle()) && !field.containsName() {
 		return rest
 	}
 	return tokens
@@ -193,6 +205,13 @@ func isTerm(words phrase) bool {
 		return false
 	}
 	return !head.hasTag("VBD", "VBN", "JJ", "JJR") && (len(words) > 1 || !vagueNouns[head.lower] && !relationalNouns[head.lower]) || len(words) == 1 && scientificEndingPattern.MatchString(head.lower)
+}
+
+// isUnambiguous rejects an everyday word that the pages give a special sense in passing: "What is meant by “top”?".
+func (s *source) isUnambiguous(d definition) bool {
+	isTopic := s.termWeights[d.key] >= minTopicWeight && s.countMentions(d.term) > 1
+	return len(d.subject.removeArticle()) > 1 || s.isSpecialistTerm(d.term) || s.isInHeading(d.term) || isTopic ||
+		abstractEndingPattern.MatchString(d.term[0].lower)
 }
 
 // isInformative rejects a meaning that is circular, too long to recall, or tied to a figure or an example.
@@ -221,9 +240,13 @@ func (d definition) formatEntry() string {
 	return formatSentence(slices.Concat(d.subject, phrase{newToken(cmp.Or(d.copula, "means"), "VBZ")}, d.meaning))
 }
 
+var actionEndingPattern = regexp.MustCompile(`...(?:ing|tion|sion|val)$`)
+
 func (d definition) hasDefiningClass() bool {
 	class := d.getClass().getSingular()
-	return definingNouns[class] || processNouns[class]
+	// "The breaking of" and "the removal of" name an action.
+	isAction := d.meaning.startsWith("the") && d.meaning.getToken(findClassIndex(d.meaning)+1).lower == "of" && actionEndingPattern.MatchString(class)
+	return definingNouns[class] || processNouns[class] || isAction
 }
 
 // getClass returns the head noun of the meaning: "vessel" in "a tiny vessel that carries blood".
@@ -250,13 +273,14 @@ var (
 		little common popular significant useful effective powerful vital integral fundamental basic excellent ideal typical
 		new unique necessary central interesting well-known famous prime chief real true valuable universal dominant different
 		principal peculiar certain difficult easy rich poor strong frequent familiar classic usual possible potential likely`)
+	summingWords = textanalysis.NewWordSet(`thus hence therefore`)
 	wordParts    = textanalysis.NewWordSet(`prefix suffix word`)
 	ordinalWords = textanalysis.NewWordSet(`first second third fourth fifth last`)
 	// remarkNouns relate their subject to something else, and name no class that it belongs to.
 	remarkNouns = textanalysis.NewWordSet(`
 		example result reason issue challenge bit lot matter must subject member home symbol sign source cause consequence outcome
 		feature aspect factor basis problem threat concern topic case exception alternative solution key focus goal aim target
-		product term trend country city town village application characteristic requirement prerequisite step contributor indicator indication reflection hallmark backbone foundation opposite`)
+		cornerstone product term trend country city town village application characteristic requirement prerequisite step contributor indicator indication reflection hallmark backbone foundation opposite`)
 	quantityNouns = textanalysis.NewWordSet(`amount number ratio rate sum distance measure`)
 	// definingNouns are the classes that textbook definitions put a term in.
 	definingNouns = textanalysis.NewWordSet(`
@@ -264,7 +288,7 @@ var (
 		collection combination compound condition contract degree device difference disease disorder distance document enzyme
 		field flow force form group hormone idea increase instrument kind layer length loss measure mechanism method mixture
 		molecule movement network number organ organelle organisation organism organization pattern percentage period person
-		phase phenomenon policy practice principle procedure process program property proportion protein protocol quantity range rate ratio
+		phase phenomenon policy practice principle probability procedure process program property proportion protein protocol quantity range rate ratio
 		reaction region representation relationship rise rule science sequence series set situation state statement strategy structure study substance
 		sum system tax technique tendency theory time tissue transfer type unit value vessel`)
 )

@@ -31,7 +31,7 @@ func findClassIndex(tokens phrase) int {
 // does, without being a clause themselves.
 func isDescription(tokens phrase) bool {
 	classIndex := findClassIndex(tokens)
-	if classIndex < 0 || tokens[classIndex].tag == "NNP" || tokens[0].tag == "CD" || quantifiers[tokens[0].lower] && tokens[0].lower != "any" || tokens[len(tokens)-1].isFunctionWord() {
+	if classIndex < 0 || tokens[classIndex].tag == "NNP" || tokens[0].tag == "CD" || wordingWords[tokens[0].lower] || quantifiers[tokens[0].lower] && tokens[0].lower != "any" || tokens[len(tokens)-1].isFunctionWord() {
 		return false
 	}
 	narrowing := tokens[classIndex+1:]
@@ -52,7 +52,8 @@ func trimMeaning(meaning phrase) phrase {
 	for index, word := range meaning {
 		next := meaning.getToken(index + 1)
 		isSecondPredicate := word.lower == "and" && (next.isFiniteVerb() || next.hasTag("PRP", "PRP$")) && !slices.ContainsFunc(meaning[:index], token.isRelative)
-		isAside := word.text == ":" || word.text == "—" || word.text == "–" || word.text == ";" ||
+		isAside := word.text == ":" || word.text == "—" || word.text == "–" || word.text == ";" || word.lower == "whereas" ||
+			word.lower == "while" && articles[next.lower] ||
 			word.text == "," && (asideOpenings[next.lower] || next.lower == "and" && meaning[:index].findWords(",") < 0)
 		if (isSecondPredicate || isAside) && (word.text != ":" || !meaning.getToken(index-1).isVerb()) && isDescription(meaning[:index].trimPunctuation()) {
 			return meaning[:index].trimPunctuation()

@@ -59,6 +59,7 @@ func TestDraftItems_AsksEachKindOfQuestion(t *testing.T) {
 		{"The loss of water from leaves is called transpiration.", "What is meant by “transpiration”?", "The loss of water from leaves."},
 		{"Those animals which feed on dead matter are known as scavengers.", "What is meant by “scavengers”?", "The animals which feed on dead matter."},
 		{"Erosion refers to the removal of soil by wind.", "Which term means “the removal of soil by wind”?", "erosion"},
+		{"Synthetic fibres are those which factories make from oil.", "What are synthetic fibres?", "The fibres which factories make from oil."},
 		{"Tariff: A tax on imported goods.", "What is meant by “tariff”?", "A tax on imported goods."},
 		{"The mass of a body is the amount of matter that it contains.", "What is the mass of a body?", "The amount of matter that it contains."},
 		{"Air pressure is measured in weather stations with an instrument called a barometer.", "Fill in the gap: Air pressure is measured in weather stations with an instrument called a(n) _____.", "barometer"},
@@ -132,6 +133,8 @@ func TestDraftItems_TakesNoRemarkForADefinition(t *testing.T) {
 		"inference":        "Inflation means that price signals are harder to read.",
 		"second name":      "The medium of a network is also called the channel.",
 		"labelled remark":  "Latitude: The temperature of sea water decreases towards the poles.",
+		"everyday word":    "Stacks hold data in order. Stacks are lists. Stacks grow. The end from which elements are removed is called the top.",
+		"aside only":       "Thinking is an internal process, which can be inferred from behaviour.",
 		"earlier sentence": "The area surrounded by the folds is called the matrix.",
 	} {
 		assert.Empty(t, draftAnswerKeys(t, text), kind)
@@ -146,6 +149,7 @@ func TestDraftItems_AsksNoQuestionWithoutOneClearAnswer(t *testing.T) {
 		"announced answer":     "Photosynthesis is important because there are several reasons for plant growth.",
 		"undated event":        "Wages fell sharply because new machines replaced skilled workers.",
 		"position in a list":   "The second function of a constitution is to allocate political power.",
+		"list of dates":        "India has had two commissions: 1952 and 1963.",
 		"phrasal verb":         "Chloroplasts carry out photosynthesis in bright light.",
 	} {
 		assert.Empty(t, draftAnswerKeys(t, text), kind)

@@ -46,7 +46,7 @@ func draftDrawingPrompts(s *source) []candidate {
 		for _, marker := range partMarkers {
 			whole, parts, _ := statement.tokens.cutAround(marker)
 			if labels := splitInlineList(parts); len(labels) >= minLabelCount && parts.findWords(":") < 0 && isNounPhrase(whole) &&
-				!whole.isName() && isDrawable(whole) && s.isSpecific(whole) {
+				isDrawable(whole) && s.isSpecific(whole) {
 				prompt := fmt.Sprintf("Draw a diagram of %s and label the main parts.", whole)
 				candidates = append(candidates, s.newCandidate(statement, definitionPriority, buildDrawingItem(prompt, labels)))
 			}
@@ -68,7 +68,7 @@ var abstractEndingPattern = regexp.MustCompile(`(?:[st]ion|ism|ity|ment|ness|anc
 
 // isDrawable is true for a countable thing with a shape, and false for "soil" and "the constitution".
 func isDrawable(subject phrase) bool {
-	return articles[subject.getToken(0).lower] && isTerm(subject[1:]) && !abstractEndingPattern.MatchString(subject.getLast().lower)
+	return articles[subject.getToken(0).lower] && isTerm(subject[1:]) && !subject.containsName() && !abstractEndingPattern.MatchString(subject.getLast().lower)
 }
 
 // listLabels returns the things that a definition names after its head noun, then the key terms of the sentences that continue it.

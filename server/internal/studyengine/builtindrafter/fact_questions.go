@@ -16,7 +16,7 @@ var (
 	}
 	passiveRelations = []string{
 		"composed of", "made up of", "caused by", "determined by",
-		"responsible for", "used for", "divided into", "converted into", "derived from",
+		"used for", "divided into", "converted into", "derived from",
 	}
 	// listRelations are asked about only when several things follow.
 	listRelations = []string{"contains", "contain", "includes", "include", "comprises", "comprise"}
@@ -85,9 +85,9 @@ func askForMeansOrPlace(s *source, tokens phrase) (question, bool) {
 		return question{}, false
 	}
 	switch participle, preposition := tokens.getToken(index).lower, tokens.getToken(index+1).lower; {
-	case meansParticiples[participle] && meansPrepositions[preposition]:
+	case meansParticiples[participle] && meansPrepositions[preposition] && len(cutAtClauseEnd(tokens[index+1:]).listStems()) >= minMethodStemCount:
 		return s.buildQuestion("How", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
-	case placeParticiples[participle] && !parsed.subject.containsName() && placePrepositions[preposition] && tokens.getToken(index+2).hasTag("DT", "NNP", "NNS"):
+	case placeParticiples[participle] && !parsed.subject.containsName() && placePrepositions[preposition] && tokens.getToken(index+2).hasTag("DT", "NNP"):
 		return s.buildQuestion("Where", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
 	default:
 		return question{}, false
@@ -151,8 +151,8 @@ func cutAtClauseEnd(tokens phrase) phrase {
 
 // functionVerbs say what their subject is for.
 var functionVerbs = textanalysis.NewWordSet(`
-	absorb allow carry catalyse catalyze collect connect control convert detect digest enable ensure filter generate
-	link maintain prevent produce protect pump receive reduce regulate release remove secrete send
+	absorb allow carry catalyse catalyze collect connect control convert detect digest enable ensure filter
+	link maintain prevent protect pump receive reduce regulate release remove secrete send
 	separate stop store supply support transfer transmit transport`)
 
 // parseFunction reports false unless tokens say what a named thing does, with one of verbs.

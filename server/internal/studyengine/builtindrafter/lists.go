@@ -64,12 +64,16 @@ func splitListIntroduction(tokens phrase) (introduction, rest phrase) {
 	return tokens, nil
 }
 
+var categoryNouns = textanalysis.NewWordSet(`types kinds forms classes categories groups branches components divisions factors methods reasons ways levels`)
+
 // isListIntroduction reports whether tokens stand alone, and say of what they count the members.
 func (s *source) isListIntroduction(tokens phrase, countIndex int) bool {
 	isOpenEnded := tokens.getLast().isNoun() && tokens.getLast().lower != "things" || countIndex == 0
 	isExistential := (tokens.startsWith("there are") || tokens.startsWith("there were")) && !tokens.refersToContext() &&
 		!tokens.containsAny(pronouns) && !tokens.containsAny(sequenceWords) && !hasBareReference(tokens)
-	return isOpenEnded && len(tokens) <= maxQuestionLength && s.namesCentralTerm(tokens) && (isExistential || s.isSelfContained(tokens))
+	counted := findNounChunks(tokens[countIndex+1:])
+	isTaught := len(counted) > 0 && (s.isCentral(counted[0].words) || counted[0].words.containsAny(partNouns) || counted[0].words.containsAny(categoryNouns))
+	return isTaught && !tokens.containsAny(signpostWords) && isOpenEnded && len(tokens) <= maxQuestionLength && s.namesCentralTerm(tokens) && (isExistential || s.isSelfContained(tokens))
 }
 
 // listFollowingEntries returns the list items after the sentence at index, or the entries of a following "These are a, b and c".
@@ -96,7 +100,8 @@ func splitInlineList(tokens phrase) []string {
 			continue
 		}
 		entry := tokens[start:index]
-		if len(entry) > maxInlineEntryLength || slices.ContainsFunc(entry, token.isFiniteVerb) || containsFigure(entry) || entry.containsAny(contextWords) || entry.containsAny(evasiveWords) {
+		if len(entry) > maxInlineEntryLength || slices.ContainsFunc(entry, token.isFiniteVerb) || digitPattern.MatchString(entry.String()) ||
+			entry.containsAny(sequenceWords) || entry.containsAny(contextWords) || entry.containsAny(evasiveWords) {
 			return nil
 		}
 		if len(entry) > 0 {

@@ -48,7 +48,8 @@ func findNaming(tokens phrase) (naming, bool) {
 		named.subject = tokens[subjectStart:named.end].removeQuotes()
 		// "called A and B" and "called A, B or C" name several things.
 		following := tokens[named.end:]
-		isOneOfSeveral := following.startsWith("and") && !following.getToken(1).isFiniteVerb() || following.startsWith(",") && following.getToken(1).isNoun()
+		isOneOfSeveral := following.startsWith("and") && !following.getToken(1).isFiniteVerb() && following.getToken(1).tag != "PRP" ||
+			following.startsWith(",") && following.getToken(1).isNoun()
 		return named, !isOneOfSeveral && !following.startsWith("'s") && !following.startsWith("’s") && isTerm(named.getTerm())
 	}
 	return naming{}, false

@@ -60,6 +60,9 @@ func isMilestone(parsed clause) bool {
 	if beForms[parsed.verb.lower] {
 		predicate = parsed.rest[:min(len(parsed.rest), 2)]
 	}
+	if parsed.rest.startsWith("away") {
+		return false
+	}
 	isBoundary := parsed.verb.lower == "began" || parsed.verb.lower == "started" || parsed.verb.lower == "ended" || parsed.rest.startsWith("signed")
 	return containsAnyStem(milestoneStems, predicate.listStems()) || isBoundary && containsAnyStem(milestoneStems, parsed.subject.listStems())
 }

@@ -3,6 +3,7 @@ package builtindrafter
 import (
 	"fmt"
 	"slices"
+	"strings"
 
 	"dogear/server/internal/studyengine"
 )
@@ -32,7 +33,7 @@ func cutAtAfterthought(tokens phrase) phrase {
 	parsed, _ := parseClause(tokens)
 	for index := len(tokens) - len(parsed.rest); index < len(tokens); index++ {
 		next := tokens.getToken(index + 1)
-		if tokens[index].text == ":" || tokens[index].text == "," && (next.hasTag("VBG", "WRB", "WP") || next.lower == "as") {
+		if tokens[index].text == ":" || tokens[index].text == "," && (next.hasTag("VBG", "WRB", "WP") || next.lower == "as") && !strings.HasSuffix(tokens[index-1].lower, "ing") {
 			return tokens[:index]
 		}
 	}

@@ -13,6 +13,7 @@ const (
 	minTopicSentenceLength = 6
 	maxTopicSentenceLength = 30
 	minDetailSentenceCount = 2
+	minClaimStemCount      = 4
 	// supportBonus is the score for each sentence that takes up the claim.
 	supportBonus = 0.5
 )
@@ -49,10 +50,13 @@ func draftSubtopicPrompts(s *source) []candidate {
 	return candidates
 }
 
+var eventNouns = textanalysis.NewWordSet(`act assembly commission congress doctrine league movement pact party plan rebellion revolution treaty war`)
+
 // isSubtopic is true for a technical term or the name of an institution or an event, if the pages dwell on it.
 func (s *source) isSubtopic(term phrase) bool {
 	return isTerm(term) && s.isCentral(term) && !isPersonName(term) && !vagueNouns[term.getLast().lower] &&
-		(len(term) > 1 && (term.containsName() || s.isInHeading(term) || term.isPlural()) || !term.isName() && !s.isEverydayWord(term.getLast()))
+		(len(term) > 1 && (eventNouns[term.getLast().lower] || s.isInHeading(term) || term.isPlural() && !term.containsName()) ||
+			!term.isName() && !s.isEverydayWord(term.getLast()))
 }
 
 // draftTopicSentencePrompts asks for the details behind a statement that opens a paragraph.
@@ -60,7 +64,7 @@ func draftTopicSentencePrompts(s *source) []candidate {
 	var candidates []candidate
 	for _, statement := range s.listExpositoryStatements() {
 		claim := cutAtAfterthought(cutAtClauseEnd(statement.tokens))
-		if !statement.IsParagraphStart || statement.IsListItem || !s.isExplainableClaim(claim) {
+		if !statement.IsParagraphStart || statement.IsListItem || statement.RefersBack() || !s.isExplainableClaim(claim) {
 			continue
 		}
 		paragraph := s.listParagraphOpening(statement.Index)
@@ -81,8 +85,8 @@ func draftTopicSentencePrompts(s *source) []candidate {
 var generalizationStems = textanalysis.ListContentStems(textanalysis.SplitWords(`
 	advance affect argue basis cause challenge change common complex concept contribute controversial criticism crucial
 	decline depend develop differ difference different diverse diversity dominate effect enable essential evidence explain explanation
-	factor framework fundamental grow impact important improve increase influence influential marked necessary numerous observe
-	promote realize reason reform regard reject role significant struggle suffer theory threaten transform useful
+	factor framework fundamental grow impact important improve increase influence influential necessary numerous observe
+	promote realize reason reform regard reject role significant struggle suffer theory threaten transform
 	variety various vary vital widespread characterise characterize critical favor favour oppose opposition rooted revolutionise
 	revolutionize consequence advantage ensure determine require weaken strengthen encourage emphasise emphasize`))
 
@@ -101,8 +105,12 @@ func (s *source) isExplainableClaim(tokens phrase) bool {
 		return false
 	}
 	parsed, _ := parseClause(tokens)
+	// "X is important" leaves the learner nothing to hold on to.
+	if len(parsed.rest.listStems()) < minClaimStemCount || parsed.rest.startsWith("not") {
+		return false
+	}
 	hasFigure := containsFigure(tokens) || slices.ContainsFunc(tokens, func(word token) bool { return monthNames[word.lower] && word.isCapitalized() })
-	return isGeneralization(tokens) && !hasFigure && !tokens.containsAny(bareFactWords) && !tokens.containsAny(figureWords) &&
+	return isGeneralization(tokens[len(tokens)-len(parsed.rest)-1:]) && !hasFigure && !tokens.containsAny(bareFactWords) && !tokens.containsAny(figureWords) &&
 		tokens.findWords("not only") < 0 && tokens.findWords("as well") < 0 && s.isSelfContained(tokens) &&
 		s.namesCentralTerm(parsed.subject) && !s.hasUnintroducedReference(parsed.subject)
 }

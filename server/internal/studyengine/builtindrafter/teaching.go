@@ -148,7 +148,7 @@ func (s *source) takesUpTitle(opening section) bool {
 	}
 	text, first := opening.getKey(), opening.sentences[0].tokens
 	// A one-word title is taken up as a subject. A graph's axis, "Cotton", is only mentioned.
-	if parsed, _ := parseClause(first); len(opening.topic) == 1 && s.isEverydayWord(opening.topic[0]) && !containsTerm(parsed.subject, opening.topic) {
+	if parsed, _ := parseClause(first); len(opening.topic) == 1 && s.isEverydayWord(opening.topic[0]) && parsed.subject.getKey() != opening.topic.getKey() {
 		return false
 	}
 	// "The same techniques are used" compares with an earlier section.

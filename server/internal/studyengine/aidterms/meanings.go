@@ -78,7 +78,7 @@ func findMatches(request studyengine.AidRequest) []match {
 		if !sentence.IsStatement() || len(sentence.Words) > maxMeaningWordCount {
 			continue
 		}
-		sentenceStems := joinStems(sentence)
+		sentenceStems := textanalysis.JoinStems(sentence.Words)
 		for termIndex, stems := range termStems {
 			stemsBefore, stemsAfter, isFound := strings.Cut(sentenceStems, stems)
 			if !isFound {

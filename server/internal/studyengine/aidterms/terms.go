@@ -18,7 +18,6 @@ const (
 	maxTermByteCount = 60
 	// An everyday word is offered only if the pages define it or use it this often.
 	minEverydayOccurrenceCount = 4
-	minSpecialistRarity        = 0.8
 )
 
 // fragmentEndPattern matches a phrase that needs the words after it, such as "the museum's".
@@ -45,7 +44,11 @@ func (f *Finder) SuggestTerms(pages []studyengine.Page, passage string) (terms [
 	}
 
 	positions := map[string]int{}
-	scopeStems := joinStems(scope.Sentences...)
+	var scopeWords []textanalysis.Word
+	for _, sentence := range scope.Sentences {
+		scopeWords = append(scopeWords, sentence.Words...)
+	}
+	scopeStems := textanalysis.JoinStems(scopeWords)
 	for _, term := range keyTerms {
 		position := strings.Index(scopeStems, joinTermStems(term.Text))
 		if position >= 0 && len(term.Text) <= maxTermByteCount && len(terms) < maxTermCount {
@@ -65,7 +68,7 @@ func (f *Finder) selectKeyTerms(keyTerms []textanalysis.KeyTerm, definitions []t
 	var definedTerms, otherTerms []textanalysis.KeyTerm
 	for _, term := range keyTerms {
 		words := textanalysis.SplitWords(term.Text)
-		isEveryday := len(words) == 1 && textanalysis.MeasureRarity(words[0], f.dictionary) < minSpecialistRarity
+		isEveryday := len(words) == 1 && textanalysis.MeasureRarity(words[0], f.dictionary) < textanalysis.SpecialistRarity
 		isIncidental := isEveryday && len(term.SentenceIndexes) < minEverydayOccurrenceCount
 		switch {
 		case isDefined[term.Key]:
@@ -87,17 +90,6 @@ func GetInitial(term string) string {
 	return ""
 }
 
-// joinStems puts a space on each side of every stem, so that a substring match is a match of whole words.
-func joinStems(sentences ...textanalysis.Sentence) string {
-	var stems strings.Builder
-	for _, sentence := range sentences {
-		for _, word := range sentence.Words {
-			stems.WriteString(" " + word.Stem)
-		}
-	}
-	return stems.String() + " "
-}
-
 func joinTermStems(term string) string {
-	return joinStems(textanalysis.Sentence{Words: textanalysis.SplitWords(term)})
+	return textanalysis.JoinStems(textanalysis.SplitWords(term))
 }

@@ -12,8 +12,6 @@ const (
 	// The pages dwell on a term that one sentence in sentencesPerMention has, or that maxRequiredMentionCount have.
 	sentencesPerMention     = 25
 	maxRequiredMentionCount = 3
-	// minSpecialistRarity is the rarity of a word outside the 11,000 most frequent.
-	minSpecialistRarity = 0.8
 )
 
 // countMentions returns the number of sentences that have term.
@@ -62,7 +60,7 @@ var propertyNouns = textanalysis.NewWordSet(`rate size amount number level value
 
 func (s *source) isSpecialistTerm(term phrase) bool {
 	return slices.ContainsFunc(textanalysis.SplitWords(term.String()), func(word textanalysis.Word) bool {
-		return len(word.Text) > 2 && !word.IsNumber() && textanalysis.MeasureRarity(word, s.dictionary) >= minSpecialistRarity
+		return len(word.Text) > 2 && !word.IsNumber() && textanalysis.MeasureRarity(word, s.dictionary) >= textanalysis.SpecialistRarity
 	})
 }
 

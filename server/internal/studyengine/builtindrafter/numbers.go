@@ -14,13 +14,11 @@ import (
 var (
 	yearPattern     = regexp.MustCompile(`^(?:1\d|20)\d\d$`)
 	quantityPattern = regexp.MustCompile(`^(?:[3-9]|[1-9]\d{1,2})(?:\.\d)?$`)
-	// countWords has each number's word at the index of its value.
-	countWords = strings.Fields(`zero one two three four five six seven eight nine ten eleven twelve`)
 )
 
-// parseCount returns the value of a word from "two" to "twelve", or 0.
+// parseCount returns the value of a word from "two" to "twenty", or 0.
 func parseCount(word token) int {
-	if count := slices.Index(countWords, word.lower); count > 1 {
+	if count := slices.Index(textanalysis.NumberWords, word.lower); count > 1 {
 		return count
 	}
 	return 0
@@ -30,6 +28,7 @@ func parseCount(word token) int {
 func draftCountQuestions(s *source, statement sentence) []candidate {
 	introduction, _, _ := statement.tokens.cutAround(":")
 	parsed, isParsed := parseClause(introduction)
+	countWords := textanalysis.NumberWords
 	count := parseCount(parsed.rest.getToken(0))
 	if !isParsed || count == 0 || beForms[parsed.verb.lower] || !s.isSelfContained(introduction) {
 		return nil

@@ -8,18 +8,14 @@ import (
 	"dogear/server/internal/studyengine/textanalysis"
 )
 
-var (
-	smallNumberWords = strings.Fields(`zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
-		fifteen sixteen seventeen eighteen nineteen twenty`)
-	largeNumberWords = map[string]string{
-		"thirty": "30", "forty": "40", "fifty": "50", "sixty": "60", "seventy": "70", "eighty": "80", "ninety": "90",
-		"hundred": "100", "thousand": "1000", "million": "1000000", "billion": "1000000000",
-	}
-)
+var largeNumberWords = map[string]string{
+	"thirty": "30", "forty": "40", "fifty": "50", "sixty": "60", "seventy": "70", "eighty": "80", "ninety": "90",
+	"hundred": "100", "thousand": "1000", "million": "1000000", "billion": "1000000000",
+}
 
 // readNumber returns the value of a word of raw in one spelling: "three" and "3.0" are "3", and "−5" is "-5".
 func readNumber(raw string, word textanalysis.Word) (string, bool) {
-	if index := slices.Index(smallNumberWords, word.Folded); index >= 0 {
+	if index := slices.Index(textanalysis.NumberWords, word.Folded); index >= 0 {
 		return strconv.Itoa(index), true
 	}
 	if !word.IsNumber() {

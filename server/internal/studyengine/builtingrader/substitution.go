@@ -7,13 +7,8 @@ import (
 	"dogear/server/internal/studyengine/textanalysis"
 )
 
-const (
-	// An answer that omits more than one word in maxOmissionInterval is a paraphrase, whose new words may be synonyms
-	// that the thesaurus lacks.
-	maxOmissionInterval = 3
-	// minTechnicalRarity is the rarity of a word outside the 11,000 most frequent, which seldom has a synonym.
-	minTechnicalRarity = 0.8
-)
+// An answer that omits more than one word in maxOmissionInterval is a paraphrase, whose new words may be synonyms that the thesaurus lacks.
+const maxOmissionInterval = 3
 
 // substitution is a word of the source with the word that the answer has in its position.
 type substitution struct {
@@ -76,7 +71,7 @@ func (c clause) getNeighbors(target term) (previous, next string) {
 // namesAnotherThing tells a wrong term from a synonym: both words are names or technical terms, or the pages use
 // the stated word between the same neighbours, about something else.
 func (a *assessment) namesAnotherThing(replaced substitution, stated clause) bool {
-	isTechnical := func(next term) bool { return next.weight >= minTechnicalRarity && len(next.groups) == 0 }
+	isTechnical := func(next term) bool { return next.weight >= textanalysis.SpecialistRarity && len(next.groups) == 0 }
 	areNames := replaced.expected.IsCapitalized() && replaced.stated.IsCapitalized() && replaced.expected.ByteStart > 0
 	if areNames || isTechnical(replaced.expected) && isTechnical(replaced.stated) && replaced.stated.isListed {
 		return true

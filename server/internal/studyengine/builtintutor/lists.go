@@ -9,8 +9,6 @@ import (
 
 const maxListItemCount = 12
 
-var itemCountsByWord = map[string]int{"two": 2, "three": 3, "four": 4, "five": 5, "six": 6, "seven": 7}
-
 // findListItems returns the items of the list that lead introduces: marked items below it or, for
 // a question about a list or a process, as many sentences as it announces ("There are three stages.").
 func (c *composer) findListItems(lead int, asked intent) []int {
@@ -32,8 +30,8 @@ func (c *composer) findListItems(lead int, asked intent) []int {
 	for _, word := range sentence.Words {
 		// A colon or "and" after the count means that the sentence names the items itself.
 		rest := sentence.Text[word.ByteEnd:]
-		itemCount := itemCountsByWord[word.Folded]
-		if itemCount > 0 && !strings.Contains(rest, ": ") && !strings.Contains(rest, " and ") && c.document.IsSameParagraph(lead, lead+itemCount) {
+		itemCount := slices.Index(textanalysis.NumberWords, word.Folded)
+		if itemCount > 1 && !strings.Contains(rest, ": ") && !strings.Contains(rest, " and ") && c.document.IsSameParagraph(lead, lead+itemCount) {
 			for offset := range itemCount {
 				items = append(items, lead+1+offset)
 			}

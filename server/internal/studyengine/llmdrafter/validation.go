@@ -72,13 +72,8 @@ func isValidText(text string) bool {
 	return len(text) <= maxTextByteCount && len(textanalysis.SplitWords(text)) > 0
 }
 
-// joinStems returns text's stems with a space on both sides of each.
 func joinStems(text string) string {
-	joined := " "
-	for _, word := range textanalysis.SplitWords(text) {
-		joined += word.Stem + " "
-	}
-	return joined
+	return textanalysis.JoinStems(textanalysis.SplitWords(text))
 }
 
 func containsWords(text, words string) bool {

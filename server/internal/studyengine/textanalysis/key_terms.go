@@ -14,8 +14,6 @@ const (
 	// A heading or a definition counts as this many further occurrences of a term.
 	headingOccurrenceBonus    = 3
 	definitionOccurrenceBonus = 2
-	// minSingleUseRarity admits a term that occurs once only if it is a specialist word.
-	minSingleUseRarity = 0.8
 	// maxNestedShare drops a term that mostly occurs inside one longer term, as "plasma" does
 	// inside "plasma membrane".
 	maxNestedShare = 0.7
@@ -32,6 +30,9 @@ type KeyTerm struct {
 	SentenceIndexes []int
 }
 
+// SpecialistRarity is the least rarity of a word outside the 11,000 most frequent.
+const SpecialistRarity = 0.8
+
 // MeasureRarity returns how rare word is in general English, from 0.4 for the most frequent
 // words to 1 for a word that the lexicon lacks.
 func MeasureRarity(word Word, dictionary *lexicon.Lexicon) float64 {
@@ -44,7 +45,7 @@ func MeasureRarity(word Word, dictionary *lexicon.Lexicon) float64 {
 	case level <= lexicon.LevelCommon:
 		return 0.6
 	case level <= lexicon.LevelGeneral:
-		return 0.8
+		return SpecialistRarity
 	default:
 		return 0.9
 	}
@@ -175,7 +176,7 @@ func (p *phrase) calculateScore(dictionary *lexicon.Lexicon) float64 {
 	for _, word := range p.words {
 		rarity = max(rarity, MeasureRarity(word, dictionary))
 	}
-	if p.countOccurrences() == 1 && (rarity < minSingleUseRarity || len(p.words) > 1) {
+	if p.countOccurrences() == 1 && (rarity < SpecialistRarity || len(p.words) > 1) {
 		return 0
 	}
 	return rarity * math.Cbrt(float64(len(p.words))) * math.Log(0.5+float64(p.countOccurrences()))

@@ -62,3 +62,8 @@ func parseInflections(list string) map[string]string {
 	}
 	return baseForms
 }
+
+// NumberWords has each number's word at the index of its value.
+var NumberWords = strings.Fields(`
+	zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen
+	eighteen nineteen twenty`)

@@ -51,6 +51,15 @@ func ListContentStems(words []Word) []string {
 	return stems
 }
 
+// JoinStems returns the stems of words with a space on both sides of each, so that a substring match is a match of whole words.
+func JoinStems(words []Word) string {
+	var stems strings.Builder
+	for _, word := range words {
+		stems.WriteString(" " + word.Stem)
+	}
+	return stems.String() + " "
+}
+
 // wordCache holds the analysis of each distinct spelling, since stemming dominates the cost.
 type wordCache map[string]Word
 

@@ -38,7 +38,9 @@ func (s *source) isInHeading(term phrase) bool {
 // namesCentralTerm reports whether tokens mention something specific that the pages dwell on.
 func (s *source) namesCentralTerm(tokens phrase) bool {
 	return slices.ContainsFunc(findNounChunks(tokens), func(chunk nounChunk) bool {
-		return s.isCentral(chunk.words) && (len(chunk.words) > 1 || !vagueNouns[chunk.words[0].lower])
+		// Pages about arteries are about a coronary artery too.
+		isCentralKind := len(chunk.words) > 1 && s.isScientificWord(chunk.words.getLast()) && s.isCentral(chunk.words[len(chunk.words)-1:])
+		return isCentralKind || s.isCentral(chunk.words) && (len(chunk.words) > 1 || !vagueNouns[chunk.words[0].lower])
 	})
 }
 

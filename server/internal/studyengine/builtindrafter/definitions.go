@@ -5,8 +5,6 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-
-	"dogear/server/internal/studyengine/textanalysis"
 )
 
 // definition is a statement that says what a concept is.
@@ -162,12 +160,15 @@ func (s *source) parseCopularDefinition(statement sentence) (definition, bool) {
 	hasDefiningClass := found.hasDefiningClass()
 	relativeIndex := slices.IndexFunc(found.meaning, token.isRelative)
 	hasRestriction := relativeIndex > 0 && found.meaning[relativeIndex-1].text != ","
-	isFull := addsInformation(found.term.String(), found.meaning, minFullMeaningStemCount)
+	// "A paper instructing a bank" and "a slab of rock" narrow their class. "A staple food for most people" does not.
+	narrowing := found.meaning.getToken(findClassIndex(found.meaning) + 1)
+	isFull := addsInformation(found.term.String(), found.meaning, minFullMeaningStemCount) &&
+		(narrowing.hasTag("VBN", "VBG", "VBD") || narrowing.lower == "of") && !found.meaning.containsName()
 	isGeneric := !found.subject.startsWith("the")
 	switch {
 	case found.term.containsName():
 		return found, hasDefiningClass && s.isCentral(found.term) && !isPersonName(found.term) && !found.meaning.startsWith("the")
-	case isQuantity, isGeneric && len(found.subject) > len(found.term) && articles[found.meaning[0].lower] && isFull:
+	case isQuantity, isGeneric && len(found.subject) > len(found.term) && articles[found.meaning[0].lower] && (isFull || hasRestriction):
 		return found, true
 	case s.isSpecialistTerm(found.term) || s.isInHeading(found.term):
 		return found, hasDefiningClass || hasRestriction || isFull && s.isCentral(found.term) && found.meaning.findWords(",") < 0 && !found.meaning.startsWith("the")
@@ -231,7 +232,8 @@ func (d definition) isRemark() bool {
 	opening := d.meaning[:findClassIndex(d.meaning)+1]
 	isRanking := slices.ContainsFunc(opening, func(word token) bool { return word.hasTag("JJS", "RBS", "JJR", "RBR", "RB", "CD") })
 	return isRanking || opening.containsAny(opinionWords) || opening.containsAny(sequenceWords) || opening.containsAny(ordinalWords) ||
-		remarkNouns[d.getClass().getSingular()] || d.meaning.findWords("because") >= 0 || d.meaning.findWords(", not") >= 0 || d.meaning.findWords("and not") >= 0 ||
+		remarkNouns[d.getClass().getSingular()] || d.meaning.findWords("because") >= 0 || d.meaning.findWords("due to") >= 0 ||
+		d.meaning.findWords(", not") >= 0 || d.meaning.findWords("and not") >= 0 ||
 		d.meaning.findWords("large number") >= 0 || d.meaning.findWords("role") >= 0 || partNouns[d.meaning.getLast().lower] && d.meaning.containsAny(opinionWords)
 }
 
@@ -265,30 +267,3 @@ func (s *source) addDefinition(found definition) {
 		s.definitionByKey[found.key] = found
 	}
 }
-
-var (
-	// opinionWords show that "X is a ..." judges or ranks X and does not define it.
-	opinionWords = textanalysis.NewWordSet(`
-		important good great bad major key main only same very most more less critical crucial essential big huge serious
-		little common popular significant useful effective powerful vital integral fundamental basic excellent ideal typical
-		new unique necessary central interesting well-known famous prime chief real true valuable universal dominant different
-		principal peculiar certain difficult easy rich poor strong frequent familiar classic usual possible potential likely`)
-	summingWords = textanalysis.NewWordSet(`thus hence therefore`)
-	wordParts    = textanalysis.NewWordSet(`prefix suffix word`)
-	ordinalWords = textanalysis.NewWordSet(`first second third fourth fifth last`)
-	// remarkNouns relate their subject to something else, and name no class that it belongs to.
-	remarkNouns = textanalysis.NewWordSet(`
-		example result reason issue challenge bit lot matter must subject member home symbol sign source cause consequence outcome
-		feature aspect factor basis problem threat concern topic case exception alternative solution key focus goal aim target
-		cornerstone product term trend country city town village application characteristic requirement prerequisite step contributor indicator indication reflection hallmark backbone foundation opposite`)
-	quantityNouns = textanalysis.NewWordSet(`amount number ratio rate sum distance measure`)
-	// definingNouns are the classes that textbook definitions put a term in.
-	definingNouns = textanalysis.NewWordSet(`
-		ability act action agreement amount area asset arrangement association belief body branch capacity cell change chemical class
-		collection combination compound condition contract degree device difference disease disorder distance document enzyme
-		field flow force form group hormone idea increase instrument kind layer length loss measure mechanism method mixture
-		molecule movement network number organ organelle organisation organism organization pattern percentage period person
-		phase phenomenon policy practice principle probability procedure process program property proportion protein protocol quantity range rate ratio
-		reaction region representation relationship rise rule science sequence series set situation state statement strategy structure study substance
-		sum system tax technique tendency theory time tissue transfer type unit value vessel`)
-)

@@ -52,7 +52,9 @@ func trimMeaning(meaning phrase) phrase {
 	for index, word := range meaning {
 		next := meaning.getToken(index + 1)
 		isSecondPredicate := word.lower == "and" && (next.isFiniteVerb() || next.hasTag("PRP", "PRP$")) && !slices.ContainsFunc(meaning[:index], token.isRelative)
-		isAside := word.text == ":" || word.text == "—" || word.text == "–" || word.text == ";" || word.lower == "whereas" ||
+		// After a second dash, the description goes on.
+		isClosingDash := (word.text == "—" || word.text == "–") && meaning[index+1:].findWords(word.text) < 0 && meaning[:index].findWords(word.text) < 0
+		isAside := word.text == ":" || isClosingDash || word.text == ";" || word.lower == "whereas" ||
 			word.lower == "while" && articles[next.lower] ||
 			word.text == "," && (asideOpenings[next.lower] || next.lower == "and" && meaning[:index].findWords(",") < 0)
 		if (isSecondPredicate || isAside) && (word.text != ":" || !meaning.getToken(index-1).isVerb()) && isDescription(meaning[:index].trimPunctuation()) {

@@ -134,6 +134,7 @@ func TestDraftItems_TakesNoRemarkForADefinition(t *testing.T) {
 		"second name":      "The medium of a network is also called the channel.",
 		"labelled remark":  "Latitude: The temperature of sea water decreases towards the poles.",
 		"everyday word":    "Stacks hold data in order. Stacks are lists. Stacks grow. The end from which elements are removed is called the top.",
+		"statistic":        "Bajra is a staple food for millions of farming families.",
 		"aside only":       "Thinking is an internal process, which can be inferred from behaviour.",
 		"earlier sentence": "The area surrounded by the folds is called the matrix.",
 	} {

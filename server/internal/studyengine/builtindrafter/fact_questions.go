@@ -153,7 +153,7 @@ func cutAtClauseEnd(tokens phrase) phrase {
 var functionVerbs = textanalysis.NewWordSet(`
 	absorb allow carry catalyse catalyze collect connect control convert detect digest enable ensure filter
 	link maintain prevent protect pump receive reduce regulate release remove secrete send
-	separate stop store supply support transfer transmit transport`)
+	separate stop store supply transfer transmit transport`)
 
 // parseFunction reports false unless tokens say what a named thing does, with one of verbs.
 func (s *source) parseFunction(tokens phrase, verbs map[string]bool) (clause, bool) {

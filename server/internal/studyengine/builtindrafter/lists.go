@@ -101,7 +101,7 @@ func splitInlineList(tokens phrase) []string {
 		}
 		entry := tokens[start:index]
 		if len(entry) > maxInlineEntryLength || slices.ContainsFunc(entry, token.isFiniteVerb) || digitPattern.MatchString(entry.String()) ||
-			entry.containsAny(sequenceWords) || entry.containsAny(contextWords) || entry.containsAny(evasiveWords) {
+			entry.containsAny(sequenceWords) || entry.containsAny(wordingWords) || entry.containsAny(contextWords) || entry.containsAny(evasiveWords) {
 			return nil
 		}
 		if len(entry) > 0 {

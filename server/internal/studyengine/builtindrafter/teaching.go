@@ -127,7 +127,7 @@ func (s *source) restoreCase(heading string) string {
 	return textanalysis.Capitalize(strings.Join(words, " "))
 }
 
-var comparisonWords = textanalysis.NewWordSet(`same similar above earlier final`)
+var comparisonWords = textanalysis.NewWordSet(`same similar above earlier final examples`)
 
 // aspectNouns say which side of a subject a heading is about. The text need not repeat them.
 var aspectNouns = textanalysis.NewWordSet(`
@@ -154,7 +154,14 @@ func (s *source) takesUpTitle(opening section) bool {
 	// "The same techniques are used" compares with an earlier section.
 	return !first.containsAny(comparisonWords) && countSupportingSentences(opening.topic, opening.sentences[1:]) > 0 &&
 		!slices.ContainsFunc(keys, func(key string) bool { return !containsKey(text, key) }) &&
-		containsAnyStem(first.listStems(), opening.topic.listStems())
+		slices.ContainsFunc(keys, func(key string) bool {
+			return containsKey(opening.sentences[0].key, key) || refersToTitle(first, opening.topic)
+		})
+}
+
+// refersToTitle is true for "These volcanoes ..." under the heading "Composite Volcanoes".
+func refersToTitle(opening, title phrase) bool {
+	return (opening.startsWith("this") || opening.startsWith("these")) && containsAnyStem(opening.getToken(1).stems, title.listStems())
 }
 
 func (s *source) newSectionCandidate(about section, priority float64, item studyengine.Item) candidate {

@@ -142,8 +142,8 @@ func (s *source) parseCopularDefinition(statement sentence) (definition, bool) {
 	}
 	found := newDefinition(statement, tokens[:index], trimMeaning(meaning))
 	// "The mass of an object is the amount of matter in it" defines mass.
-	quantity, _, isQuantity := tokens[:index].cutAround("of a")
-	if isQuantity = isQuantity && found.meaning.startsWith("the") && quantityNouns[found.getClass().lower]; isQuantity {
+	quantity, owner, isQuantity := tokens[:index].cutAround("of a")
+	if isQuantity = isQuantity && isTerm(owner) && found.meaning.startsWith("the") && quantityNouns[found.getClass().lower]; isQuantity {
 		found.term, found.key = quantity.removeArticle(), quantity.getKey()
 	}
 	found.copula = tokens[index].lower

@@ -135,6 +135,7 @@ func TestDraftItems_TakesNoRemarkForADefinition(t *testing.T) {
 		"labelled remark":  "Latitude: The temperature of sea water decreases towards the poles.",
 		"everyday word":    "Stacks hold data in order. Stacks are lists. Stacks grow. The end from which elements are removed is called the top.",
 		"statistic":        "Bajra is a staple food for millions of farming families.",
+		"half of a name":   "The process of seeing the world in three dimensions is called distance or depth perception.",
 		"aside only":       "Thinking is an internal process, which can be inferred from behaviour.",
 		"earlier sentence": "The area surrounded by the folds is called the matrix.",
 	} {

@@ -53,7 +53,8 @@ func draftDrawingPrompts(s *source) []candidate {
 		}
 	}
 	for _, next := range s.listSections() {
-		if slices.ContainsFunc(next.topic, token.isCapitalized) || !drawableNouns[next.definition.getClass().getSingular()] {
+		class := next.definition.getClass().getSingular()
+		if slices.ContainsFunc(next.topic, token.isCapitalized) || !drawableNouns[class] || !isDrawable(next.topic) && !processNouns[class] {
 			continue
 		}
 		if labels := s.listLabels(next); len(labels) >= minLabelCount {

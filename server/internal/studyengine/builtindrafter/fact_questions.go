@@ -87,7 +87,7 @@ func askForMeansOrPlace(s *source, tokens phrase) (question, bool) {
 	switch participle, preposition := tokens.getToken(index).lower, tokens.getToken(index+1).lower; {
 	case meansParticiples[participle] && meansPrepositions[preposition] && len(cutAtClauseEnd(tokens[index+1:]).listStems()) >= minMethodStemCount:
 		return s.buildQuestion("How", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
-	case placeParticiples[participle] && !parsed.subject.containsName() && placePrepositions[preposition] && tokens.getToken(index+2).hasTag("DT", "NNP"):
+	case placeParticiples[participle] && !(parsed.subject.startsWith("the") && parsed.subject.isPlural()) && !parsed.subject.containsName() && placePrepositions[preposition] && tokens.getToken(index+2).hasTag("DT", "NNP"):
 		return s.buildQuestion("Where", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
 	default:
 		return question{}, false

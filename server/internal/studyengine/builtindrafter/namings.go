@@ -50,7 +50,9 @@ func findNaming(tokens phrase) (naming, bool) {
 		following := tokens[named.end:]
 		isOneOfSeveral := following.startsWith("and") && !following.getToken(1).isFiniteVerb() && following.getToken(1).tag != "PRP" ||
 			following.startsWith(",") && following.getToken(1).isNoun()
-			// In "Newton's law" and "phenol-(ethanol)", the name goes on.
+			// In "distance or depth perception", the first name lacks its noun.
+		isOneOfSeveral = isOneOfSeveral || following.startsWith("or") && findTermEnd(following, 1)-1 > named.end-named.start
+		// In "Newton's law" and "phenol-(ethanol)", the name goes on.
 		isCutShort := following.getToken(0).tag == "POS" || following.startsWith("-") && !following[0].hasSpaceBefore
 		return named, !isOneOfSeveral && !isCutShort && isTerm(named.getTerm())
 	}

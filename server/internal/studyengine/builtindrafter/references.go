@@ -31,7 +31,7 @@ var (
 		year years day days number numbers part parts type types kind kinds form forms use fact issue issues area areas
 		group groups city town museum library university college collection school country region building project program programme company team government model data value values
 		step steps stage effect effects difference change changes people person work total majority amount level end
-		phylum genus event period side sides order goal purpose aim job rate count counts levels designation one ones lot others`)
+		act phylum genus event period side sides order goal purpose aim job rate count counts levels designation one ones lot others`)
 )
 
 // diagramLabelPattern matches "S0" and "point B", and spares "O2".

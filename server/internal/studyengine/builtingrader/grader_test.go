@@ -86,6 +86,7 @@ func TestGradeAnswer_PassesAFairAnswer(t *testing.T) {
 		{antibodies, "Antigens are attacked by antibodies in the blood."},
 		{liver, "It makes glycogen from glucose."},
 		{metals, "Aluminium is not denser than lead."},
+		{studyengine.Item{Prompt: "Name the sources.", AnswerKey: "Long-term sources; short-term sources"}, "Long-term sources; short-term sources"},
 		{atrium, "A chamber that collects blood."},
 		{studyengine.Item{Prompt: "What is a binary tree?", AnswerKey: "A tree with at most two children per node."}, "A tree with no more than two children per node."},
 		{demand, "People purchase fewer of them."},

@@ -19,7 +19,10 @@ type substitution struct {
 func (a *assessment) findSubstitution() (fault, bool) {
 	for _, stated := range a.answer.clauses {
 		aligned := a.listAlignedClauses(stated)
-		if len(aligned) == 0 {
+		isStatedBySource := slices.ContainsFunc(aligned, func(source clause) bool {
+			return len(listUnmatchedTerms(stated.terms, slices.Concat(source.terms, a.prompt.terms))) == 0
+		})
+		if len(aligned) == 0 || isStatedBySource {
 			continue
 		}
 		if replaced, isFound := findReplacedTerm(stated, aligned[0], a.prompt); isFound && a.namesAnotherThing(replaced, stated) {

@@ -2,6 +2,7 @@ package onnxmodel
 
 import (
 	"errors"
+	"fmt"
 	"slices"
 )
 
@@ -15,14 +16,20 @@ func (g *graph) restrictClasses(selectClasses func(biases []float32) []int) erro
 		return errors.New("model does not end in a linear layer and a softmax")
 	}
 	weightsName, biasName := g.nodes[index].inputs[1], g.nodes[index+1].inputs[1]
-	classes := selectClasses(g.constants[biasName].values)
-	for _, name := range []string{weightsName, biasName} {
-		g.constants[name] = g.constants[name].selectColumns(classes)
+	weights, biases := g.constants[weightsName], g.constants[biasName]
+	if classCount := len(biases.values); !weights.hasColumnCount(classCount) || !biases.hasColumnCount(classCount) {
+		return fmt.Errorf("linear layer has weights of shape=%v and biases of shape=%v", weights.shape, biases.shape)
 	}
+	classes := selectClasses(biases.values)
+	g.constants[weightsName], g.constants[biasName] = weights.selectColumns(classes), biases.selectColumns(classes)
 	// Without a declared type, ONNX Runtime infers the output's new shape.
 	output := newMessageField(graphOutputField, newStringField(valueNameField, g.nodes[len(g.nodes)-1].outputs[0]))
 	g.otherGraphFields = append(g.otherGraphFields.omitFields(graphOutputField), output)
 	return nil
+}
+
+func (t tensor) hasColumnCount(columnCount int) bool {
+	return len(t.shape) > 0 && t.shape[len(t.shape)-1] == columnCount
 }
 
 // selectColumns keeps the indexes in columns of the last dimension.

@@ -26,7 +26,9 @@ func parseMessage(encoded []byte) (message, error) {
 		if fieldLength < 0 {
 			return nil, fmt.Errorf("parse protobuf field: %w", protowire.ParseError(fieldLength))
 		}
-		value := encoded[protowire.SizeTag(number):fieldLength]
+		// A tag may be longer than its shortest encoding.
+		_, _, tagLength := protowire.ConsumeTag(encoded)
+		value := encoded[tagLength:fieldLength]
 		if wireType == protowire.BytesType {
 			value, _ = protowire.ConsumeBytes(value)
 		}

@@ -53,9 +53,20 @@ func Open(spec Spec) (*Model, error) {
 	if err != nil {
 		return nil, fmt.Errorf("read model: %w", err)
 	}
+	rewrittenModel, err := rewriteModel(encodedModel, spec)
+	if err != nil {
+		return nil, fmt.Errorf("rewrite model: path=%s: %w", spec.Path, err)
+	}
+	return createSession(rewrittenModel, spec)
+}
+
+func rewriteModel(encodedModel []byte, spec Spec) ([]byte, error) {
 	modelGraph, err := parseGraph(encodedModel)
 	if err != nil {
-		return nil, fmt.Errorf("parse model: path=%s: %w", spec.Path, err)
+		return nil, err
+	}
+	if err := modelGraph.checkStructure(); err != nil {
+		return nil, err
 	}
 	modelGraph.declareImageInput(spec.InputName)
 	modelGraph.padAveragePools()
@@ -65,10 +76,10 @@ func Open(spec Spec) (*Model, error) {
 	}
 	if spec.SelectClasses != nil {
 		if err := modelGraph.restrictClasses(spec.SelectClasses); err != nil {
-			return nil, fmt.Errorf("select classes: path=%s: %w", spec.Path, err)
+			return nil, err
 		}
 	}
-	return createSession(modelGraph.encodeModel(), spec)
+	return modelGraph.encodeModel(), nil
 }
 
 func createSession(encodedModel []byte, spec Spec) (*Model, error) {

@@ -101,11 +101,12 @@ func (s *Service) hashValues(values ...string) []byte {
 }
 
 func normalizeEmail(typedEmail string) (string, error) {
-	email := strings.ToLower(norm.NFC.String(strings.TrimFunc(typedEmail, isInvisible)))
+	// Lower case can allow a composition that upper case does not have.
+	email := norm.NFC.String(strings.ToLower(norm.NFC.String(strings.TrimFunc(typedEmail, isInvisible))))
 	address, err := netmail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
-	// ParseAddress also accepts "Name <address>" and a domain without a dot.
-	if err != nil || address.Address != email || !strings.Contains(domain, ".") || len(email) > maxEmailBytes {
+	// ParseAddress also accepts "Name <address>", invisible characters and a domain without a dot.
+	if err != nil || address.Address != email || strings.ContainsFunc(email, isInvisible) || !strings.Contains(domain, ".") || len(email) > maxEmailBytes {
 		return "", apperror.New(api.ErrorCodeEmailInvalid, "email is not a valid address")
 	}
 	return email, nil
@@ -122,7 +123,7 @@ func normalizeCode(typedCode string) string {
 }
 
 func isInvisible(character rune) bool {
-	return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character)
+	return unicode.IsSpace(character) || unicode.In(character, unicode.Cc, unicode.Cf)
 }
 
 func formatClientSubject(address netip.Addr) string {

@@ -68,11 +68,21 @@ const PendingBar = (props: RecordingStepProps & { stage: Exclude<RecordingStage,
       />
     );
   }
-  if (stage === 'silent') {
+  const notices = {
+    offline: <Notice tone="info" icon={CloudOff} message={t('inputs.speaking.offline')} />,
+    stopped: <Notice message={t('inputs.speaking.stopped')} />,
+    silent: <Notice tone="warning" icon={MicOff} message={t('inputs.speaking.silent')} />,
+    failed: <Notice tone="error" message={getErrorMessage(recording.errorCode)} />,
+  };
+  // Sending the same audio again would give the same result.
+  const isUnusable =
+    stage === 'silent' ||
+    (stage === 'failed' &&
+      (recording.errorCode === 'recording_unreadable' ||
+        recording.errorCode === 'recording_too_long'));
+  if (isUnusable) {
     return (
-      <ActionBar
-        accessory={<Notice tone="warning" icon={MicOff} message={t('inputs.speaking.silent')} />}
-      >
+      <ActionBar accessory={notices[stage]}>
         <Button
           label={t('inputs.speaking.recordAgain')}
           icon={Mic}
@@ -82,11 +92,6 @@ const PendingBar = (props: RecordingStepProps & { stage: Exclude<RecordingStage,
       </ActionBar>
     );
   }
-  const notices = {
-    offline: <Notice tone="info" icon={CloudOff} message={t('inputs.speaking.offline')} />,
-    stopped: <Notice message={t('inputs.speaking.stopped')} />,
-    failed: <Notice tone="error" message={getErrorMessage(recording.errorCode)} />,
-  };
   return (
     <ActionBar accessory={notices[stage]}>
       <Button variant="secondary" {...redoAction} />

@@ -27,7 +27,7 @@ interface ButtonColors {
   outline?: ColorName;
 }
 
-const variantColors: Record<ButtonVariant, ButtonColors> = {
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { content: 'onPrimary', fill: 'primary' },
   accent: { content: 'onAccent', fill: 'accent' },
   secondary: { content: 'text', fill: 'surface', outline: 'borderMedium' },
@@ -36,7 +36,7 @@ const variantColors: Record<ButtonVariant, ButtonColors> = {
 };
 
 /** Replaces reduced opacity, at which the label of a primary button is illegible. */
-const disabledPrimaryColors: ButtonColors = { content: 'textSecondary', fill: 'borderMedium' };
+const DISABLED_PRIMARY_COLORS: ButtonColors = { content: 'textSecondary', fill: 'borderMedium' };
 
 export const Button = ({
   label,
@@ -52,8 +52,8 @@ export const Button = ({
   const { colors } = useTheme();
   const isDisabledPrimary = disabled && variant === 'primary';
   const { content, fill, outline } = isDisabledPrimary
-    ? disabledPrimaryColors
-    : variantColors[variant];
+    ? DISABLED_PRIMARY_COLORS
+    : VARIANT_COLORS[variant];
   const isCompact = size === 'compact';
 
   return (

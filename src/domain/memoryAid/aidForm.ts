@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { normalizeText } from '../text/normalizeText';
-import { emptyAidText, type AidText, type AidType } from './aidText';
+import { EMPTY_AID_TEXT, type AidText, type AidType } from './aidText';
 
 /** A term, a pair or a locus. */
 export interface AidRow {
@@ -50,7 +50,7 @@ export const convertFormToText = (type: AidType, form: AidForm): AidText => {
       cue: cleanField(row.cue),
       meaning: cleanField(row.meaning),
     }));
-  const text = { ...emptyAidText, title: cleanField(form.title), isGenerated: form.isGenerated };
+  const text = { ...EMPTY_AID_TEXT, title: cleanField(form.title), isGenerated: form.isGenerated };
   if (type === 'palace') {
     return { ...text, loci: rows.map((row, order) => ({ order, place: row.term, item: row.cue })) };
   }

@@ -4,7 +4,7 @@ export type AidType = Schemas['MemoryAidType'];
 export type AidText = Schemas['MemoryAidText'];
 
 /** The limits of `MemoryAidText` and `MemoryAidDraftRequest` in the OpenAPI file. */
-export const aidLimits = {
+export const AID_LIMITS = {
   lineLength: 200,
   paragraphLength: 1000,
   bodyLength: 10_000,
@@ -14,7 +14,7 @@ export const aidLimits = {
   draftTermLength: 60,
 } as const;
 
-export const emptyAidText: AidText = {
+export const EMPTY_AID_TEXT: AidText = {
   title: '',
   body: '',
   terms: [],

@@ -5,10 +5,10 @@ import { Screen } from '../../components/Screen';
 import { useChapterOutline } from '../../hooks/useOutline';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../navigation/useLeaveWhenDeleted';
-import { chapterTabs, type ChapterTabName } from './chapterTabs';
+import { CHAPTER_TABS, type ChapterTabName } from './chapterTabs';
 import { ChapterTitleBar } from './ChapterTitleBar';
 
-const tabNames = Object.keys(chapterTabs) as ChapterTabName[];
+const TAB_NAMES = Object.keys(CHAPTER_TABS) as ChapterTabName[];
 
 export const ChapterScreen = ({ navigation, route }: SignedInScreenProps<'Chapter'>) => {
   const { chapterId, tab = 'pages' } = route.params;
@@ -19,12 +19,12 @@ export const ChapterScreen = ({ navigation, route }: SignedInScreenProps<'Chapte
   if (!outline) {
     return null;
   }
-  const { Content } = chapterTabs[tab];
+  const { Content } = CHAPTER_TABS[tab];
 
   return (
     <Screen header={<ChapterTitleBar {...outline} />}>
       <PillTabs
-        options={tabNames.map(name => ({ value: name, label: t(chapterTabs[name].labelKey) }))}
+        options={TAB_NAMES.map(name => ({ value: name, label: t(CHAPTER_TABS[name].labelKey) }))}
         value={tab}
         onChange={name => navigation.setParams({ tab: name })}
       />

@@ -14,7 +14,7 @@ interface ChapterTab {
 }
 
 /** In display order. */
-export const chapterTabs = {
+export const CHAPTER_TABS = {
   pages: { labelKey: 'chapter.pagesTab', Content: PagesTab },
   explain: { labelKey: 'tutor.tab', Content: ExplainTab },
   practise: { labelKey: 'practice.tab', Content: PractiseTab },
@@ -22,4 +22,4 @@ export const chapterTabs = {
   errors: { labelKey: 'notebook.tab', Content: ErrorsTab },
 } as const satisfies Record<string, ChapterTab>;
 
-export type ChapterTabName = keyof typeof chapterTabs;
+export type ChapterTabName = keyof typeof CHAPTER_TABS;

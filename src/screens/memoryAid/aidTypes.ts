@@ -8,11 +8,11 @@ import type { AidType } from '../../domain/memoryAid/aidText';
 import type { Tone } from '../../theme';
 
 /** In display order. */
-export const aidTypeIcons: Record<AidType, { icon: LucideIcon; tone: Tone }> = {
+export const AID_TYPE_ICONS: Record<AidType, { icon: LucideIcon; tone: Tone }> = {
   mnemonic: { icon: CaseUpper, tone: 'highlight' },
   story: { icon: ScrollText, tone: 'orange' },
   association: { icon: Link2, tone: 'teal' },
   palace: { icon: Castle, tone: 'violet' },
 };
 
-export const aidTypes = Object.keys(aidTypeIcons) as AidType[];
+export const AID_TYPES = Object.keys(AID_TYPE_ICONS) as AidType[];

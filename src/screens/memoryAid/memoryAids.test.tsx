@@ -5,7 +5,7 @@ import { fillField, pressButton } from '../../../test/pressButton';
 import { openScreen, renderApp, restartApp } from '../../../test/renderApp';
 import { InMemoryServer } from '../../../test/server';
 import { createMemoryAid } from '../../../test/server/routes/createMemoryAidRoutes';
-import { emptyAidText, type AidText, type AidType } from '../../domain/memoryAid/aidText';
+import { EMPTY_AID_TEXT, type AidText, type AidType } from '../../domain/memoryAid/aidText';
 
 const mnemonic = { title: 'Mitosis', body: 'Pandas munch.', terms: ['prophase', 'metaphase'] };
 const palace = {
@@ -33,7 +33,7 @@ const openTab = async () => {
 };
 
 const openAid = async (type: AidType, text: Partial<AidText> & { title: string }) => {
-  const newAid = { chapterId, type, text: { ...emptyAidText, ...text } };
+  const newAid = { chapterId, type, text: { ...EMPTY_AID_TEXT, ...text } };
   const { id } = createMemoryAid(server.records, createUuid(), newAid);
   const app = await openTab();
   await pressButton(new RegExp(text.title));
@@ -161,7 +161,7 @@ describe('reading', () => {
 
 describe('Generate', () => {
   const pageText = 'Prophase comes before metaphase.';
-  const draftText = { ...emptyAidText, ...mnemonic, body: 'Plumbers moo.', isGenerated: true };
+  const draftText = { ...EMPTY_AID_TEXT, ...mnemonic, body: 'Plumbers moo.', isGenerated: true };
   const listDraftRequests = () =>
     server.requests.filter(({ routeName }) => routeName === 'PUT /memory-aid-drafts/{id}');
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  cleanPage,
+  CLEAN_PAGE,
   getWord,
-  misreadPage,
+  MISREAD_PAGE,
   openPage,
   renderPageReview,
   typeAndSave,
@@ -13,7 +13,7 @@ import { openScreen } from '../../../test/renderApp';
 
 describe('Approve', () => {
   test('goes on to the next page that needs review', async () => {
-    const { getServerPage } = await renderPageReview([cleanPage, misreadPage]);
+    const { getServerPage } = await renderPageReview([CLEAN_PAGE, MISREAD_PAGE]);
 
     await pressButton('Approve');
 
@@ -23,7 +23,7 @@ describe('Approve', () => {
   });
 
   test('says how many words were left unchecked', async () => {
-    await renderPageReview([misreadPage]);
+    await renderPageReview([MISREAD_PAGE]);
 
     await pressButton('Approve');
 
@@ -31,7 +31,7 @@ describe('Approve', () => {
   });
 
   test('is undone from the toast, which returns to the page', async () => {
-    const { getServerPage } = await renderPageReview([cleanPage, misreadPage]);
+    const { getServerPage } = await renderPageReview([CLEAN_PAGE, MISREAD_PAGE]);
     await pressButton('Approve');
 
     fireEvent.press(screen.getByText('Undo'));
@@ -41,7 +41,7 @@ describe('Approve', () => {
   });
 
   test('ends on a summary that leads to the chapter', async () => {
-    await renderPageReview([cleanPage]);
+    await renderPageReview([CLEAN_PAGE]);
     await pressButton('Approve');
     expect(screen.getByText('All pages checked')).toBeOnTheScreen();
 
@@ -51,20 +51,20 @@ describe('Approve', () => {
   });
 
   test('the summary offers a page that finishes reading later', async () => {
-    const { server, chapter } = await renderPageReview([cleanPage]);
+    const { server, chapter } = await renderPageReview([CLEAN_PAGE]);
     const pendingPage = await act(async () => server.pages.createPendingPage(chapter.id));
     await pressButton('Approve');
     await screen.findByText(/1 page is still being read/);
 
-    await act(async () => server.pages.completeExtraction(pendingPage.id, misreadPage));
+    await act(async () => server.pages.completeExtraction(pendingPage.id, MISREAD_PAGE));
 
     expect(await screen.findByLabelText('Check next page')).toBeOnTheScreen();
   });
 
   test('works offline on a page that was never opened', async () => {
     const { server, app, pageIds, getServerPage } = await renderPageReview([
-      cleanPage,
-      misreadPage,
+      CLEAN_PAGE,
+      MISREAD_PAGE,
     ]);
     act(() => server.setOffline(true));
     await pressButton('Approve');
@@ -86,7 +86,7 @@ describe('clean PDF pages', () => {
   };
 
   test('only the pages that were scrolled through are approved together', async () => {
-    const readings = [cleanPage, cleanPage, misreadPage, cleanPage];
+    const readings = [CLEAN_PAGE, CLEAN_PAGE, MISREAD_PAGE, CLEAN_PAGE];
     const { server, getServerPage } = await renderPageReview(readings, { isTextLayer: true });
     fireEvent.press(screen.getByText('Read together'));
     await screen.findByTestId('clean-pages');
@@ -104,7 +104,7 @@ describe('clean PDF pages', () => {
   });
 
   test('photos are not offered', async () => {
-    await renderPageReview([cleanPage, cleanPage]);
+    await renderPageReview([CLEAN_PAGE, CLEAN_PAGE]);
 
     expect(screen.queryByText('Read together')).not.toBeOnTheScreen();
   });
@@ -131,7 +131,7 @@ describe('pages that could not be read well', () => {
   });
 
   test('a failed page can be typed in', async () => {
-    const { server, chapter, getServerPage } = await renderPageReview([cleanPage]);
+    const { server, chapter, getServerPage } = await renderPageReview([CLEAN_PAGE]);
     const { id } = await act(async () =>
       server.pages.failExtraction(server.pages.createPendingPage(chapter.id).id),
     );
@@ -148,13 +148,13 @@ describe('pages that could not be read well', () => {
   });
 
   test('a page that is being read shows its text when it arrives', async () => {
-    const { server, chapter, getServerPage } = await renderPageReview([cleanPage]);
+    const { server, chapter, getServerPage } = await renderPageReview([CLEAN_PAGE]);
     const { id } = await act(async () => server.pages.createPendingPage(chapter.id));
     await getServerPage(id);
     await openScreen('PageReview', { pageId: id });
     await screen.findByText('Reading this page…');
 
-    await act(async () => server.pages.completeExtraction(id, misreadPage));
+    await act(async () => server.pages.completeExtraction(id, MISREAD_PAGE));
 
     expect(await screen.findByText('3 words to check')).toBeOnTheScreen();
   });
@@ -162,7 +162,7 @@ describe('pages that could not be read well', () => {
 
 describe('two devices', () => {
   const createConflict = async () => {
-    const review = await renderPageReview([cleanPage]);
+    const review = await renderPageReview([CLEAN_PAGE]);
     act(() => review.server.setOffline(true));
     await pressButton('Edit text');
     await fillField('Page text', 'This device wrote');
@@ -186,7 +186,7 @@ describe('two devices', () => {
   });
 
   test('a change from another device is announced and cannot be undone here', async () => {
-    const { server, pageId, getServerPage } = await renderPageReview([cleanPage]);
+    const { server, pageId, getServerPage } = await renderPageReview([CLEAN_PAGE]);
     await pressButton('Edit text');
     await typeAndSave('Page text', 'First edit');
     await getServerPage();

@@ -12,7 +12,7 @@ import type { PracticeMode } from '../../domain/practice/practiceRules';
 import type { Tone } from '../../theme';
 
 /** In display order. A mode's name is `practice.modes.<mode>.name`. */
-export const modeAppearances: Record<PracticeMode, { icon: LucideIcon; tone: Tone }> = {
+export const MODE_APPEARANCES: Record<PracticeMode, { icon: LucideIcon; tone: Tone }> = {
   exact: { icon: Quote, tone: 'highlight' },
   typing: { icon: Keyboard, tone: 'info' },
   speaking: { icon: Mic, tone: 'error' },
@@ -23,4 +23,4 @@ export const modeAppearances: Record<PracticeMode, { icon: LucideIcon; tone: Ton
   apply: { icon: Lightbulb, tone: 'warning' },
 };
 
-export const practiceModes = Object.keys(modeAppearances) as PracticeMode[];
+export const PRACTICE_MODES = Object.keys(MODE_APPEARANCES) as PracticeMode[];

@@ -14,7 +14,7 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import { useAppServices } from '../../services/appServices';
 import { useTheme } from '../../theme';
 
-const icons = { data: Trash2, account: UserX };
+const ICONS = { data: Trash2, account: UserX };
 
 /** Names the library with its non-zero counts, such as "your whole library (1 book, 3 pages)". */
 const useLibraryDescription = (): string => {
@@ -32,7 +32,7 @@ const useLibraryDescription = (): string => {
   return counts ? t('settings.libraryWithCounts', { counts }) : t('settings.library');
 };
 
-const DeletionRow = ({ scope }: { scope: keyof typeof icons }) => {
+const DeletionRow = ({ scope }: { scope: keyof typeof ICONS }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { session } = useAppServices();
@@ -57,7 +57,7 @@ const DeletionRow = ({ scope }: { scope: keyof typeof icons }) => {
     <>
       <Row
         isDestructive
-        icon={icons[scope]}
+        icon={ICONS[scope]}
         label={t(`settings.deletion.${scope}.label`)}
         description={describeDeletion()}
         disabled={!isOnline || deletion.isPending}
@@ -72,7 +72,7 @@ const DeletionRow = ({ scope }: { scope: keyof typeof icons }) => {
         isDestructive
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
-        icon={icons[scope]}
+        icon={ICONS[scope]}
         title={t(`settings.deletion.${scope}.title`)}
         message={t(`settings.deletion.${scope}.message`, { library })}
         confirmLabel={t(`settings.deletion.${scope}.confirm`)}

@@ -12,7 +12,7 @@ import type {
 import { SerialTask } from '../SerialTask';
 import type { JsonStorage } from '../storage';
 import type { UploadService } from './createUploadService';
-import { importLimits } from './importLimits';
+import { IMPORT_LIMITS } from './importLimits';
 
 const STORAGE_KEY = 'importDraft';
 
@@ -134,7 +134,7 @@ export class ImportDraft {
     if (this.state.getState().unreadableCount > unreadableCount) {
       return 0;
     }
-    const getBatch = () => this.getPhotos().slice(0, importLimits.maxImageCount);
+    const getBatch = () => this.getPhotos().slice(0, IMPORT_LIMITS.maxImageCount);
     for (const { id, file, rotation } of getBatch().filter(photo => photo.rotation !== 0)) {
       const rotatedFile = await this.options.device.resizer.compressImage(file, rotation);
       this.updatePhoto(id, { file: rotatedFile, isCompressed: true, rotation: 0 });

@@ -11,7 +11,7 @@ import {
 import type { FilesAdapter, StoredFile, StoredPdf } from '../device';
 import type { JsonStorage } from '../storage';
 import type { SyncEngine } from '../sync';
-import { importLimits } from './importLimits';
+import { IMPORT_LIMITS } from './importLimits';
 import type { PdfUpload, PhotoUpload, RetakeUpload, Upload } from './types';
 import { UploadQueue, type Transfer } from './UploadQueue';
 
@@ -122,7 +122,7 @@ export const createUploadService = async (options: UploadServiceOptions) => {
   /** Resolves to `false`, and imports nothing, if the learner has to choose a range of pages. */
   const importWholePdf = async ({ id, isRangeRequested }: PdfUpload, password?: string) => {
     const pageCount = (await getPdfOutline(id, password)).pageLabels.length;
-    if (isRangeRequested || pageCount > importLimits.maxPdfPageCount) {
+    if (isRangeRequested || pageCount > IMPORT_LIMITS.maxPdfPageCount) {
       return false;
     }
     await confirmPdfRange(id, { password, firstPageIndex: 0, pageCount });

@@ -4,5 +4,5 @@ export {
   type UploadService,
 } from './createUploadService';
 export { ImportDraft, type DraftPhoto } from './ImportDraft';
-export { importLimits } from './importLimits';
+export { IMPORT_LIMITS } from './importLimits';
 export type { PdfUpload, PhotoUpload, RetakeUpload, Upload, UploadState } from './types';

@@ -9,7 +9,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { PermissionDialog } from '../../../components/PermissionDialog';
 import type { ImportSource } from '../../../navigation/routes';
-import { importLimits, type ImportDraft } from '../../../services/upload';
+import { IMPORT_LIMITS, type ImportDraft } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
 import { PdfCard } from '../PdfCard';
 import { ChapterCard } from './ChapterCard';
@@ -87,7 +87,7 @@ export const DraftEditor = ({
           onRemove={() => draft.setPdf(undefined)}
         >
           <AppText variant="caption" color="textSecondary">
-            {t('import.pdf.hint', { limit: importLimits.maxPdfPageCount })}
+            {t('import.pdf.hint', { limit: IMPORT_LIMITS.maxPdfPageCount })}
           </AppText>
         </PdfCard>
       );

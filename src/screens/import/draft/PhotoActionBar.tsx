@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { hideToast, showToast } from '../../../components/Toast';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { importLimits, type ImportDraft } from '../../../services/upload';
+import { IMPORT_LIMITS, type ImportDraft } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
 
 const IMPORT_MUTATION_KEY = ['importPhotos'];
@@ -29,7 +29,7 @@ export const PhotoActionBar = ({
 }: PhotoActionBarProps) => {
   const { t } = useTranslation();
   const isImporting = useIsImportingPhotos();
-  const limit = importLimits.maxImageCount;
+  const limit = IMPORT_LIMITS.maxImageCount;
   const postponedCount = photoCount - limit;
 
   const importing = useMutation({

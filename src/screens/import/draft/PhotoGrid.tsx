@@ -7,7 +7,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { showToast } from '../../../components/Toast';
 import { Touchable } from '../../../components/Touchable';
 import { moveItem } from '../../../domain/library/moveItem';
-import { importLimits, type DraftPhoto, type ImportDraft } from '../../../services/upload';
+import { IMPORT_LIMITS, type DraftPhoto, type ImportDraft } from '../../../services/upload';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { getCellOrigin } from '../gridLayout';
 import { useGridLayout } from '../useGridLayout';
@@ -54,7 +54,7 @@ export const PhotoGrid = ({ draft, photos, source, onAddMore }: PhotoGridProps) 
     <View>
       <SectionHeader title={t('import.photos.count', { count: photos.length })}>
         <AppText variant="caption" color="textSecondary">
-          {t('import.photos.hint', { limit: importLimits.maxImageCount })}
+          {t('import.photos.hint', { limit: IMPORT_LIMITS.maxImageCount })}
         </AppText>
       </SectionHeader>
       <View style={{ height: addCellOrigin.y + layout.cellHeight }}>

@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { PageThumbnail } from '../../../components/PageThumbnail';
 import { Touchable } from '../../../components/Touchable';
 import { useDevice } from '../../../services/device';
-import { importLimits, type DraftPhoto } from '../../../services/upload';
+import { IMPORT_LIMITS, type DraftPhoto } from '../../../services/upload';
 import { createThemedStyles, radii, sizes, useTheme } from '../../../theme';
 import { PAGE_ASPECT_RATIO } from '../useGridLayout';
 import { DRAG_HOLD_MS } from './DraggableCell';
@@ -62,7 +62,7 @@ export const PhotoTile = ({ photo, position, onOpen, onRotate, onRemove }: Photo
           uri={photo.isCompressed ? files.getFileUri(photo.file.fileName) : null}
           rotation={photo.rotation}
           aspectRatio={PAGE_ASPECT_RATIO}
-          style={position > importLimits.maxImageCount && styles.postponed}
+          style={position > IMPORT_LIMITS.maxImageCount && styles.postponed}
         >
           {!photo.isCompressed && (
             <ActivityIndicator

@@ -6,7 +6,7 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { ImportSource } from '../../../navigation/routes';
 import { useUserServices } from '../../../services/appServices';
 import { useDevice } from '../../../services/device';
-import { importLimits, type ImportDraft } from '../../../services/upload';
+import { IMPORT_LIMITS, type ImportDraft } from '../../../services/upload';
 
 /** Opens the system's camera or picker, and adds what the learner chooses to `draft`. */
 export const useFilePicker = (draft: ImportDraft) => {
@@ -18,7 +18,7 @@ export const useFilePicker = (draft: ImportDraft) => {
   /** Resolves to the reason when the file is refused. */
   const addPdf = async (): Promise<string | null> => {
     const pdf = await device.pdfPicker.pickPdf(userId);
-    if (pdf && pdf.byteCount > importLimits.maxPdfByteCount) {
+    if (pdf && pdf.byteCount > IMPORT_LIMITS.maxPdfByteCount) {
       await device.files.removeFile(pdf.fileName);
       return getErrorMessage('pdf_too_large');
     }

@@ -12,7 +12,7 @@ import type { PageRange } from '../../../domain/import/pageRange';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
-import { importLimits, type PdfRangeChoice } from '../../../services/upload';
+import { IMPORT_LIMITS, type PdfRangeChoice } from '../../../services/upload';
 import { spacing } from '../../../theme';
 import { CELL_GAP, getCellOrigin } from '../gridLayout';
 import { layoutStyles } from '../layoutStyles';
@@ -49,7 +49,7 @@ export const PdfRangePicker = ({ access, pageLabels }: PdfRangePickerProps) => {
   const hasOnlyNumbers = pageLabels.every(label => /^\d+$/.test(label));
   const messageValues = {
     count: pageCount,
-    limit: importLimits.maxPdfPageCount,
+    limit: IMPORT_LIMITS.maxPdfPageCount,
     first: pageLabels[0],
     last: pageLabels.at(-1),
   };

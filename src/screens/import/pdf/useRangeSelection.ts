@@ -9,11 +9,11 @@ import {
   type PageRange,
   type RangeEnd,
 } from '../../../domain/import/pageRange';
-import { importLimits } from '../../../services/upload';
+import { IMPORT_LIMITS } from '../../../services/upload';
 
 /** A page range that is typed, or chosen by tapping its first page and then its last. */
 export const useRangeSelection = (pageLabels: readonly string[]) => {
-  const bounds = { pageLabels, maxPageCount: importLimits.maxPdfPageCount };
+  const bounds = { pageLabels, maxPageCount: IMPORT_LIMITS.maxPdfPageCount };
   const [range, setRange] = useState(() => createInitialRange(bounds));
   const [nextEnd, setNextEnd] = useState<keyof PageRange>('first');
   const firstPageIndex = range.first.pageIndex ?? 0;

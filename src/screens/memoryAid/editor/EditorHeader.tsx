@@ -6,7 +6,7 @@ import { AiWarning } from '../../../components/AiWarning';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
-import { aidLimits } from '../../../domain/memoryAid/aidText';
+import { AID_LIMITS } from '../../../domain/memoryAid/aidText';
 import { alignAcrostic, getInitial, splitAtTerms } from '../../../domain/memoryAid/termMatching';
 import { useRecordState } from '../../../hooks/useRecords';
 import { spacing } from '../../../theme';
@@ -58,7 +58,7 @@ const BodyCard = ({ editor, type }: { editor: AidEditor; type: 'mnemonic' | 'sto
           label={t(`memoryAid.editor.${type}.bodyLabel`)}
           placeholder={t(`memoryAid.editor.${type}.bodyPlaceholder`)}
           variant="reading"
-          maxLength={aidLimits.bodyLength}
+          maxLength={AID_LIMITS.bodyLength}
           value={body}
           onChangeText={text => editor.changeForm(() => ({ body: text }))}
           style={styles[type]}
@@ -104,7 +104,7 @@ export const EditorHeader = ({ editor, onChangeTerms }: EditorHeaderProps) => {
           placeholder={t(`memoryAid.types.${type}.titlePlaceholder`)}
           variant="heading"
           isSingleParagraph
-          maxLength={aidLimits.lineLength}
+          maxLength={AID_LIMITS.lineLength}
           value={form.title}
           onChangeText={title => editor.changeForm(() => ({ title }))}
           style={styles.title}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import type { AidRow } from '../../../domain/memoryAid/aidForm';
-import { aidLimits, type AidType } from '../../../domain/memoryAid/aidText';
+import { AID_LIMITS, type AidType } from '../../../domain/memoryAid/aidText';
 import { spacing } from '../../../theme';
 import { InlineField } from './InlineField';
 
@@ -34,7 +34,7 @@ export const RowCard = ({ type, row, number, onChange, ...props }: RowCardProps)
           variant="subheading"
           isSingleParagraph
           autoFocus={props.autoFocus}
-          maxLength={aidLimits.lineLength}
+          maxLength={AID_LIMITS.lineLength}
           value={row.name}
           onChangeText={name => onChange({ name })}
           style={hasCue && styles.nameAboveCue}
@@ -44,7 +44,7 @@ export const RowCard = ({ type, row, number, onChange, ...props }: RowCardProps)
             label={t(`memoryAid.editor.${type}.cueLabel`, { number })}
             placeholder={t(`memoryAid.editor.${type}.cuePlaceholder`)}
             variant="excerpt"
-            maxLength={aidLimits.paragraphLength}
+            maxLength={AID_LIMITS.paragraphLength}
             value={row.cue}
             onChangeText={cue => onChange({ cue })}
           />
@@ -54,7 +54,7 @@ export const RowCard = ({ type, row, number, onChange, ...props }: RowCardProps)
             label={t('memoryAid.editor.meaningLabel', { number })}
             placeholder={t('memoryAid.editor.meaningPlaceholder')}
             variant="caption"
-            maxLength={aidLimits.paragraphLength}
+            maxLength={AID_LIMITS.paragraphLength}
             value={row.meaning}
             onChangeText={meaning => onChange({ meaning })}
           />

@@ -8,7 +8,7 @@ import { ReorderableList } from '../../../components/ReorderableList';
 import { showToast } from '../../../components/Toast';
 import { Touchable } from '../../../components/Touchable';
 import { createAidRow, isBlankRow, type AidRow } from '../../../domain/memoryAid/aidForm';
-import { aidLimits } from '../../../domain/memoryAid/aidText';
+import { AID_LIMITS } from '../../../domain/memoryAid/aidText';
 import { getInitial } from '../../../domain/memoryAid/termMatching';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { MARKER_SIZE, RouteStep } from '../parts/RouteStep';
@@ -41,8 +41,8 @@ export const RowList = ({ editor, header }: { editor: AidEditor; header: ReactEl
 
   const insertRow = (row: AidRow, index: number) =>
     changeRows(rows => {
-      if (rows.length >= aidLimits.rowCount) {
-        showToast({ message: t('memoryAid.editor.rowLimit', { count: aidLimits.rowCount }) });
+      if (rows.length >= AID_LIMITS.rowCount) {
+        showToast({ message: t('memoryAid.editor.rowLimit', { count: AID_LIMITS.rowCount }) });
         return rows;
       }
       return [...rows.slice(0, index), row, ...rows.slice(index)];

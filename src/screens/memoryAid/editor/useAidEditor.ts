@@ -9,7 +9,7 @@ import {
   type AidForm,
 } from '../../../domain/memoryAid/aidForm';
 import {
-  emptyAidText,
+  EMPTY_AID_TEXT,
   isBlankAidText,
   type AidText,
   type AidType,
@@ -28,7 +28,7 @@ interface EditorState {
 }
 
 const createState = (saved?: SeenAid): EditorState => ({
-  form: createAidForm(saved?.text ?? emptyAidText),
+  form: createAidForm(saved?.text ?? EMPTY_AID_TEXT),
   saved,
   showsDraft: false,
   isUnsavedDraft: false,

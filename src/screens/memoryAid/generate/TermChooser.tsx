@@ -17,7 +17,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
-import { aidLimits } from '../../../domain/memoryAid/aidText';
+import { AID_LIMITS } from '../../../domain/memoryAid/aidText';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { Schemas } from '../../../services/api';
 import { spacing } from '../../../theme';
@@ -25,7 +25,7 @@ import { layoutStyles } from '../../practice/layoutStyles';
 import { ScrollBody } from '../../practice/parts/ScrollBody';
 import { isDraftableTerm, type AidGenerator } from './useAidGenerator';
 
-const { minDraftTermCount, maxDraftTermCount } = aidLimits;
+const { minDraftTermCount, maxDraftTermCount } = AID_LIMITS;
 const PASSAGE_PREVIEW_LENGTH = 90;
 
 const shortenPassage = (passage: string) =>
@@ -45,7 +45,7 @@ const OwnTermField = ({ onAdd }: { onAdd: (term: string) => boolean }) => {
       isLabelHidden
       autoCapitalize="none"
       submitBehavior="submit"
-      maxLength={aidLimits.draftTermLength}
+      maxLength={AID_LIMITS.draftTermLength}
       value={text}
       onChangeText={setText}
       onSubmitEditing={addTerm}

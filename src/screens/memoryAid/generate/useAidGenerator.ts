@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { aidLimits } from '../../../domain/memoryAid/aidText';
+import { AID_LIMITS } from '../../../domain/memoryAid/aidText';
 import { getInitial } from '../../../domain/memoryAid/termMatching';
 import { getErrorCode, type AppErrorCode } from '../../../services/api';
 import { useUserServices } from '../../../services/appServices';
@@ -16,7 +16,7 @@ export interface DraftChoice {
 }
 
 export const isDraftableTerm = (term: string): boolean =>
-  getInitial(term) !== '' && term.length <= aidLimits.draftTermLength;
+  getInitial(term) !== '' && term.length <= AID_LIMITS.draftTermLength;
 
 export type AidGenerator = ReturnType<typeof useAidGenerator>;
 
@@ -65,7 +65,7 @@ export const useAidGenerator = (chapterId: string, editor: AidEditor) => {
         setChoice({ ...choice, places: names });
       } else if (type !== 'palace' && !isUnsavedDraft && names.length > 0) {
         const terms = [...new Set(names.filter(isDraftableTerm))];
-        setChoice({ ...choice, terms: terms.slice(0, aidLimits.maxDraftTermCount) });
+        setChoice({ ...choice, terms: terms.slice(0, AID_LIMITS.maxDraftTermCount) });
       }
       setErrorCode(undefined);
       setIsChoosing(true);

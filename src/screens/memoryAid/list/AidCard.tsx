@@ -10,7 +10,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { useConflictingDetail } from '../../../hooks/useRecords';
 import { radii } from '../../../theme';
 import { layoutStyles } from '../../practice/layoutStyles';
-import { aidTypeIcons } from '../aidTypes';
+import { AID_TYPE_ICONS } from '../aidTypes';
 import { getAidTitle, useMemoryAid, type MemoryAid } from '../useMemoryAid';
 
 const getPreview = ({ body, terms, pairs, loci }: MemoryAid) =>
@@ -32,7 +32,7 @@ export const AidCard = ({ aidId }: { aidId: string }) => {
   return (
     <Card onPress={() => navigation.navigate('MemoryAid', { aidId })} style={layoutStyles.stack}>
       <View style={layoutStyles.row}>
-        <IconTile {...aidTypeIcons[aid.type]} />
+        <IconTile {...AID_TYPE_ICONS[aid.type]} />
         <View style={layoutStyles.texts}>
           <AppText variant="subheading" numberOfLines={2}>
             {getAidTitle(aid)}

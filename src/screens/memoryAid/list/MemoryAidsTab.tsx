@@ -15,7 +15,7 @@ import type { AidType } from '../../../domain/memoryAid/aidText';
 import { useChildRecords } from '../../../hooks/useRecords';
 import { spacing } from '../../../theme';
 import { layoutStyles } from '../../practice/layoutStyles';
-import { aidTypeIcons, aidTypes } from '../aidTypes';
+import { AID_TYPE_ICONS, AID_TYPES } from '../aidTypes';
 import { AidCard } from './AidCard';
 
 const FirstAidChoices = ({ onChoose }: { onChoose: (type: AidType) => void }) => {
@@ -31,9 +31,9 @@ const FirstAidChoices = ({ onChoose }: { onChoose: (type: AidType) => void }) =>
           {t('memoryAid.list.emptyMessage')}
         </AppText>
       </View>
-      {aidTypes.map(type => (
+      {AID_TYPES.map(type => (
         <Card key={type} onPress={() => onChoose(type)} style={layoutStyles.row}>
-          <IconTile {...aidTypeIcons[type]} size={52} />
+          <IconTile {...AID_TYPE_ICONS[type]} size={52} />
           <View style={layoutStyles.texts}>
             <AppText variant="subheading">{t(`memoryAid.types.${type}.name`)}</AppText>
             <AppText variant="caption" color="textSecondary">
@@ -79,10 +79,10 @@ export const MemoryAidsTab = ({ chapterId }: { chapterId: string }) => {
         isVisible={isChoosingType}
         onClose={() => setIsChoosingType(false)}
         title={t('memoryAid.list.create')}
-        actions={aidTypes.map(type => ({
+        actions={AID_TYPES.map(type => ({
           label: t(`memoryAid.types.${type}.name`),
           description: t(`memoryAid.types.${type}.description`),
-          icon: aidTypeIcons[type].icon,
+          icon: AID_TYPE_ICONS[type].icon,
           onPress: () => createAid(type),
         }))}
       />

@@ -20,7 +20,7 @@ import type { SignedInScreenProps } from '../../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
 import { spacing } from '../../../theme';
 import { layoutStyles } from '../../practice/layoutStyles';
-import { aidTypeIcons } from '../aidTypes';
+import { AID_TYPE_ICONS } from '../aidTypes';
 import { AidConflict } from '../parts/AidConflict';
 import { DeleteAidButton } from '../parts/DeleteAidButton';
 import { getAidTitle, useMemoryAid } from '../useMemoryAid';
@@ -76,7 +76,7 @@ export const MemoryAidScreen = ({ navigation, route }: SignedInScreenProps<'Memo
         {isBlankAidText({ ...aid, title: '' }) ? (
           <EmptyState
             drawing="cards"
-            icon={aidTypeIcons[type].icon}
+            icon={AID_TYPE_ICONS[type].icon}
             title={t('memoryAid.reading.emptyTitle')}
             message={t('memoryAid.reading.emptyMessage')}
           />

@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  cleanPage,
+  CLEAN_PAGE,
   getWord,
-  misreadPage,
+  MISREAD_PAGE,
   renderPageReview,
   typeAndSave,
 } from '../../../../test/fixtures/pageReview';
 import { fillField, pressButton } from '../../../../test/pressButton';
 
-const startEditing = async (reading = cleanPage, fields = {}) => {
+const startEditing = async (reading = CLEAN_PAGE, fields = {}) => {
   const review = await renderPageReview([reading], fields);
   await pressButton('Edit text');
   return review;
@@ -23,7 +23,7 @@ const placeCaret = offset =>
   });
 
 test('editing an approved page makes it need review again', async () => {
-  const { getServerPage } = await startEditing(cleanPage, { status: 'approved' });
+  const { getServerPage } = await startEditing(CLEAN_PAGE, { status: 'approved' });
 
   await typeAndSave('Page text', 'The cell membrane.');
 
@@ -67,7 +67,7 @@ test('the first key of the symbol row reaches the Greek letters', async () => {
 
 test('Remove paragraph deletes the paragraph that holds the caret', async () => {
   await startEditing();
-  placeCaret(cleanPage.text.indexOf('thin'));
+  placeCaret(CLEAN_PAGE.text.indexOf('thin'));
 
   await pressButton('Remove paragraph');
 
@@ -79,14 +79,14 @@ test('Undo and Redo reverse an edit', async () => {
   await typeAndSave('Page text', 'Changed');
 
   await pressButton('Undo');
-  expect(getEditor()).toHaveDisplayValue(cleanPage.text);
+  expect(getEditor()).toHaveDisplayValue(CLEAN_PAGE.text);
   await pressButton('Redo');
   expect(getEditor()).toHaveDisplayValue('Changed');
 });
 
 test('a respelling in the editor is learned for the book', async () => {
-  const { server, getServerPage } = await startEditing(misreadPage);
-  await fillField('Page text', misreadPage.text.replace('solnte', 'solute'));
+  const { server, getServerPage } = await startEditing(MISREAD_PAGE);
+  await fillField('Page text', MISREAD_PAGE.text.replace('solnte', 'solute'));
 
   await pressButton('Done');
 

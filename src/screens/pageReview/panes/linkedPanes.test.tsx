@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildBox } from '../../../../test/fixtures/buildExtraction';
 import {
-  cleanPage,
+  CLEAN_PAGE,
   getWord,
   layOutImage,
   renderPageReview,
@@ -18,9 +18,9 @@ const selectedStyle = { backgroundColor: lightPalette.accent };
 const getViewerProps = () => screen.UNSAFE_getAllByType(PageViewer).at(-1).props;
 
 const renderEditedPage = async () => {
-  const review = await renderPageReview([cleanPage]);
+  const review = await renderPageReview([CLEAN_PAGE]);
   await pressButton('Edit text');
-  await fillField('Page text', `My note. ${cleanPage.text.replace('cell', 'cells')}`);
+  await fillField('Page text', `My note. ${CLEAN_PAGE.text.replace('cell', 'cells')}`);
   await pressButton('Done');
   const [extraction] = review.server.pages.extractions.values();
   return extraction.words[1].boxes;
@@ -43,7 +43,7 @@ test('tapping a box in the image marks its edited word in the text', async () =>
 });
 
 test('a tap gesture on the image selects the word under it', async () => {
-  await renderPageReview([cleanPage]);
+  await renderPageReview([CLEAN_PAGE]);
   await layOutImage();
 
   await act(async () => fireGestureHandler(getByGestureTestId('page-tap'), [{ x: 10, y: 5 }]));
@@ -78,7 +78,7 @@ describe('a long page', () => {
 });
 
 test('a search match opens marked', async () => {
-  const { pageId } = await renderPageReview([cleanPage]);
+  const { pageId } = await renderPageReview([CLEAN_PAGE]);
 
   await openScreen('PageReview', { pageId, matchStart: 4, matchEnd: 13 });
 
@@ -87,7 +87,7 @@ test('a search match opens marked', async () => {
 });
 
 test('moving the selection renders only the two words whose mark changes', async () => {
-  await renderPageReview([cleanPage]);
+  await renderPageReview([CLEAN_PAGE]);
   fireEvent.press(getWord('cell'));
   // React gives an element a new props object each time its parent renders.
   const listWordProps = () =>
@@ -106,11 +106,11 @@ test('moving the selection renders only the two words whose mark changes', async
 
 test('a left-out line can be restored', async () => {
   const leftOutLines = [{ text: 'Figure 2', kind: 'figure_label', box: buildBox(0, 0.9, 1, 0.1) }];
-  const { getServerPage } = await renderPageReview([{ ...cleanPage, leftOutLines }]);
+  const { getServerPage } = await renderPageReview([{ ...CLEAN_PAGE, leftOutLines }]);
 
   fireEvent.press(screen.getByText('1 line left out'));
   await pressButton('Restore “Figure 2”');
 
-  expect((await getServerPage()).editedText).toBe(`${cleanPage.text}\n\nFigure 2`);
+  expect((await getServerPage()).editedText).toBe(`${CLEAN_PAGE.text}\n\nFigure 2`);
   expect(screen.queryByText('1 line left out')).not.toBeOnTheScreen();
 });

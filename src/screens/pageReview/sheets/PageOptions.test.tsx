@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   choosePageOption,
-  cleanPage,
+  CLEAN_PAGE,
   renderPageReview,
 } from '../../../../test/fixtures/pageReview';
 import { fillField, pressButton } from '../../../../test/pressButton';
@@ -51,7 +51,7 @@ describe('Re-run OCR', () => {
   });
 
   test('needs a connection', async () => {
-    const { server } = await renderPageReview([cleanPage]);
+    const { server } = await renderPageReview([CLEAN_PAGE]);
     act(() => server.setOffline(true));
 
     await pressButton('Page options');
@@ -61,7 +61,7 @@ describe('Re-run OCR', () => {
 });
 
 test('Rotate turns the page a quarter clockwise', async () => {
-  const { getServerPage } = await renderPageReview([cleanPage], { rotation: 270 });
+  const { getServerPage } = await renderPageReview([CLEAN_PAGE], { rotation: 270 });
 
   await choosePageOption('Rotate');
 
@@ -69,7 +69,7 @@ test('Rotate turns the page a quarter clockwise', async () => {
 });
 
 test('the page number can be changed', async () => {
-  const { getServerPage } = await renderPageReview([cleanPage]);
+  const { getServerPage } = await renderPageReview([CLEAN_PAGE]);
   await choosePageOption('Page number');
 
   fireEvent.changeText(await screen.findByLabelText(/Number as printed/), 'xix');
@@ -97,7 +97,7 @@ test('a retaken photo that the server refuses can be discarded', async () => {
 });
 
 test('a page that was approved cannot move to another chapter', async () => {
-  await renderPageReview([cleanPage], { status: 'approved' });
+  await renderPageReview([CLEAN_PAGE], { status: 'approved' });
 
   await pressButton('Page options');
 
@@ -105,7 +105,7 @@ test('a page that was approved cannot move to another chapter', async () => {
 });
 
 test('deleting a page asks first, then leaves the screen', async () => {
-  const { server, app } = await renderPageReview([cleanPage]);
+  const { server, app } = await renderPageReview([CLEAN_PAGE]);
   await choosePageOption('Delete page');
 
   await pressButton('Delete');

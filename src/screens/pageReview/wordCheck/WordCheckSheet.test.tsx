@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  cleanPage,
+  CLEAN_PAGE,
   getWord,
-  misreadPage,
+  MISREAD_PAGE,
   openPage,
   renderPageReview,
   typeAndSave,
@@ -11,7 +11,7 @@ import {
 import { fillField, pressButton } from '../../../../test/pressButton';
 import { restartApp } from '../../../../test/renderApp';
 
-const startChecking = async (readings = [misreadPage]) => {
+const startChecking = async (readings = [MISREAD_PAGE]) => {
   const review = await renderPageReview(readings);
   await pressButton('Check words');
   return review;
@@ -87,13 +87,13 @@ test('Undo returns to the word and forgets its correction', async () => {
 
   await pressButton('Undo last word');
 
-  expect((await getServerPage()).editedText).toBe(misreadPage.text);
+  expect((await getServerPage()).editedText).toBe(MISREAD_PAGE.text);
   expect(server.records.list('wordCorrections')).toEqual([]);
   expect(screen.getByLabelText('Word')).toHaveDisplayValue('lons,');
 });
 
 test('a word that is not flagged opens on a second tap', async () => {
-  const { getServerPage } = await renderPageReview([cleanPage]);
+  const { getServerPage } = await renderPageReview([CLEAN_PAGE]);
 
   fireEvent.press(getWord('cell'));
   fireEvent.press(getWord('cell'));
@@ -105,7 +105,7 @@ test('a word that is not flagged opens on a second tap', async () => {
 
 test('a correction is the first suggestion on another page, whose text is unchanged', async () => {
   const otherPage = { text: 'Small lons.', lowConfidenceWords: { 'lons.': ['ions.'] } };
-  const { pageIds, getServerPage } = await startChecking([misreadPage, otherPage]);
+  const { pageIds, getServerPage } = await startChecking([MISREAD_PAGE, otherPage]);
   await pressButton('Next word');
   await pressButton('Replace with lens,');
   await pressButton('Close');
@@ -119,7 +119,7 @@ test('a correction is the first suggestion on another page, whose text is unchan
 
 test('a kept word is not flagged on another page of the book', async () => {
   const otherPage = { text: 'The (Golgi) body.', lowConfidenceWords: { '(Golgi)': [] } };
-  const { pageIds } = await startChecking([misreadPage, otherPage]);
+  const { pageIds } = await startChecking([MISREAD_PAGE, otherPage]);
   await pressButton('Keep as is');
   await pressButton('Close');
 

@@ -6,7 +6,7 @@ import { Chip } from '../../../components/Chip';
 import type { ItemForm } from '../../../domain/practice/itemForm';
 import { spacing } from '../../../theme';
 import { layoutStyles } from '../layoutStyles';
-import { modeAppearances } from '../modes';
+import { MODE_APPEARANCES } from '../modes';
 import { PageChips } from '../parts/PageChips';
 import { useApprovedPages } from '../parts/useApprovedPages';
 import { getItemKindName, listWritableKinds } from './itemKinds';
@@ -29,7 +29,7 @@ export const NewItemChoices = ({ chapterId, form, onChange }: NewItemChoicesProp
           {listWritableKinds().map(mode => (
             <Chip
               key={mode}
-              icon={modeAppearances[mode].icon}
+              icon={MODE_APPEARANCES[mode].icon}
               label={getItemKindName(mode)}
               isSelected={mode === form.mode}
               onPress={() => onChange({ mode })}

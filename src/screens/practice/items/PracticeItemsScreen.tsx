@@ -24,13 +24,13 @@ import { isSourceChanged } from '../../../store/practiceSelectors';
 import type { ItemSummary } from '../../../store/records';
 import { spacing, useTheme } from '../../../theme';
 import { layoutStyles } from '../layoutStyles';
-import { practiceModes } from '../modes';
+import { PRACTICE_MODES } from '../modes';
 import { ItemRow } from '../parts/ItemRow';
 import { useApprovedPages } from '../parts/useApprovedPages';
 import { getItemKindName } from './itemKinds';
 
 const compareItems = (first: ItemSummary, second: ItemSummary) =>
-  practiceModes.indexOf(first.mode) - practiceModes.indexOf(second.mode) ||
+  PRACTICE_MODES.indexOf(first.mode) - PRACTICE_MODES.indexOf(second.mode) ||
   Date.parse(first.createdAt) - Date.parse(second.createdAt);
 
 const useItemSections = (chapterId: string, items: readonly ItemSummary[]) => {

@@ -1,10 +1,10 @@
 import { getItemMode, type PracticeMode } from '../../../domain/practice/practiceRules';
 import { i18next } from '../../../i18n';
-import { practiceModes } from '../modes';
+import { PRACTICE_MODES } from '../modes';
 
 /** An exact recall is made by choosing a passage instead. */
 export const listWritableKinds = (): PracticeMode[] =>
-  practiceModes.filter(mode => mode !== 'exact' && getItemMode(mode) === mode);
+  PRACTICE_MODES.filter(mode => mode !== 'exact' && getItemMode(mode) === mode);
 
 export const getItemKindName = (mode: PracticeMode): string =>
   i18next.t(mode === 'typing' ? 'practice.items.open' : `practice.modes.${mode}.name`);

@@ -1,7 +1,7 @@
 import { IconTile } from '../../../components/IconTile';
 import type { PracticeMode } from '../../../domain/practice/practiceRules';
-import { modeAppearances } from '../modes';
+import { MODE_APPEARANCES } from '../modes';
 
 export const ModeIcon = ({ mode, size }: { mode: PracticeMode; size?: number }) => (
-  <IconTile {...modeAppearances[mode]} size={size} />
+  <IconTile {...MODE_APPEARANCES[mode]} size={size} />
 );

@@ -9,7 +9,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ItemSummary } from '../../../store/records';
 import { spacing, useTheme } from '../../../theme';
 import { isInputAvailable } from '../inputs/answerInputs';
-import { practiceModes } from '../modes';
+import { PRACTICE_MODES } from '../modes';
 import { ModeIcon } from '../parts/ModeIcon';
 
 interface ModeGridProps {
@@ -74,7 +74,7 @@ const ModeTile = ({
 
 export const ModeGrid = (props: ModeGridProps) => (
   <View style={styles.grid}>
-    {practiceModes.map(mode => (
+    {PRACTICE_MODES.map(mode => (
       <ModeTile key={mode} mode={mode} {...props} />
     ))}
   </View>

@@ -9,7 +9,7 @@ import { Row, RowGroup } from '../../../components/RowGroup';
 import { getItemMode, type PracticeMode } from '../../../domain/practice/practiceRules';
 import type { ChapterPage } from '../../../store/chapterPages';
 import { useTheme } from '../../../theme';
-import { modeAppearances } from '../modes';
+import { MODE_APPEARANCES } from '../modes';
 import { ModeGrid } from './ModeGrid';
 import { useStartPractice } from './useStartPractice';
 
@@ -46,7 +46,7 @@ export const PageScope = ({ chapterId, pages }: { chapterId: string; pages: Chap
       <ConfirmDialog
         isVisible={isDialogVisible}
         onClose={() => setIsDialogVisible(false)}
-        icon={modeAppearances[emptyMode].icon}
+        icon={MODE_APPEARANCES[emptyMode].icon}
         title={t('practice.picker.noItems')}
         message={t('practice.picker.noItemsMessage', {
           mode: t(`practice.modes.${emptyMode}.name`),

@@ -10,7 +10,7 @@ import { splitRecallWords } from '../../../domain/recall/recallWords';
 import type { PracticeItem } from '../../../hooks/usePractice';
 import { useIsShortWindow } from '../../../theme';
 import { layoutStyles } from '../layoutStyles';
-import { modeAppearances } from '../modes';
+import { MODE_APPEARANCES } from '../modes';
 import { useSourcePage } from '../parts/useSourcePage';
 
 interface PromptCardProps {
@@ -34,7 +34,7 @@ export const PromptCard = ({ item, mode, sessionTitle }: PromptCardProps) => {
     <Card style={layoutStyles.stack}>
       {showsDetails && (
         <View style={layoutStyles.wrappingRow}>
-          {modeName !== sessionTitle && <Pill {...modeAppearances[mode]} label={modeName} />}
+          {modeName !== sessionTitle && <Pill {...MODE_APPEARANCES[mode]} label={modeName} />}
           {page && <Pill label={t('practice.page', { label: page.displayLabel })} />}
           {wordCount > 0 && <Pill label={t('recall.wordCount', { count: wordCount })} />}
         </View>

@@ -6,9 +6,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../../components/EmptyState';
+import { layoutStyles } from '../../components/layoutStyles';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../theme';
-import { layoutStyles } from '../practice/layoutStyles';
 import type { MistakeGroup } from './groupMistakes';
 import { MistakeCard } from './MistakeCard';
 

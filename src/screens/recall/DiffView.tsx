@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
+import { layoutStyles } from '../../components/layoutStyles';
 import { Pill } from '../../components/Pill';
 import type { DiffToken } from '../../domain/recall/compareRecall';
 import { createThemedStyles, radii } from '../../theme';
-import { layoutStyles } from '../practice/layoutStyles';
 import { getWordSpacing, passageStyles } from './passageStyles';
 
 const LEGEND_ENTRIES = [

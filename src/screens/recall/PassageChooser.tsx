@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { layoutStyles } from '../../components/layoutStyles';
 import { SkeletonText } from '../../components/Skeleton';
 import { isPracticeTextTooLong } from '../../domain/practice/practiceRules';
 import type { Range } from '../../domain/proofreading';
@@ -18,7 +19,6 @@ import { splitRecallWords } from '../../domain/recall/recallWords';
 import { useExtraction } from '../../hooks/queries/useExtraction';
 import { usePageText } from '../../hooks/usePageText';
 import { useRecord } from '../../hooks/useRecords';
-import { layoutStyles } from '../practice/layoutStyles';
 import { SelectableText } from './SelectableText';
 
 export interface Passage {

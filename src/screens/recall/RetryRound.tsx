@@ -6,13 +6,13 @@ import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { layoutStyles } from '../../components/layoutStyles';
+import { ScrollBody } from '../../components/ScrollBody';
 import { MAX_PRACTICE_TEXT_LENGTH } from '../../domain/practice/practiceRules';
 import type { DiffToken } from '../../domain/recall/compareRecall';
 import { compareRetry, splitRetrySpans, type RetrySpan } from '../../domain/recall/retrySpans';
 import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../theme';
 import { UNASSISTED_KEYBOARD_PROPS } from '../practice/inputs/unassistedKeyboard';
-import { layoutStyles } from '../practice/layoutStyles';
-import { ScrollBody } from '../practice/parts/ScrollBody';
 import { getWordSpacing, passageStyles } from './passageStyles';
 
 const CHARACTER_WIDTH = 10;

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { layoutStyles } from '../../components/layoutStyles';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScheduledItem } from '../../store/practiceSelectors';
 import { spacing } from '../../theme';
-import { layoutStyles } from '../practice/layoutStyles';
 import { ItemRow } from '../practice/parts/ItemRow';
 import { useStartReview } from './useStartReview';
 

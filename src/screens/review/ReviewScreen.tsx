@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
+import { layoutStyles } from '../../components/layoutStyles';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { useRecordings } from '../../hooks/useRecordings';
 import { useDueItems } from '../../hooks/useReview';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { spacing } from '../../theme';
-import { layoutStyles } from '../practice/layoutStyles';
 import { WaitingRecordingsCard } from '../practice/speaking/WaitingRecordingsCard';
 import { DueChapterCard } from './DueChapterCard';
 import { DueSummaryCard } from './DueSummaryCard';

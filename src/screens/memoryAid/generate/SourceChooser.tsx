@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import type { ChapterPage } from '../../../store/chapterPages';
 import { radii, sizes, spacing } from '../../../theme';
-import { layoutStyles } from '../../practice/layoutStyles';
 import { PageChips } from '../../practice/parts/PageChips';
 import { PassageChooser } from '../../recall/PassageChooser';
 import { TermChooser } from './TermChooser';

@@ -14,15 +14,15 @@ import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
+import { ScrollBody } from '../../../components/ScrollBody';
 import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
 import { AID_LIMITS } from '../../../domain/memoryAid/aidText';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { Schemas } from '../../../services/api';
 import { spacing } from '../../../theme';
-import { layoutStyles } from '../../practice/layoutStyles';
-import { ScrollBody } from '../../practice/parts/ScrollBody';
 import { isDraftableTerm, type AidGenerator } from './useAidGenerator';
 
 const { minDraftTermCount, maxDraftTermCount } = AID_LIMITS;

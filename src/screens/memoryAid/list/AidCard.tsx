@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Pill } from '../../../components/Pill';
 import { Skeleton } from '../../../components/Skeleton';
 import { useConflictingDetail } from '../../../hooks/useRecords';
 import { radii } from '../../../theme';
-import { layoutStyles } from '../../practice/layoutStyles';
 import { AID_TYPE_ICONS } from '../aidTypes';
 import { getAidTitle, useMemoryAid, type MemoryAid } from '../useMemoryAid';
 

@@ -11,10 +11,10 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { layoutStyles } from '../../../components/layoutStyles';
 import type { AidType } from '../../../domain/memoryAid/aidText';
 import { useChildRecords } from '../../../hooks/useRecords';
 import { spacing } from '../../../theme';
-import { layoutStyles } from '../../practice/layoutStyles';
 import { AID_TYPE_ICONS, AID_TYPES } from '../aidTypes';
 import { AidCard } from './AidCard';
 

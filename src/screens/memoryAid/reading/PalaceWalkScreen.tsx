@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconTile } from '../../../components/IconTile';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
@@ -18,7 +19,6 @@ import type { SignedInScreenProps } from '../../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
 import type { Schemas } from '../../../services/api';
 import { radii, spacing, useTheme } from '../../../theme';
-import { layoutStyles } from '../../practice/layoutStyles';
 import { getAidTitle, useMemoryAid } from '../useMemoryAid';
 import { Answer } from './Answer';
 

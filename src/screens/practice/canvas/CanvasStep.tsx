@@ -5,12 +5,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { spacing } from '../../../theme';
 import { RecognitionBar } from '../inputs/RecognitionBar';
 import type { AnswerInputProps } from '../inputs/types';
-import { layoutStyles } from '../layoutStyles';
 import { InkBoard } from './InkBoard';
 import type { PaperKind } from './Paper';
 import type { Ink } from './useInk';

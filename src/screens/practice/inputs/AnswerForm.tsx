@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
-import { layoutStyles } from '../layoutStyles';
-import { ScrollBody } from '../parts/ScrollBody';
+import { layoutStyles } from '../../../components/layoutStyles';
+import { ScrollBody } from '../../../components/ScrollBody';
 
 interface AnswerFormProps {
   /** Offers "Don't know", which submits the empty answer. */

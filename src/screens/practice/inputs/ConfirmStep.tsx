@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
+import { ScrollBody } from '../../../components/ScrollBody';
 import { TextField } from '../../../components/TextField';
 import { isPracticeTextTooLong } from '../../../domain/practice/practiceRules';
 import { spacing, typography } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
-import { ScrollBody } from '../parts/ScrollBody';
 
 type WordsFieldProps = ComponentProps<typeof TextField> & { isShort?: boolean };
 

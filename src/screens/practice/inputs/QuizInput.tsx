@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 import { AnswerForm } from './AnswerForm';
 import { TextAnswerInput } from './TextAnswerInput';
 import type { AnswerInputProps } from './types';

@@ -5,8 +5,8 @@ import { ActivityIndicator } from 'react-native';
 import { ActionBar } from '../../../components/ActionBar';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { useTheme } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 
 /** Replaces an input's buttons while the server recognises the answer. */
 export const RecognitionBar = ({ message, onStop }: { message: string; onStop: () => void }) => {

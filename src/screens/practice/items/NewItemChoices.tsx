@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
+import { layoutStyles } from '../../../components/layoutStyles';
 import type { ItemForm } from '../../../domain/practice/itemForm';
 import { spacing } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 import { MODE_APPEARANCES } from '../modes';
 import { PageChips } from '../parts/PageChips';
 import { useApprovedPages } from '../parts/useApprovedPages';

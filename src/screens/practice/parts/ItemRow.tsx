@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Skeleton } from '../../../components/Skeleton';
 import type { PracticeMode } from '../../../domain/practice/practiceRules';
 import { usePracticeItem } from '../../../hooks/usePractice';
 import { spacing } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 import { ModeIcon } from './ModeIcon';
 
 interface ItemRowProps {

@@ -8,13 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useChapterPages } from '../../../hooks/useLibrary';
 import { getPageSelection } from '../../../store/chapterPages';
 import { spacing } from '../../../theme';
 import { PageChoiceSheet } from '../../tutor/sheets/PageChoiceSheet';
-import { layoutStyles } from '../layoutStyles';
 import { ErrorScope } from './ErrorScope';
 import { PageScope } from './PageScope';
 

@@ -1,10 +1,10 @@
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
+import { layoutStyles } from '../../../components/layoutStyles';
+import { ScrollBody } from '../../../components/ScrollBody';
 import { SkeletonList } from '../../../components/Skeleton';
 import { useAttempt, type PracticeItem } from '../../../hooks/usePractice';
 import { RecallResult } from '../../recall/RecallResult';
-import { layoutStyles } from '../layoutStyles';
-import { ScrollBody } from '../parts/ScrollBody';
 import { ComparisonCard } from './ComparisonCard';
 import { FeedbackCard } from './FeedbackCard';
 import { NotebookCard } from './NotebookCard';

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { foldText } from '../../../domain/text/foldText';
 import type { Attempt, PracticeItem } from '../../../hooks/usePractice';
 import { createThemedStyles } from '../../../theme';
 import { ANSWER_INPUTS } from '../inputs/answerInputs';
-import { layoutStyles } from '../layoutStyles';
 import { ItemSourceLink } from '../parts/ItemSourceLink';
 import { LabelledText } from '../parts/LabelledText';
 import { QuizAnswers } from './QuizAnswers';

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { AiWarning } from '../../../components/AiWarning';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Pill } from '../../../components/Pill';
 import type { Attempt } from '../../../hooks/usePractice';
 import { spacing, useTheme } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 
 const KeyPointList = ({ attempt, isCovered }: { attempt: Attempt; isCovered: boolean }) => {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
 import { Touchable } from '../../../components/Touchable';
 import { isFailedAttempt } from '../../../domain/practice/practiceRules';
@@ -15,7 +16,6 @@ import { getErrorEntryId } from '../../../store/actions/createPracticeActions';
 import { selectErrorItemIds } from '../../../store/practiceSelectors';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { NoteField } from '../../notebook/NoteField';
-import { layoutStyles } from '../layoutStyles';
 
 const ErrorEntryCard = ({ entryId }: { entryId: string }) => {
   const { t } = useTranslation();

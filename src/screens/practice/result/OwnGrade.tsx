@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { isEmptyAnswer, isFailedAttempt } from '../../../domain/practice/practiceRules';
 import type { Attempt } from '../../../hooks/usePractice';
 import { useUserServices } from '../../../services/appServices';
 import { spacing } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 
 const OwnGradeButton = ({ attemptId, isCorrect }: { attemptId: string; isCorrect: boolean }) => {
   const { t } = useTranslation();

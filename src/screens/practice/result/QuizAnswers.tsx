@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { gradeQuizAnswer } from '../../../domain/recall/gradeQuizAnswer';
 import type { PracticeItem } from '../../../hooks/usePractice';
 import { radii, spacing, toneColors, useTheme } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 
 const MarkedAnswer = ({
   label,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Pill } from '../../../components/Pill';
 import { isEmptyAnswer } from '../../../domain/practice/practiceRules';
 import { summarizeDiff } from '../../../domain/recall/compareRecall';
@@ -14,7 +15,6 @@ import { useRecordState } from '../../../hooks/useRecords';
 import { i18next } from '../../../i18n';
 import { selectItemHistory } from '../../../store/practiceSelectors';
 import { spacing } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 import { getScoreBand } from '../parts/scoreBands';
 import { ScoreRing } from '../parts/ScoreRing';
 

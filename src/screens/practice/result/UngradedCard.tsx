@@ -8,10 +8,10 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { i18next } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { sizes, useTheme } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 import type { GradingStatus, useGrading } from './useGrading';
 
 const getStatusMessage = (status: GradingStatus): string => {

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Pill } from '../../../components/Pill';
 import type { PracticeMode } from '../../../domain/practice/practiceRules';
 import { splitRecallWords } from '../../../domain/recall/recallWords';
 import type { PracticeItem } from '../../../hooks/usePractice';
 import { useIsShortWindow } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 import { MODE_APPEARANCES } from '../modes';
 import { useSourcePage } from '../parts/useSourcePage';
 

@@ -6,16 +6,16 @@ import { ActionBar } from '../../../components/ActionBar';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { RowGroup } from '../../../components/RowGroup';
+import { ScrollBody } from '../../../components/ScrollBody';
 import { isFailedAttempt } from '../../../domain/practice/practiceRules';
 import { useRecords } from '../../../hooks/useRecords';
-import { layoutStyles } from '../layoutStyles';
 import { ItemRow } from '../parts/ItemRow';
 import { ScorePill } from '../parts/ScorePill';
 import { ScoreRing } from '../parts/ScoreRing';
-import { ScrollBody } from '../parts/ScrollBody';
 import type { Rounds } from './useRounds';
 
 export const RoundSummary = ({ rounds, onDone }: { rounds: Rounds; onDone: () => void }) => {

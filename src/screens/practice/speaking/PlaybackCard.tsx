@@ -7,12 +7,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { showToast } from '../../../components/Toast';
 import { useDevice } from '../../../services/device';
 import type { Recording } from '../../../services/speech';
 import { spacing } from '../../../theme';
-import { layoutStyles } from '../layoutStyles';
 import { formatDuration } from './formatDuration';
 
 export const PlaybackCard = ({ recording: { file, durationMs } }: { recording: Recording }) => {

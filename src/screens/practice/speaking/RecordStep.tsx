@@ -6,13 +6,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
+import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
 import { PermissionDialog } from '../../../components/PermissionDialog';
 import { usePermission } from '../../../hooks/usePermission';
 import { useIsSpeechAvailable } from '../../../hooks/useRecordings';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { AnswerInputProps } from '../inputs/types';
-import { layoutStyles } from '../layoutStyles';
 import { RecorderCard } from './RecorderCard';
 import { useRecorder } from './useRecorder';
 

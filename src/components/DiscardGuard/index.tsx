@@ -3,7 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../ConfirmDialog';
 
 /** Asks before the screen is left while it has unsaved changes. */
 export const DiscardGuard = ({ hasChanges }: { hasChanges: boolean }) => {

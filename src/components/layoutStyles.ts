@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
 
 export const layoutStyles = StyleSheet.create({
   /** The content of a scroll view of cards. */

@@ -1,5 +1,5 @@
 export * from './alignedParagraphs';
-export { alignToWords, alignWords } from './alignWords';
+export { alignWords } from './alignWords';
 export * from './candidateChanges';
 export * from './editHistory';
 export * from './excerpts';

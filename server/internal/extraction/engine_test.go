@@ -141,6 +141,16 @@ func TestExtractImage_FlagsFormulasAndIons(t *testing.T) {
 	}
 }
 
+func TestExtractImage_FlagsADisplayedFormula(t *testing.T) {
+	result := extractImage(t, typesettest.NewFormulaSample().Image)
+	assert.Contains(t, strings.Join(listFlaggedWords(result), " "), "=")
+}
+
+func TestExtractImage_KeepsAnAcronymThatStartsWithAWord(t *testing.T) {
+	const text = "The pump spends one ATP in each cycle, and the cell makes more ATP from sugar."
+	assert.Equal(t, text, extractImage(t, typesetPassage(text, bodyFontSize).Photograph(typesettest.HandHeld).Image).Text)
+}
+
 func TestExtractImage_KeepsAnExponentRaised(t *testing.T) {
 	page := typesettest.NewPage(1280, 200)
 	page.AddLine(140, 90, typesettest.Style{FontSize: bodyFontSize}, "The sample holds about 10")

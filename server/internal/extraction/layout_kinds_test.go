@@ -17,7 +17,7 @@ const maxLayoutErrorRate = 0.03
 
 func TestExtractImage_OrdersPhotographedPages(t *testing.T) {
 	engine := extractiontest.NewEngine(t)
-	for _, kind := range []string{"margin notes", "labelled diagram", "table", "running header"} {
+	for _, kind := range []string{"margin notes", "labelled diagram", "table", "ruled table", "sidebar", "drop capital", "running header"} {
 		t.Run(kind, func(t *testing.T) {
 			sample := typesettest.SampleKinds[kind]()
 

@@ -71,6 +71,7 @@ func rewriteModel(encodedModel []byte, spec Spec) ([]byte, error) {
 	modelGraph.declareImageInput(spec.InputName)
 	modelGraph.padAveragePools()
 	modelGraph.fuseElementwiseNodes()
+	modelGraph.replaceUpsampling()
 	if spec.IsQuantized {
 		modelGraph.quantizePointwiseConvolutions()
 	}

@@ -49,10 +49,11 @@ func (l TextLine) MapPoint(distance, offset float64) Point {
 // SampleStrip returns the band between the distances start and end as a straight image.
 func (l TextLine) SampleStrip(page *image.Gray, start, end float64, size image.Point) *image.Gray {
 	strip := image.NewGray(image.Rectangle{Max: size})
+	rowSpacing := l.Height / float64(size.Y)
 	for x := range size.X {
 		center, normal := l.getFrame(start + (float64(x)+0.5)/float64(size.X)*(end-start))
 		for y := range size.Y {
-			offset := ((float64(y)+0.5)/float64(size.Y) - 0.5) * l.Height
+			offset := (float64(y)+0.5)*rowSpacing - l.Height/2
 			strip.Pix[y*strip.Stride+x] = sampleBilinear(page, center.addScaled(normal, offset))
 		}
 	}
@@ -74,13 +75,11 @@ func (l TextLine) getFrame(distance float64) (center, normal Point) {
 // sampleBilinear repeats the border pixels outside the image.
 func sampleBilinear(page *image.Gray, point Point) uint8 {
 	lastX, lastY := page.Rect.Dx()-1, page.Rect.Dy()-1
-	x, y := min(max(point.X-0.5, 0), float64(lastX)), min(max(point.Y-0.5, 0), float64(lastY))
-	left, top := int(x), int(y)
-	right, bottom := min(left+1, lastX), min(top+1, lastY)
-	interpolateRow := func(row int) float64 {
-		pixels := page.Pix[row*page.Stride:]
-		return float64(pixels[left]) + (float64(pixels[right])-float64(pixels[left]))*(x-float64(left))
-	}
-	upper := interpolateRow(top)
-	return uint8(upper + (interpolateRow(bottom)-upper)*(y-float64(top)) + 0.5)
+	x, y := math.Floor(point.X-0.5), math.Floor(point.Y-0.5)
+	fractionX, fractionY := point.X-0.5-x, point.Y-0.5-y
+	left, right := min(max(int(x), 0), lastX), min(max(int(x)+1, 0), lastX)
+	upperRow, lowerRow := page.Pix[min(max(int(y), 0), lastY)*page.Stride:], page.Pix[min(max(int(y)+1, 0), lastY)*page.Stride:]
+	upper := float64(upperRow[left])*(1-fractionX) + float64(upperRow[right])*fractionX
+	lower := float64(lowerRow[left])*(1-fractionX) + float64(lowerRow[right])*fractionX
+	return uint8(upper*(1-fractionY) + lower*fractionY + 0.5)
 }

@@ -114,7 +114,7 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 			continue
 		}
 		chain := []*textLine{line}
-		for next := findNext(line); next != nil && !isWholeCaption(chain); next = findNext(next) {
+		for next := findNext(line); next != nil && !endsAtCaptionEdge(chain, next); next = findNext(next) {
 			chain, isChained[next] = append(chain, next), true
 		}
 		item := newBlock(chain, ParagraphBody)
@@ -128,10 +128,17 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 	return blocks
 }
 
-// isWholeCaption reports whether lines are a caption whose last line is short and ends a sentence.
-func isWholeCaption(lines []*textLine) bool {
+// endsAtCaptionEdge reports whether next starts a caption under the key to a figure's panels, or
+// lines are a caption whose last line is short and ends a sentence.
+func endsAtCaptionEdge(lines []*textLine, next *textLine) bool {
 	last := getLast(lines)
-	return startsCaption(lines[0]) && endsSentence(last.text) && last.getWidth() < lines[0].getWidth()/2
+	return startsCaption(next) && isPanelKey(lines) ||
+		startsCaption(lines[0]) && endsSentence(last.text) && last.getWidth() < lines[0].getWidth()/2
+}
+
+// isPanelKey reports whether lines are the letters of a figure's panels, as printed above its caption.
+func isPanelKey(lines []*textLine) bool {
+	return getShare(collectWords(lines), func(w *word) bool { return w.countCharacters() <= maxFragmentLength }) == 1
 }
 
 // selectContinuation returns the one of neighbors that is the same text as line, or nil. Of two, it

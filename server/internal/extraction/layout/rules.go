@@ -8,8 +8,9 @@ const (
 	ruleReach = 0.75
 	// ruleOverhangEms is how far a rule runs past one end of a line. An underline does not.
 	ruleOverhangEms = 1
-	// ruleSampleEms is the distance between the pixels that are sampled along a rule.
-	ruleSampleEms = 0.3
+	// ruleProbeEms of a line's length are probed for a rule, at ruleSampleCount points.
+	ruleProbeEms    = 5
+	ruleSampleCount = 16
 )
 
 // hasVerticalRule reports whether a rule, such as the border of a cell, runs between two words.
@@ -45,24 +46,28 @@ func hasRuleBelow(pageImage image.Image, line *textLine, maxDepth float64) bool 
 	if pageImage == nil {
 		return false
 	}
-	origin, box := pageImage.Bounds().Min, line.getImageBox()
-	start, end := box.getLeftCenter(), box.getRightCenter()
-	width := max(getDistance(start, end), 1)
-	along := Point{(end.X - start.X) / width, (end.Y - start.Y) / width}
-	measureRow := func(depth, firstDistance, lastDistance float64) (brightness float64) {
-		for distance := firstDistance; distance <= lastDistance; distance += ruleSampleEms * line.fontSize {
-			x, y := start.X+distance*along.X-depth*along.Y, start.Y+distance*along.Y+depth*along.X
-			brightness = max(brightness, getBrightness(pageImage, origin.X+int(x), origin.Y+int(y)))
-		}
-		return brightness
-	}
+	// A photographed rule curves with the text, so it is probed near each end of the line.
+	first, last := line.words[0].Box, getLast(line.words).Box
+	overhang, length := ruleOverhangEms*line.fontSize, min(line.getWidth(), ruleProbeEms*line.fontSize)
 	// A rule is the only row under the line whose brightest pixel is dark.
-	overhang := ruleOverhangEms * line.fontSize
-	length := min(width, minProseLineEms*line.fontSize)
 	darkest, brightest := 255.0, 0.0
 	for depth := line.fontSize / 3; depth < maxDepth; depth++ {
-		rowBrightness := min(measureRow(depth, -overhang, length), measureRow(depth, width-length, width+overhang))
+		rowBrightness := min(
+			measureRow(pageImage, first.getLeftCenter(), first.getAngle(), rectangle{-overhang, depth, length, depth}),
+			measureRow(pageImage, last.getRightCenter(), last.getAngle(), rectangle{-length, depth, overhang, depth}))
 		darkest, brightest = min(darkest, rowBrightness), max(brightest, rowBrightness)
 	}
 	return brightest-darkest > minInkContrast*brightest
+}
+
+// measureRow returns the highest brightness along row, whose coordinates start at anchor and are
+// turned by angle. Each sample is the darker of two pixels, which allows for a slight curve.
+func measureRow(pageImage image.Image, anchor Point, angle float64, row rectangle) (brightness float64) {
+	origin := pageImage.Bounds().Min
+	for index := range ruleSampleCount {
+		offset := rotatePoint(Point{row.left + row.getWidth()*float64(index)/(ruleSampleCount-1), row.top}, angle)
+		x, y := origin.X+int(anchor.X+offset.X), origin.Y+int(anchor.Y+offset.Y)
+		brightness = max(brightness, min(getBrightness(pageImage, x, y), getBrightness(pageImage, x, y+1)))
+	}
+	return brightness
 }

@@ -3,7 +3,6 @@ package recognition
 import (
 	"cmp"
 	"slices"
-	"strings"
 	"unicode/utf8"
 )
 
@@ -13,66 +12,68 @@ const (
 	minRelativeProbability = 3e-4
 )
 
-// prefixProbability splits the probability of a prefix by the kind of its last step.
-type prefixProbability struct{ endingInGap, endingInCharacter float64 }
+// prefix is the start of a spelling. Its probability is split by the kind of its last step.
+type prefix struct {
+	text                           string
+	endingInGap, endingInCharacter float64
+}
 
-func (p prefixProbability) getTotal() float64 {
+func (p prefix) getProbability() float64 {
 	return p.endingInGap + p.endingInCharacter
 }
 
-type beam map[string]prefixProbability
+// beam holds distinct prefixes.
+type beam []prefix
 
 // searchSpellings returns the likeliest spellings of the lattice as one word (CTC prefix beam search).
 func (l Lattice) searchSpellings() []string {
-	current := beam{"": {endingInGap: 1}}
+	current := beam{{endingInGap: 1}}
 	for _, step := range l {
-		current = current.advance(step)
+		current = current.advance(step).selectBest()
 	}
-	return current.selectBest()
+	spellings := make([]string, len(current))
+	for index, best := range current {
+		spellings[index] = best.text
+	}
+	return spellings
 }
 
+// advance extends b, which is sorted from the likeliest prefix, by one step.
 func (b beam) advance(step Step) beam {
-	next := beam{}
-	prefixes := b.selectBest()
-	minProbability := minRelativeProbability * b[prefixes[0]].getTotal() * step[0].Probability
-	for _, prefix := range prefixes {
-		probability := b[prefix]
-		lastCharacter, _ := utf8.DecodeLastRuneInString(prefix)
-		next.add(prefix, probability.getTotal()*step.getGapProbability(), 0)
+	next := make(beam, 0, 2*beamWidth)
+	gapProbability := step.getGapProbability()
+	minProbability := minRelativeProbability * b[0].getProbability() * step[0].Probability
+	for _, current := range b {
+		lastCharacter, _ := utf8.DecodeLastRuneInString(current.text)
+		next = next.add(prefix{text: current.text, endingInGap: current.getProbability() * gapProbability})
 		for _, candidate := range step {
-			if !isPrintable(candidate.Character) || probability.getTotal()*candidate.Probability < minProbability {
+			if !isPrintable(candidate.Character) || current.getProbability()*candidate.Probability < minProbability {
 				continue
 			}
-			extending := probability.getTotal()
+			extending := current.getProbability()
 			if candidate.Character == lastCharacter {
 				// A repeated label is a new character only after a gap.
-				extending = probability.endingInGap
-				next.add(prefix, 0, probability.endingInCharacter*candidate.Probability)
+				extending = current.endingInGap
+				next = next.add(prefix{text: current.text, endingInCharacter: current.endingInCharacter * candidate.Probability})
 			}
-			next.add(prefix+string(candidate.Character), 0, extending*candidate.Probability)
+			next = next.add(prefix{text: current.text + string(candidate.Character), endingInCharacter: extending * candidate.Probability})
 		}
 	}
 	return next
 }
 
-func (b beam) add(prefix string, endingInGap, endingInCharacter float64) {
-	probability := b[prefix]
-	b[prefix] = prefixProbability{probability.endingInGap + endingInGap, probability.endingInCharacter + endingInCharacter}
+func (b beam) add(added prefix) beam {
+	index := slices.IndexFunc(b, func(current prefix) bool { return current.text == added.text })
+	if index < 0 {
+		return append(b, added)
+	}
+	b[index].endingInGap += added.endingInGap
+	b[index].endingInCharacter += added.endingInCharacter
+	return b
 }
 
-func (b beam) selectBest() []string {
-	bestTotal := 0.0
-	for _, probability := range b {
-		bestTotal = max(bestTotal, probability.getTotal())
-	}
-	var prefixes []string
-	for prefix, probability := range b {
-		if probability.getTotal() >= bestTotal*minRelativeProbability {
-			prefixes = append(prefixes, prefix)
-		}
-	}
-	slices.SortFunc(prefixes, func(first, second string) int {
-		return cmp.Or(cmp.Compare(b[second].getTotal(), b[first].getTotal()), strings.Compare(first, second))
-	})
-	return prefixes[:min(len(prefixes), beamWidth)]
+func (b beam) selectBest() beam {
+	slices.SortFunc(b, func(first, second prefix) int { return cmp.Compare(second.getProbability(), first.getProbability()) })
+	minProbability := b[0].getProbability() * minRelativeProbability
+	return slices.DeleteFunc(b[:min(len(b), beamWidth)], func(current prefix) bool { return current.getProbability() < minProbability })
 }

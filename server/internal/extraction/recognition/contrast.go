@@ -23,12 +23,14 @@ func NormalizeContrast(strip *image.Gray) {
 		}
 	}
 	paper := estimatePaper(strip)
-	for index, value := range strip.Pix {
-		strip.Pix[index] = uint8(min(255, 255*float64(value)/paper[index%strip.Stride]))
+	for row := range slices.Chunk(strip.Pix, strip.Stride) {
+		for x, value := range row {
+			row[x] = uint8(min(255, 255*int(value)/paper[x]))
+		}
 	}
-	inkDepth := max(255-findQuantile(strip.Pix, inkShare), 255*minInkDepth)
+	inkDepth := int(max(255-findQuantile(strip.Pix, inkShare), 255*minInkDepth))
 	for index, value := range strip.Pix {
-		strip.Pix[index] = uint8(max(0, 255-255*float64(255-value)/inkDepth))
+		strip.Pix[index] = uint8(max(0, 255-255*int(255-value)/inkDepth))
 	}
 }
 
@@ -42,17 +44,20 @@ func isLightOnDark(strip *image.Gray) bool {
 }
 
 // estimatePaper returns the brightness of the paper in each column.
-func estimatePaper(strip *image.Gray) []float64 {
+func estimatePaper(strip *image.Gray) []int {
 	lightest := make([]uint8, strip.Stride)
-	for index, value := range strip.Pix {
-		lightest[index%strip.Stride] = max(lightest[index%strip.Stride], value)
+	for row := range slices.Chunk(strip.Pix, strip.Stride) {
+		for x, value := range row {
+			lightest[x] = max(lightest[x], value, 1)
+		}
 	}
-	paper := make([]float64, len(lightest))
+	paper := make([]int, len(lightest))
 	for x := range paper {
 		window := lightest[max(0, x-paperRadius):min(len(lightest), x+paperRadius+1)]
 		for _, value := range window {
-			paper[x] += float64(max(value, 1)) / float64(len(window))
+			paper[x] += int(value)
 		}
+		paper[x] /= len(window)
 	}
 	return paper
 }

@@ -21,6 +21,8 @@ const (
 	fragmentCost = 2.5
 	// shortWordCost is for one or two letters that are not a common word: an initial, a variable, a unit.
 	shortWordCost = 3.0
+	// operatorCost is for "=" or "+" between spaces, which print has about as often as none.
+	operatorCost = 0.5
 	// Names and acronyms are missing from the lexicon far more often than lower-case words.
 	unknownNameCost = 3.2
 	unknownWordCost = 5.5
@@ -52,7 +54,8 @@ var (
 	leadingPattern     = regexp.MustCompile(`^(?:[(\["']{0,3}[$£¥#§±<>~@+-]?|—|\.\.\.)$`)
 	trailingPattern    = regexp.MustCompile(`^(?:[%°®™+]?["']{0,2}[)\]]{0,2}(?:\.\.\.|\.?[,;:]|[.?!])?(?:["']{1,2}[)\]]?[.,;:]?|[)\]][.,;:]?)?—?|-)$`)
 	jointPattern       = regexp.MustCompile(`^(?:[-/&=+×]|[.,;:?!]?["')]?(?:—|--)["']?|\.\.\.|\.-|://)$`)
-	symbolWordPattern  = regexp.MustCompile(`^(?:[-—•&=+×÷<>≈≠≤≥±→←⇋/|*§©%]|\.\.\.)$`)
+	symbolWordPattern  = regexp.MustCompile(`^(?:[-—•&±←/|*§©%]|\.\.\.)$`)
+	operatorPattern    = regexp.MustCompile(`^[=+×÷<>≈≠≤≥→⇋]$`)
 	scriptPattern      = regexp.MustCompile("[" + raisedCharacters + loweredCharacters + "]")
 	addressPattern     = regexp.MustCompile(`^\(?(?:https?://|www\.|[\w.]+@)\w`)
 	acronymPattern     = regexp.MustCompile(`^\p{Lu}{2,6}$|^\p{Lu}{3,6}s$`)
@@ -70,12 +73,19 @@ type wordPosition struct {
 
 // computeCost returns how implausible text is as one word of a page.
 func (d Decoder) computeCost(text string, position wordPosition) float64 {
+	// Most spellings are plain words, and the patterns below take most of the decoder's time.
+	if text != "" && strings.TrimFunc(text, unicode.IsLower) == "" {
+		return d.computeSpellingCost(text, position)
+	}
 	if addressPattern.MatchString(text) {
 		return addressCost
 	}
 	text = scriptPattern.ReplaceAllString(text, "")
 	cores := corePattern.FindAllStringIndex(text, -1)
 	if len(cores) == 0 {
+		if operatorPattern.MatchString(text) {
+			return operatorCost
+		}
 		return shortWordCost + chargeUnless(symbolWordPattern.MatchString(text), oddPunctuationCost)
 	}
 	leading, trailing := text[:cores[0][0]], text[cores[len(cores)-1][1]:]

@@ -75,6 +75,9 @@ func copyCase(model, word string) string {
 }
 
 func normalizeSpelling(spelling string) string {
+	if !strings.ContainsAny(spelling, `"'-—`) {
+		return spelling
+	}
 	spelling = doubledQuotationPattern.ReplaceAllString(spelling, `"`)
 	spelling = commaStrokePattern.ReplaceAllString(spelling, `$1"`)
 	return doubledDashPattern.ReplaceAllString(spelling, "—")

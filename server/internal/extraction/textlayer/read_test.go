@@ -112,6 +112,8 @@ func TestRead_BuildsWords(t *testing.T) {
 		"• a bullet":            newPageBuilder().write("\uf0b7 a bullet"),
 		"and dand ann DNA dna":  newPageBuilder().write("and dand ann ").write("d", scaleHeight(0.8)).write("na", scaleHeight(1.2)).write(" dna"),
 		"within the crop box":   newPageBuilder().write("within the crop box").move(2000).write("beyond"),
+		"Rivers 12":             newPageBuilder().write("Rivers. . . . . . . 12"),
+		"and so on . . . .":     newPageBuilder().write("and so on . . . ."),
 		"hyphenation is hidden": newPageBuilder().write("hyphen\u00adation is hidden"),
 	} {
 		t.Run(expected, func(t *testing.T) {

@@ -90,3 +90,30 @@ func NewDiagramSample() Sample {
 	sample.addText(frame, bodyStyle, floodText)
 	return sample
 }
+
+// NewFlowChartSample has labels in a regular grid of boxes, over a caption.
+func NewFlowChartSample() Sample {
+	const (
+		caption                    = "Figure 4.3 The path of water to the sea."
+		boxWidth, boxHeight, arrow = 200, 60, 60
+		rowPitch                   = 66
+	)
+	sample := newSample(pageWidth, pageHeight)
+	frame := newTextFrame()
+	sample.addText(frame, bodyStyle, sourceText)
+	for rowIndex, row := range [][]string{{"Rain", "Soil", "Spring"}, {"Snow", "Glacier", "Stream"}} {
+		for columnIndex, label := range row {
+			left, top := 190+columnIndex*(boxWidth+arrow), int(frame.Top)+3*blockGap+rowIndex*rowPitch
+			right, middle, bottom := left+boxWidth, top+boxHeight/2, top+boxHeight
+			sample.DrawPolyline(image.Pt(left, top), image.Pt(right, top), image.Pt(right, bottom), image.Pt(left, bottom), image.Pt(left, top))
+			if columnIndex > 0 {
+				sample.DrawPolyline(image.Pt(left-arrow, middle), image.Pt(left, middle), image.Pt(left-12, middle-8))
+			}
+			sample.addLeftOutLine(float64(left+20), float64(top+20), layout.LeftOutFigureLabel, label)
+		}
+	}
+	frame.Top += 4*blockGap + 2*rowPitch
+	sample.addText(frame, Style{FontSize: 19, Alignment: AlignCenter}, caption)
+	sample.addSpacedText(frame, bodyStyle, floodText)
+	return sample
+}

@@ -1,6 +1,9 @@
 package typesettest
 
-import "strings"
+import (
+	"image"
+	"strings"
+)
 
 // NewTableSample has a table of numbers under two columns of text.
 func NewTableSample() Sample {
@@ -29,6 +32,40 @@ func NewTextTableSample() Sample {
 		{"Lower course", "The land is almost level and the water is deep and brown with mud.", "Floods build up natural banks."},
 	})
 	sample.addText(frame, bodyStyle, deltaText)
+	return sample
+}
+
+// NewRuledTableSample has rows that only rules part, and short cells beside long ones.
+func NewRuledTableSample() Sample {
+	const padding = 10
+	columnEdges := []int{textLeft, 330, 480, textLeft + textWidth}
+	sample := newSample(pageWidth, pageHeight)
+	frame := newTextFrame()
+	sample.addText(frame, bodyStyle, sourceText)
+	tableTop := int(frame.Top) + blockGap
+	rowTop := tableTop
+	for _, row := range [][]string{
+		{"Station", "Gauge", "Record of floods"},
+		{"High Bridge", "Yes", "The water rose over the road in two winters, and each time it fell again within a day of the end of the rain."},
+		{"Old Mill", "No", "The miller cut a mark into the wall after every flood, and the highest of them is level with the upper window."},
+		{"Harbour", "Yes", "A high tide holds the river back, so the streets beside the quay can flood even in a month without any rain."},
+	} {
+		sample.DrawPolyline(image.Pt(textLeft, rowTop), image.Pt(textLeft+textWidth, rowTop))
+		rowBottom := rowTop
+		for index, text := range row {
+			cell := &Frame{Left: float64(columnEdges[index] + padding), Top: float64(rowTop + padding/2), Width: float64(columnEdges[index+1] - columnEdges[index] - 2*padding)}
+			sample.AddParagraph(cell, plainStyle, text)
+			rowBottom = max(rowBottom, int(cell.Top))
+		}
+		rowTop = rowBottom
+		sample.expect(strings.Join(row, " "))
+	}
+	sample.DrawPolyline(image.Pt(textLeft, rowTop), image.Pt(textLeft+textWidth, rowTop))
+	for _, x := range columnEdges {
+		sample.DrawPolyline(image.Pt(x, tableTop), image.Pt(x, rowTop))
+	}
+	frame.Top = float64(rowTop)
+	sample.addSpacedText(frame, bodyStyle, deltaText)
 	return sample
 }
 
@@ -98,5 +135,20 @@ func NewCodeSample() Sample {
 		sample.addText(frame, Style{FontSize: 22, IsMonospace: true, IndentEms: line.indentEms}, line.text)
 	}
 	sample.addSpacedText(frame, bodyStyle, floodText)
+	return sample
+}
+
+// NewFormulaSample has a numbered formula on a line of its own, within a sentence.
+func NewFormulaSample() Sample {
+	const formula, number = "Q = w × d × v", "(4.1)"
+	sample := newSample(pageWidth, pageHeight)
+	frame := newTextFrame()
+	sample.addText(frame, bodyStyle, sourceText, "The flow of a stream through a straight channel is given by")
+	frame.Top += blockGap
+	sample.AddLine(460, frame.Top, plainStyle, formula)
+	sample.AddParagraph(frame, Style{FontSize: 24, Alignment: AlignRight}, number)
+	sample.expect(formula + " " + number)
+	sample.addSpacedText(frame, flushStyle, "where the three factors are the width, the depth and the mean speed of the water, all measured at one point.")
+	sample.addText(frame, bodyStyle, floodText)
 	return sample
 }

@@ -46,7 +46,9 @@ func (e *Engine) recognizePage(ctx context.Context, detected detectedPage, bookT
 		return recognizedPage{}, err
 	}
 	page := recognizedPage{lengths: measureTextLengths(lines)}
-	page.lines = removeInventedLines(lines, page.lengths)
+	if page.lines, err = e.addDropCapitals(detected.gray, removeInventedLines(lines, page.lengths)); err != nil {
+		return recognizedPage{}, err
+	}
 	if page.isEnglish = isEnglish(page.lines, words); page.isEnglish {
 		page.decoder = recognition.Decoder{
 			Lexicon: e.lexicon.WithTerms(slices.Concat(bookTerms, findPageTerms(page.lines, words))),

@@ -87,6 +87,11 @@ func (a *analysis) isGutter(leftWords, rightWords []*word, spaceEms float64, pag
 		if strip.countSupport(gap, pageWords) >= minWideGutterSupport || gapEms >= openGapEms && strip.passesAdjacentLines(gap) {
 			return true
 		}
+		// After a short line the strip may follow a river of spaces, so trace the next column's edge too.
+		edge := rectangle{gap.right - wideGutterEms*fontSize, gap.top, gap.right, gap.bottom}
+		if traceStrip(edge, narrowGutterEms*fontSize, pageWords).countSupport(edge, pageWords) >= minNarrowGutterSupport {
+			return true
+		}
 	}
 	strip := traceStrip(gap, narrowGutterEms*fontSize/2, pageWords)
 	if isSeparateInput && getRatio(left.fontSize, right.fontSize) >= sideBySideSizeRatio && isText(leftWords) && isText(rightWords) {

@@ -8,6 +8,7 @@ import (
 	"os"
 	"os/exec"
 	"regexp"
+	"runtime"
 	"slices"
 	"strconv"
 	"strings"
@@ -116,7 +117,6 @@ func (p *Process) launch(t testing.TB) {
 	t.Helper()
 	logFile, err := os.OpenFile(p.logPath, os.O_CREATE|os.O_WRONLY|os.O_APPEND, 0o600)
 	require.NoError(t, err)
-	defer logFile.Close()
 	logInfo, err := logFile.Stat()
 	require.NoError(t, err)
 	p.logStartOffset = logInfo.Size()
@@ -124,13 +124,17 @@ func (p *Process) launch(t testing.TB) {
 	// A process that a subtest starts again outlives that subtest.
 	command := p.buildCommand(context.WithoutCancel(t.Context()))
 	command.Stdout, command.Stderr = logFile, logFile
-	require.NoError(t, command.Start(), "process=%s", p.Name)
-	exited := make(chan struct{})
-	p.running, p.exited = command.Process, exited
+	startError, exited := make(chan error), make(chan struct{})
 	go func() {
+		// Pdeathsig fires when the thread that started the process ends, so that thread is kept until the exit.
+		runtime.LockOSThread()
 		defer close(exited)
-		_ = command.Wait() // The usual cause is a signal from the test. The log has any other.
+		defer logFile.Close()
+		startError <- command.Start()
+		_, _ = fmt.Fprintf(logFile, "process exited: error=%v\n", command.Wait())
 	}()
+	require.NoError(t, <-startError, "process=%s", p.Name)
+	p.running, p.exited = command.Process, exited
 }
 
 // runToCompletion runs a command that exits by itself, and fails the test unless it succeeds.
@@ -153,7 +157,7 @@ func (p *Process) buildCommand(ctx context.Context) *exec.Cmd {
 func (p *Process) waitUntilReady(t testing.TB) {
 	t.Helper()
 	WaitUntil(t, p.Name+" is ready", func() bool {
-		require.True(t, p.IsRunning(), "process=%s exited at start:\n%s", p.Name, p.readLogTail())
+		require.True(t, p.IsRunning(), "process=%s has exited:\n%s", p.Name, p.readLogTail())
 		ctx, cancel := context.WithTimeout(t.Context(), probeTimeout)
 		defer cancel()
 		return p.checkReadiness(ctx) == nil

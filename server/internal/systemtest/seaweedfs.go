@@ -4,6 +4,8 @@ package systemtest
 
 import (
 	"context"
+	"fmt"
+	"os"
 	"strings"
 	"testing"
 
@@ -16,6 +18,8 @@ const (
 	bucketName      = "dogear"
 	accessKeyID     = "system-test"
 	secretAccessKey = "a-secret-for-system-tests"
+	// probeKey stays in the bucket: a probe that timed out could still write it after a deletion.
+	probeKey = "readiness-probe"
 )
 
 func (s *Stack) launchSeaweedFS(t testing.TB) *Process {
@@ -27,8 +31,14 @@ func (s *Stack) launchSeaweedFS(t testing.TB) *Process {
 		"-volume.max=30", "-volume.preStopSeconds=0", "-filer.localSocket=filer.sock",
 		"-s3", "-s3.port=" + port, "-s3.port.iceberg=0", "-s3.localSocket=s3.sock",
 	}
-	for _, flag := range []string{"master.port", "master.port.grpc", "volume.port", "volume.port.grpc", "filer.port", "filer.port.grpc", "s3.port.grpc"} {
-		commandLine = append(commandLine, "-"+flag+"="+s.allocatePort(t))
+	for _, component := range []string{"master", "volume", "filer"} {
+		commandLine = append(commandLine, fmt.Sprintf("-%s.port=%s", component, s.allocatePort(t)))
+	}
+	for _, component := range []string{"master", "volume", "filer", "s3"} {
+		grpcPort := s.allocatePort(t)
+		commandLine = append(commandLine, fmt.Sprintf("-%s.port.grpc=%s", component, grpcPort))
+		// No flag moves this socket file, and SeaweedFS does not always remove it.
+		t.Cleanup(func() { _ = os.Remove(fmt.Sprintf("/tmp/seaweedfs-%s-grpc-%s.sock", component, grpcPort)) })
 	}
 	url := "http://" + formatAddress(port)
 	return s.launchProcess(t, &Process{
@@ -52,27 +62,26 @@ func newS3Client(url string) *s3.Client {
 
 // prepareBucket creates the bucket if it is missing, and writes to it: SeaweedFS answers before its volumes accept writes.
 func prepareBucket(ctx context.Context, client *s3.Client) error {
-	bucket, key := new(bucketName), new("readiness-probe")
+	bucket := new(bucketName)
 	if _, err := client.HeadBucket(ctx, &s3.HeadBucketInput{Bucket: bucket}); err != nil {
 		if _, err := client.CreateBucket(ctx, &s3.CreateBucketInput{Bucket: bucket}); err != nil {
 			return err
 		}
 	}
-	if _, err := client.PutObject(ctx, &s3.PutObjectInput{Bucket: bucket, Key: key, Body: strings.NewReader("ready")}); err != nil {
-		return err
-	}
-	_, err := client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: bucket, Key: key})
+	_, err := client.PutObject(ctx, &s3.PutObjectInput{Bucket: bucket, Key: new(probeKey), Body: strings.NewReader("ready")})
 	return err
 }
 
-// ListObjectKeys returns the first 1,000 keys in the bucket.
+// ListObjectKeys returns the first 1,000 keys that the API and the workers have stored.
 func (s *Stack) ListObjectKeys(t testing.TB) []string {
 	t.Helper()
 	output, err := newS3Client(s.ObjectStore.URL).ListObjectsV2(t.Context(), &s3.ListObjectsV2Input{Bucket: new(bucketName)})
 	require.NoError(t, err)
-	keys := make([]string, len(output.Contents))
-	for index, object := range output.Contents {
-		keys[index] = *object.Key
+	var keys []string
+	for _, object := range output.Contents {
+		if *object.Key != probeKey {
+			keys = append(keys, *object.Key)
+		}
 	}
 	return keys
 }

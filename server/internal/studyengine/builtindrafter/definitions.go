@@ -219,7 +219,9 @@ func (s *source) isUnambiguous(d definition) bool {
 func (s *source) isInformative(d definition) bool {
 	const maxMeaningLength = 32
 	minStemCount := 3
-	if d.hasDefiningClass() && s.isSpecialistTerm(d.term) { // "Osmosis is the diffusion of water."
+	if d.meaning.findWords("different") >= 0 { // "A mixture of different gases" does not say which.
+		minStemCount++
+	} else if d.hasDefiningClass() && s.isSpecialistTerm(d.term) { // "Osmosis is the diffusion of water."
 		minStemCount--
 	}
 	return addsInformation(d.term.String(), d.meaning, minStemCount) && len(d.meaning) <= maxMeaningLength &&

@@ -136,6 +136,8 @@ func TestDraftItems_TakesNoRemarkForADefinition(t *testing.T) {
 		"everyday word":    "Stacks hold data in order. Stacks are lists. Stacks grow. The end from which elements are removed is called the top.",
 		"statistic":        "Bajra is a staple food for millions of farming families.",
 		"half of a name":   "The process of seeing the world in three dimensions is called distance or depth perception.",
+		"sense of a word":  "A related sense refers to the demand for a particular product.",
+		"unnamed members":  "The atmosphere is a mixture of different gases.",
 		"aside only":       "Thinking is an internal process, which can be inferred from behaviour.",
 		"earlier sentence": "The area surrounded by the folds is called the matrix.",
 	} {

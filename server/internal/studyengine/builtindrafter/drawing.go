@@ -18,7 +18,7 @@ const (
 )
 
 var (
-	partMarkers = []string{"consists of", "consist of", "is made up of", "is made of", "is composed of", "is divided into", "comprises"}
+	partMarkers = []string{"consists of", "consist of", "is made up of", "is divided into", "comprises"}
 	partNouns   = textanalysis.NewWordSet(`parts chambers layers regions sections zones lobes organs stages phases steps`)
 	// drawableNouns open the definition of something that has a shape or a direction.
 	drawableNouns = textanalysis.NewWordSet(`

@@ -241,5 +241,5 @@ func (s *source) splitConditional(tokens phrase, conjunction string) (condition,
 	isEvent := hasNounSubject && !beForms[result.verb.lower] || hasNounSubject && result.rest.getToken(0).tag == "VBN" ||
 		refersToSubject(outcome.getToken(0), opening[0], parsed.subject) && outcome.getToken(1).isFiniteVerb() && !beForms[outcome[1].lower]
 	isNaming := outcome.containsAny(wordingWords) || outcome.findWords("if") >= 0 || outcome.findWords("means") >= 0
-	return condition, outcome, isGeneral && isEvent && !isNaming && parsed.isSimple() && s.isSelfContained(condition)
+	return condition, outcome, isGeneral && isEvent && !isNaming && !s.isBareSubject(result.subject) && parsed.isSimple() && s.isSelfContained(condition)
 }

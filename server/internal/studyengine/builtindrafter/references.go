@@ -165,3 +165,8 @@ func addsInformation(prompt string, answer phrase, minCount int) bool {
 	newStems := slices.DeleteFunc(answer.listStems(), func(stem string) bool { return slices.Contains(promptStems, stem) })
 	return len(newStems) >= minCount
 }
+
+// isBareSubject is true for "the details": "the" and one everyday noun.
+func (s *source) isBareSubject(subject phrase) bool {
+	return len(subject) == 2 && s.hasUnintroducedReference(subject) && !s.isCentral(subject[1:])
+}

@@ -35,7 +35,7 @@ func draftSubtopicPrompts(s *source) []candidate {
 		parsed, isParsed := parseClause(statement.tokens)
 		term := parsed.subject.removeArticle()
 		if !isParsed || !s.isSubtopic(term) || statement.passageStartIndex < statement.Index || !statement.isExpository() ||
-			statement.tokens.findWords("also") >= 0 || !s.isSelfContained(cutAtClauseEnd(statement.tokens)) {
+			statement.tokens.findWords("also") >= 0 || containsFigure(statement.tokens) || !s.isSelfContained(cutAtClauseEnd(statement.tokens)) {
 			continue
 		}
 		about := section{topic: parsed.subject, sentences: s.listSentencesAbout(term, statement.Index)}
@@ -85,7 +85,7 @@ func draftTopicSentencePrompts(s *source) []candidate {
 var generalizationStems = textanalysis.ListContentStems(textanalysis.SplitWords(`
 	advance affect argue basis cause challenge change common complex concept contribute controversial criticism crucial
 	decline depend develop differ difference different diverse diversity dominate effect enable essential evidence explain explanation
-	factor framework fundamental grow impact important improve increase influence influential necessary numerous observe
+	factor framework fundamental impact important improve increase influence influential necessary numerous
 	promote realize reason reform regard reject role significant struggle suffer theory threaten transform
 	variety various vary vital widespread characterise characterize critical favor favour oppose opposition rooted revolutionise
 	revolutionize consequence advantage ensure determine require weaken strengthen encourage emphasise emphasize`))

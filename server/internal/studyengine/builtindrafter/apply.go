@@ -53,7 +53,8 @@ func (s *source) hasExamples(defined definition) bool {
 	next := s.sentences[min(defined.statement.Index+1, len(s.sentences)-1)]
 	isIllustrated := next.isExample && !next.IsParagraphStart && !propertyNouns[class]
 	agreesInNumber := defined.term.isPlural() == (defined.getClass().tag == "NNS")
-	return (processNouns[class] || isIllustrated) && agreesInNumber && !defined.subject.startsWith("the") && s.dictionary.Contains(defined.term.getLast().lower) && s.isCentral(defined.term)
+	return (processNouns[class] || isIllustrated) && agreesInNumber && !defined.subject.startsWith("the") &&
+		s.dictionary.Contains(defined.term.getLast().lower) && s.isCentral(defined.term)
 }
 
 // isMechanism reports whether term names a part of a body or a machine, by its head noun or its definition.

@@ -58,7 +58,8 @@ func (s *source) isAboutCentralTerm(nounPhrase phrase) bool {
 	return s.namesCentralTerm(head) || propertyNouns[head.getLast().getSingular()] && s.namesCentralTerm(complement)
 }
 
-var propertyNouns = textanalysis.NewWordSet(`rate size amount number level value price speed temperature pressure volume mass shape strength growth`)
+var propertyNouns = textanalysis.NewWordSet(`
+	rate size amount number level value price speed temperature pressure volume mass shape strength growth`)
 
 func (s *source) isSpecialistTerm(term phrase) bool {
 	return slices.ContainsFunc(textanalysis.SplitWords(term.String()), func(word textanalysis.Word) bool {

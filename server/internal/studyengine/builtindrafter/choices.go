@@ -58,7 +58,8 @@ func (s *source) findInProse(title phrase) phrase {
 // findWrongTerms returns the taught terms that fit the grammar of the answer and cannot also be right, most similar first.
 func (s *source) findWrongTerms(answer definition) []string {
 	others := slices.DeleteFunc(slices.Clone(s.getTaughtTerms()), func(other definition) bool {
-		return other.term.containsName() || other.term.isPlural() != answer.term.isPlural() || other.meaning == nil && countSimilarities(other, answer) < minSimilarityCount ||
+		return other.term.containsName() || other.term.isPlural() != answer.term.isPlural() || other.meaning == nil &&
+			countSimilarities(other, answer) < minSimilarityCount ||
 
 			containsKey(answer.statement.key, other.key) || mayAlsoBeRight(other, answer) || s.areAliases(other.term, answer.term)
 	})

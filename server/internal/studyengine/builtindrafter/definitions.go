@@ -98,8 +98,10 @@ func (s *source) parseNamedDescription(statement sentence) (definition, bool) {
 	// "The area inside the folds" needs the sentence that introduced the folds.
 	const maxBriefStemCount = 4
 	isBrief := len(found.meaning.listStems()) <= maxBriefStemCount
-	isGeneral := statement.role == roleExposition && !hasBareReference(found.meaning) && (!isBrief || !s.hasUnintroducedReference(found.meaning[min(1, len(found.meaning)):]))
-	return found, isDescription(found.meaning) && isGeneral && !found.isRemark() && statement.tokens[:named.start].findWords(",") < len(named.before)-len(found.meaning)
+	isGeneral := statement.role == roleExposition && !hasBareReference(found.meaning) &&
+		(!isBrief || !s.hasUnintroducedReference(found.meaning[min(1, len(found.meaning)):]))
+	return found, isDescription(found.meaning) && isGeneral && !found.isRemark() &&
+		statement.tokens[:named.start].findWords(",") < len(named.before)-len(found.meaning)
 }
 
 // replaceDemonstrative turns "those animals which lay eggs" into "the animals which lay eggs": the relative clause says which.
@@ -122,61 +124,6 @@ func (s *source) parseGlossaryEntry(statement sentence) (definition, bool) {
 	// "Latitude: the temperature falls towards the poles" labels a remark.
 	isClassified := !meaning.startsWith("the") || found.hasDefiningClass() && !slices.ContainsFunc(meaning, token.isVerb)
 	return found, isTerm(found.term) && isDescription(meaning) && isClassified && !found.term.containsAny(furnitureWords) && !found.term.isName()
-}
-
-// minFullMeaningStemCount is the length from which "An X is a ..." is a definition whatever its words.
-const minFullMeaningStemCount = 5
-
-// parseCopularDefinition reads "Osmosis is the diffusion of water". Most sentences of this form only
-// remark on their subject, so the term or its class has to look technical.
-func (s *source) parseCopularDefinition(statement sentence) (definition, bool) {
-	tokens := removeField(statement.tokens)
-	index := slices.IndexFunc(tokens, func(word token) bool { return word.lower == "is" || word.lower == "are" })
-	if index < 1 || statement.role != roleExposition || statement.isExample {
-		return definition{}, false
-	}
-	meaning := tokens[index+1:]
-	// In "Natural fibres are those which grow", the pronoun stands for "the fibres".
-	if meaning.startsWith("those") && meaning.getToken(1).isRelative() && index > 1 {
-		meaning = slices.Concat(phrase{newToken("the", "DT"), tokens[index-1]}, meaning[1:])
-	}
-	found := newDefinition(statement, tokens[:index], trimMeaning(meaning))
-	// "The mass of an object is the amount of matter in it" defines mass.
-	quantity, owner, isQuantity := tokens[:index].cutAround("of a")
-	if isQuantity = isQuantity && isTerm(owner) && found.meaning.startsWith("the") && quantityNouns[found.getClass().lower]; isQuantity {
-		found.term, found.key = quantity.removeArticle(), quantity.getKey()
-	}
-	found.copula = tokens[index].lower
-	isClassified := articles[found.meaning.getToken(0).lower] || found.meaning.startsWith("any")
-	if found.copula == "are" {
-		isClassified = found.getClass().tag == "NNS" || isClassified && !found.subject.startsWith("the")
-	}
-	// What follows ", which" adds to a description and does not narrow it.
-	essence, _, _ := found.meaning.cutAround(", which")
-	if !isTerm(found.term) || !isClassified || !isDescription(essence) || found.isRemark() ||
-		containsFigure(found.meaning) && !quantityNouns[found.getClass().lower] {
-		return definition{}, false
-	}
-	hasDefiningClass := found.hasDefiningClass()
-	relativeIndex := slices.IndexFunc(found.meaning, token.isRelative)
-	hasRestriction := relativeIndex > 0 && found.meaning[relativeIndex-1].text != ","
-	// "A paper instructing a bank" and "a slab of rock" narrow their class. "A staple food for most people" does not.
-	narrowing := found.meaning.getToken(findClassIndex(found.meaning) + 1)
-	isFull := addsInformation(found.term.String(), found.meaning, minFullMeaningStemCount) &&
-		(narrowing.hasTag("VBN", "VBG", "VBD") || narrowing.lower == "of") && !found.meaning.containsName()
-	isGeneric := !found.subject.startsWith("the")
-	switch {
-	case found.term.containsName():
-		return found, hasDefiningClass && s.isCentral(found.term) && !isPersonName(found.term) && !found.meaning.startsWith("the")
-	case isQuantity, isGeneric && len(found.subject) > len(found.term) && articles[found.meaning[0].lower] && (isFull || hasRestriction):
-		return found, true
-	case s.isSpecialistTerm(found.term) || s.isInHeading(found.term):
-		return found, hasDefiningClass || hasRestriction || isFull && s.isCentral(found.term) && found.meaning.findWords(",") < 0 && !found.meaning.startsWith("the")
-	case len(found.term) > 1:
-		return found, hasDefiningClass || hasRestriction && isGeneric && s.isCentral(found.term)
-	default:
-		return found, isGeneric && s.isCentral(found.term) && (hasDefiningClass || hasRestriction && len(found.subject) > 1)
-	}
 }
 
 // removeField drops an opening such as "In economics,".
@@ -205,7 +152,8 @@ func isTerm(words phrase) bool {
 	if relationalNouns[head.lower] && head.tag == "NNS" || words.containsAny(wordParts) {
 		return false
 	}
-	return !head.hasTag("VBD", "VBN", "JJ", "JJR") && (len(words) > 1 || !vagueNouns[head.lower] && !relationalNouns[head.lower]) || len(words) == 1 && scientificEndingPattern.MatchString(head.lower)
+	return !head.hasTag("VBD", "VBN", "JJ", "JJR") && (len(words) > 1 || !vagueNouns[head.lower] && !relationalNouns[head.lower]) || len(words) == 1 &&
+		scientificEndingPattern.MatchString(head.lower)
 }
 
 // isUnambiguous rejects an everyday word that the pages give a special sense in passing: "What is meant by “top”?".
@@ -227,16 +175,6 @@ func (s *source) isInformative(d definition) bool {
 	return addsInformation(d.term.String(), d.meaning, minStemCount) && len(d.meaning) <= maxMeaningLength &&
 		!d.meaning.refersToContext() && !d.meaning.containsSymbol() && !hasDemonstrative(d.meaning) && d.meaning.hasBalancedQuotes() &&
 		d.meaning.findWords(":") < 0 && !containsTerm(d.meaning, d.term) && !strings.HasSuffix(d.statement.Text, ":") && !d.meaning.containsAny(evasiveWords)
-}
-
-// isRemark is true for "X is an important tool", "X is a result of Y" and "X is the oxidant, not the fuel".
-func (d definition) isRemark() bool {
-	opening := d.meaning[:findClassIndex(d.meaning)+1]
-	isRanking := slices.ContainsFunc(opening, func(word token) bool { return word.hasTag("JJS", "RBS", "JJR", "RBR", "RB", "CD") })
-	return isRanking || opening.containsAny(opinionWords) || opening.containsAny(sequenceWords) || opening.containsAny(ordinalWords) ||
-		remarkNouns[d.getClass().getSingular()] || d.meaning.findWords("because") >= 0 || d.meaning.findWords("due to") >= 0 ||
-		d.meaning.findWords(", not") >= 0 || d.meaning.findWords("and not") >= 0 ||
-		d.meaning.findWords("large number") >= 0 || d.meaning.findWords("role") >= 0 || partNouns[d.meaning.getLast().lower] && d.meaning.containsAny(opinionWords)
 }
 
 // formatEntry returns the definition as a sentence.

@@ -20,7 +20,8 @@ func findClassIndex(tokens phrase) int {
 			classIndex = -1
 		case classIndex >= 0:
 			return classIndex
-		case !word.isAdjective() && !word.hasTag("DT", "VBN", "VBG", "RB", "RBS", "RBR", "CD", "CC", ",") || index == 0 && word.tag == "VBN" && !tokens.getToken(1).isNoun():
+		case !word.isAdjective() && !word.hasTag("DT", "VBN", "VBG", "RB", "RBS", "RBR", "CD", "CC", ",") || index == 0 && word.tag == "VBN" &&
+			!tokens.getToken(1).isNoun():
 			return -1
 		}
 	}
@@ -31,7 +32,8 @@ func findClassIndex(tokens phrase) int {
 // does, without being a clause themselves.
 func isDescription(tokens phrase) bool {
 	classIndex := findClassIndex(tokens)
-	if classIndex < 0 || tokens[classIndex].tag == "NNP" || tokens[0].tag == "CD" || wordingWords[tokens[0].lower] || quantifiers[tokens[0].lower] && tokens[0].lower != "any" || tokens[len(tokens)-1].isFunctionWord() {
+	if classIndex < 0 || tokens[classIndex].tag == "NNP" || tokens[0].tag == "CD" || wordingWords[tokens[0].lower] || quantifiers[tokens[0].lower] &&
+		tokens[0].lower != "any" || tokens[len(tokens)-1].isFunctionWord() {
 		return false
 	}
 	narrowing := tokens[classIndex+1:]
@@ -45,7 +47,8 @@ func isDescription(tokens phrase) bool {
 	return slices.ContainsFunc(narrowing, func(word token) bool { return word.hasTag("IN", "TO", "VBN", "VBG") || word.isRelative() })
 }
 
-var asideOpenings = textanalysis.NewWordSet(`which but while whereas although though so such like including as e i for namely usually often`)
+var asideOpenings = textanalysis.NewWordSet(`
+	which but while whereas although though so such like including as e i for namely usually often`)
 
 // trimMeaning drops what follows a description: a second predicate, examples or an aside.
 func trimMeaning(meaning phrase) phrase {

@@ -52,7 +52,8 @@ func isTermOrProperty(subject phrase) bool {
 }
 
 var classNouns = textanalysis.NewWordSet(`
-	advantages applications benefits causes components effects factors features functions methods properties risks sources symptoms types uses`)
+	advantages applications benefits causes components effects factors features functions methods properties risks sources
+	symptoms types uses`)
 
 // hasListableMembers is true for "the causes of inflation" and for a key term, and false for "items on show".
 func (s *source) hasListableMembers(subject phrase) bool {
@@ -84,10 +85,12 @@ func askForMeansOrPlace(s *source, tokens phrase) (question, bool) {
 	if !isParsed || !isPassive || parsed.verb.tag == "VBD" || !isTermOrProperty(parsed.subject) || hasCoordinatedVerb(parsed) {
 		return question{}, false
 	}
+	// "The mills are located in" speaks of particular ones.
+	isGeneral := !parsed.subject.containsName() && (!parsed.subject.startsWith("the") || !parsed.subject.isPlural())
 	switch participle, preposition := tokens.getToken(index).lower, tokens.getToken(index+1).lower; {
 	case meansParticiples[participle] && meansPrepositions[preposition] && len(cutAtClauseEnd(tokens[index+1:]).listStems()) >= minMethodStemCount:
 		return s.buildQuestion("How", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
-	case placeParticiples[participle] && !(parsed.subject.startsWith("the") && parsed.subject.isPlural()) && !parsed.subject.containsName() && placePrepositions[preposition] && tokens.getToken(index+2).hasTag("DT", "NNP"):
+	case placeParticiples[participle] && isGeneral && placePrepositions[preposition] && tokens.getToken(index+2).hasTag("DT", "NNP"):
 		return s.buildQuestion("Where", tokens[:index+1], cutAtClauseEnd(tokens[index+1:]))
 	default:
 		return question{}, false
@@ -127,7 +130,8 @@ func askForAchievement(s *source, tokens phrase) (question, bool) {
 	return s.buildQuestion("What", tokens[:len(tokens)-len(parsed.rest)], cutAtClauseEnd(parsed.rest))
 }
 
-var effectVerbs = textanalysis.NewWordSet(`cause increase decrease lower raise enlarge weaken strengthen damage destroy stimulate inhibit improve encourage`)
+var effectVerbs = textanalysis.NewWordSet(`
+	cause increase decrease lower raise enlarge weaken strengthen damage destroy stimulate inhibit improve encourage`)
 
 func askForEffect(s *source, tokens phrase) (question, bool) {
 	parsed, isEffect := s.parseFunction(tokens, effectVerbs)

@@ -64,7 +64,8 @@ func splitListIntroduction(tokens phrase) (introduction, rest phrase) {
 	return tokens, nil
 }
 
-var categoryNouns = textanalysis.NewWordSet(`types kinds forms classes categories groups branches components divisions factors methods reasons ways levels`)
+var categoryNouns = textanalysis.NewWordSet(`
+	types kinds forms classes categories groups branches components divisions factors methods reasons ways levels`)
 
 // isListIntroduction reports whether tokens stand alone, and say of what they count the members.
 func (s *source) isListIntroduction(tokens phrase, countIndex int) bool {
@@ -73,7 +74,8 @@ func (s *source) isListIntroduction(tokens phrase, countIndex int) bool {
 		!tokens.containsAny(pronouns) && !tokens.containsAny(sequenceWords) && !hasBareReference(tokens)
 	counted := findNounChunks(tokens[countIndex+1:])
 	isTaught := len(counted) > 0 && (s.isCentral(counted[0].words) || counted[0].words.containsAny(partNouns) || counted[0].words.containsAny(categoryNouns))
-	return isTaught && !tokens.containsAny(signpostWords) && isOpenEnded && len(tokens) <= maxQuestionLength && s.namesCentralTerm(tokens) && (isExistential || s.isSelfContained(tokens))
+	return isTaught && !tokens.containsAny(signpostWords) && isOpenEnded && len(tokens) <= maxQuestionLength && s.namesCentralTerm(tokens) &&
+		(isExistential || s.isSelfContained(tokens))
 }
 
 // listFollowingEntries returns the list items after the sentence at index, or the entries of a following "These are a, b and c".

@@ -82,13 +82,18 @@ func findTermEnd(tokens phrase, start int) int {
 
 var figureWords = textanalysis.NewWordSet(`curve diagram graph figure fig table`)
 
+func (s sentence) canOpenPassage() bool {
+	return !s.RefersBack() && !s.tokens.containsAny(sequenceWords) && !s.tokens.containsAny(figureWords)
+}
+
 // listNamedPassages returns the passages that describe something and end in "This process is called X".
 func (s *source) listNamedPassages() []section {
 	const maxReferenceLength = 4
 	var sections []section
 	for _, statement := range s.listExpositoryStatements() {
 		named, isFound := findNaming(statement.tokens)
-		isReference := statement.clauseStart == 0 && named.before.startsWith("this") && len(named.before) <= maxReferenceLength && !slices.ContainsFunc(named.before, token.isVerb)
+		isReference := statement.clauseStart == 0 && named.before.startsWith("this") && len(named.before) <= maxReferenceLength &&
+			!slices.ContainsFunc(named.before, token.isVerb)
 		if !isFound || !isReference || !named.isPredicate || named.isAlias || s.isGarbled(named.subject) {
 			continue
 		}
@@ -96,7 +101,7 @@ func (s *source) listNamedPassages() []section {
 		for !s.sentences[firstIndex].IsParagraphStart && s.sentences[firstIndex-1].isExpository() && statement.Index-firstIndex < maxTeachingSentenceCount-2 {
 			firstIndex--
 		}
-		for firstIndex < statement.Index && (s.sentences[firstIndex].RefersBack() || s.sentences[firstIndex].tokens.containsAny(sequenceWords) || s.sentences[firstIndex].tokens.containsAny(figureWords)) {
+		for firstIndex < statement.Index && !s.sentences[firstIndex].canOpenPassage() {
 			firstIndex++
 		}
 		if firstIndex < statement.Index {

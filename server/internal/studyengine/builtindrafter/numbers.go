@@ -68,13 +68,15 @@ func isMilestone(parsed clause) bool {
 
 // isLastingProperty is true for a present fact about a key term, and false for a statistic about a place or a company.
 func (s *source) isLastingProperty(parsed clause) bool {
-	return parsed.verb.hasTag("VBZ", "VBP") && s.termWeights[parsed.subject.getKey()] > 0 && isTerm(parsed.subject.removeArticle()) && parsed.isSimple() && !slices.ContainsFunc(parsed.subject, token.isCapitalized)
+	return parsed.verb.hasTag("VBZ", "VBP") && s.termWeights[parsed.subject.getKey()] > 0 && isTerm(parsed.subject.removeArticle()) &&
+		parsed.isSimple() && !slices.ContainsFunc(parsed.subject, token.isCapitalized)
 }
 
 // draftNumberGaps asks for the only year of a milestone, or the only quantity in a property of a key term.
 func draftNumberGaps(s *source, statement sentence, tokens phrase) []candidate {
 	parsed, _ := parseClause(tokens)
-	isDatedMilestone := isMilestone(parsed) && parsed.verb.tag == "VBD" && s.namesCentralName(tokens) && !s.hasUnintroducedReference(tokens) && !parsed.rest.startsWith("that") && len(tokens) <= maxQuestionLength
+	isDatedMilestone := isMilestone(parsed) && parsed.verb.tag == "VBD" && s.namesCentralName(tokens) && !s.hasUnintroducedReference(tokens) &&
+		!parsed.rest.startsWith("that") && len(tokens) <= maxQuestionLength
 	item := studyengine.Item{Mode: studyengine.ItemModeQuiz}
 	if index := findOnlyMatch(tokens, yearPattern); index > 0 && isDatedMilestone && introducesYear(tokens[:index]) &&
 		!tokens.getToken(index+1).hasTag("NN", "NNS", "CC") {

@@ -49,7 +49,8 @@ func draftOpenQuestions(s *source) []candidate {
 	candidates := slices.Concat(draftDefinitionQuestions(s), draftComparisonQuestions(s), draftListQuestions(s))
 	for _, statement := range s.listExpositoryStatements() {
 		for _, rule := range questionRules {
-			if asked, isAsked := rule.ask(s, statement.tokens); isAsked && s.isWorthAsking(asked) && (rule.priority > factPriority || s.hasTechnicalSubject(statement.tokens)) {
+			if asked, isAsked := rule.ask(s, statement.tokens); isAsked && s.isWorthAsking(asked) &&
+				(rule.priority > factPriority || s.hasTechnicalSubject(statement.tokens)) {
 				candidates = append(candidates, s.newCandidate(statement, rule.priority, asked.toItem(studyengine.ItemModeTyping)))
 				break
 			}
@@ -63,16 +64,19 @@ func (s *source) hasTechnicalSubject(tokens phrase) bool {
 	parsed, _ := parseClause(tokens)
 	return slices.ContainsFunc(findNounChunks(parsed.subject), func(chunk nounChunk) bool {
 		_, isDefined := s.definitionByKey[chunk.words.getKey()]
-		return isDefined || len(chunk.words) > 1 && !vagueNouns[chunk.words.getLast().lower] || s.isScientificWord(chunk.words.getLast()) || s.isMechanism(chunk.words)
+		return isDefined || len(chunk.words) > 1 && !vagueNouns[chunk.words.getLast().lower] || s.isScientificWord(chunk.words.getLast()) ||
+			s.isMechanism(chunk.words)
 	})
 }
 
 // wordingWords show that a sentence is about a name, a guess or the book, and not about the subject.
-var wordingWords = textanalysis.NewWordSet(`called defined refer refers term termed known said must may might perhaps probably studied`)
+var wordingWords = textanalysis.NewWordSet(`
+	called defined refer refers term termed known said must may might perhaps probably studied`)
 
 // isWorthAsking reports whether the question is about something central, and its answer is new, whole and short enough.
 func (s *source) isWorthAsking(q question) bool {
-	return (s.namesCentralTerm(q.topic) || q.topic.containsName() && s.namesCentralTerm(q.answer)) && !splitTokens(q.prompt).containsAny(wordingWords) && !s.hasUnintroducedReference(q.topic) && !containsFigure(q.topic) &&
+	return (s.namesCentralTerm(q.topic) || q.topic.containsName() && s.namesCentralTerm(q.answer)) &&
+		!splitTokens(q.prompt).containsAny(wordingWords) && !s.hasUnintroducedReference(q.topic) && !containsFigure(q.topic) &&
 		addsInformation(q.prompt, q.answer, minAnswerStemCount) && len(q.answer) <= maxAnswerLength && isWholeAnswer(q.answer) && !s.isGarbled(q.answer)
 }
 
@@ -139,7 +143,8 @@ func askForReason(s *source, tokens phrase) (question, bool) {
 		return s.buildQuestion("Why", result, reason)
 	}
 	for _, marker := range reasonMarkers {
-		if index := tokens.findWords(marker); index > 0 && givesReason(tokens[:index], tokens[index:]) && !hedgeWords[tokens[index-1].lower] && (marker != "so that" || tokens[index-1].text != ",") {
+		if index := tokens.findWords(marker); index > 0 && givesReason(tokens[:index], tokens[index:]) && !hedgeWords[tokens[index-1].lower] &&
+			(marker != "so that" || tokens[index-1].text != ",") {
 			statement := tokens[:index].trimPunctuation()
 			asked, isAsked := s.buildQuestion("Why", statement, cutAtClauseEnd(tokens[index:].trimPunctuation()))
 			return asked, isAsked && tokens.findWords("was to") < 0 && tokens.findWords("is to") < 0 && (marker != "in order to" || isDeliberateAct(statement))
@@ -177,7 +182,8 @@ func askForMethod(s *source, tokens phrase) (question, bool) {
 func askForOutcome(s *source, tokens phrase) (question, bool) {
 	condition, outcome, isFound := s.splitConditional(tokens, "when")
 	prompt := fmt.Sprintf("What happens when %s?", condition)
-	return question{prompt: prompt, topic: condition, answer: outcome}, isFound && describesChange(condition) && addsInformation(prompt, outcome, minAnswerStemCount+1)
+	return question{prompt: prompt, topic: condition, answer: outcome}, isFound && describesChange(condition) &&
+		addsInformation(prompt, outcome, minAnswerStemCount+1)
 }
 
 var changeStems = textanalysis.ListContentStems(textanalysis.SplitWords(`
@@ -195,7 +201,8 @@ var onsetVerbs = textanalysis.NewWordSet(`occur happen arise exist form result d
 func askForCondition(s *source, tokens phrase) (question, bool) {
 	event, condition, isFound := tokens.cutAround("when")
 	parsed, _ := parseClause(event)
-	if !isFound || !parsed.verb.hasTag("VBZ", "VBP") || !onsetVerbs[findBaseForm(parsed.verb, s.dictionary)] || len(parsed.rest) > 0 || !isTerm(parsed.subject.removeArticle()) {
+	if !isFound || !parsed.verb.hasTag("VBZ", "VBP") || !onsetVerbs[findBaseForm(parsed.verb, s.dictionary)] || len(parsed.rest) > 0 ||
+		!isTerm(parsed.subject.removeArticle()) {
 		return question{}, false
 	}
 	return s.buildQuestion("When", event, cutAtClauseEnd(tokens[len(tokens)-len(condition)-1:]))
@@ -213,7 +220,8 @@ func askForClaim(s *source, tokens phrase) (question, bool) {
 		return question{}, false
 	}
 	claimed, hasSubject := parseClause(claim)
-	if hasSubject && (!claimed.subject.isName() || claimed.subject.startsWith("the")) && isTerm(claimed.subject.removeArticle()) && s.isSpecific(claimed.subject) && !claimed.subject.containsAny(quantifiers) && parsed.subject.isName() {
+	if hasSubject && (!claimed.subject.isName() || claimed.subject.startsWith("the")) && isTerm(claimed.subject.removeArticle()) &&
+		s.isSpecific(claimed.subject) && !claimed.subject.containsAny(quantifiers) && parsed.subject.isName() {
 		opening = slices.Concat(opening, phrase{newToken("about", "IN")}, claimed.subject)
 	} else if isDated := len(parsed.setting)+len(parsed.rest) > 0 && isPersonName(parsed.subject); !isDated && !parsed.subject.containsAny(doctrineNouns) {
 		return question{}, false

@@ -33,7 +33,8 @@ func cutAtAfterthought(tokens phrase) phrase {
 	parsed, _ := parseClause(tokens)
 	for index := len(tokens) - len(parsed.rest); index < len(tokens); index++ {
 		next := tokens.getToken(index + 1)
-		if tokens[index].text == ":" || tokens[index].text == "," && (next.hasTag("VBG", "WRB", "WP") || next.lower == "as") && !strings.HasSuffix(tokens[index-1].lower, "ing") {
+		if tokens[index].text == ":" || tokens[index].text == "," && (next.hasTag("VBG", "WRB", "WP") || next.lower == "as") &&
+			!strings.HasSuffix(tokens[index-1].lower, "ing") {
 			return tokens[:index]
 		}
 	}
@@ -70,12 +71,14 @@ func revealsAnswer(prompt string, answer phrase) bool {
 func draftNamingGaps(s *source, statement sentence, tokens phrase) []candidate {
 	named, isFound := findNaming(tokens)
 	term := named.getTerm()
-	if !isFound || named.isPredicate || named.isAlias || !named.before.getLast().isNoun() || tokens.getToken(named.end).lower == "or" || named.before.containsAny(ordinalWords) ||
+	if !isFound || named.isPredicate || named.isAlias || !named.before.getLast().isNoun() || tokens.getToken(named.end).lower == "or" ||
+		named.before.containsAny(ordinalWords) ||
 		!s.isCentral(term) && (term.containsName() || s.isEverydayWord(term.getLast())) || s.isGarbled(term) {
 		return nil
 	}
 	item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: formatGapPrompt(tokens, named.start, named.end), AnswerKey: term.String()}
-	if _, hasSecondNaming := findNaming(tokens[named.end:]); hasSecondNaming || revealsAnswer(item.Prompt, term) || !s.hasClue(slices.Concat(named.before, tokens[named.end:])) {
+	if _, hasSecondNaming := findNaming(tokens[named.end:]); hasSecondNaming || revealsAnswer(item.Prompt, term) ||
+		!s.hasClue(slices.Concat(named.before, tokens[named.end:])) {
 		return nil
 	}
 	next := s.newCandidate(statement, explanationPriority, item)
@@ -95,7 +98,8 @@ func draftNamedProcessQuestions(s *source) []candidate {
 			s.hasUnintroducedReference(description.tokens) || !s.hasClue(description.tokens) || revealsAnswer(prompt, naming.getTerm()) {
 			continue
 		}
-		next := s.newCandidate(description, explanationPriority, studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: prompt, AnswerKey: naming.getTerm().String()})
+		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: prompt, AnswerKey: naming.getTerm().String()}
+		next := s.newCandidate(description, explanationPriority, item)
 		next.Passage, next.topic = s.getPassage(description.Index, description.Index+1), naming.getTerm().getKey()
 		candidates = append(candidates, next)
 	}

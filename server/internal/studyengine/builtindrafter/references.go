@@ -26,12 +26,13 @@ var (
 	pronouns    = textanalysis.NewWordSet(`it its they them their he him his she her itself themselves`)
 	// vagueNouns name nothing without the text around them.
 	vagueNouns = textanalysis.NewWordSet(`
-		result results process method methods symptoms approach system study studies report author authors paper book term terms word name
-		problem question answer reason idea point case cases example examples situation thing things way ways time times
-		year years day days number numbers part parts type types kind kinds form forms use fact issue issues area areas
-		group groups city town museum library university college collection school country region building project program programme company team government model data value values
-		step steps stage effect effects difference change changes people person work total majority amount level end
-		act phylum genus event period side sides order goal purpose aim job rate count counts levels designation one ones lot others`)
+		result results process method methods symptoms approach system study studies report author authors paper book term terms
+		word name problem question answer reason idea point case cases example examples situation thing things way ways time
+		times year years day days number numbers part parts type types kind kinds form forms use fact issue issues area areas
+		group groups city town museum library university college collection school country region building project program
+		programme company team government model data value values step steps stage effect effects difference change changes
+		people person work total majority amount level end act phylum genus event period side sides order goal purpose aim job
+		rate count counts levels designation one ones lot others`)
 )
 
 // diagramLabelPattern matches "S0" and "point B", and spares "O2".
@@ -89,7 +90,9 @@ func hasBareReference(tokens phrase) bool {
 }
 
 // uniqueNouns take "the" without an introduction.
-var uniqueNouns = textanalysis.NewWordSet(`sun moon earth world body blood brain heart skin air atmosphere environment economy government internet public past future`)
+var uniqueNouns = textanalysis.NewWordSet(`
+	sun moon earth world body blood brain heart skin air atmosphere environment economy government internet public past
+	future`)
 
 // hasUnintroducedReference is true for "the lever": an everyday noun with "the" that nothing qualifies or defines.
 func (s *source) hasUnintroducedReference(tokens phrase) bool {
@@ -147,10 +150,11 @@ func (s *source) isSpecific(nounPhrase phrase) bool {
 		case chunk.words.isName():
 			return !isVague || len(chunk.words) > 1
 		case isVague:
-			return isCompound && s.termCounts[key] > 1 || len(chunk.words) > 2
+			return isCompound && s.countMentions(chunk.words) > 1 || len(chunk.words) > 2
 		case nounPhrase.getToken(chunk.start-1).lower == "the":
 			headKey := chunk.words[len(chunk.words)-1:].getKey()
-			return s.termWeights[headKey] >= minTopicWeight || uniqueNouns[chunk.words.getLast().lower] || isCompound && s.termWeights[key] > 0 || s.isSpecialistTerm(chunk.words)
+			return s.termWeights[headKey] >= minTopicWeight || uniqueNouns[chunk.words.getLast().lower] || isCompound && s.termWeights[key] > 0 ||
+				s.isSpecialistTerm(chunk.words)
 		default:
 			// Without "the", a noun speaks of things in general.
 			return s.termWeights[key] > 0 || isCompound || s.isSpecialistTerm(chunk.words) ||

@@ -43,7 +43,8 @@ func askForContrast(s *source, tokens phrase) (question, bool) {
 	} else if parsed.subject.isPlural() {
 		auxiliary = "do"
 	}
-	return question{prompt: fmt.Sprintf("How %s %s differ from %s?", auxiliary, parsed.subject, opening[1:]), topic: slices.Concat(opening, parsed.subject), answer: cutAtClauseEnd(statement)}, true
+	prompt := fmt.Sprintf("How %s %s differ from %s?", auxiliary, parsed.subject, opening[1:])
+	return question{prompt: prompt, topic: slices.Concat(opening, parsed.subject), answer: cutAtClauseEnd(statement)}, true
 }
 
 // maxComparedDistance is how many sentences apart two definitions can be for a page to contrast them.

@@ -29,8 +29,6 @@ type source struct {
 	getTaughtTerms func() []definition
 	// termWeights rates each key term, by its key, from 0 to 1.
 	termWeights map[string]float64
-	// termCounts has the number of occurrences of each key term.
-	termCounts map[string]int
 	// headingKeys has the key of each heading.
 	headingKeys map[string]bool
 	// innerSpellings holds every word as it is written inside a sentence, where a capital marks a name.
@@ -45,7 +43,6 @@ func analyzeSource(pages []studyengine.Page, pageIndex int, dictionary *lexicon.
 		pageIndex:       pageIndex,
 		definitionByKey: map[string]definition{},
 		termWeights:     map[string]float64{},
-		termCounts:      map[string]int{},
 		headingKeys:     map[string]bool{},
 		innerSpellings:  listInnerSpellings(document),
 	}
@@ -53,7 +50,6 @@ func analyzeSource(pages []studyengine.Page, pageIndex int, dictionary *lexicon.
 	terms := document.FindKeyTerms(document.FindDefinitions(), dictionary)
 	for _, term := range terms {
 		s.termWeights[term.Key] = term.Score / terms[0].Score
-		s.termCounts[term.Key] = len(term.SentenceIndexes)
 	}
 	for _, plain := range document.Sentences {
 		s.sentences = append(s.sentences, s.analyzeSentence(plain, tagger))

@@ -43,14 +43,16 @@ func draftSubtopicPrompts(s *source) []candidate {
 			return !containsTerm(next.tokens, term) && !pronouns[next.tokens[0].lower]
 		}))
 		// A term that the pages use throughout is not explained by one passage.
-		if about.isTeachable() && mentionCount >= minTeachingSentenceCount && parsed.verb.tag != "MD" && statement.IsParagraphStart && 3*mentionCount >= s.countMentions(term) {
+		if about.isTeachable() && mentionCount >= minTeachingSentenceCount && parsed.verb.tag != "MD" && statement.IsParagraphStart &&
+			3*mentionCount >= s.countMentions(term) {
 			candidates = append(candidates, s.newTopicCandidate(about, supportBonus*float64(mentionCount)))
 		}
 	}
 	return candidates
 }
 
-var eventNouns = textanalysis.NewWordSet(`act assembly commission congress doctrine league movement pact party plan rebellion revolution treaty war`)
+var eventNouns = textanalysis.NewWordSet(`
+	act assembly commission congress doctrine league movement pact party plan rebellion revolution treaty war`)
 
 // isSubtopic is true for a technical term or the name of an institution or an event, if the pages dwell on it.
 func (s *source) isSubtopic(term phrase) bool {
@@ -101,7 +103,8 @@ var bareFactWords = textanalysis.NewWordSet(`example drawn called named name loc
 
 // isExplainableClaim rejects a sentence that reports one figure, name or event, and so leaves nothing to explain.
 func (s *source) isExplainableClaim(tokens phrase) bool {
-	if len(tokens) < minTopicSentenceLength || len(tokens) > maxTopicSentenceLength || tokens.findWords("because") >= 0 || tokens[len(tokens)-1].hasTag("WRB", "IN", "CC", "WDT") {
+	if len(tokens) < minTopicSentenceLength || len(tokens) > maxTopicSentenceLength || tokens.findWords("because") >= 0 ||
+		tokens[len(tokens)-1].hasTag("WRB", "IN", "CC", "WDT") {
 		return false
 	}
 	parsed, _ := parseClause(tokens)

@@ -34,7 +34,8 @@ var (
 		"by contrast ,", "on the other hand ,", "also ,", "additionally ,", "similarly ,", "indeed ,", "of course ,",
 		"in short ,", "in summary ,", "in other words ,", "in turn ,", "in particular ,", "in practice ,", "after all ,", "but",
 		"basically ,", "generally ,", "broadly ,", "simply put ,", "in simple terms ,", "conversely ,", "likewise ,", "typically ,",
-		"as mentioned earlier", "conventionally ,", "recall that", "note that", "remember that", "we know that", "you know that", "we have learnt that", "you have learnt that",
+		"as mentioned earlier", "conventionally ,", "recall that", "note that",
+		"remember that", "we know that", "you know that", "we have learnt that", "you have learnt that",
 	}
 )
 

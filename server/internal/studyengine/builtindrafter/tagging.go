@@ -40,7 +40,8 @@ func (s *source) tagTokens(tokens phrase, tagger *tag.Tagger) {
 func retagHeadNouns(tokens phrase) {
 	for index, word := range tokens {
 		previous, next := tokens.getToken(index-1), tokens.getToken(index+1)
-		endsPhrase := articles[previous.lower] && (next.tag == "IN" || next.text == ".") || beForms[next.lower] && !slices.ContainsFunc(tokens[:index], token.isFiniteVerb)
+		endsPhrase := articles[previous.lower] && (next.tag == "IN" || next.text == ".") || beForms[next.lower] &&
+			!slices.ContainsFunc(tokens[:index], token.isFiniteVerb)
 		if word.hasTag("JJ", "VB") && len(word.stems) > 0 && endsPhrase {
 			tokens[index].tag = "NN"
 		}

@@ -224,7 +224,8 @@ func (s *source) listParagraphOpening(firstIndex int) []sentence {
 }
 
 // signpostWords show that a sentence guides the reader through the book.
-var signpostWords = textanalysis.NewWordSet(`we our you your us chapter section discuss discussed discussion studied learnt shall recall eq axis axes`)
+var signpostWords = textanalysis.NewWordSet(`
+	we our you your us chapter section discuss discussed discussion studied learnt shall recall eq axis axes`)
 
 // pointerPattern matches a sentence that only points at a figure, a table or a list.
 var pointerPattern = regexp.MustCompile(`(?i)\b(?:is|are|been) (?:shown|given|listed|illustrated|described|presented) (?:in|below|above)\b|\bthe following\b|^(?:fig\w*|table)\b`)

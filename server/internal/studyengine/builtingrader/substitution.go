@@ -34,7 +34,8 @@ func (a *assessment) findSubstitution() (fault, bool) {
 
 // findReplacedTerm reports false unless stated has exactly one new term, between the neighbours of a term that it lacks.
 func findReplacedTerm(stated, source clause, prompt text) (substitution, bool) {
-	added, missing := listUnmatchedTerms(stated.terms, slices.Concat(source.terms, prompt.terms)), listUnmatchedTerms(source.terms, slices.Concat(stated.terms, prompt.terms))
+	added := listUnmatchedTerms(stated.terms, slices.Concat(source.terms, prompt.terms))
+	missing := listUnmatchedTerms(source.terms, slices.Concat(stated.terms, prompt.terms))
 	if len(added) != 1 || isNumber(added[0].Word) || len(missing) > max(1, len(source.terms)/maxOmissionInterval) {
 		return substitution{}, false
 	}

@@ -52,10 +52,11 @@ func (s *source) readsAsDefinition(found definition) bool {
 		return hasDefiningClass && s.isCentral(found.term) && !isPersonName(found.term) && !found.meaning.startsWith("the")
 	case isGeneric && len(found.subject) > len(found.term) && articles[found.meaning[0].lower] && (isFull || hasRestriction):
 		return true
-	case s.isSpecialistTerm(found.term) || s.isInHeading(found.term):
+	case s.isSpecialistTerm(found.term) || s.isInHeading(found.term) && len(found.term) == 1:
 		return hasDefiningClass || hasRestriction || isFull && s.isCentral(found.term) && found.meaning.findWords(",") < 0 && !found.meaning.startsWith("the")
 	case len(found.term) > 1:
-		return hasDefiningClass || hasRestriction && isGeneric && s.isCentral(found.term)
+		return hasDefiningClass && (hasRestriction || addsInformation(found.term.String(), found.meaning, minFullMeaningStemCount-1)) ||
+			hasRestriction && isGeneric && s.isCentral(found.term)
 	default:
 		return isGeneric && s.isCentral(found.term) && (hasDefiningClass || hasRestriction && len(found.subject) > 1)
 	}

@@ -122,7 +122,8 @@ func (s *source) parseGlossaryEntry(statement sentence) (definition, bool) {
 	meaning[0].text = meaning[0].lower
 	found := newDefinition(statement, statement.tokens[:index], trimMeaning(meaning))
 	// "Latitude: the temperature falls towards the poles" labels a remark.
-	isClassified := !meaning.startsWith("the") || found.hasDefiningClass() && !slices.ContainsFunc(meaning, token.isVerb)
+	isRestricted := slices.ContainsFunc(meaning, token.isRelative) && !meaning.startsWith("the")
+	isClassified := !meaning.startsWith("a number") && (isRestricted || found.hasDefiningClass() && !slices.ContainsFunc(meaning, token.isFiniteVerb))
 	return found, isTerm(found.term) && isDescription(meaning) && isClassified && !found.term.containsAny(furnitureWords) && !found.term.isName()
 }
 
@@ -144,7 +145,7 @@ func isTerm(words phrase) bool {
 	}
 	for index, word := range words {
 		isInnerOf := word.lower == "of" && index > 0 && index < len(words)-1 && !vagueNouns[words[0].lower] && !relationalNouns[words[0].lower]
-		if !isInnerOf && (len(word.stems) == 0 || word.isSymbol() || parseCount(word) > 0 || word.hasTag("RB", "JJS") || quantifiers[word.lower]) {
+		if !isInnerOf && (len(word.stems) == 0 || word.isSymbol() || digitPattern.MatchString(word.text[:1]) || parseCount(word) > 0 || word.hasTag("RB", "JJS") || quantifiers[word.lower]) {
 			return false
 		}
 	}

@@ -37,6 +37,10 @@ func isDescription(tokens phrase) bool {
 		return false
 	}
 	narrowing := tokens[classIndex+1:]
+	// "A set of rules that the parties" was cut before its verb.
+	if index := slices.IndexFunc(narrowing, token.isRelative); index >= 0 && !slices.ContainsFunc(narrowing[index:], token.isVerb) && articles[narrowing.getToken(index+1).lower] {
+		return false
+	}
 	if verbIndex := slices.IndexFunc(narrowing, token.isFiniteVerb); verbIndex >= 0 {
 		// "The time a person takes" omits "that".
 		hasSubordinateVerb := slices.ContainsFunc(narrowing[:verbIndex], token.isRelative) || narrowing[0].hasTag("DT", "PRP")

@@ -60,6 +60,7 @@ func TestDraftItems_AsksEachKindOfQuestion(t *testing.T) {
 		{"Those animals which feed on dead matter are known as scavengers.", "What is meant by “scavengers”?", "The animals which feed on dead matter."},
 		{"Erosion refers to the removal of soil by wind.", "Which term means “the removal of soil by wind”?", "erosion"},
 		{"Synthetic fibres are those which factories make from oil.", "What are synthetic fibres?", "The fibres which factories make from oil."},
+		{"The force that holds two ions together is called an ionic bond.", "What is meant by “ionic bond”?", "The force that holds two ions together."},
 		{"Tariff: A tax on imported goods.", "What is meant by “tariff”?", "A tax on imported goods."},
 		{"The mass of a body is the amount of matter that it contains.", "What is the mass of a body?", "The amount of matter that it contains."},
 		{"Air pressure is measured in weather stations with an instrument called a barometer.", "Fill in the gap: Air pressure is measured in weather stations with an instrument called a(n) _____.", "barometer"},
@@ -74,7 +75,6 @@ func TestDraftItems_AsksEachKindOfQuestion(t *testing.T) {
 		{"An insect has six legs.", "How many legs does an insect have?", "six"},
 		{"Alexander Fleming discovered penicillin in London in 1928.", "Fill in the year: Alexander Fleming discovered penicillin in London in _____.", "1928"},
 		{"Unlike veins, arteries have thick muscular walls.", "How do arteries differ from veins?", "Arteries have thick muscular walls."},
-		{"Potato blight destroyed the Irish harvest, causing widespread famine.", "Potato blight destroyed the Irish harvest. What was the result?", "Widespread famine."},
 		{"If interest rates rise, households borrow less money.", "Suppose that interest rates rise. What would you expect to follow?", "Households borrow less money."},
 		{"A neuron consists of a cell body, dendrites and an axon.", "Draw a diagram of a neuron and label the main parts.", "a cell body; dendrites; an axon"},
 	} {
@@ -138,6 +138,7 @@ func TestDraftItems_TakesNoRemarkForADefinition(t *testing.T) {
 		"half of a name":   "The process of seeing the world in three dimensions is called distance or depth perception.",
 		"sense of a word":  "A related sense refers to the demand for a particular product.",
 		"unnamed members":  "The atmosphere is a mixture of different gases.",
+		"diary entry":      "April 1991: A typical day at the busy district office.",
 		"aside only":       "Thinking is an internal process, which can be inferred from behaviour.",
 		"earlier sentence": "The area surrounded by the folds is called the matrix.",
 	} {

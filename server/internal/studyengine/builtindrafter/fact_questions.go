@@ -156,7 +156,7 @@ func cutAtClauseEnd(tokens phrase) phrase {
 // functionVerbs say what their subject is for.
 var functionVerbs = textanalysis.NewWordSet(`
 	absorb allow carry catalyse catalyze collect connect control convert detect digest enable ensure filter
-	link maintain prevent protect pump receive reduce regulate release remove secrete send
+	link maintain prevent protect pump reduce regulate release remove secrete send
 	separate stop store supply transfer transmit transport`)
 
 // parseFunction reports false unless tokens say what a named thing does, with one of verbs.
@@ -171,7 +171,7 @@ func (s *source) parseFunction(tokens phrase, verbs map[string]bool) (clause, bo
 	term := parsed.subject.removeArticle()
 	_, isDefined := s.definitionByKey[term.getKey()]
 	hasObject := parsed.rest.getToken(0).hasTag("DT", "JJ", "NN", "NNS") && !parsed.rest.startsWith("no")
-	return parsed, isTerm(term) && (isDefined || s.isScientificWord(term.getLast()) || s.isMechanism(term)) && hasObject && !term.containsName() &&
+	return parsed, isTerm(term) && (isDefined || s.isMechanism(term) || s.isInHeading(term) && s.isScientificWord(term.getLast())) && hasObject && !term.containsName() &&
 		s.isSelfContained(tokens[:len(tokens)-len(parsed.rest)])
 }
 

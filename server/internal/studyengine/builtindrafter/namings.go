@@ -34,7 +34,7 @@ func findNaming(tokens phrase) (naming, bool) {
 			continue
 		}
 		named := naming{before: tokens[:verbIndex]}
-		for last := named.before.getLast(); namingAdverbs[last.lower] || beForms[last.lower]; last = named.before.getLast() {
+		for last := named.before.getLast(); beForms[last.lower] || namingAdverbs[last.lower] && (!named.isPredicate || last.lower == "also"); last = named.before.getLast() {
 			named.isAlias = named.isAlias || last.lower == "also" || last.lower == "sometimes"
 			named.isPredicate = named.isPredicate || beForms[last.lower]
 			named.before = named.before[:len(named.before)-1]

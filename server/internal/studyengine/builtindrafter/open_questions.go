@@ -31,7 +31,6 @@ var questionRules = []struct {
 	priority float64
 }{
 	{askForReason, explanationPriority},
-	{askForResult, explanationPriority},
 	{askForContrast, explanationPriority},
 	{askForMethod, explanationPriority},
 	{askForOutcome, explanationPriority},

@@ -48,7 +48,9 @@ func draftDefinitionQuizItems(s *source) []candidate {
 		item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: fmt.Sprintf("Which term means “%s”?", defined.meaning), AnswerKey: defined.term.String()}
 		// In "..., and diastole is the phase in which it relaxes", the pronoun points at the first clause.
 		isDependent := defined.statement.clauseStart > 0 && defined.meaning.containsAny(pronouns)
-		if isDependent || defined.term.containsName() || revealsAnswer(item.Prompt, defined.term) {
+		// "A tropical crop grown in dry areas" is true of cotton, and of other crops too.
+		isLoose := defined.copula != "" && !defined.hasDefiningClass() && !slices.ContainsFunc(defined.meaning, token.isRelative)
+		if isDependent || isLoose || defined.term.containsName() || revealsAnswer(item.Prompt, defined.term) {
 			continue
 		}
 		if (index+1)%shortAnswerInterval != 0 {

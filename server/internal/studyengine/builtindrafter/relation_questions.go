@@ -7,28 +7,6 @@ import (
 	"dogear/server/internal/studyengine"
 )
 
-var resultMarkers = []string{", causing", ", leading to", ", resulting in", ", forcing", ", which led to", ", which caused", ", which resulted in"}
-
-// askForResult turns "The harvest failed in Ireland, causing a famine" into "The harvest failed in Ireland. What was the result?".
-func askForResult(s *source, tokens phrase) (question, bool) {
-	for _, marker := range resultMarkers {
-		cause, result, isFound := tokens.cutAround(marker)
-		if !isFound || len(cause) > maxQuestionLength || !s.isSelfContained(cause) {
-			continue
-		}
-		parsed, _ := parseClause(cause)
-		verb := "is"
-		if parsed.verb.tag == "VBD" {
-			verb = "was"
-		}
-		if result.findWords("to") > 0 { // "forcing them to leave" needs its verb.
-			result = tokens[len(cause)+1:]
-		}
-		return question{prompt: fmt.Sprintf("%s What %s the result?", formatSentence(cause), verb), topic: cause, answer: cutAtClauseEnd(result)}, s.isAnchored(parsed)
-	}
-	return question{}, false
-}
-
 // askForContrast turns "Unlike veins, arteries have thick walls" into "How do arteries differ from veins?".
 func askForContrast(s *source, tokens phrase) (question, bool) {
 	opening, statement, _ := tokens.cutAround(",")
@@ -57,7 +35,9 @@ func draftComparisonQuestions(s *source) []candidate {
 	for index := 1; index < len(definitions); index++ {
 		first, second := definitions[index-1], definitions[index]
 		isSameKind := first.term.getLast().lower == second.term.getLast().lower || first.getClass().lower == second.getClass().lower && first.getClass().isNoun()
-		if !isSameKind || second.statement.Index-first.statement.Index > maxComparedDistance || isNested(first.term, second.term) {
+		// "The money raised by equity shares" and "... by preference shares" differ only as their terms do.
+		isDistinct := addsInformation(first.formatEntry()+" "+second.term.String(), second.meaning, 1)
+		if !isSameKind || !isDistinct || second.statement.Index-first.statement.Index > maxComparedDistance || isNested(first.term, second.term) {
 			continue
 		}
 		next := s.newCandidate(second.statement, explanationPriority, studyengine.Item{

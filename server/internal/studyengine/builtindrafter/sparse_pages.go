@@ -21,44 +21,11 @@ const (
 // draftSparsePagePrompts serves dense prose, which has few definitions and headings. It skips a
 // sentence that answers an item in selected.
 func draftSparsePagePrompts(s *source, selected []candidate) []candidate {
-	return slices.DeleteFunc(append(draftTopicSentencePrompts(s), draftSubtopicPrompts(s)...), func(next candidate) bool {
+	return slices.DeleteFunc(draftTopicSentencePrompts(s), func(next candidate) bool {
 		return slices.ContainsFunc(selected, func(other candidate) bool {
 			return other.sentenceIndex == next.sentenceIndex || other.Mode == next.Mode
 		})
 	})
-}
-
-// draftSubtopicPrompts asks about a term or a name that one passage introduces and dwells on.
-func draftSubtopicPrompts(s *source) []candidate {
-	var candidates []candidate
-	for _, statement := range s.listExpositoryStatements() {
-		parsed, isParsed := parseClause(statement.tokens)
-		term := parsed.subject.removeArticle()
-		if !isParsed || !s.isSubtopic(term) || statement.passageStartIndex < statement.Index || !statement.isExpository() ||
-			statement.tokens.findWords("also") >= 0 || containsFigure(statement.tokens) || !s.isSelfContained(cutAtClauseEnd(statement.tokens)) {
-			continue
-		}
-		about := section{topic: parsed.subject, sentences: s.listSentencesAbout(term, statement.Index)}
-		mentionCount := len(slices.DeleteFunc(slices.Clone(about.sentences), func(next sentence) bool {
-			return !containsTerm(next.tokens, term) && !pronouns[next.tokens[0].lower]
-		}))
-		// A term that the pages use throughout is not explained by one passage.
-		if about.isTeachable() && mentionCount >= minTeachingSentenceCount && parsed.verb.tag != "MD" && statement.IsParagraphStart &&
-			3*mentionCount >= s.countMentions(term) {
-			candidates = append(candidates, s.newTopicCandidate(about, supportBonus*float64(mentionCount)))
-		}
-	}
-	return candidates
-}
-
-var eventNouns = textanalysis.NewWordSet(`
-	act assembly commission congress doctrine league movement pact party plan rebellion revolution treaty war`)
-
-// isSubtopic is true for a technical term or the name of an institution or an event, if the pages dwell on it.
-func (s *source) isSubtopic(term phrase) bool {
-	return isTerm(term) && s.isCentral(term) && !isPersonName(term) && !vagueNouns[term.getLast().lower] &&
-		(len(term) > 1 && (eventNouns[term.getLast().lower] || s.isInHeading(term) || term.isPlural() && !term.containsName()) ||
-			!term.isName() && !s.isEverydayWord(term.getLast()))
 }
 
 // draftTopicSentencePrompts asks for the details behind a statement that opens a paragraph.
@@ -108,8 +75,10 @@ func (s *source) isExplainableClaim(tokens phrase) bool {
 		return false
 	}
 	parsed, _ := parseClause(tokens)
-	// "X is important" leaves the learner nothing to hold on to.
-	if len(parsed.rest.listStems()) < minClaimStemCount || parsed.rest.startsWith("not") {
+	// "The inscription shows" continues a story.
+	isParticular := len(parsed.subject) == 2 && parsed.subject.startsWith("the") && !parsed.subject.isName()
+	// "X is important" gives too little to explain.
+	if len(parsed.rest.listStems()) < minClaimStemCount || isParticular || parsed.rest.startsWith("not") {
 		return false
 	}
 	hasFigure := containsFigure(tokens) || slices.ContainsFunc(tokens, func(word token) bool { return monthNames[word.lower] && word.isCapitalized() })

@@ -168,7 +168,8 @@ func (s *source) isUnambiguous(d definition) bool {
 func (s *source) isInformative(d definition) bool {
 	const maxMeaningLength = 32
 	minStemCount := 3
-	if d.meaning.findWords("different") >= 0 { // "A mixture of different gases" does not say which.
+	// "A mixture of different gases" does not say which, and "a database on the relational model" repeats its term.
+	if d.meaning.findWords("different") >= 0 || !addsInformation(d.meaning.String(), d.term, 1) {
 		minStemCount++
 	} else if d.hasDefiningClass() && s.isSpecialistTerm(d.term) { // "Osmosis is the diffusion of water."
 		minStemCount--

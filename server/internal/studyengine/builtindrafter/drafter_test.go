@@ -139,6 +139,7 @@ func TestDraftItems_TakesNoRemarkForADefinition(t *testing.T) {
 		"sense of a word":  "A related sense refers to the demand for a particular product.",
 		"unnamed members":  "The atmosphere is a mixture of different gases.",
 		"diary entry":      "April 1991: A typical day at the busy district office.",
+		"repeated term":    "A database built on the relational model is called a relational database.",
 		"aside only":       "Thinking is an internal process, which can be inferred from behaviour.",
 		"earlier sentence": "The area surrounded by the folds is called the matrix.",
 	} {
@@ -158,6 +159,12 @@ func TestDraftItems_AsksNoQuestionWithoutOneClearAnswer(t *testing.T) {
 		"phrasal verb":         "Chloroplasts carry out photosynthesis in bright light.",
 	} {
 		assert.Empty(t, draftAnswerKeys(t, text), kind)
+	}
+}
+
+func TestDraftItems_CountsASecondNameAsNoListEntry(t *testing.T) {
+	for prompt := range draftAnswerKeys(t, "A fruit consists of a wall or pericarp and seeds.") {
+		assert.NotContains(t, prompt, "diagram")
 	}
 }
 

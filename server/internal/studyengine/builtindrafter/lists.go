@@ -98,7 +98,10 @@ func splitInlineList(tokens phrase) []string {
 	var entries []string
 	start := 0
 	for index := range len(tokens) + 1 {
-		if word := tokens.getToken(index).lower; word != "," && word != ";" && word != "and" && word != "or" && word != "and/or" && word != "" {
+		word := tokens.getToken(index).lower
+		// Without a comma before it, "or" gives a second name: "a wall or pericarp".
+		isLastSeparator := word == "and" || word == "and/or" || word == "or" && index == start
+		if word != "," && word != ";" && word != "" && !isLastSeparator {
 			continue
 		}
 		entry := tokens[start:index]

@@ -50,7 +50,7 @@ func draftCountQuestions(s *source, statement sentence) []candidate {
 
 // milestoneStems name the events whose year or author is worth remembering.
 var milestoneStems = textanalysis.ListContentStems(textanalysis.SplitWords(`
-	abolish adopt annex coin conquer crown declare defeat discover enact establish formed founded independence invade invent launch
+	abolish adopt annex coin conquer crown declare defeat discover enact establish formed founded independence invade invent
 	partition passed proclaim prove ratify rebellion revolution signed treaty unify war`))
 
 // isMilestone reports whether the verb or the subject of a clause names such an event.

@@ -70,7 +70,7 @@ func (s *source) hasTechnicalSubject(tokens phrase) bool {
 
 // wordingWords show that a sentence is about a name, a guess or the book, and not about the subject.
 var wordingWords = textanalysis.NewWordSet(`
-	called defined refer refers term termed known said must may might perhaps probably studied`)
+	called defined refer refers term termed known said must may might perhaps probably studied involve involves`)
 
 // isWorthAsking reports whether the question is about something central, and its answer is new, whole and short enough.
 func (s *source) isWorthAsking(q question) bool {
@@ -111,7 +111,7 @@ func (s *source) buildQuestion(questionWord string, statement, answer phrase) (q
 		return question{}, false
 	}
 	inverted, isInverted := s.formatInverted(parsed)
-	isComplete := (len(parsed.rest) > 0 || !beForms[parsed.verb.lower]) && !parsed.subject.containsAny(quantifiers)
+	isComplete := (len(parsed.rest) > 0 || !beForms[parsed.verb.lower]) && !parsed.subject.containsAny(quantifiers) && !parsed.subject.startsWith("one")
 	return question{prompt: questionWord + " " + inverted + "?", topic: statement, answer: answer}, isInverted && isComplete && s.isAnchored(parsed)
 }
 
@@ -139,7 +139,9 @@ func askForReason(s *source, tokens phrase) (question, bool) {
 		if cause, isParsed := parseClause(reason); isParsed && result.startsWith("it") && len(findNounChunks(reason)) == 1 {
 			result = slices.Concat(cause.subject, result[1:])
 		}
-		return s.buildQuestion("Why", result, reason)
+		// "..., so the energy is negative" concludes one derivation.
+		asked, isAsked := s.buildQuestion("Why", result, reason)
+		return asked, isAsked && !result.startsWith("the")
 	}
 	for _, marker := range reasonMarkers {
 		if index := tokens.findWords(marker); index > 0 && givesReason(tokens[:index], tokens[index:]) && !hedgeWords[tokens[index-1].lower] &&
@@ -186,7 +188,7 @@ func askForOutcome(s *source, tokens phrase) (question, bool) {
 }
 
 var changeStems = textanalysis.ListContentStems(textanalysis.SplitWords(`
-	rise fall increase decrease decline grow shrink expand contract exceed heat cool burn dissolve react collide combine mix`))
+	rise fall increase decrease decline shrink expand contract exceed heat cool burn dissolve react collide combine mix`))
 
 // describesChange reports whether the verb of a clause is a change that has one predictable effect.
 func describesChange(tokens phrase) bool {

@@ -75,7 +75,7 @@ func draftNamingGaps(s *source, statement sentence, tokens phrase) []candidate {
 	term := named.getTerm()
 	if !isFound || named.isPredicate || named.isAlias || !named.before.getLast().isNoun() || tokens.getToken(named.end).lower == "or" ||
 		named.before.containsAny(ordinalWords) ||
-		!s.isCentral(term) && (term.containsName() || s.isEverydayWord(term.getLast())) || s.isGarbled(term) {
+		!s.isCentral(term) && (term.containsName() || s.isEverydayWord(term.getLast())) || s.isGarbled(term) || digitPattern.MatchString(term.String()) {
 		return nil
 	}
 	item := studyengine.Item{Mode: studyengine.ItemModeQuiz, Prompt: formatGapPrompt(tokens, named.start, named.end), AnswerKey: term.String()}

@@ -66,7 +66,7 @@ func isGeneralization(claim phrase) bool {
 }
 
 // bareFactWords show that a sentence only names, locates or adds something.
-var bareFactWords = textanalysis.NewWordSet(`example drawn called named name located situated born also his her`)
+var bareFactWords = textanalysis.NewWordSet(`example drawn called named name located situated born also his her son daughter wife husband`)
 
 // isExplainableClaim rejects a sentence that reports one figure, name or event, and so leaves nothing to explain.
 func (s *source) isExplainableClaim(tokens phrase) bool {
@@ -78,7 +78,7 @@ func (s *source) isExplainableClaim(tokens phrase) bool {
 	// "The inscription shows" continues a story.
 	isParticular := len(parsed.subject) == 2 && parsed.subject.startsWith("the") && !parsed.subject.isName()
 	// "X is important" gives too little to explain.
-	if len(parsed.rest.listStems()) < minClaimStemCount || isParticular || parsed.rest.startsWith("not") {
+	if len(parsed.rest.listStems()) < minClaimStemCount || isParticular || parsed.subject.startsWith("some") || parsed.rest.startsWith("not") {
 		return false
 	}
 	hasFigure := containsFigure(tokens) || slices.ContainsFunc(tokens, func(word token) bool { return monthNames[word.lower] && word.isCapitalized() })

@@ -67,7 +67,8 @@ func (d definition) isRemark() bool {
 	opening := d.meaning[:findClassIndex(d.meaning)+1]
 	isRanking := slices.ContainsFunc(opening, func(word token) bool { return word.hasTag("JJS", "RBS", "JJR", "RBR", "RB", "CD") })
 	return isRanking || opening.containsAny(opinionWords) || opening.containsAny(sequenceWords) || opening.containsAny(ordinalWords) ||
-		remarkNouns[d.getClass().getSingular()] || d.meaning.findWords("because") >= 0 || d.meaning.findWords("due to") >= 0 ||
+		remarkNouns[d.getClass().getSingular()] || d.meaning.findWords("because") >= 0 || d.meaning.containsAny(summingWords) ||
+		d.meaning.findWords("due to") >= 0 ||
 		d.meaning.findWords(", not") >= 0 || d.meaning.findWords("and not") >= 0 ||
 		d.meaning.findWords("large number") >= 0 || d.meaning.findWords("role") >= 0 || partNouns[d.meaning.getLast().lower] && d.meaning.containsAny(opinionWords)
 }

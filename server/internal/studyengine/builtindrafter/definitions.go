@@ -28,7 +28,8 @@ var definitionRules = []func(*source, sentence) (definition, bool){
 }
 
 func (s *source) findDefinition(statement sentence) (definition, bool) {
-	if statement.role == roleExercise {
+	// "... are haploids or diploids, respectively" names two things.
+	if statement.role == roleExercise || statement.tokens.findWords("respectively") >= 0 {
 		return definition{}, false
 	}
 	// A definition stands by itself even where it sums up the sentences before it.

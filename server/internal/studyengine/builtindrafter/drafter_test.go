@@ -140,6 +140,8 @@ func TestDraftItems_TakesNoRemarkForADefinition(t *testing.T) {
 		"unnamed members":  "The atmosphere is a mixture of different gases.",
 		"diary entry":      "April 1991: A typical day at the busy district office.",
 		"repeated term":    "A database built on the relational model is called a relational database.",
+		"two terms":        "The organisms having one or two sets of chromosomes are known as haploids or diploids, respectively.",
+		"argument":         "Chromatography is a high resolution technique and therefore suitable for the recovery of drugs.",
 		"aside only":       "Thinking is an internal process, which can be inferred from behaviour.",
 		"earlier sentence": "The area surrounded by the folds is called the matrix.",
 	} {
@@ -155,6 +157,7 @@ func TestDraftItems_AsksNoQuestionWithoutOneClearAnswer(t *testing.T) {
 		"announced answer":     "Photosynthesis is important because there are several reasons for plant growth.",
 		"undated event":        "Wages fell sharply because new machines replaced skilled workers.",
 		"position in a list":   "The second function of a constitution is to allocate political power.",
+		"count for a list":     "The chemical industry is divided into five segments namely, dyes and drugs.",
 		"list of dates":        "India has had two commissions: 1952 and 1963.",
 		"phrasal verb":         "Chloroplasts carry out photosynthesis in bright light.",
 	} {

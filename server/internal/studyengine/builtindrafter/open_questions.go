@@ -80,7 +80,8 @@ func (s *source) isWorthAsking(q question) bool {
 }
 
 func isWholeAnswer(answer phrase) bool {
-	return !answer.refersToContext() && !answer.startsWith("no") && answer.findWords(":") < 0 && !answer.containsSymbol() &&
+	isBareCount := len(answer) == 2 && parseCount(answer[0]) > 0
+	return !isBareCount && !answer.refersToContext() && !answer.startsWith("no") && answer.findWords(":") < 0 && !answer.containsSymbol() &&
 		!hasDemonstrative(answer) && answer.hasBalancedQuotes() && !answer.getLast().isFunctionWord() && !answer.containsAny(evasiveWords)
 }
 

@@ -25,7 +25,9 @@ func (g *graph) replaceUpsampling() {
 		return
 	}
 	nodes := g.nodes[index:]
-	getConstant := func(nodeIndex, inputIndex int) []float32 { return g.constants[nodes[nodeIndex].inputs[inputIndex]].values }
+	getConstant := func(nodeIndex, inputIndex int) []float32 {
+		return g.constants[nodes[nodeIndex].inputs[inputIndex]].values
+	}
 	// The weights' shapes are input channels, output channels, window height and window width.
 	firstWeights, firstBiases, secondWeights, secondBias := getConstant(0, 1), getConstant(1, 1), getConstant(4, 1), getConstant(5, 1)
 	gains, offsets, means, variances := getConstant(2, 1), getConstant(2, 2), getConstant(2, 3), getConstant(2, 4)

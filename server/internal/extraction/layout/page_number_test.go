@@ -53,3 +53,14 @@ func TestAnalyze_KeepsAFootnoteThatLooksLikeAFooter(t *testing.T) {
 	assert.Empty(t, result.PageLabel)
 	assert.Contains(t, getParagraphTexts(result), "49 See the survey of the lower valley, 17.")
 }
+
+func TestAnalyze_KeepsAnUnmarkedNoteInTheBottomMargin(t *testing.T) {
+	const firstLine, secondLine = "Note: these figures come from the survey that the county made in the year after the", "great flood, and they leave out the"
+	sample := typesettest.NewRunningHeaderSample()
+	sample.AddLine(120, 1300, typesettest.Style{FontSize: 19}, firstLine)
+	sample.AddLine(120, 1325, typesettest.Style{FontSize: 19}, secondLine)
+
+	result := layout.Analyze(sample.ToLayoutPage(true), lexicontest.Load(t))
+
+	assert.Contains(t, getParagraphTexts(result), firstLine+" "+secondLine)
+}

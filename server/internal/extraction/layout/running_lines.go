@@ -36,6 +36,8 @@ type edgeRow struct {
 	// inner is the next row towards the middle of the page.
 	inner      *textLine
 	innerParts []*textLine
+	// outerText is the text of the next row towards the edge, if there is one.
+	outerText string
 	// edgeShare is the row's distance from the image border, as a share of the image height.
 	edgeShare float64
 	isInZone  bool
@@ -50,6 +52,9 @@ func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
 		runningCount := 0
 		for index := 0; index < min(maxRunningRowCount, len(rows)-1); index++ {
 			row := a.newEdgeRow(rows[index], rows[index+1], kind)
+			if index > 0 {
+				row.outerText = joinLines(sortBy(rows[index-1], getLeft)...).text
+			}
 			number := findPageNumber(row.parts)
 			isRunning := a.isRunningRow(row, number, index)
 			if !isRunning && (row.edgeShare > pageMarginShare || a.isLargePrint(row.fontSize) || slices.ContainsFunc(row.parts, startsCaption)) {
@@ -132,7 +137,7 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 		return row.kind == LeftOutFooter && (isDetached || outerRowCount == 0) || row.fontSize < minDropCapitalRatio*a.bodySize && outerRowCount <= 1
 	case slices.ContainsFunc(row.parts, startsCaption), row.kind == LeftOutFooter && isFootnoteRow(row, number):
 		return false
-	case outerRowCount > 0 && !isInMargin:
+	case outerRowCount > 0 && (!isInMargin || row.kind == LeftOutFooter && isStartOfNote(row)):
 		return false
 	case number.evidence >= numberDetached && row.kind == LeftOutHeader && a.isLargePrint(row.fontSize/largePrintRatio):
 		return false
@@ -206,6 +211,11 @@ func isFootnoteRow(row edgeRow, number pageNumber) bool {
 	}
 	return number.evidence == numberMissing || endsSentence(row.text) || strings.Contains(row.text, "://") ||
 		footnoteStartPattern.MatchString(row.inner.text) && -row.getOverlapY(row.inner.rectangle) < maxAttachedGapEms*row.inner.fontSize
+}
+
+// isStartOfNote reports whether row starts an unmarked note, whose sentence goes on in the row under it.
+func isStartOfNote(row edgeRow) bool {
+	return len(row.words) > maxHeadingWordCount && startsInLowerCase(row.outerText) && !isNotice(row.text+row.outerText)
 }
 
 var noticePattern = regexp.MustCompile(`(?i)©|copyright|rights reserved|www\.|https?:|doi|licen[cs]e|downloaded`)

@@ -1,6 +1,8 @@
 package textlayer
 
 import (
+	"bytes"
+	"image"
 	"regexp"
 	"slices"
 	"strings"
@@ -22,6 +24,8 @@ const (
 	stampMarginShare = 0.1
 	// minBodyGlyphCount glyphs between those margins are more than a watermark.
 	minBodyGlyphCount = 20
+	// minBodyMarkShare of the area between those margins is more than a rule or a logo.
+	minBodyMarkShare = 0.01
 	// maxBrokenShare of the characters may be in fonts that look broken: formulas always do.
 	maxBrokenShare = 0.2
 	// minJudgedLength characters are needed to judge a font.
@@ -38,8 +42,8 @@ const (
 
 var malformedWordPattern = regexp.MustCompile(`[\x{FFFD}\p{Cc}\p{Co}]|[!"#$%&*+<=>?@\\^|~]\S*[!"#$%&*+<=>?@\\^|~]|\p{Ll}\p{Lu}.*\p{Ll}\p{Lu}`)
 
-// isScan reports whether the text that the page shows is a picture. The hidden layer of a scan is
-// another engine's OCR, whose errors could not be flagged.
+// isScan reports whether the text that the page shows is a picture or outlines. The hidden layer
+// of a scan is another engine's OCR, whose errors could not be flagged.
 func isScan(page *pdfdocument.Page, glyphs []glyph) bool {
 	hiddenCount, bodyCount := 0, 0
 	for _, character := range page.Characters {
@@ -62,7 +66,17 @@ func isScan(page *pdfdocument.Page, glyphs []glyph) bool {
 			bodyCount++
 		}
 	}
-	return len(glyphs) == 0 || hiddenCount > len(glyphs) || isCovered || page.ImageCoverage() >= minScanCoverage && bodyCount < minBodyGlyphCount
+	isStamped := page.ImageCoverage() >= minScanCoverage && bodyCount < minBodyGlyphCount
+	isOutlined := bodyCount == 0 && hasBodyMarks(page.Image)
+	return len(glyphs) == 0 || hiddenCount > len(glyphs) || isCovered || isStamped || isOutlined
+}
+
+// hasBodyMarks reports whether anything is drawn between the top and the bottom margin.
+func hasBodyMarks(rendered *image.RGBA) bool {
+	margin := int(stampMarginShare * float64(rendered.Rect.Dy()))
+	body := rendered.Pix[margin*rendered.Stride : (rendered.Rect.Dy()-margin)*rendered.Stride]
+	// Every byte of an opaque white pixel is 255.
+	return float64(bytes.Count(body, []byte{255})) < (1-minBodyMarkShare)*float64(len(body))
 }
 
 // hasBrokenEncoding reports whether much of the text is in fonts whose characters are not the

@@ -193,6 +193,8 @@ func TestRead_TellsAScanFromTextOnAPicture(t *testing.T) {
 		"text on a picture":    {picture + text, true},
 		"text under a picture": {text + picture, false},
 		"invisible text":       {picture + "3 Tr " + text, false},
+		"stamped outlines":     {"72 300 400 100 re f " + stamp, false},
+		"stamped blank page":   {stamp, true},
 		"stamped scan":         {picture + stamp, false},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -63,7 +63,7 @@ func TestEnqueue_IgnoresWaitingJobAfterRedisLostItsData(t *testing.T) {
 func startTask(t *testing.T, connection *redis.Client, job jobqueue.Job, leaseExpiry time.Time) {
 	t.Helper()
 	const keyPrefix = "asynq:{" + queue + "}:"
-	require.NoError(t, connection.RPopLPush(t.Context(), keyPrefix+"pending", keyPrefix+"active").Err())
+	require.NoError(t, connection.LMove(t.Context(), keyPrefix+"pending", keyPrefix+"active", "RIGHT", "LEFT").Err())
 	require.NoError(t, connection.ZAdd(t.Context(), keyPrefix+"lease", redis.Z{Score: float64(leaseExpiry.Unix()), Member: job.ID.String()}).Err())
 }
 

@@ -78,6 +78,10 @@ func (e *Engine) ExtractImage(ctx context.Context, source image.Image, bookTerms
 	page := createLayoutPage(detected.image, recognized.lines)
 	result := assembleResult(page, layout.Analyze(page, words), recognized.assessWord)
 	result.Notices = recognized.findNotices(detected.gray, len(result.Words) > 0)
+	if len(result.Words) == 0 && len(result.LeftOutLines) == 0 {
+		// The orientation of illegible lines is a guess.
+		result.Image = source
+	}
 	return result, nil
 }
 

@@ -33,6 +33,12 @@ func TestExtractImage_NamesTheCauseOfMissingText(t *testing.T) {
 	}
 }
 
+func TestExtractImage_DoesNotRotateAnIllegiblePage(t *testing.T) {
+	source := imaging.Rotate90(imaging.Blur(typesetPassage(passage, bodyFontSize).Image, 6))
+
+	assert.Same(t, source, extractImage(t, source).Image)
+}
+
 func TestExtractImage_DoesNotCorrectAnotherLanguageToEnglish(t *testing.T) {
 	const german = "Die Zelle ist von einer Membran umgeben, durch die Wasser und kleine Teilchen nach innen und " +
 		"wieder hinaus gelangen, wenn sich dort eine andere Menge an Salz befindet als davor."

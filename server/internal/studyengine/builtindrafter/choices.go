@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"dogear/server/internal/studyengine"
+	"dogear/server/internal/studyengine/textanalysis"
 )
 
 const (
@@ -81,8 +82,17 @@ func mayAlsoBeRight(other, answer definition) bool {
 		isCompound := wholeHead != partHead && strings.HasSuffix(wholeHead, partHead)
 		return isCompound || containsKey(whole.key, part.key) || containsTerm(whole.meaning[:findClassIndex(whole.meaning)+1], part.term)
 	}
-	return includes(other, answer) || includes(answer, other)
+	return includes(other, answer) || includes(answer, other) || isRewording(other.term, answer.term)
 }
+
+// isRewording is true for "soil erosion" and "erosion of soil", and for "magnetic substances" and "soft magnetic materials".
+func isRewording(first, second phrase) bool {
+	sharesModifier := len(first) > 1 && len(second) > 1 && first[len(first)-2].lower == second[len(second)-2].lower && first[len(first)-2].isAdjective() &&
+		(genericNouns[first.getLast().getSingular()] || genericNouns[second.getLast().getSingular()])
+	return sharesModifier || !addsInformation(first.String(), second, 1) || !addsInformation(second.String(), first, 1)
+}
+
+var genericNouns = textanalysis.NewWordSet(`material substance method technique process system`)
 
 // countSimilarities counts the signs that two terms name the same kind of thing.
 func countSimilarities(first, second definition) int {

@@ -63,7 +63,7 @@ func trimMeaning(meaning phrase) phrase {
 		isClosingDash := (word.text == "—" || word.text == "–") && meaning[index+1:].findWords(word.text) < 0 && meaning[:index].findWords(word.text) < 0
 		isAside := word.text == ":" || isClosingDash || word.text == ";" || word.lower == "whereas" ||
 			word.lower == "while" && articles[next.lower] ||
-			word.text == "," && (asideOpenings[next.lower] || next.lower == "and" && meaning[:index].findWords(",") < 0)
+			word.text == "," && (asideOpenings[next.lower] || next.lower == "and" && meaning[:index].findWords(",") < 0 && !meaning.getToken(index+2).hasTag("VBN", "VBG", "VBD"))
 		if (isSecondPredicate || isAside) && (word.text != ":" || !meaning.getToken(index-1).isVerb()) && isDescription(meaning[:index].trimPunctuation()) {
 			return meaning[:index].trimPunctuation()
 		}

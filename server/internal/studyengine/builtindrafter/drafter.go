@@ -18,7 +18,7 @@ import (
 // contextPageCount is how many pages on either side supply key terms and wrong choices.
 const contextPageCount = 4
 
-// maxSparseItemCount is the item count up to which a page also gets one of draftSparsePagePrompts.
+// maxSparseItemCount is the item count up to which a page also gets items from fallbackRules.
 const maxSparseItemCount = 2
 
 // modeRules lists each mode's drafting function with its limit per page.
@@ -32,6 +32,9 @@ var modeRules = []struct {
 	{draftApplyPrompts, 2},
 	{draftDrawingPrompts, 1},
 }
+
+// fallbackRules serve dense prose, which has few definitions. Each adds at most one item, in a mode that the page lacks.
+var fallbackRules = []func(*source) []candidate{draftTopicSentencePrompts, draftNamedTermGaps, draftTermGaps}
 
 // candidate is an item that competes with the others of its mode.
 type candidate struct {
@@ -65,13 +68,24 @@ func (d *Drafter) DraftItems(_ context.Context, request studyengine.ItemRequest)
 		selected = append(selected, selectBestCandidates(rule.draft(source), rule.maxItemCount)...)
 	}
 	if len(selected) <= maxSparseItemCount {
-		selected = append(selected, selectBestCandidates(draftSparsePagePrompts(source, selected), 1)...)
+		for _, draft := range fallbackRules {
+			selected = append(selected, selectBestCandidates(removeCovered(draft(source), selected), 1)...)
+		}
 	}
 	var items []studyengine.Item
 	for _, next := range selected {
 		items = append(items, next.Item)
 	}
 	return items, nil
+}
+
+// removeCovered drops each candidate that has the mode or the sentence of one in selected.
+func removeCovered(candidates, selected []candidate) []candidate {
+	return slices.DeleteFunc(candidates, func(next candidate) bool {
+		return slices.ContainsFunc(selected, func(other candidate) bool {
+			return other.sentenceIndex == next.sentenceIndex || other.Mode == next.Mode
+		})
+	})
 }
 
 func selectContextPages(request studyengine.ItemRequest) (pages []studyengine.Page, pageIndex int) {

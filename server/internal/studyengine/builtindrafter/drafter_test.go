@@ -221,7 +221,8 @@ func TestDraftItems_AsksForNoIncidentalNumber(t *testing.T) {
 }
 
 func TestDraftItems_AsksForTheDetailsBehindATopicSentence(t *testing.T) {
-	text := "Railways transformed daily life in Victorian Britain. Fresh milk reached London overnight. Railways also took workers to the seaside."
+	text := "Railways transformed daily life in Victorian Britain. Fresh milk from distant farms reached London shops overnight. " +
+		"Railways also took factory workers to the seaside on cheap summer tickets."
 
 	items := draftItems(t, []studyengine.Page{{Text: text}}, 0)
 

@@ -130,18 +130,6 @@ func askForAchievement(s *source, tokens phrase) (question, bool) {
 	return s.buildQuestion("What", tokens[:len(tokens)-len(parsed.rest)], cutAtClauseEnd(parsed.rest))
 }
 
-var effectVerbs = textanalysis.NewWordSet(`
-	cause increase decrease lower raise enlarge weaken strengthen damage destroy stimulate inhibit improve encourage`)
-
-func askForEffect(s *source, tokens phrase) (question, bool) {
-	parsed, isEffect := s.parseFunction(tokens, effectVerbs)
-	if !isEffect {
-		return question{}, false
-	}
-	inverted, _ := s.formatInverted(clause{setting: parsed.setting, subject: parsed.subject, verb: newToken("has", parsed.verb.tag)})
-	return question{prompt: "What effect " + inverted + "?", topic: parsed.subject, answer: cutAtClauseEnd(tokens)}, true
-}
-
 // cutAtClauseEnd drops a following clause, which the question does not ask for.
 func cutAtClauseEnd(tokens phrase) phrase {
 	for _, boundary := range []string{";", ", but", ", which", ", while", ", whereas", ", although", ", though", ", so", "while", "whereas", "—", ", and if", "and its", "namely"} {

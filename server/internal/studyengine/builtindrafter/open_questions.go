@@ -39,7 +39,6 @@ var questionRules = []struct {
 	{askForIdentity, explanationPriority},
 	{askForMeansOrPlace, factPriority},
 	{askForAchievement, factPriority},
-	{askForEffect, factPriority},
 	{askForComplement, factPriority},
 	{askForFunction, factPriority},
 }
@@ -112,7 +111,7 @@ func (s *source) buildQuestion(questionWord string, statement, answer phrase) (q
 		return question{}, false
 	}
 	inverted, isInverted := s.formatInverted(parsed)
-	isComplete := (len(parsed.rest) > 0 || !beForms[parsed.verb.lower]) && !parsed.subject.containsAny(quantifiers) && !parsed.subject.startsWith("one")
+	isComplete := statement.getLast().tag != "CC" && (len(parsed.rest) > 0 || !beForms[parsed.verb.lower]) && !parsed.subject.containsAny(quantifiers) && !parsed.subject.startsWith("one")
 	return question{prompt: questionWord + " " + inverted + "?", topic: statement, answer: answer}, isInverted && isComplete && s.isAnchored(parsed)
 }
 

@@ -48,7 +48,7 @@ var quotes = textanalysis.NewWordSet(`" “ ” ‘ ’ '`)
 func (t token) isQuote() bool { return quotes[t.text] }
 
 // symbolPattern matches a variable such as "x", "q₁" or "∆t", and an operator. It spares "a", "A" and "I".
-var symbolPattern = regexp.MustCompile(`^(?:[b-zB-HJ-Z]|[a-z][\d₀-₉]+|.*\p{Greek}.*|\p{Sm}|[_*{}^#@\\])$`)
+var symbolPattern = regexp.MustCompile(`^(?:[b-zB-HJ-Z]|[a-z][\d₀-₉]+|[A-Za-z][\x{2090}-\x{209C}\x{1D62}-\x{1D6A}]+|[A-GJ-MP-Z][₀-₉]|.*\p{Greek}.*|\p{Sm}|[_*{}^#@\\])$`)
 
 func (t token) isSymbol() bool { return symbolPattern.MatchString(t.text) }
 

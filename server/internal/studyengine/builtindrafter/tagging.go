@@ -14,6 +14,9 @@ var presentVerbs = textanalysis.NewWordSet(`
 	occurs happens arises exists consists comprises contains includes involves requires depends refers becomes
 	absorbs carries converts secretes protects prevents regulates receives sends provides helps allows`)
 
+// classicalPlurals are plural nouns that the tagger takes for singular ones.
+var classicalPlurals = textanalysis.NewWordSet(`spectra phenomena criteria bacteria nuclei fungi stomata mitochondria equilibria`)
+
 // tagTokens corrects the errors that a tagger trained on news makes most in textbooks.
 func (s *source) tagTokens(tokens phrase, tagger *tag.Tagger) {
 	texts := make([]string, len(tokens))
@@ -25,6 +28,8 @@ func (s *source) tagTokens(tokens phrase, tagger *tag.Tagger) {
 		switch {
 		case tokens[index].lower == "cannot":
 			tokens[index].tag = "MD"
+		case classicalPlurals[tokens[index].lower]:
+			tokens[index].tag = "NNS"
 		case presentVerbs[tokens[index].lower]:
 			tokens[index].tag = "VBZ"
 		case separators[tagged.Tag] && s.dictionary.Contains(tagged.Text):

@@ -64,7 +64,9 @@ func trimMeaning(meaning phrase) phrase {
 		isAside := word.text == ":" || isClosingDash || word.text == ";" || word.lower == "whereas" ||
 			word.lower == "while" && articles[next.lower] ||
 			word.text == "," && (asideOpenings[next.lower] || next.lower == "and" && meaning[:index].findWords(",") < 0 && !meaning.getToken(index+2).hasTag("VBN", "VBG", "VBD"))
-		if (isSecondPredicate || isAside) && (word.text != ":" || !meaning.getToken(index-1).isVerb()) && isDescription(meaning[:index].trimPunctuation()) {
+		// In "added at one end, usually called the rear, and removed at the other", the description goes on too.
+		isInterruption := word.text == "," && namingAdverbs[next.lower] && meaning[index+1:].findWords(", and") > 0
+		if (isSecondPredicate || isAside && !isInterruption) && (word.text != ":" || !meaning.getToken(index-1).isVerb()) && isDescription(meaning[:index].trimPunctuation()) {
 			return meaning[:index].trimPunctuation()
 		}
 	}

@@ -159,6 +159,8 @@ func TestDraftItems_AsksNoQuestionWithoutOneClearAnswer(t *testing.T) {
 		"position in a list":   "The second function of a constitution is to allocate political power.",
 		"count for a list":     "The chemical industry is divided into five segments namely, dyes and drugs.",
 		"list of dates":        "India has had two commissions: 1952 and 1963.",
+		"relatives":            "Edward Tudor had two sons: Arthur and Henry.",
+		"tautology":            "Law is law because courts can force obedience.",
 		"phrasal verb":         "Chloroplasts carry out photosynthesis in bright light.",
 	} {
 		assert.Empty(t, draftAnswerKeys(t, text), kind)

@@ -61,6 +61,8 @@ func (l lesson) isIntroducedBy(passage section) bool {
 	first := passage.sentences[0]
 	distance, share := first.Index-l.heading.Index, measureSharedWords(l.title, passage.sentences[:1])
 	switch {
+	case len(l.title) == 1: // The subject is broad, so the passage has to open with it.
+		return distance <= maxSubjectDistance && first.PageIndex == l.heading.PageIndex && (share == 1 || distance == 1 && titlePronouns[first.tokens[0].lower])
 	case distance == 1:
 		return true
 	case first.IsListItem || first.PageIndex != l.heading.PageIndex && !first.IsParagraphStart:

@@ -67,6 +67,9 @@ func splitListIntroduction(tokens phrase) (introduction, rest phrase) {
 var categoryNouns = textanalysis.NewWordSet(`
 	types kinds forms classes categories groups branches components divisions factors methods reasons ways levels`)
 
+// incidentalListWords mark a list of relatives, or of the parts of something that an earlier sentence names.
+var incidentalListWords = textanalysis.NewWordSet(`sons daughters wives brothers sisters entire`)
+
 // isListIntroduction reports whether tokens stand alone, and say of what they count the members.
 func (s *source) isListIntroduction(tokens phrase, countIndex int) bool {
 	isOpenEnded := tokens.getLast().isNoun() && tokens.getLast().lower != "things" || countIndex == 0
@@ -74,7 +77,7 @@ func (s *source) isListIntroduction(tokens phrase, countIndex int) bool {
 		!tokens.containsAny(pronouns) && !tokens.containsAny(sequenceWords) && !hasBareReference(tokens)
 	counted := findNounChunks(tokens[countIndex+1:])
 	isTaught := len(counted) > 0 && (s.isCentral(counted[0].words) || counted[0].words.containsAny(partNouns) || counted[0].words.containsAny(categoryNouns))
-	return isTaught && !tokens.containsAny(signpostWords) && isOpenEnded && len(tokens) <= maxQuestionLength && s.namesCentralTerm(tokens) &&
+	return isTaught && !tokens.containsAny(incidentalListWords) && !tokens.containsAny(signpostWords) && isOpenEnded && len(tokens) <= maxQuestionLength && s.namesCentralTerm(tokens) &&
 		(isExistential || s.isSelfContained(tokens))
 }
 

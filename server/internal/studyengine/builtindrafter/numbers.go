@@ -30,7 +30,7 @@ func draftCountQuestions(s *source, statement sentence) []candidate {
 	parsed, isParsed := parseClause(introduction)
 	countWords := textanalysis.NumberWords
 	count := parseCount(parsed.rest.getToken(0))
-	if !isParsed || count == 0 || beForms[parsed.verb.lower] || !s.isSelfContained(introduction) {
+	if !isParsed || count == 0 || beForms[parsed.verb.lower] || introduction.containsAny(incidentalListWords) || !s.isSelfContained(introduction) {
 		return nil
 	}
 	chunks := findNounChunks(parsed.rest)

@@ -111,7 +111,8 @@ func (s *source) buildQuestion(questionWord string, statement, answer phrase) (q
 		return question{}, false
 	}
 	inverted, isInverted := s.formatInverted(parsed)
-	isComplete := statement.getLast().tag != "CC" && (len(parsed.rest) > 0 || !beForms[parsed.verb.lower]) && !parsed.subject.containsAny(quantifiers) && !parsed.subject.startsWith("one")
+	isTautology := len(parsed.rest) > 0 && parsed.rest.joinLower() == parsed.subject.joinLower()
+	isComplete := !isTautology && statement.getLast().tag != "CC" && (len(parsed.rest) > 0 || !beForms[parsed.verb.lower]) && !parsed.subject.containsAny(quantifiers) && !parsed.subject.startsWith("one")
 	return question{prompt: questionWord + " " + inverted + "?", topic: statement, answer: answer}, isInverted && isComplete && s.isAnchored(parsed)
 }
 

@@ -95,3 +95,20 @@ func TestDraftItems_OffersNoRewordingAsAWrongChoice(t *testing.T) {
 	require.GreaterOrEqual(t, index, 0)
 	assert.ElementsMatch(t, []string{"soil erosion", "transpiration", "percolation"}, items[index].Choices)
 }
+
+func TestDraftItems_KeepsTheMeaningThatFollowsAnAside(t *testing.T) {
+	answerKeys := draftAnswerKeys(t, "A linear queue is a structure in which items are added at one end, usually the rear, and removed at the other end.")
+
+	assert.Contains(t, answerKeys["What is a linear queue?"], "removed at the other end")
+}
+
+func TestDraftItems_TeachesAOneWordTitleOnlyFromAPassageThatOpensWithIt(t *testing.T) {
+	for _, item := range listTeachingItems(t, "4.2 Meteorology\n\n"+monsoonParagraph+"\n\nForecasts rely on meteorology.") {
+		assert.NotContains(t, item.Prompt, "missed the lesson")
+	}
+}
+
+func TestDraftItems_AsksForNoDetailsOfAPlainDescription(t *testing.T) {
+	assert.Empty(t, listTeachingItems(t, "Brazil is a vast, populous and diverse tropical country. Dense rain forest covers much of northern Brazil. "+
+		"Dry grassland and crowded coastal cities fill the south of Brazil."))
+}

@@ -93,7 +93,9 @@ func (s *source) isExplainableClaim(tokens phrase) bool {
 	isOpen := len(tokens[verbIndex:].listStems()) >= minClaimStemCount && tokens.findWords("because") < 0 && tokens.findWords(":") < 0
 	// The words of a key-word box run into the first sentence below it.
 	hasStrayWords := strayWordsPattern.MatchString(tokens.String())
-	return isOpen && !hasStrayWords && !tokens.getLast().isQuote() && !hasFigure && !tokens.containsAny(bareFactWords) && s.namesCentralTerm(tokens) && s.isQuotable(tokens)
+	// "Brazil is a large and diverse country" only describes its subject.
+	isPortrait := tokens[:verbIndex].isName() && beForms[tokens[verbIndex].lower] && articles[tokens.getToken(verbIndex+1).lower] && remarkNouns[tokens.getLast().lower]
+	return isOpen && !isPortrait && !hasStrayWords && !tokens.getLast().isQuote() && !hasFigure && !tokens.containsAny(bareFactWords) && s.namesCentralTerm(tokens) && s.isQuotable(tokens)
 }
 
 // isQuotable is isSelfContained for a sentence that is only quoted, and so can have any grammar.

@@ -89,7 +89,7 @@ module.exports = [
     },
   },
   {
-    files: ['dev/**', 'benchmarks/**', 'test/e2e/**'],
+    files: ['dev/**', 'benchmarks/**', 'test/e2e/**', 'test/setupJest.js'],
     rules: { 'no-console': 'off' },
   },
   {

@@ -20,9 +20,9 @@ var formulaPattern = regexp.MustCompile(strings.Join([]string{
 	`^\(?[B-HJ-Zb-z%][,;:]?$`,                           // A variable, or a fraction read as a percent sign.
 }, "|"))
 
-// assessTextLayerWord trusts a text layer, except for a glyph that has no Unicode value.
+// assessTextLayerWord trusts a text layer, except for a stacked formula and a glyph that has no Unicode value.
 func assessTextLayerWord(word layout.ParagraphWord) Word {
-	if strings.ContainsRune(word.Text, utf8.RuneError) {
+	if word.IsInFormula || strings.ContainsRune(word.Text, utf8.RuneError) {
 		return Word{Text: word.Text, IsLowConfidence: true}
 	}
 	return Word{Text: word.Text, Confidence: 1}
@@ -38,7 +38,7 @@ func (p recognizedPage) assessWord(source layout.ParagraphWord) Word {
 	word := Word{
 		Text:            readings[0].Text,
 		Confidence:      float32(confidence),
-		IsLowConfidence: confidence < minConfidence || formulaPattern.MatchString(readings[0].Text),
+		IsLowConfidence: confidence < minConfidence || source.IsInFormula || formulaPattern.MatchString(readings[0].Text),
 	}
 	if word.IsLowConfidence {
 		word.Suggestions, word.IsSuggestionLikelier = p.decoder.Suggest(readings)

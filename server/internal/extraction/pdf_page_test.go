@@ -9,6 +9,7 @@ import (
 
 	"dogear/server/internal/extraction"
 	"dogear/server/internal/extraction/extractiontest"
+	"dogear/server/internal/extraction/typesettest"
 	"dogear/server/internal/pdfdocument"
 	"dogear/server/internal/pdfdocument/pdftest"
 )
@@ -32,6 +33,17 @@ func TestExtractPDFPage_UsesATextLayer(t *testing.T) {
 	assert.True(t, result.IsTextLayer)
 	assert.Equal(t, text, result.Text)
 	assert.Empty(t, listFlaggedWords(result))
+}
+
+func TestExtractPDFPage_FlagsAFraction(t *testing.T) {
+	const fontSize = 20
+	page := &pdfdocument.Page{Image: typesettest.NewPage(600, 600).Image}
+	for index, origin := range []pdfdocument.Point{{X: 250, Y: 300}, {X: 270, Y: 300}, {X: 290, Y: 286}, {X: 290, Y: 314}} {
+		box := pdfdocument.Box{Left: origin.X, Top: origin.Y - fontSize, Right: origin.X + fontSize/2, Bottom: origin.Y}
+		page.Characters = append(page.Characters, pdfdocument.Character{Rune: rune("x=12"[index]), Box: box, Origin: origin, FontSize: fontSize})
+	}
+
+	assert.Equal(t, []string{"x", "=", "1", "2"}, listFlaggedWords(extractPDFPage(t, page)))
 }
 
 func TestExtractPDFPage_ReadsTheImageOfAScan(t *testing.T) {

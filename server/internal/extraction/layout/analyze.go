@@ -34,7 +34,8 @@ func Analyze(page Page, words *lexicon.Lexicon) Result {
 		return a.result
 	}
 	lines = mirrorRightToLeftPage(flattenLines(lines, page.IsTextLayer))
-	lines = joinLooseLines(a.splitAtGutters(joinCollinearLines(a.attachDropCapitals(lines))))
+	lines = a.splitAtGutters(joinCollinearLines(a.attachDropCapitals(lines)))
+	lines = joinLooseLines(attachInlineOperands(joinDisplayedFormulas(lines)))
 
 	var paragraphs []*block
 	for _, pageLines := range splitSpread(lines) {
@@ -50,7 +51,7 @@ func Analyze(page Page, words *lexicon.Lexicon) Result {
 func (a *analysis) findParagraphs(lines []*textLine) []*block {
 	a.bodySize, a.linePitchEms = findBodySize(lines), measureLinePitch(lines)
 	a.paper, _ = measureBackground(a.page.Image, lines)
-	blocks := a.buildBlocks(a.removeRunningLines(lines))
+	blocks := a.buildBlocks(a.removeMarginNumber(a.removeRunningLines(lines)))
 	if !a.page.IsTextLayer {
 		blocks = mendBrokenLines(blocks)
 	}

@@ -95,7 +95,8 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 	linesBelow, linesAbove := map[*textLine][]*textLine{}, map[*textLine][]*textLine{}
 	for index, line := range lines {
 		for _, below := range findLinesBelow(lines, index, maxPitchRatio*a.linePitchEms) {
-			if a.isSameSize(line.fontSize, below.fontSize) && !hasHorizontalRule(a.page.Image, line, below) {
+			if !line.isDisplayedFormula && !below.isDisplayedFormula &&
+				a.isSameSize(line.fontSize, below.fontSize) && !hasHorizontalRule(a.page.Image, line, below) {
 				linesBelow[line], linesAbove[below] = append(linesBelow[line], below), append(linesAbove[below], line)
 			}
 		}
@@ -114,13 +115,16 @@ func (a *analysis) buildBlocks(lines []*textLine) []*block {
 			continue
 		}
 		chain := []*textLine{line}
-		for next := findNext(line); next != nil && !endsAtCaptionEdge(chain, next); next = findNext(next) {
+		for next := findNext(line); next != nil && !endsAtCaptionEdge(chain, next) && !endsAtCells(chain, next, lines); next = findNext(next) {
 			chain, isChained[next] = append(chain, next), true
 		}
 		item := newBlock(chain, ParagraphBody)
-		if startsCaption(line) {
+		switch {
+		case line.isDisplayedFormula:
+			item.kind = ParagraphFormula
+		case startsCaption(line):
 			item.kind, item.isFloating = ParagraphCaption, true
-		} else if len(chain) > 1 && !a.page.IsTextLayer && getShare(chain, hasCodeSyntax) >= minCodeLineShare {
+		case len(chain) > 1 && !a.page.IsTextLayer && getShare(chain, hasCodeSyntax) >= minCodeLineShare:
 			item.kind = ParagraphCode
 		}
 		blocks = append(blocks, item)
@@ -134,6 +138,18 @@ func endsAtCaptionEdge(lines []*textLine, next *textLine) bool {
 	last := getLast(lines)
 	return startsCaption(next) && isPanelKey(lines) ||
 		startsCaption(lines[0]) && endsSentence(last.text) && last.getWidth() < lines[0].getWidth()/2
+}
+
+// endsAtCells reports whether chain spans next and another cell of its row, as a table's heading does,
+// or next spans the last line of chain and another cell, as a table's note does.
+func endsAtCells(chain []*textLine, next *textLine, lines []*textLine) bool {
+	spansRow := func(bounds rectangle, cell *textLine) bool {
+		return cell.getWidthInEms() < minTextLineEms && slices.ContainsFunc(lines, func(l *textLine) bool {
+			return l.getOverlapY(cell.rectangle) > 0 && l.getOverlapX(cell.rectangle) < 0 && l.getOverlapX(bounds) > l.getWidth()/2 &&
+				getRatio(l.fontSize, cell.fontSize) <= maxCellSizeRatio
+		})
+	}
+	return startsCell(next) && (spansRow(uniteBounds(chain), next) || spansRow(next.rectangle, getLast(chain)))
 }
 
 // isPanelKey reports whether lines are the letters of a figure's panels, as printed above its caption.

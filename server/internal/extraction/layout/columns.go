@@ -25,7 +25,13 @@ func (a *analysis) orderColumns(columns [][]*block) []*block {
 	if rows := a.orderTable(columns); rows != nil {
 		return rows
 	}
-	isOnPanel := func(column []*block) bool { return a.isOnPanel(collectLines(column)) }
+	if ordered := a.orderAroundTable(slices.Concat(columns...)); ordered != nil {
+		return ordered
+	}
+	isOnPanel := func(column []*block) bool {
+		return a.isOnPanel(collectLines(column)) &&
+			!slices.ContainsFunc(column, func(b *block) bool { return isProse(b.lines) && !a.isOnPanel(b.lines) })
+	}
 	textWidth := 0.0
 	for _, column := range columns {
 		if isProse(collectLines(column)) && !isOnPanel(column) && !isCaption(column) {
@@ -95,8 +101,9 @@ func (a *analysis) insertMargin(ordered, margin []*block) []*block {
 		!hasBox(margin)
 
 	followsCaption := false
-	for _, item := range margin {
-		followsCaption = item.kind == ParagraphCaption || followsCaption && isSmall
+	for marginIndex, item := range margin {
+		followsCaption = item.kind == ParagraphCaption ||
+			followsCaption && isSmall && item.top-margin[marginIndex-1].bottom <= maxBoxGapEms*item.fontSize
 		switch index := findAlignedIndex(item); {
 		case areHeadings && index >= 0 && !followsCaption:
 			ordered = slices.Insert(ordered, index, item)
@@ -123,8 +130,8 @@ func hasBox(margin []*block) bool {
 			wordCount = 0
 		}
 		wordCount += len(collectWords(item.lines))
-		hasHeading := continuesPrevious &&
-			(margin[index-1].kind == ParagraphHeading || len(margin[index-1].lines) == 1 && len(item.lines) >= minProseLineCount)
+		hasHeading := index > 0 && margin[index-1].kind == ParagraphHeading && item.top-margin[index-1].bottom <= maxAttachedGapEms*item.fontSize ||
+			continuesPrevious && len(margin[index-1].lines) == 1 && len(item.lines) >= minProseLineCount
 		if item.kind != ParagraphCaption && (wordCount > maxMarginNoteWordCount || hasHeading) {
 			return true
 		}

@@ -2,7 +2,6 @@ package layout
 
 import (
 	"slices"
-	"strings"
 	"unicode/utf8"
 )
 
@@ -31,6 +30,11 @@ const (
 // figure: they are near a drawing, above a figure's caption, or near other labels.
 func (a *analysis) removeFigureLabels(blocks []*block) []*block {
 	short, text := partition(blocks, a.isShort)
+	chartAreas := findChartAreas(blocks)
+	chartLabels, short := partition(short, func(b *block) bool {
+		return slices.ContainsFunc(chartAreas, func(area rectangle) bool { return area.unite(b.rectangle) == area }) &&
+			(!hasLetter(b.lines[0].text) || !a.isAttachedToText(b, text))
+	})
 	// A grid is a table, unless it is part of a captioned drawing: a flow chart, or a chart's values.
 	cells, candidates := partition(short, func(b *block) bool { return isGridCell(b, blocks) })
 	figureCells, tableCells := partition(cells, func(b *block) bool { return a.isBesideFigureCaption(b, text) })
@@ -47,7 +51,7 @@ func (a *analysis) removeFigureLabels(blocks []*block) []*block {
 	}
 
 	labels, others := partition(candidates, func(b *block) bool { return a.isBesideFigureCaption(b, text) || a.ink.isNearDrawing(b) })
-	labels = append(labels, figureCells...)
+	labels = slices.Concat(labels, figureCells, chartLabels)
 	for index := 0; index < len(labels); index++ {
 		var near []*block
 		near, others = partition(others, func(b *block) bool { return b.getGap(labels[index].rectangle) <= labelClusterEms*a.bodySize })
@@ -69,7 +73,8 @@ func (a *analysis) isShort(item *block) bool {
 	words := collectWords(item.lines)
 	isTitle := a.isLargePrint(item.fontSize) && countCharacters(item.lines) > maxFragmentLength+1 && hasLetter(item.lines[0].text)
 	isSentence := len(words) > 1 && endsSentence(getLast(item.lines).text)
-	return item.kind == ParagraphBody && !isTitle && !isSentence && !isProse(item.lines) &&
+	isPhrase := len(filter(words, func(w *word) bool { return startsInLowerCase(w.Text) })) > maxLabelWordCount && len(words) >= 3*len(item.lines)
+	return item.kind == ParagraphBody && !isTitle && !isSentence && !isProse(item.lines) && !isPhrase &&
 		!slices.ContainsFunc(item.lines, func(l *textLine) bool {
 			isItem := startsWithListMarker(l) && !a.isSmallPrint(l.fontSize)
 			isEquation := isFormula(l) && l.getWidthInEms() >= minProseLineEms/2
@@ -85,6 +90,8 @@ func (a *analysis) isAttachedToText(item *block, text []*block) bool {
 		isNear := item.getGap(other.rectangle) <= maxAttachedGapEms*a.bodySize
 		isSameSize := a.isSameSize(item.fontSize, other.fontSize)
 		switch {
+		case isTableCaption(other) && item.top > other.top:
+			return isNear
 		case other.kind == ParagraphCaption:
 			return isNear && hasLetter(item.lines[0].text) &&
 				(isSameSize && item.top > other.top && item.top-other.bottom < a.bodySize || item.left > other.left && isLevel(item, other))
@@ -113,6 +120,29 @@ func isLevel(first, second *block) bool {
 // aligned with neighbours in the next or the previous row. The ticks and the legend of a chart
 // form no such grid.
 func isGridCell(item *block, blocks []*block) bool {
+	return isInGridOfLines(item, blocks) || isInGridOfBlocks(item, blocks)
+}
+
+// isInGridOfBlocks finds the cells of tables with tall rows or long entries: several blocks in the
+// column of item are each level with a block of one other column.
+func isInGridOfBlocks(item *block, blocks []*block) bool {
+	blocks = filter(blocks, func(b *block) bool { return getRatio(b.fontSize, item.fontSize) <= maxCellSizeRatio })
+	getColumn := func(cell *block) []*block {
+		return filter(blocks, func(b *block) bool { return isAligned(b.rectangle, cell.rectangle, edgeToleranceEms*cell.fontSize) })
+	}
+	column := getColumn(item)
+	return slices.ContainsFunc(blocks, func(rowMate *block) bool {
+		if !isLevel(item, rowMate) || item.getGap(rowMate.rectangle) > minTextLineEms*item.fontSize {
+			return false
+		}
+		otherColumn := getColumn(rowMate)
+		return len(filter(column, func(cell *block) bool {
+			return slices.ContainsFunc(otherColumn, func(b *block) bool { return isLevel(cell, b) })
+		})) >= minProseTableRowCount
+	})
+}
+
+func isInGridOfLines(item *block, blocks []*block) bool {
 	lines := collectLines(blocks)
 	findRowMates := func(cell *textLine) []*textLine {
 		return filter(lines, func(l *textLine) bool {
@@ -132,17 +162,21 @@ func isGridCell(item *block, blocks []*block) bool {
 
 // isInSameColumn reports whether two lines of successive rows share an edge or their centre.
 func isInSameColumn(first, second *textLine) bool {
-	gap, tolerance := -first.getOverlapY(second.rectangle), marginToleranceEms*first.fontSize
-	return first != second && gap <= maxRowGapEms*first.fontSize && (isWithin(first.left, second.left, tolerance) ||
-		isWithin(first.right, second.right, tolerance) || isWithin(first.getCenterX(), second.getCenterX(), tolerance))
+	return first != second && -first.getOverlapY(second.rectangle) <= maxRowGapEms*first.fontSize &&
+		isAligned(first.rectangle, second.rectangle, marginToleranceEms*first.fontSize)
+}
+
+// isAligned reports whether two rectangles share their left edge, their right edge or their centre.
+func isAligned(first, second rectangle, tolerance float64) bool {
+	return isWithin(first.left, second.left, tolerance) || isWithin(first.right, second.right, tolerance) ||
+		isWithin(first.getCenterX(), second.getCenterX(), tolerance)
 }
 
 // isBesideFigureCaption reports whether the first block of text under item is the caption of a
 // figure. Reports put captions on top, so the block above item counts too.
 func (a *analysis) isBesideFigureCaption(item *block, text []*block) bool {
 	isFigureCaption := func(b *block) bool {
-		return b.kind == ParagraphCaption && -b.getOverlapY(item.rectangle) <= maxFigureHeightEms*b.fontSize &&
-			!strings.HasPrefix(strings.ToLower(b.lines[0].text), "tab")
+		return b.kind == ParagraphCaption && -b.getOverlapY(item.rectangle) <= maxFigureHeightEms*b.fontSize && !isTableCaption(b)
 	}
 	// A caption is often shorter than its figure, so the column is that of the nearest running text.
 	column := item.rectangle

@@ -2,14 +2,48 @@ package layout
 
 import "slices"
 
-// maxInterruptionCount paragraphs and table rows may stand between the two parts of a sentence.
-const maxInterruptionCount = 40
+const (
+	// maxInterruptionCount paragraphs and table rows may stand between the two parts of a sentence.
+	maxInterruptionCount = 40
+	// minBoxInsetEms is the padding on both sides of a box's text together.
+	minBoxInsetEms = 1.5
+)
 
 // arrangeFlow returns the text with its sentences whole, then sidebars, then footnotes.
 func (a *analysis) arrangeFlow(paragraphs []*block) []*block {
 	footnotes, rest := partition(paragraphs, func(b *block) bool { return b.kind == ParagraphFootnote })
 	sidebars, text := partition(rest, func(b *block) bool { return b.kind == ParagraphSidebar && !b.isFloating })
-	return slices.Concat(a.joinContinuations(text), a.joinContinuations(sidebars), a.joinContinuations(footnotes))
+	text, boxes := a.removeInterruptingBoxes(text)
+	return slices.Concat(a.joinContinuations(text), a.joinContinuations(boxes), a.joinContinuations(sidebars), a.joinContinuations(footnotes))
+}
+
+// removeInterruptingBoxes takes the boxes that stand between the two parts of a sentence out of
+// paragraphs. A box has sentences of its own, and is narrower than the text or on a panel.
+func (a *analysis) removeInterruptingBoxes(paragraphs []*block) (text, boxes []*block) {
+	for index, paragraph := range paragraphs {
+		if last := getLast(paragraph.lines); paragraph.kind != ParagraphBody || last.getWidthInEms() < minProseLineEms ||
+			!fillsLastLine(paragraph) || endsSentence(last.text) {
+			continue
+		}
+		following := paragraphs[index+1:]
+		end := slices.IndexFunc(following, func(b *block) bool {
+			return !b.isFloating && a.isSameSize(b.fontSize, paragraph.fontSize) && a.isOnPanel(b.lines) == a.isOnPanel(paragraph.lines) &&
+				b.getWidth() > paragraph.getWidth()-minBoxInsetEms*b.fontSize
+		})
+		if end < 0 || !startsInLowerCase(following[end].lines[0].text) || startsWithListMarker(following[end].lines[0]) {
+			continue
+		}
+		box := filter(following[:end], func(b *block) bool { return !b.isFloating })
+		if len(box) > 0 && startsCell(box[0].lines[0]) && slices.ContainsFunc(box, isSentences) &&
+			!slices.ContainsFunc(box, func(b *block) bool { return b.kind == ParagraphTableRow || b.kind == ParagraphCode }) {
+			boxes = append(boxes, box...)
+		}
+	}
+	return partition(paragraphs, func(b *block) bool { return !slices.Contains(boxes, b) })
+}
+
+func isSentences(item *block) bool {
+	return len(item.lines) > 1 && endsSentence(getLast(item.lines).text) && !slices.ContainsFunc(item.lines, isFormula)
 }
 
 // joinContinuations joins each paragraph that breaks off in mid-sentence with its continuation, in
@@ -30,7 +64,7 @@ func (a *analysis) joinContinuations(paragraphs []*block) []*block {
 // findContinuation returns the index in following of the paragraph that continues paragraph, or -1.
 func (a *analysis) findContinuation(paragraph *block, following []*block) int {
 	last := getLast(paragraph.lines)
-	if endsSentence(last.text) || paragraph.kind == ParagraphTableRow || paragraph.kind == ParagraphCode {
+	if endsSentence(last.text) || paragraph.kind == ParagraphTableRow || paragraph.kind == ParagraphCode || paragraph.kind == ParagraphFormula {
 		return -1
 	}
 	isFull := fillsLastLine(paragraph)

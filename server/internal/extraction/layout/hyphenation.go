@@ -35,7 +35,7 @@ func (a *analysis) buildWords(paragraph *block) []ParagraphWord {
 					continue
 				}
 			}
-			words = append(words, ParagraphWord{Text: item.Text, Sources: item.sources})
+			words = append(words, ParagraphWord{Text: item.Text, Sources: item.sources, IsInFormula: item.isInFormula})
 		}
 	}
 	for index := range words {

@@ -2,8 +2,12 @@ package layout
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 )
+
+// sideMarginShare of the image's width, on the left and the right, may hold a page number.
+const sideMarginShare = 0.16
 
 // numberEvidence ranks the ways in which a page number is printed, from the least certain.
 type numberEvidence int
@@ -72,4 +76,25 @@ func readEndNumber(end, neighbor *word, gluedPattern *regexp.Regexp) pageNumber 
 	default:
 		return pageNumber{text, numberAttached}
 	}
+}
+
+// removeMarginNumber leaves out and records a page number that is printed in a side margin: the
+// only number there, with no text next to it.
+func (a *analysis) removeMarginNumber(lines []*textLine) []*textLine {
+	text := filter(lines, func(l *textLine) bool { return l.getWidthInEms() >= minProseLineEms })
+	if a.result.PageLabel != "" || len(text) == 0 {
+		return lines
+	}
+	textBounds := uniteBounds(text)
+	numbers, others := partition(lines, func(l *textLine) bool {
+		share := l.getImageBox().getBounds().getCenterX() / a.page.Width
+		return lineNumberPattern.MatchString(l.text) && l.getOverlapX(textBounds) < 0 && min(share, 1-share) <= sideMarginShare
+	})
+	if len(numbers) != 1 || numbers[0].fontSize >= minDropCapitalRatio*a.bodySize ||
+		slices.ContainsFunc(others, func(l *textLine) bool { return l.getGap(numbers[0].rectangle) < a.bodySize }) {
+		return lines
+	}
+	a.result.PageLabel = numbers[0].text
+	a.leaveOut(LeftOutFooter, numbers...)
+	return others
 }

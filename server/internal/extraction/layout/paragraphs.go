@@ -118,6 +118,8 @@ func (a *analysis) classifyParagraph(paragraph, parent *block) ParagraphKind {
 	switch {
 	case len(paragraph.lines) == 1 && isCode(first):
 		return ParagraphCode
+	case len(paragraph.lines) == 1 && isFormula(first) && countPlainWords(first) == 0 && !startsWithListMarker(first):
+		return ParagraphFormula
 	case isProminent && len(paragraph.lines) <= maxHeadingLineCount && !bulletPattern.MatchString(first.words[0].Text):
 		return ParagraphHeading
 	case startsWithListMarker(first):

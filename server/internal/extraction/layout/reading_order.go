@@ -42,7 +42,20 @@ func groupIntoSections(bands [][]*block) [][]*block {
 		sections = append(sections, slices.Concat(bands[start:end]...))
 		start = end
 	}
+	for index := len(sections) - 1; index > 0; index-- {
+		if startsLaterColumn(sections[index-1], sections[index]) {
+			sections = slices.Replace(sections, index-1, index+1, slices.Concat(sections[index-1], sections[index]))
+		}
+	}
 	return sections
+}
+
+// startsLaterColumn reports whether upper is the top of the second or third column of text in lower,
+// beside a picture at the top of the first.
+func startsLaterColumn(upper, lower []*block) bool {
+	columns := filter(groupIntoColumns(slices.Concat(upper, lower)), hasProse)
+	return len(columns) > 1 && uniteBounds(upper).left > uniteBounds(columns[0]).right &&
+		getMedianFontSize(collectLines(upper)) <= largePrintRatio*getMedianFontSize(collectLines(lower))
 }
 
 func findSectionEnd(bands [][]*block, start int) int {

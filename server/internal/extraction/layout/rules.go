@@ -1,6 +1,9 @@
 package layout
 
-import "image"
+import (
+	"image"
+	"slices"
+)
 
 const (
 	// ruleReach is how far a rule runs above and below the middle of a line, in heights of the line.
@@ -11,6 +14,8 @@ const (
 	// ruleProbeEms of a line's length are probed for a rule, at ruleSampleCount points.
 	ruleProbeEms    = 5
 	ruleSampleCount = 16
+	// minPhotoBorderRatio is a step in brightness that no shadow makes between two lines.
+	minPhotoBorderRatio = 1.08
 )
 
 // hasVerticalRule reports whether a rule, such as the border of a cell, runs between two words.
@@ -43,31 +48,59 @@ func hasHorizontalRule(pageImage image.Image, upper, lower *textLine) bool {
 
 // hasRuleBelow reports whether a rule runs under line, at most maxDepth pixels from its middle.
 func hasRuleBelow(pageImage image.Image, line *textLine, maxDepth float64) bool {
-	if pageImage == nil {
-		return false
-	}
-	// A photographed rule curves with the text, so it is probed near each end of the line.
-	first, last := line.words[0].Box, getLast(line.words).Box
-	overhang, length := ruleOverhangEms*line.fontSize, min(line.getWidth(), ruleProbeEms*line.fontSize)
 	// A rule is the only row under the line whose brightest pixel is dark.
 	darkest, brightest := 255.0, 0.0
-	for depth := line.fontSize / 3; depth < maxDepth; depth++ {
-		rowBrightness := min(
-			measureRow(pageImage, first.getLeftCenter(), first.getAngle(), rectangle{-overhang, depth, length, depth}),
-			measureRow(pageImage, last.getRightCenter(), last.getAngle(), rectangle{-length, depth, overhang, depth}))
+	for _, ends := range sampleRowsBelow(pageImage, line, maxDepth) {
+		rowBrightness := min(getLast(ends[0]), getLast(ends[1]))
 		darkest, brightest = min(darkest, rowBrightness), max(brightest, rowBrightness)
 	}
 	return brightest-darkest > minInkContrast*brightest
 }
 
-// measureRow returns the highest brightness along row, whose coordinates start at anchor and are
-// turned by angle. Each sample is the darker of two pixels, which allows for a slight curve.
-func measureRow(pageImage image.Image, anchor Point, angle float64, row rectangle) (brightness float64) {
+// hasBorderBelow reports whether the border of a cell runs between line and the text that starts at
+// lowerTop. Unlike a rule, it may be faint, white, or a change of tint.
+func (a *analysis) hasBorderBelow(line *textLine, lowerTop float64) bool {
+	minRatio := minPhotoBorderRatio
+	if a.page.IsTextLayer {
+		minRatio = minExactShadeRatio
+	}
+	// At a border one row is darker throughout than another. One sample may be on a vertical rule.
+	darkest, brightest := [2]float64{255, 255}, [2]float64{}
+	for _, ends := range sampleRowsBelow(a.page.Image, line, lowerTop+line.fontSize/8-line.getCenterY()) {
+		for end, samples := range ends {
+			darkest[end], brightest[end] = min(darkest[end], samples[ruleSampleCount-2]), max(brightest[end], samples[1])
+		}
+	}
+	return brightest[0] > minRatio*darkest[0] || brightest[1] > minRatio*darkest[1]
+}
+
+// sampleRowsBelow samples each row of pixels under line, down to maxDepth from its middle. A
+// photographed rule curves with the text, so a row is sampled near each end of the line.
+func sampleRowsBelow(pageImage image.Image, line *textLine, maxDepth float64) (rows [][2][]float64) {
+	if pageImage == nil {
+		return nil
+	}
+	first, last := line.words[0].Box, getLast(line.words).Box
+	overhang, length := ruleOverhangEms*line.fontSize, min(line.getWidth(), ruleProbeEms*line.fontSize)
+	for depth := line.fontSize / 3; depth < maxDepth; depth++ {
+		rows = append(rows, [2][]float64{
+			sampleRow(pageImage, first.getLeftCenter(), first.getAngle(), rectangle{-overhang, depth, length, depth}),
+			sampleRow(pageImage, last.getRightCenter(), last.getAngle(), rectangle{-length, depth, overhang, depth}),
+		})
+	}
+	return rows
+}
+
+// sampleRow returns brightnesses along row in ascending order. The coordinates of row start at anchor
+// and are turned by angle. Each sample is the darker of two pixels, which allows for a slight curve.
+func sampleRow(pageImage image.Image, anchor Point, angle float64, row rectangle) []float64 {
 	origin := pageImage.Bounds().Min
-	for index := range ruleSampleCount {
+	samples := make([]float64, ruleSampleCount)
+	for index := range samples {
 		offset := rotatePoint(Point{row.left + row.getWidth()*float64(index)/(ruleSampleCount-1), row.top}, angle)
 		x, y := origin.X+int(anchor.X+offset.X), origin.Y+int(anchor.Y+offset.Y)
-		brightness = max(brightness, min(getBrightness(pageImage, x, y), getBrightness(pageImage, x, y+1)))
+		samples[index] = min(getBrightness(pageImage, x, y), getBrightness(pageImage, x, y+1))
 	}
-	return brightness
+	slices.Sort(samples)
+	return samples
 }

@@ -21,12 +21,17 @@ const (
 	maxRunningRowCount = 3
 	// maxRunningPartCount allows for a left, a middle and a right part, and a number.
 	maxRunningPartCount = 4
+	// maxFooterNumberCount allows for the numbers of the page and the chapter.
+	maxFooterNumberCount = 2
 	// detachedNumberEms parts a page number from a title by more than a section number is.
 	detachedNumberEms = 2.5
 )
 
 // divisionPattern matches the label of a chapter opening, which looks like a running header.
 var divisionPattern = regexp.MustCompile(`^(?i:chapter|part|unit|lesson|section|appendix|lecture|module) ?\w{1,8}\.?$`)
+
+// sectionHeadingPattern matches "12. Notes" and "4.2 Rivers".
+var sectionHeadingPattern = regexp.MustCompile(`^\d{1,2}\.[\d.]* \pL`)
 
 // edgeRow is a row of lines at the top or the bottom of the page.
 type edgeRow struct {
@@ -73,6 +78,10 @@ func (a *analysis) removeRunningLines(lines []*textLine) []*textLine {
 	if a.result.PageLabel == "" {
 		a.result.PageLabel = best.text
 	}
+	// OCR cannot tell the case of these letters, and front matter is mostly numbered in lower case.
+	if !a.page.IsTextLayer && strings.Trim(a.result.PageLabel, "XV") == "" {
+		a.result.PageLabel = strings.ToLower(a.result.PageLabel)
+	}
 	return sortBy(slices.Concat(rows...), getCenterY)
 }
 
@@ -94,15 +103,21 @@ func (a *analysis) removeStamps(rows [][]*textLine) [][]*textLine {
 	return rows
 }
 
-// attachLoneNumbers merges the two outermost rows at each end if one is a number that stands
+// attachLoneNumbers merges two of the outermost rows at each end if one is a number that stands
 // beside the other, half a line off: the slope of a curved page is uncertain between the two.
 func (a *analysis) attachLoneNumbers(rows [][]*textLine) [][]*textLine {
 	isLoneNumber := func(row []*textLine) bool { return len(row) == 1 && numberPattern.MatchString(row[0].text) }
+	maxGap := a.bodySize
+	if a.page.IsTextLayer {
+		maxGap /= 2
+	}
 	for range 2 {
-		if len(rows) > 2 && (isLoneNumber(rows[0]) || isLoneNumber(rows[1])) {
-			outer, inner := uniteBounds(rows[0]), uniteBounds(rows[1])
-			if outer.getOverlapX(inner) < -detachedNumberEms*a.bodySize && -outer.getOverlapY(inner) < a.bodySize && !a.page.IsTextLayer {
-				rows = slices.Replace(rows, 0, 2, slices.Concat(rows[0], rows[1]))
+		for index := 0; index < min(maxRunningRowCount-1, len(rows)-2); index++ {
+			outer, inner := uniteBounds(rows[index]), uniteBounds(rows[index+1])
+			if (isLoneNumber(rows[index]) || isLoneNumber(rows[index+1])) &&
+				outer.getOverlapX(inner) < -detachedNumberEms*a.bodySize && -outer.getOverlapY(inner) < maxGap {
+				rows = slices.Replace(rows, index, index+2, slices.Concat(rows[index], rows[index+1]))
+				break
 			}
 		}
 		slices.Reverse(rows)
@@ -130,15 +145,21 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 	isSentence := endsSentence(row.text) && !isUpperCase(row.text)
 	isInMargin := row.edgeShare <= pageMarginShare
 	switch {
-	case row.getHeight() < uniteBounds(row.parts).getHeight()/3, len(row.parts) > maxRunningPartCount, a.isTableRow(row):
+	case row.getHeight() < uniteBounds(row.parts).getHeight()/3, len(row.parts) > maxRunningPartCount, a.isTableRow(row),
+		slices.ContainsFunc(row.parts, func(l *textLine) bool { return l.isDisplayedFormula }):
 		return false
 	case number.evidence == numberAlone && len(row.parts) == 1:
 		// A large number above the text opens a chapter.
 		return row.kind == LeftOutFooter && (isDetached || outerRowCount == 0) || row.fontSize < minDropCapitalRatio*a.bodySize && outerRowCount <= 1
 	case slices.ContainsFunc(row.parts, startsCaption), row.kind == LeftOutFooter && isFootnoteRow(row, number):
 		return false
-	case outerRowCount > 0 && (!isInMargin || row.kind == LeftOutFooter && isStartOfNote(row)):
+	case outerRowCount > 0 && row.kind == LeftOutFooter && (isStartOfNote(row) || !isDetached && startsInLowerCase(row.text) && !isNotice(row.text)),
+		outerRowCount > 0 && row.kind == LeftOutHeader && sectionHeadingPattern.MatchString(row.text):
 		return false
+	case outerRowCount > 0 && !isInMargin:
+		// A printer's stamp may stand under the footer.
+		return row.kind == LeftOutFooter && row.isInZone && number.evidence > numberMissing && !isSentence && isDetached &&
+			len(filter(row.words, func(w *word) bool { return hasDigit(w.Text) })) <= maxFooterNumberCount
 	case number.evidence >= numberDetached && row.kind == LeftOutHeader && a.isLargePrint(row.fontSize/largePrintRatio):
 		return false
 	case number.evidence >= numberDetached:

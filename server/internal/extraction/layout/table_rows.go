@@ -10,6 +10,13 @@ const (
 	rowPitchRatio = 1.18
 	// minSpacedRowShare of the steps between lines are wide in a table that parts all rows by space.
 	minSpacedRowShare = 0.2
+	// maxLineOverlapEms is how far two lines of one cell may overlap.
+	maxLineOverlapEms = 0.15
+	// minBorderCount borders, above minRuledRowShare of the rows, are more than those of a header and a total.
+	minBorderCount   = 2
+	minRuledRowShare = 0.5
+	// maxHeaderRowCount lines above the first border are the table's header.
+	maxHeaderRowCount = 3
 )
 
 // buildTableRows returns one block for each row of the table, with its cells from left to right.
@@ -22,7 +29,7 @@ func (a *analysis) buildTableRows(columns [][]*block) []*block {
 	}
 	cells := slices.Concat(columns...)
 	var rows [][]*textLine
-	if hasProse(cells) && a.hasAlignedCells(columns) && !slices.ContainsFunc(cells, isStackOfValues) {
+	if hasProse(cells) && a.hasAlignedCells(columns) && !slices.ContainsFunc(cells, isStackOfValues) && !a.hasRuledRows(cells) {
 		for _, band := range groupIntoBands(cells, bandToleranceEms*a.bodySize) {
 			rows = append(rows, collectLines(band))
 		}
@@ -43,11 +50,13 @@ func isStackOfValues(item *block) bool {
 	return len(filter(item.lines, func(l *textLine) bool { return len(l.words) == 1 && unicode.IsDigit(rune(l.text[0])) })) > max(1, len(item.lines)/2)
 }
 
-// groupLinesIntoRows finds the rows of a table of short cells, by the space between them if there
-// is any, and otherwise by what the cells hold.
+// groupLinesIntoRows finds the rows of a table by its borders if most rows have one, by the space
+// between them if there is any, and otherwise by what the cells hold.
 func (a *analysis) groupLinesIntoRows(lines []*textLine, columnIndexes map[*textLine]int) [][]*textLine {
 	fontSize := getMedianFontSize(lines)
 	textRows, gaps := measureTextRows(lines)
+	// The lines of a cell that is centred vertically stand between those of its neighbours.
+	isInterleaved := func(gap float64) bool { return gap < -maxLineOverlapEms*fontSize }
 	cellPitchEms := min(a.linePitchEms, defaultLinePitchEms)
 	if len(gaps) > 0 {
 		cellPitchEms = min(max(cellPitchEms, 1+slices.Min(gaps)/fontSize), defaultLinePitchEms*rowPitchRatio)
@@ -55,15 +64,49 @@ func (a *analysis) groupLinesIntoRows(lines []*textLine, columnIndexes map[*text
 	isWide := func(gap float64) bool { return gap+fontSize > rowPitchRatio*cellPitchEms*fontSize }
 	isSpaced := len(filter(gaps, isWide)) >= 2 && getShare(gaps, isWide) >= minSpacedRowShare
 
-	rows := [][]*textLine{textRows[0]}
+	rows := []tableRow{{lines: textRows[0]}}
 	for index, textRow := range textRows[1:] {
-		if isWide(gaps[index]) || repeatsValue(textRow, getLast(rows)) || a.isRuledOff(textRows[index], textRow) ||
-			!isSpaced && startsTableRow(sortBy(textRow, getLeft), getLast(rows), columnIndexes) {
-			rows = append(rows, nil)
+		previous := getLast(rows).lines
+		hasBorder := a.hasBorderBetween(textRows[index], textRow)
+		if hasBorder || isWide(gaps[index]) || repeatsValue(textRow, previous) ||
+			!isSpaced && !isInterleaved(gaps[index]) && startsTableRow(sortBy(textRow, getLeft), previous, columnIndexes) {
+			rows = append(rows, tableRow{hasTopBorder: hasBorder})
 		}
-		rows[len(rows)-1] = append(getLast(rows), textRow...)
+		rows[len(rows)-1].lines = slices.Concat(getLast(rows).lines, textRow)
 	}
-	return rows
+	return mergeContinuedRows(rows, columnIndexes)
+}
+
+// tableRow is a row of a table, or a further paragraph in some of its cells.
+type tableRow struct {
+	lines        []*textLine
+	hasTopBorder bool
+}
+
+// mergeContinuedRows joins each row that only continues cells to the row above it.
+func mergeContinuedRows(rows []tableRow, columnIndexes map[*textLine]int) [][]*textLine {
+	hasTopBorder := func(row tableRow) bool { return row.hasTopBorder }
+	startsInFirstColumn := func(row tableRow) bool {
+		return slices.ContainsFunc(row.lines, func(l *textLine) bool { return columnIndexes[l] == 0 })
+	}
+	borderCount := len(filter(rows, hasTopBorder))
+	isRuled := borderCount >= minBorderCount && float64(borderCount) >= minRuledRowShare*float64(len(filter(rows[1:], startsInFirstColumn)))
+	headerEnd := slices.IndexFunc(rows[:min(len(rows), maxHeaderRowCount+1)], hasTopBorder)
+
+	merged := [][]*textLine{rows[0].lines}
+	for index, row := range rows[1:] {
+		previous := getLast(merged)
+		cellCount, previousCellCount := len(groupIntoColumns(row.lines)), len(groupIntoColumns(previous))
+		isContinuation := !startsInFirstColumn(row) && cellCount < max(2, previousCellCount-1)
+		if isRuled || index+1 < headerEnd {
+			isContinuation = !startsInFirstColumn(row) || !startsInFirstColumn(tableRow{lines: previous}) || cellCount < max(2, previousCellCount)
+		}
+		if row.hasTopBorder || !isContinuation || repeatsValue(row.lines, previous) {
+			merged = append(merged, nil)
+		}
+		merged[len(merged)-1] = slices.Concat(getLast(merged), row.lines)
+	}
+	return merged
 }
 
 // splitTightRows splits rows where several cells start with a capital after a little extra space.
@@ -75,7 +118,7 @@ func splitTightRows(rows [][]*textLine) [][]*textLine {
 		textRows, gaps := measureTextRows(row)
 		split = append(split, textRows[0])
 		for index, textRow := range textRows[1:] {
-			if gaps[index] >= slices.Min(gaps)+minExtraGapEms*fontSize && len(textRow) > 1 && getShare(textRow, startsCell) == 1 {
+			if gaps[index] >= max(0, slices.Min(gaps))+minExtraGapEms*fontSize && slices.Min(gaps) > -maxLineOverlapEms*fontSize && len(textRow) > 1 && getShare(textRow, startsCell) == 1 {
 				split = append(split, nil)
 			}
 			split[len(split)-1] = append(getLast(split), textRow...)
@@ -93,9 +136,10 @@ func measureTextRows(lines []*textLine) (textRows [][]*textLine, gaps []float64)
 	return textRows, gaps
 }
 
-// isRuledOff reports whether a rule runs under every line of upperRow, above lowerRow.
-func (a *analysis) isRuledOff(upperRow, lowerRow []*textLine) bool {
-	return getShare(upperRow, func(l *textLine) bool { return hasHorizontalRule(a.page.Image, l, lowerRow[0]) }) == 1
+// hasBorderBetween reports whether a border runs under most lines of upperRow, above lowerRow.
+func (a *analysis) hasBorderBetween(upperRow, lowerRow []*textLine) bool {
+	lowerTop := uniteBounds(lowerRow).top
+	return getShare(upperRow, func(l *textLine) bool { return a.hasBorderBelow(l, lowerTop) }) > 0.5
 }
 
 // repeatsValue reports whether textRow has a number under a number of previousRow: a cell holds one.
@@ -110,9 +154,12 @@ func repeatsValue(textRow, previousRow []*textLine) bool {
 // rows. The lines that continue cells leave other cells empty, or start in lower case.
 func startsTableRow(textRow, previousRow []*textLine, columnIndexes map[*textLine]int) bool {
 	previousCellCount := len(groupIntoColumns(previousRow))
+	firstLines := groupIntoBands(previousRow, previousRow[0].fontSize/2)[0]
+	if len(textRow) > 1 && getShare(textRow, startsCell) <= getShare(firstLines, startsCell)/2 && slices.ContainsFunc(firstLines, startsCell) {
+		return false
+	}
 	if len(textRow) >= previousCellCount && previousCellCount > 1 {
-		isLowerCase := func(l *textLine) bool { return startsInLowerCase(l.text) }
-		return getShare(textRow, isLowerCase) < 1 || isLowerCase(previousRow[0])
+		return true
 	}
 	hasValue := slices.ContainsFunc(textRow, func(l *textLine) bool { return !hasLetter(l.text) })
 	return hasValue && len(textRow) > 1 || columnIndexes[textRow[0]] == 0 && !startsInLowerCase(textRow[0].text)

@@ -1,6 +1,9 @@
 package layout
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 const (
 	// minAlignedCellShare of a table's blocks start level with a block in another column.
@@ -16,6 +19,8 @@ const (
 	minSharedLineShare = 0.4
 	// maxCellSizeRatio tells a column of cells from margin notes, which are in smaller print.
 	maxCellSizeRatio = 1.1
+	// minEntryShare of the lines of a column of entries start with a capital. In running text few do.
+	minEntryShare = 0.4
 	// minIndexLineCount lines in equally wide columns of text are an index or a list, not a table.
 	minIndexLineCount = 18
 )
@@ -33,6 +38,27 @@ func (a *analysis) orderTable(columns [][]*block) []*block {
 	return slices.Concat(above, a.buildTableRows(columns), below)
 }
 
+// orderAroundTable orders blocks that are a table with text above or below it, where a column of the
+// table lies beside that text and so looks like a margin. It returns nil if they are not.
+func (a *analysis) orderAroundTable(blocks []*block) []*block {
+	bands := groupIntoBands(blocks, bandToleranceEms*a.bodySize)
+	for start, end := 0, 0; start < len(bands); start = end + 1 {
+		for end = start; end < len(bands) && len(groupIntoColumns(bands[end])) > 1; {
+			end++
+		}
+		above, below := slices.Concat(bands[:start]...), slices.Concat(bands[end:]...)
+		text := slices.Concat(above, below)
+		if end == start || len(text) == 0 || len(filter(groupIntoColumns(text), hasTextLine)) > 1 {
+			continue
+		}
+		columns := groupIntoColumns(slices.Concat(bands[start:end]...))
+		if rows := a.orderTable(columns); len(rows) >= minProseTableRowCount && getShare(columns, hasTextLine) < 1 {
+			return slices.Concat(a.orderBlocks(above), rows, a.orderBlocks(below))
+		}
+	}
+	return nil
+}
+
 // isTable reports whether columns are read row by row.
 func (a *analysis) isTable(columns [][]*block) bool {
 	blocks := slices.Concat(columns...)
@@ -44,9 +70,11 @@ func (a *analysis) isTable(columns [][]*block) bool {
 	isList := func(lines []*textLine) bool { return len(filter(lines, startsWithListMarker)) >= 2 }
 	isHeading := func(b *block) bool { return b.kind == ParagraphHeading }
 	switch {
-	case len(textRows) == 1:
+	case len(textRows) == 1, a.hasRuledRows(blocks):
 		return true
-	case isList(columnLines[0]) && len(filter(columnLines, isList)) > 1, isIndex(columnLines):
+	case isList(columnLines[0]) && len(filter(columnLines, isList)) > 1:
+		return isNextItem(sortBy(columnLines[0], getTop)[0], sortBy(columnLines[1], getTop)[0])
+	case isIndex(columnLines):
 		return false
 	case len(columns) == 2 && getShare(columns[0], isHeading) == 1 && hasProse(columns[1]) && columns[0][0].lines[0].isBold():
 		return false
@@ -55,6 +83,30 @@ func (a *analysis) isTable(columns [][]*block) bool {
 	default:
 		return getShare(textRows, func(row []*textLine) bool { return len(row) > 1 }) >= minSharedLineShare || a.hasAlignedCells(columns)
 	}
+}
+
+// isNextItem reports whether the enumerator of next follows that of line, as "(b)" follows "(a)" in
+// answers that are listed across the page.
+func isNextItem(line, next *textLine) bool {
+	first, second := trimPunctuation(line.words[0].Text), trimPunctuation(next.words[0].Text)
+	return startsWithListMarker(line) && startsWithListMarker(next) &&
+		(len(first) == 1 && len(second) == 1 && first[0]+1 == second[0] || first == "i" && second == "ii")
+}
+
+// hasRuledRows reports whether blocks stand in rows, most of which have several cells and a border.
+func (a *analysis) hasRuledRows(blocks []*block) bool {
+	bands := groupIntoBands(blocks, bandToleranceEms*a.bodySize)
+	ruledCount := 0
+	for index, band := range bands[1:] {
+		cells := groupIntoColumns(bands[index])
+		lowerTop := uniteBounds(band).top
+		if len(cells) > 1 && getShare(cells, func(cell []*block) bool {
+			return a.hasBorderBelow(getLast(sortBy(collectLines(cell), getTop)), lowerTop)
+		}) == 1 {
+			ruledCount++
+		}
+	}
+	return ruledCount >= minBorderCount && float64(ruledCount) > minRuledRowShare*float64(len(bands)-1)
 }
 
 func hasOneFontSize(columns [][]*textLine) bool {
@@ -70,11 +122,11 @@ func (a *analysis) hasAlignedCells(columns [][]*block) bool {
 	for _, band := range groupIntoBands(blocks, bandToleranceEms*a.bodySize) {
 		cells := groupIntoColumns(band)
 		bounds, tolerance := uniteBounds(band), topToleranceEms*a.bodySize
-		isAligned := func(cell []*block) bool {
+		isLevelCell := func(cell []*block) bool {
 			cellBounds := uniteBounds(cell)
 			return isWithin(cellBounds.top, bounds.top, tolerance) || isWithin(cellBounds.getCenterY(), bounds.getCenterY(), tolerance)
 		}
-		if len(cells) > 1 && getShare(cells, isAligned) == 1 && len(band) <= maxCellParagraphCount*len(cells) {
+		if len(cells) > 1 && getShare(cells, isLevelCell) == 1 && len(band) <= maxCellParagraphCount*len(cells) {
 			rowCount, cellCount = rowCount+1, cellCount+len(band)
 		}
 	}
@@ -103,7 +155,11 @@ func startsCell(line *textLine) bool { return !startsInLowerCase(line.text) }
 // others: the numbers beside the entries of a table of contents or a price list.
 func hasColumnOfValues(columns [][]*textLine, textRowCount int) bool {
 	fontSize := getMedianFontSize(slices.Concat(columns...))
-	return len(filter(columns, isProse)) <= 1 && slices.ContainsFunc(columns, func(lines []*textLine) bool {
+	prose := filter(columns, isProse)
+	if len(prose) > 1 || len(prose) == 1 && getShare(prose[0], startsCell) < minEntryShare {
+		return false
+	}
+	return slices.ContainsFunc(columns, func(lines []*textLine) bool {
 		return float64(len(lines)) >= minAlignedShare*float64(textRowCount) &&
 			getRatio(getMedianFontSize(lines), fontSize) <= largePrintRatio &&
 			getShare(lines, func(l *textLine) bool { return len(l.words) == 1 || !hasLetter(l.text) }) >= minAlignedShare
@@ -116,4 +172,8 @@ func isIndex(columns [][]*textLine) bool {
 		return len(lines) < minIndexLineCount || bounds.getWidth() < minProseLineEms*lines[0].fontSize ||
 			getRatio(bounds.getWidth(), uniteBounds(columns[0]).getWidth()) > maxSpreadWidthRatio
 	})
+}
+
+func isTableCaption(item *block) bool {
+	return item.kind == ParagraphCaption && strings.HasPrefix(strings.ToLower(item.lines[0].text), "tab")
 }

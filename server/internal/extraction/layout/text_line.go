@@ -10,8 +10,9 @@ import (
 type word struct {
 	rectangle
 	Word
-	sources  []WordIndex
-	fontSize float64
+	sources     []WordIndex
+	fontSize    float64
+	isInFormula bool
 }
 
 // textLine is a run of words on one baseline.
@@ -20,6 +21,8 @@ type textLine struct {
 	words    []*word
 	fontSize float64
 	text     string
+	// isDisplayedFormula marks a formula whose parts stand on several baselines, outside any sentence.
+	isDisplayedFormula bool
 }
 
 // readLines copies the lines of page, without empty words and lines. Until flattenLines has run,

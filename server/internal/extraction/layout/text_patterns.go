@@ -62,4 +62,8 @@ func hasCodeSyntax(line *textLine) bool { return codeLinePattern.MatchString(lin
 
 func startsCaption(line *textLine) bool { return captionStartPattern.MatchString(line.text) }
 
-func isFormula(line *textLine) bool { return strings.ContainsAny(line.text, "=≈≤≥→") }
+func isFormula(line *textLine) bool {
+	return line.isDisplayedFormula || strings.ContainsAny(line.text, "=≈≤≥→")
+}
+
+func hasDigit(text string) bool { return strings.ContainsFunc(text, unicode.IsDigit) }

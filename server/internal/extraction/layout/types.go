@@ -47,6 +47,8 @@ type ParagraphWord struct {
 	Text string
 	// Sources holds one input word, or more for a rejoined hyphenated word or a drop capital.
 	Sources []WordIndex
+	// IsInFormula marks a part of a stacked formula, such as a fraction, whose meaning the text loses.
+	IsInFormula bool
 }
 
 // ParagraphKind is the role of a paragraph on its page.
@@ -59,6 +61,7 @@ const (
 	ParagraphListItem ParagraphKind = "list_item"
 	ParagraphTableRow ParagraphKind = "table_row"
 	ParagraphCode     ParagraphKind = "code"
+	ParagraphFormula  ParagraphKind = "formula"
 	ParagraphCaption  ParagraphKind = "caption"
 	ParagraphSidebar  ParagraphKind = "sidebar"
 	ParagraphFootnote ParagraphKind = "footnote"

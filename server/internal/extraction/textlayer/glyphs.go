@@ -13,6 +13,8 @@ import (
 const (
 	// maxBaselineShiftEms allows for raised and lowered characters, and is less than a line.
 	maxBaselineShiftEms = 0.75
+	// maxSameSizeShiftEms replaces it between glyphs of one size, and parts a numerator from its line.
+	maxSameSizeShiftEms = 0.45
 	// maxGlyphGapEms and maxGlyphOverlapEms bound the step to the next glyph of a line. An accent
 	// is drawn back over its letter.
 	maxGlyphGapEms     = 1.5
@@ -51,6 +53,7 @@ func readGlyphs(page *pdfdocument.Page) []glyph {
 	var glyphs []glyph
 	followsSpace, followsInferredSpace := false, false
 	for _, character := range page.Characters {
+		character = decodeMathCharacter(character)
 		box := character.Box
 		center := image.Pt(int((box.Left+box.Right)/2), int((box.Top+box.Bottom)/2))
 		switch {
@@ -106,8 +109,12 @@ func continuesLine(previous, next glyph) bool {
 	isDropCapital := previous.FontSize > maxLineSizeRatio*next.FontSize && unicode.IsUpper(previous.Rune) && unicode.IsLetter(next.Rune)
 	// The characters of a line in mixed directions jump back and forth.
 	isRightToLeft := layout.IsRightToLeft(previous.Rune) || layout.IsRightToLeft(next.Rune)
+	maxShiftEms := maxBaselineShiftEms
+	if min(previous.FontSize, next.FontSize) > maxScriptSizeRatio*fontSize {
+		maxShiftEms = maxSameSizeShiftEms
+	}
 	return math.Abs(next.Angle-previous.Angle) <= maxAngleDifference && !isDropCapital &&
-		math.Abs(next.baseline-previous.baseline) <= maxBaselineShiftEms*fontSize &&
+		math.Abs(next.baseline-previous.baseline) <= maxShiftEms*fontSize &&
 		(isRightToLeft || getGap(previous, next) <= maxGlyphGapEms*fontSize && previous.start-next.end <= maxGlyphOverlapEms*fontSize)
 }
 
@@ -127,6 +134,9 @@ func newTextLine(glyphs []glyph) textLine {
 	}
 	slices.Sort(baselines)
 	line.baseline = baselines[len(baselines)/2]
+	if isInScaledCapitals(line) {
+		line.fontSize = glyphs[slices.IndexFunc(glyphs, isLetter)].FontSize
+	}
 	return line
 }
 

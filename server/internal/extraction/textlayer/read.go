@@ -32,6 +32,7 @@ func Read(page *pdfdocument.Page, words *lexicon.Lexicon) (result layout.Page, i
 	if hasBrokenEncoding(textsByFont, words) {
 		return layout.Page{}, false
 	}
+	removeOverprintedWords(result.Lines)
 	resolveUnknownGlyphs(result.Lines, words)
 	return result, true
 }

@@ -71,6 +71,10 @@ func scaleHeight(factor float64) func(*pdfdocument.Character) {
 	return func(character *pdfdocument.Character) { character.InkHeight *= factor }
 }
 
+func setFont(name string) func(*pdfdocument.Character) {
+	return func(character *pdfdocument.Character) { character.FontName = name }
+}
+
 func readText(t *testing.T, page *pdfdocument.Page) string {
 	t.Helper()
 	layoutPage, isUsable := textlayer.Read(page, lexicontest.Load(t))
@@ -111,6 +115,10 @@ func TestRead_BuildsWords(t *testing.T) {
 		"a null \ufffdqq code":  newPageBuilder().write("a null \x00qq code"),
 		"• a bullet":            newPageBuilder().write("\uf0b7 a bullet"),
 		"and dand ann DNA dna":  newPageBuilder().write("and dand ann ").write("d", scaleHeight(0.8)).write("na", scaleHeight(1.2)).write(" dna"),
+		"• a dingbat":           newPageBuilder().write("z", setFont("Wingdings-Regular")).write(" a dingbat"),
+		"so α = 2":              newPageBuilder().write("so ").write("\uf061 \uf03d", setFont("SymbolMT")).write(" 2"),
+		"the sum ∑ x":           newPageBuilder().write("the sum ").write("P", setFont("CMEX10"), scaleHeight(0.2)).write(" x"),
+		"printed twice":         newPageBuilder().write("printed twice").move(1 - 13*advance).write("printed twice"),
 		"within the crop box":   newPageBuilder().write("within the crop box").move(2000).write("beyond"),
 		"Rivers 12":             newPageBuilder().write("Rivers. . . . . . . 12"),
 		"and so on . . . .":     newPageBuilder().write("and so on . . . ."),
@@ -120,6 +128,16 @@ func TestRead_BuildsWords(t *testing.T) {
 			assert.Equal(t, expected, readText(t, &builder.page))
 		})
 	}
+}
+
+func TestRead_GivesScaledCapitalsTheSizeOfTheirInitial(t *testing.T) {
+	shrink := func(character *pdfdocument.Character) { character.FontSize *= 0.7 }
+	builder := newPageBuilder().write("R").write("IVERS AND LAKES", shrink)
+
+	page, _ := textlayer.Read(&builder.page, lexicontest.Load(t))
+
+	box := page.Lines[0].Words[0].Box
+	assert.InDelta(t, fontSize, box[3].Y-box[0].Y, 0.01)
 }
 
 func TestRead_AcceptsAnyLanguage(t *testing.T) {

@@ -12,6 +12,8 @@ const (
 	minHeightRatio = 1.05
 	// minLetterCount occurrences of a letter in a font show its usual height.
 	minLetterCount = 3
+	// maxInitialSizeRatio allows for small capitals at two thirds of the font size.
+	maxInitialSizeRatio = 1.5
 )
 
 type fontLetter struct {
@@ -70,3 +72,16 @@ func isInLigature(glyphs []glyph, index int) bool {
 	return index > 0 && glyphs[index-1].Origin == glyphs[index].Origin ||
 		index+1 < len(glyphs) && glyphs[index+1].Origin == glyphs[index].Origin
 }
+
+// isInScaledCapitals reports whether line imitates small capitals with a smaller font, so that only
+// its initials are in its true size.
+func isInScaledCapitals(line textLine) bool {
+	first := slices.IndexFunc(line.glyphs, isLetter)
+	isInitial := func(item glyph) bool { return item.FontSize*maxScriptSizeRatio > line.fontSize }
+	return first >= 0 && isInitial(line.glyphs[first]) && line.glyphs[first].FontSize <= maxInitialSizeRatio*line.fontSize &&
+		!slices.ContainsFunc(line.glyphs, func(item glyph) bool {
+			return isInitial(item) && unicode.IsLower(item.Rune) || getPosition(item, line) != positionBaseline
+		})
+}
+
+func isLetter(item glyph) bool { return unicode.IsLetter(item.Rune) }

@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -23,6 +24,7 @@ const (
 var (
 	boldFontPattern      = regexp.MustCompile(`(?i)bold|black|heavy|demi|-medi(ital)?$|cmbx|sfbx|[-,]bd`)
 	monospaceFontPattern = regexp.MustCompile(`(?i)mono($|[^t])|courier|consol|menlo|typewriter|cmtt|sftt|nimbusmon|code`)
+	dingbatFontPattern   = regexp.MustCompile(`(?i)wingdings|webdings|dingbats`)
 
 	superscripts = pairRunes("0123456789+-−–=()n,", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ⁿ,")
 	subscripts   = pairRunes("0123456789+-−–=()aehijklmnoprstx,", "₀₁₂₃₄₅₆₇₈₉₊₋₋₋₌₍₎ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜₓ,")
@@ -97,12 +99,17 @@ func buildText(glyphs []glyph, line textLine) string {
 		text.WriteString(string(run))
 	}
 	word := text.String()
-	if len(glyphs) == 1 && isUnknown(glyphs[0].Rune) && glyphs[0].start == line.glyphs[0].start {
-		return "•" // Symbol fonts give their bullets private codes.
+	if len(glyphs) == 1 && isSymbolCode(glyphs[0]) && glyphs[0].start == line.glyphs[0].start {
+		return "•"
 	}
 	// A soft hyphen is printed only at the end of a line.
 	stem := strings.TrimSuffix(word, "\u00ad")
 	return norm.NFC.String(strings.ReplaceAll(stem, "\u00ad", "") + word[len(stem):])
+}
+
+// isSymbolCode reports whether item is a symbol that its font gives a private code or a letter's.
+func isSymbolCode(item glyph) bool {
+	return isUnknown(item.Rune) || item.Rune <= unicode.MaxLatin1 && dingbatFontPattern.MatchString(item.FontName)
 }
 
 // mapAllRunes returns run in forms if every rune has one, and otherwise unchanged: "19th".

@@ -117,3 +117,41 @@ func NewFlowChartSample() Sample {
 	sample.addSpacedText(frame, bodyStyle, floodText)
 	return sample
 }
+
+// NewBoxSample has a tinted box in the size of the text, in the middle of a sentence.
+func NewBoxSample() Sample {
+	// At this width brokenStart fills its last line.
+	const heading, width = "Try It Yourself", 740
+	sample := newSample(pageWidth, pageHeight)
+	frame := &Frame{Left: textLeft, Top: textTop, Width: width}
+	sample.AddParagraph(frame, bodyStyle, brokenStart+"\n")
+	top := int(frame.Top) + blockGap
+	sample.FillRectangle(image.Rect(textLeft, top, textLeft+width, top+230), color.RGBA{R: 205, G: 225, B: 250, A: 255})
+	box := &Frame{Left: textLeft + 40, Top: float64(top + blockGap), Width: width - 80}
+	sample.AddParagraph(box, Style{FontSize: 24, IsBold: true}, heading)
+	box.Top += blockGap
+	sample.AddParagraph(box, flushStyle, damText)
+	frame.Top = box.Top + 2*blockGap
+	sample.AddParagraph(frame, flushStyle, brokenEnd)
+	sample.expect(brokenText)
+	sample.addText(frame, bodyStyle, floodText)
+	sample.expect(heading, damText)
+	return sample
+}
+
+// NewChartSample has a chart without a caption, whose legend is level with its ticks.
+func NewChartSample() Sample {
+	const top, tickPitch = 400, 40
+	sample := newSample(pageWidth, pageHeight)
+	frame := newTextFrame()
+	sample.addText(frame, bodyStyle, sourceText)
+	for index, tick := range []string{"400", "300", "200", "100", "0"} {
+		sample.addLeftOutLine(250, float64(top+index*tickPitch), layout.LeftOutFigureLabel, tick)
+	}
+	sample.FillRectangle(image.Rect(400, top+tickPitch, 460, top+4*tickPitch), color.Gray{Y: 210})
+	sample.addLeftOutLine(640, top+tickPitch, layout.LeftOutFigureLabel, "Winter flow")
+	sample.addLeftOutLine(640, top+2*tickPitch, layout.LeftOutFigureLabel, "Summer flow")
+	frame.Top = top + 7*tickPitch
+	sample.addText(frame, bodyStyle, floodText)
+	return sample
+}

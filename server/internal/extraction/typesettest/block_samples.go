@@ -5,82 +5,6 @@ import (
 	"strings"
 )
 
-// NewTableSample has a table of numbers under two columns of text.
-func NewTableSample() Sample {
-	sample := newSample(pageWidth, pageHeight)
-	left := &Frame{Left: textLeft, Top: textTop, Width: columnWidth}
-	sample.addText(left, bodyStyle, sourceText, erosionText)
-	sample.addText(&Frame{Left: textLeft + columnWidth + gutterWidth, Top: textTop, Width: columnWidth}, bodyStyle, bendText, floodText)
-	sample.addTable(&Frame{Left: textLeft, Top: left.Top + 3*blockGap, Width: textWidth}, 0, [][]string{
-		{"Station", "Width", "Depth", "Speed"},
-		{"High Bridge", "12", "0.8", "2.4"},
-		{"Old Mill", "35", "1.9", "1.3"},
-		{"Harbour", "140", "4.5", "0.6"},
-	})
-	return sample
-}
-
-// NewTextTableSample has a table whose cells run over several lines.
-func NewTextTableSample() Sample {
-	sample := newSample(pageWidth, pageHeight)
-	frame := newTextFrame()
-	sample.addText(frame, bodyStyle, sourceText)
-	frame.Top += blockGap
-	sample.addTable(frame, blockGap, [][]string{
-		{"Upper course", "The valley is steep and narrow, and the bed is full of large rocks.", "Waterfalls and rapids are common."},
-		{"Middle course", "The valley widens and the river begins to swing from side to side.", "Bends cut cliffs into the hills."},
-		{"Lower course", "The land is almost level and the water is deep and brown with mud.", "Floods build up natural banks."},
-	})
-	sample.addText(frame, bodyStyle, deltaText)
-	return sample
-}
-
-// NewRuledTableSample has rows that only rules part, and short cells beside long ones.
-func NewRuledTableSample() Sample {
-	const padding = 10
-	columnEdges := []int{textLeft, 330, 480, textLeft + textWidth}
-	sample := newSample(pageWidth, pageHeight)
-	frame := newTextFrame()
-	sample.addText(frame, bodyStyle, sourceText)
-	tableTop := int(frame.Top) + blockGap
-	rowTop := tableTop
-	for _, row := range [][]string{
-		{"Station", "Gauge", "Record of floods"},
-		{"High Bridge", "Yes", "The water rose over the road in two winters, and each time it fell again within a day of the end of the rain."},
-		{"Old Mill", "No", "The miller cut a mark into the wall after every flood, and the highest of them is level with the upper window."},
-		{"Harbour", "Yes", "A high tide holds the river back, so the streets beside the quay can flood even in a month without any rain."},
-	} {
-		sample.DrawPolyline(image.Pt(textLeft, rowTop), image.Pt(textLeft+textWidth, rowTop))
-		rowBottom := rowTop
-		for index, text := range row {
-			cell := &Frame{Left: float64(columnEdges[index] + padding), Top: float64(rowTop + padding/2), Width: float64(columnEdges[index+1] - columnEdges[index] - 2*padding)}
-			sample.AddParagraph(cell, plainStyle, text)
-			rowBottom = max(rowBottom, int(cell.Top))
-		}
-		rowTop = rowBottom
-		sample.expect(strings.Join(row, " "))
-	}
-	sample.DrawPolyline(image.Pt(textLeft, rowTop), image.Pt(textLeft+textWidth, rowTop))
-	for _, x := range columnEdges {
-		sample.DrawPolyline(image.Pt(x, tableTop), image.Pt(x, rowTop))
-	}
-	frame.Top = float64(rowTop)
-	sample.addSpacedText(frame, bodyStyle, deltaText)
-	return sample
-}
-
-func (s *Sample) addTable(frame *Frame, rowGap float64, rows [][]string) {
-	for _, row := range rows {
-		cellWidth, top := frame.Width/float64(len(row)), frame.Top
-		for index, text := range row {
-			cell := &Frame{Left: frame.Left + cellWidth*float64(index), Top: top, Width: cellWidth - gutterWidth}
-			s.AddParagraph(cell, plainStyle, text)
-			frame.Top = max(frame.Top, cell.Top+rowGap)
-		}
-		s.expect(strings.Join(row, " "))
-	}
-}
-
 // NewListSample has numbered items with a hanging indent and no space between them.
 func NewListSample() Sample {
 	sample := newSample(pageWidth, pageHeight)
@@ -150,5 +74,26 @@ func NewFormulaSample() Sample {
 	sample.expect(formula + " " + number)
 	sample.addSpacedText(frame, flushStyle, "where the three factors are the width, the depth and the mean speed of the water, all measured at one point.")
 	sample.addText(frame, bodyStyle, floodText)
+	return sample
+}
+
+// NewFractionSample has a numbered formula with two fractions, within a sentence.
+func NewFractionSample() Sample {
+	const shift = 17
+	sample := newSample(pageWidth, pageHeight)
+	frame := newTextFrame()
+	sample.addText(frame, bodyStyle, sourceText, "The mean speed of a stream in a straight channel is given by")
+	top := frame.Top + 2*blockGap
+	sample.AddLine(420, top, plainStyle, "v =")
+	sample.AddLine(530, top, plainStyle, "=")
+	for left, fraction := range map[int][]string{470: {"2Q", "2A"}, 566: {"Q", "wd"}} {
+		sample.AddLine(float64(left), top-shift, plainStyle, fraction[0])
+		sample.DrawPolyline(image.Pt(left, int(top)+12), image.Pt(left+34, int(top)+12))
+		sample.AddLine(float64(left), top+shift, plainStyle, fraction[1])
+	}
+	frame.Top = top
+	sample.AddParagraph(frame, Style{FontSize: 24, Alignment: AlignRight}, "(4.2)")
+	sample.expect("v = 2Q 2A = Q wd (4.2)")
+	sample.addSpacedText(frame, flushStyle, "where the area of the cross section is the product of the width and the depth, both measured at one point.")
 	return sample
 }

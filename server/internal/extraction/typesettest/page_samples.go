@@ -1,6 +1,11 @@
 package typesettest
 
-import "dogear/server/internal/extraction/layout"
+import (
+	"image"
+	"image/color"
+
+	"dogear/server/internal/extraction/layout"
+)
 
 // NewColumnsSample has two or three columns under a title, and a sentence that runs from the first
 // into the second.
@@ -89,5 +94,38 @@ func NewSlideSample() Sample {
 	}
 	sample.addLeftOutLine(1270, 735, layout.LeftOutFooter, "12")
 	sample.PageLabel = "12"
+	return sample
+}
+
+// NewMarginNumberSample has its page number halfway down the outer margin.
+func NewMarginNumberSample() Sample {
+	sample := newSample(pageWidth, pageHeight)
+	sample.addText(newTextFrame(), bodyStyle, sourceText, erosionText, bendText, floodText, deltaText, damText)
+	sample.addLeftOutLine(1020, 600, layout.LeftOutFooter, "196")
+	sample.PageLabel = "196"
+	return sample
+}
+
+// NewStampedFooterSample has a printer's stamp under its footer.
+func NewStampedFooterSample() Sample {
+	sample := newSample(pageWidth, pageHeight)
+	sample.addText(newTextFrame(), bodyStyle, sourceText, erosionText)
+	sample.addLeftOutLine(textLeft, 1240, layout.LeftOutFooter, "72")
+	sample.addLeftOutLine(760, 1240, layout.LeftOutFooter, "Water and Landscape")
+	sample.addLeftOutLine(480, 1320, layout.LeftOutFooter, "Third printing")
+	sample.PageLabel = "72"
+	return sample
+}
+
+// NewPartlyTintedColumnSample has two columns, of which the second is mostly a tinted box.
+func NewPartlyTintedColumnSample() Sample {
+	sample := newSample(pageWidth, pageHeight)
+	sample.addText(&Frame{Left: textLeft, Top: textTop, Width: columnWidth}, bodyStyle, sourceText, erosionText, bendText)
+	right := &Frame{Left: textLeft + columnWidth + gutterWidth, Top: textTop, Width: columnWidth}
+	sample.FillRectangle(image.Rect(int(right.Left)-10, textTop-10, textLeft+textWidth+10, 640), color.RGBA{R: 205, G: 225, B: 250, A: 255})
+	sample.addText(right, bodyStyle, floodText, deltaText)
+	right.Top = 670
+	sample.addText(right, bodyStyle, damText)
+	sample.addSpacedText(&Frame{Left: textLeft, Top: right.Top + blockGap, Width: textWidth}, bodyStyle, brokenText)
 	return sample
 }

@@ -59,10 +59,10 @@ func (a *analysis) findParagraphs(lines []*textLine) []*block {
 	a.markFootnotes(blocks)
 	a.markPullQuotes(blocks)
 	footnotes, blocks := partition(blocks, func(b *block) bool { return b.kind == ParagraphFootnote })
-	insets, text := partition(blocks, func(b *block) bool { return isInset(b, blocks) })
+	insets, text := findInsets(blocks)
 
 	paragraphs := a.orderBlocks(a.splitIntoParagraphs(text))
-	paragraphs = a.insertInsets(paragraphs, a.splitIntoParagraphs(sortBy(insets, getTop)))
+	paragraphs = a.insertInsets(paragraphs, a.orderInsets(a.splitIntoParagraphs(sortBy(insets, getTop))))
 	for _, column := range groupIntoColumns(footnotes) {
 		paragraphs = append(paragraphs, a.splitIntoParagraphs(sortBy(column, getTop))...)
 	}

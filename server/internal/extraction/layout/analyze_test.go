@@ -176,7 +176,7 @@ func TestAnalyze_ReturnsEveryWordOnce(t *testing.T) {
 func generateLine(t *rapid.T) layout.Line {
 	left, top := 40*float64(rapid.IntRange(-1, 15).Draw(t, "column")), 12*float64(rapid.IntRange(-1, 50).Draw(t, "row"))
 	fontSize := rapid.SampledFrom([]float64{10, 10, 10, 8, 14, 30, 0}).Draw(t, "fontSize")
-	texts := rapid.SampledFrom([]string{"water", "flows", "River", "end.", "mem-", "12", "•", "T", "Fig.", "3.", "|"})
+	texts := rapid.SampledFrom([]string{"water", "flows", "River", "end.", "mem-", "12", "•", "T", "Fig.", "3.", "|", "=", "(1)", "30", "20", "10", "0", "Table"})
 	var line layout.Line
 	for _, text := range rapid.SliceOfN(texts, 0, 9).Draw(t, "texts") {
 		right, bottom := left+fontSize*float64(len(text))/2, top+fontSize

@@ -19,7 +19,7 @@ func (a *analysis) markFootnotes(blocks []*block) {
 		}
 		sameColumn := sortBy(filter(blocks, func(b *block) bool { return b != item && b.getOverlapX(item.rectangle) > 0 }), getTop)
 		above, below := partition(sameColumn, func(b *block) bool { return b.top < item.top })
-		if !slices.ContainsFunc(above, isBody) || slices.ContainsFunc(below, isBody) ||
+		if !slices.ContainsFunc(above, isBody) || isTableCaption(getLast(above)) || slices.ContainsFunc(below, isBody) ||
 			item.lines[0].getWidthInEms() < minProseLineEms && isGridCell(item, blocks) {
 			continue
 		}

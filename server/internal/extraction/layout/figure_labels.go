@@ -29,7 +29,7 @@ const (
 // removeFigureLabels leaves out short blocks that stand apart from the text and belong to a
 // figure: they are near a drawing, above a figure's caption, or near other labels.
 func (a *analysis) removeFigureLabels(blocks []*block) []*block {
-	short, text := partition(blocks, a.isShort)
+	short, text := partition(blocks, func(b *block) bool { return a.isShort(b) && !isPageTitle(b, blocks) })
 	chartAreas := findChartAreas(blocks)
 	chartLabels, short := partition(short, func(b *block) bool {
 		return slices.ContainsFunc(chartAreas, func(area rectangle) bool { return area.unite(b.rectangle) == area }) &&
@@ -81,6 +81,14 @@ func (a *analysis) isShort(item *block) bool {
 			return isItem || isEquation || l.isMonospace() || divisionPattern.MatchString(l.text) || sourceNotePattern.MatchString(l.text) ||
 				len(filter(l.words, func(w *word) bool { return hasLetter(w.Text) })) > maxLabelWordCount
 		})
+}
+
+// isPageTitle reports whether item stands above all other blocks and is in larger print. On a slide
+// with little text, its size counts as the body's.
+func isPageTitle(item *block, blocks []*block) bool {
+	return hasLetter(item.lines[0].text) && len(blocks) > 1 && !slices.ContainsFunc(blocks, func(b *block) bool {
+		return b != item && (b.top < item.top || b.fontSize*largePrintRatio > item.fontSize)
+	})
 }
 
 // isAttachedToText reports whether item is a heading, a short line, a note or a neighbouring cell

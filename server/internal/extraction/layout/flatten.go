@@ -8,8 +8,9 @@ const (
 	slopeRadiusEms = 2.5
 	// slopeGridSize is the number of cells along each side of the slope field.
 	slopeGridSize = 40
-	// minSlopeSampleEms is the shortest line whose direction is reliable.
-	minSlopeSampleEms = 3
+	// minSlopeSampleEms is the shortest line whose direction is reliable. That of a shorter one, such as
+	// a table's cell, is biased towards the image's axis.
+	minSlopeSampleEms = 5
 )
 
 // flattenLines moves the words into coordinates in which lines are horizontal and margins vertical.

@@ -18,7 +18,8 @@ func (a *analysis) arrangeFlow(paragraphs []*block) []*block {
 }
 
 // removeInterruptingBoxes takes the boxes that stand between the two parts of a sentence out of
-// paragraphs. A box has sentences of its own, and is narrower than the text or on a panel.
+// paragraphs. A box has sentences of its own, and is narrower than the text or on a panel. A
+// figure with a title at the foot of a column is marked as floating instead.
 func (a *analysis) removeInterruptingBoxes(paragraphs []*block) (text, boxes []*block) {
 	for index, paragraph := range paragraphs {
 		if last := getLast(paragraph.lines); paragraph.kind != ParagraphBody || last.getWidthInEms() < minProseLineEms ||
@@ -27,16 +28,24 @@ func (a *analysis) removeInterruptingBoxes(paragraphs []*block) (text, boxes []*
 		}
 		following := paragraphs[index+1:]
 		end := slices.IndexFunc(following, func(b *block) bool {
-			return !b.isFloating && a.isSameSize(b.fontSize, paragraph.fontSize) && a.isOnPanel(b.lines) == a.isOnPanel(paragraph.lines) &&
+			return !b.isFloating && b.kind != ParagraphHeading && b.kind != ParagraphTableRow && a.isSameSize(b.fontSize, paragraph.fontSize) && a.isOnPanel(b.lines) == a.isOnPanel(paragraph.lines) &&
 				b.getWidth() > paragraph.getWidth()-minBoxInsetEms*b.fontSize
 		})
 		if end < 0 || !startsInLowerCase(following[end].lines[0].text) || startsWithListMarker(following[end].lines[0]) {
 			continue
 		}
 		box := filter(following[:end], func(b *block) bool { return !b.isFloating })
-		if len(box) > 0 && startsCell(box[0].lines[0]) && slices.ContainsFunc(box, isSentences) &&
-			!slices.ContainsFunc(box, func(b *block) bool { return b.kind == ParagraphTableRow || b.kind == ParagraphCode }) {
+		hasKind := func(kind ParagraphKind) bool {
+			return slices.ContainsFunc(box, func(b *block) bool { return b.kind == kind })
+		}
+		switch {
+		case len(box) == 0 || !startsCell(box[0].lines[0]) || hasKind(ParagraphCode) || hasKind(ParagraphFormula):
+		case slices.ContainsFunc(box, isSentences) && !hasKind(ParagraphTableRow):
 			boxes = append(boxes, box...)
+		case box[0].kind == ParagraphHeading && following[end].top < paragraph.bottom:
+			for _, item := range box {
+				item.isFloating = true
+			}
 		}
 	}
 	return partition(paragraphs, func(b *block) bool { return !slices.Contains(boxes, b) })

@@ -18,6 +18,8 @@ const (
 	maxLimitShiftEms = 1.4
 	// maxFormulaReachEms is half the height of a fraction of fractions.
 	maxFormulaReachEms = 2.2
+	// columnSearchEms above and below a formula, the text shows the edges of its column.
+	columnSearchEms = 7
 	// maxOperandWordCount words of a language fit in a numerator: "number of school hours".
 	maxOperandWordCount = 4
 	// maxInlineOperandEms is the widest numerator or denominator within a line of text.
@@ -85,8 +87,10 @@ func isOperand(line *textLine) bool {
 // traceFormula returns seed and the operands that reach it through each other.
 func traceFormula(seed *textLine, lines []*textLine) []*textLine {
 	parts := []*textLine{seed}
+	otherColumns := findOtherColumns(seed, lines)
 	others := filter(lines, func(l *textLine) bool {
-		return l != seed && isWithin(l.getCenterY(), seed.getCenterY(), maxFormulaReachEms*seed.fontSize) && isOperand(l)
+		return l != seed && isWithin(l.getCenterY(), seed.getCenterY(), maxFormulaReachEms*seed.fontSize) && isOperand(l) &&
+			!slices.ContainsFunc(otherColumns, func(column rectangle) bool { return column.getOverlapX(l.rectangle) > 0 })
 	})
 	for index := 0; index < len(parts); index++ {
 		var adjacent []*textLine
@@ -94,6 +98,20 @@ func traceFormula(seed *textLine, lines []*textLine) []*textLine {
 		parts = append(parts, adjacent...)
 	}
 	return parts
+}
+
+// findOtherColumns returns the bounds of the columns of text to the left and the right of seed's own.
+func findOtherColumns(seed *textLine, lines []*textLine) []rectangle {
+	text := filter(lines, func(l *textLine) bool {
+		return isWithin(l.getCenterY(), seed.getCenterY(), columnSearchEms*seed.fontSize) && countPlainWords(l) > 0 && !isOperand(l)
+	})
+	var columns []rectangle
+	for _, column := range groupIntoColumns(text) {
+		if bounds := uniteBounds(column); len(column) > 1 && bounds.getOverlapX(seed.rectangle) < 0 {
+			columns = append(columns, bounds)
+		}
+	}
+	return columns
 }
 
 func isAdjacentOperand(part, other *textLine) bool {

@@ -59,3 +59,20 @@ func TestAnalyze_KeepsTheRowsOfATableWithOperators(t *testing.T) {
 
 	assert.Equal(t, []string{"10 12", "20 ≤ 15", "30 18"}, getParagraphTexts(result))
 }
+
+func TestAnalyze_KeepsAFormulaWithinItsColumn(t *testing.T) {
+	const paragraph = "Count the seconds until the orange passes the second mark on the bank, and then write the time down."
+	style := typesettest.Style{FontSize: 24, Alignment: typesettest.AlignJustified}
+	page := typesettest.NewPage(1000, 900)
+	left, right := &typesettest.Frame{Left: 100, Top: 300, Width: 380}, &typesettest.Frame{Left: 510, Top: 300, Width: 380}
+	page.AddParagraph(left, style, paragraph)
+	page.AddParagraph(right, style, paragraph)
+	page.AddLine(410, left.Top+30, style, "v =")
+	page.AddLine(460, left.Top+13, style, "d")
+	page.AddLine(460, left.Top+47, style, "t")
+	page.AddLine(510, right.Top+30, style, "d = 10")
+
+	result := layout.Analyze(page.ToLayoutPage(true), lexicontest.Load(t))
+
+	assert.Equal(t, []string{paragraph, "v = d t", paragraph, "d = 10"}, getParagraphTexts(result))
+}

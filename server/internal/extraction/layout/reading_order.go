@@ -9,8 +9,6 @@ const (
 	minTextLineEms = 14
 	// maxOverlappingBlockCount bounds a search of cubic cost. More blocks than this are a map, not a text.
 	maxOverlappingBlockCount = 100
-	// minInsetOverlapShare of a block's area lies within the boxes of the text that wraps around it.
-	minInsetOverlapShare = 0.3
 )
 
 // orderBlocks returns blocks in reading order by cutting the page recursively: into columns where
@@ -21,6 +19,9 @@ func (a *analysis) orderBlocks(blocks []*block) []*block {
 	}
 	sections := groupIntoSections(groupIntoBands(blocks, bandToleranceEms*a.bodySize))
 	if len(sections) > 1 {
+		if ordered := a.orderAcrossInterruption(sections); ordered != nil {
+			return ordered
+		}
 		var ordered []*block
 		for _, section := range sections {
 			ordered = append(ordered, a.orderBlocks(section)...)
@@ -100,11 +101,11 @@ func moveEndToWidestGap(bands [][]*block, start, end int) int {
 }
 
 // changesColumns reports whether added does not belong to the columns of blocks: it is a table
-// under columns of text or the reverse, it stands in their gutter as a centred heading does, or it
+// under columns of text or the reverse, it is columns in another size, it stands in their gutter as a centred heading does, or it
 // spans columns of a table.
 func changesColumns(blocks, added []*block) bool {
 	if len(groupIntoColumns(added)) > 1 {
-		return isTableAcross(added, blocks) || isTableAcross(blocks, added)
+		return isTableAcross(added, blocks) || isTableAcross(blocks, added) || changesFontSize(blocks, added)
 	}
 	columns := groupIntoColumns(blocks)
 	bounds := uniteBounds(added)
@@ -113,6 +114,18 @@ func changesColumns(blocks, added []*block) bool {
 		return uniteBounds(blocks).getOverlapX(bounds) > 0
 	}
 	return !slices.ContainsFunc(columns, hasProse) && len(overlapped) > 1
+}
+
+// changesFontSize reports whether added is columns of text that all differ in size from the columns of
+// text in blocks, as those of a box do.
+func changesFontSize(blocks, added []*block) bool {
+	textColumns := filter(groupIntoColumns(blocks), hasProse)
+	return len(textColumns) > 1 && getShare(groupIntoColumns(added), func(column []*block) bool {
+		fontSize := getMedianFontSize(collectLines(column))
+		return hasProse(column) && !slices.ContainsFunc(textColumns, func(text []*block) bool {
+			return getRatio(getMedianFontSize(collectLines(text)), fontSize) <= maxCellSizeRatio
+		})
+	}) == 1
 }
 
 // isTableAcross reports whether cells are a table whose columns subdivide two or more columns of text.
@@ -152,56 +165,6 @@ func (a *analysis) orderOverlappingBlocks(blocks []*block) []*block {
 	return a.insertInsets(a.orderBlocks(slices.Delete(sorted, index, index+1)), []*block{item})
 }
 
-// insertInsets adds the blocks, sorted from top to bottom, that the text wraps around. In a font
-// size of its own one is a pull quote or a box, which is read after the text with its heading.
-func (a *analysis) insertInsets(ordered, insets []*block) []*block {
-	for index, item := range slices.Backward(insets) {
-		isBoxHeading := index+1 < len(insets) && insets[index+1].kind == ParagraphSidebar &&
-			item.getGap(insets[index+1].rectangle) <= maxBoxGapEms*item.fontSize
-		if item.kind != ParagraphCaption && (isBoxHeading || len(item.lines) > 1 && !a.isBodySize(item.lines)) {
-			item.kind = ParagraphSidebar
-		}
-	}
-	for _, item := range insets {
-		ordered = insertBeside(ordered, item)
-	}
-	return ordered
-}
-
-// isInset reports whether item lies within the boxes of larger blocks.
-func isInset(item *block, blocks []*block) bool {
-	overlapArea := 0.0
-	for _, other := range blocks {
-		if other.getArea() > item.getArea() {
-			overlapArea += max(0, item.getOverlapX(other.rectangle)) * max(0, item.getOverlapY(other.rectangle))
-		}
-	}
-	return overlapArea >= minInsetOverlapShare*item.getArea()
-}
-
 func bridgesColumns(item *block, blocks []*block) bool {
 	return len(groupIntoColumns(filter(blocks, func(b *block) bool { return b != item }))) > 1
-}
-
-// insertBeside inserts item after the paragraph beside its first line, and after that paragraph's
-// earlier notes. If there is none, it goes before or after the nearest paragraph.
-func insertBeside(ordered []*block, item *block) []*block {
-	// A vertical gap counts for more, because the paragraph beside item may have short lines.
-	const verticalWeight = 20
-	anchor := item.lines[0].rectangle
-	getDistanceTo := func(other *block) float64 {
-		return max(0, -other.getOverlapX(anchor)) + verticalWeight*max(0, other.top-anchor.getCenterY(), anchor.getCenterY()-other.bottom)
-	}
-	text := filter(ordered, func(b *block) bool { return b.kind != ParagraphSidebar && !b.isFloating })
-	if len(text) == 0 {
-		return append(ordered, item)
-	}
-	nearest := sortBy(text, getDistanceTo)[0]
-	index := slices.Index(ordered, nearest)
-	if anchor.bottom > nearest.top {
-		for index++; index < len(ordered) && !slices.Contains(text, ordered[index]); {
-			index++
-		}
-	}
-	return slices.Insert(ordered, index, item)
 }

@@ -66,7 +66,7 @@ func (a *analysis) hasBorderBelow(line *textLine, lowerTop float64) bool {
 	}
 	// At a border one row is darker throughout than another. One sample may be on a vertical rule.
 	darkest, brightest := [2]float64{255, 255}, [2]float64{}
-	for _, ends := range sampleRowsBelow(a.page.Image, line, lowerTop+line.fontSize/8-line.getCenterY()) {
+	for _, ends := range sampleRowsBelow(a.page.Image, line, lowerTop+line.fontSize/4-line.getCenterY()) {
 		for end, samples := range ends {
 			darkest[end], brightest[end] = min(darkest[end], samples[ruleSampleCount-2]), max(brightest[end], samples[1])
 		}

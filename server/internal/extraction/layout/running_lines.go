@@ -23,6 +23,8 @@ const (
 	maxRunningPartCount = 4
 	// maxFooterNumberCount allows for the numbers of the page and the chapter.
 	maxFooterNumberCount = 2
+	// maxStampWordCount is the length of a printer's stamp: "Second printing 2019".
+	maxStampWordCount = 3
 	// detachedNumberEms parts a page number from a title by more than a section number is.
 	detachedNumberEms = 2.5
 )
@@ -160,6 +162,9 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 		// A printer's stamp may stand under the footer.
 		return row.kind == LeftOutFooter && row.isInZone && number.evidence > numberMissing && !isSentence && isDetached &&
 			len(filter(row.words, func(w *word) bool { return hasDigit(w.Text) })) <= maxFooterNumberCount
+	case isInMargin && isDetached && !isSentence && (row.kind == LeftOutFooter && hasDigit(row.text) || strings.Contains(row.text, " | ")):
+		// No heading ends a page or has a separator, so its style does not count.
+		return true
 	case number.evidence >= numberDetached && row.kind == LeftOutHeader && a.isLargePrint(row.fontSize/largePrintRatio):
 		return false
 	case number.evidence >= numberDetached:
@@ -169,8 +174,9 @@ func (a *analysis) isRunningRow(row edgeRow, number pageNumber, outerRowCount in
 	case !isDetached:
 		return false
 	case row.kind == LeftOutFooter:
+		isStamp := len(row.words) <= maxStampWordCount && !isSentence && row.top-row.inner.bottom > maxAttachedGapEms*row.fontSize
 		return !isProminent && (isInMargin && (!isSentence || isNotice(row.text)) ||
-			row.isInZone && a.isSmallPrint(row.fontSize) && (isNotice(row.text) || len(row.parts) > 1))
+			row.isInZone && a.isSmallPrint(row.fontSize) && (isNotice(row.text) || len(row.parts) > 1 || isStamp))
 	default:
 		return a.isUnnumberedHeader(row, isProminent || row.isBold() && !a.isSmallPrint(row.fontSize), isSentence)
 	}
@@ -196,7 +202,8 @@ func (a *analysis) isUnnumberedHeader(row edgeRow, isProminent, isSentence bool)
 		return row.isInZone || a.isSmallPrint(row.fontSize)
 	case isProminent:
 		return false
-	case row.edgeShare <= pageMarginShare && a.page.IsTextLayer:
+	case row.edgeShare <= pageMarginShare && a.page.IsTextLayer,
+		row.isInZone && len(row.words) > maxHeadingWordCount && pitchRatio >= minUnmarkedPitchRatio && !startsInLowerCase(row.inner.text):
 		return true
 	default:
 		return row.isInZone && !divisionPattern.MatchString(row.text) &&

@@ -15,6 +15,8 @@ const (
 	// minBorderCount borders, above minRuledRowShare of the rows, are more than those of a header and a total.
 	minBorderCount   = 2
 	minRuledRowShare = 0.5
+	// minBorderedCellShare of a row's cells show its border: others span rows, or lie in glare.
+	minBorderedCellShare = 0.5
 	// maxHeaderRowCount lines above the first border are the table's header.
 	maxHeaderRowCount = 3
 )
@@ -101,6 +103,10 @@ func mergeContinuedRows(rows []tableRow, columnIndexes map[*textLine]int) [][]*t
 		if isRuled || index+1 < headerEnd {
 			isContinuation = !startsInFirstColumn(row) || !startsInFirstColumn(tableRow{lines: previous}) || cellCount < max(2, previousCellCount)
 		}
+		// The headings of columns may be aligned at the bottom.
+		isContinuation = isContinuation || index <= maxHeaderRowCount && !startsInFirstColumn(tableRow{lines: previous}) &&
+			!slices.ContainsFunc(slices.Concat(previous, row.lines), func(l *textLine) bool { return hasDigit(l.text) }) &&
+			uniteBounds(row.lines).top-uniteBounds(previous).bottom < row.lines[0].fontSize/3
 		if row.hasTopBorder || !isContinuation || repeatsValue(row.lines, previous) {
 			merged = append(merged, nil)
 		}
@@ -109,16 +115,22 @@ func mergeContinuedRows(rows []tableRow, columnIndexes map[*textLine]int) [][]*t
 	return merged
 }
 
-// splitTightRows splits rows where several cells start with a capital after a little extra space.
+// splitTightRows splits rows where several cells start with a capital after a little extra space, or
+// on every line.
 func splitTightRows(rows [][]*textLine) [][]*textLine {
 	const minExtraGapEms = 0.12
 	var split [][]*textLine
 	for _, row := range rows {
 		fontSize := getMedianFontSize(row)
 		textRows, gaps := measureTextRows(row)
+		startsCells := func(textRow []*textLine) bool { return len(textRow) > 1 && getShare(textRow, startsCell) == 1 }
+		if len(textRows) >= minProseTableRowCount && len(row) == len(textRows)*len(groupIntoColumns(row)) && getShare(textRows, startsCells) == 1 {
+			split = append(split, textRows...)
+			continue
+		}
 		split = append(split, textRows[0])
 		for index, textRow := range textRows[1:] {
-			if gaps[index] >= max(0, slices.Min(gaps))+minExtraGapEms*fontSize && slices.Min(gaps) > -maxLineOverlapEms*fontSize && len(textRow) > 1 && getShare(textRow, startsCell) == 1 {
+			if gaps[index] >= max(0, slices.Min(gaps))+minExtraGapEms*fontSize && slices.Min(gaps) > -maxLineOverlapEms*fontSize && startsCells(textRow) {
 				split = append(split, nil)
 			}
 			split[len(split)-1] = append(getLast(split), textRow...)
@@ -136,10 +148,10 @@ func measureTextRows(lines []*textLine) (textRows [][]*textLine, gaps []float64)
 	return textRows, gaps
 }
 
-// hasBorderBetween reports whether a border runs under most lines of upperRow, above lowerRow.
+// hasBorderBetween reports whether a border runs under the lines of upperRow, above lowerRow.
 func (a *analysis) hasBorderBetween(upperRow, lowerRow []*textLine) bool {
 	lowerTop := uniteBounds(lowerRow).top
-	return getShare(upperRow, func(l *textLine) bool { return a.hasBorderBelow(l, lowerTop) }) > 0.5
+	return getShare(upperRow, func(l *textLine) bool { return a.hasBorderBelow(l, lowerTop) }) >= minBorderedCellShare
 }
 
 // repeatsValue reports whether textRow has a number under a number of previousRow: a cell holds one.

@@ -19,6 +19,8 @@ const (
 	minSharedLineShare = 0.4
 	// maxCellSizeRatio tells a column of cells from margin notes, which are in smaller print.
 	maxCellSizeRatio = 1.1
+	// maxColumnWidthRatio allows for the ragged edges of equal columns.
+	maxColumnWidthRatio = 1.2
 	// minEntryShare of the lines of a column of entries start with a capital. In running text few do.
 	minEntryShare = 0.4
 	// minIndexLineCount lines in equally wide columns of text are an index or a list, not a table.
@@ -78,11 +80,23 @@ func (a *analysis) isTable(columns [][]*block) bool {
 		return false
 	case len(columns) == 2 && getShare(columns[0], isHeading) == 1 && hasProse(columns[1]) && columns[0][0].lines[0].isBold():
 		return false
+	case a.isTextInColumns(columns):
+		return false
 	case hasProse(blocks):
 		return hasOneFontSize(columnLines) && (a.hasAlignedCells(columns) || hasCapitalizedRows(columnLines)) || hasColumnOfValues(columnLines, len(textRows))
 	default:
 		return getShare(textRows, func(row []*textLine) bool { return len(row) > 1 }) >= minSharedLineShare || a.hasAlignedCells(columns)
 	}
+}
+
+// isTextInColumns reports whether columns are equally wide, all hold running text, and have no row of
+// headings. Their paragraphs may start level by chance.
+func (a *analysis) isTextInColumns(columns [][]*block) bool {
+	firstBand := groupIntoBands(slices.Concat(columns...), bandToleranceEms*a.bodySize)[0]
+	hasParagraph := slices.ContainsFunc(firstBand, func(b *block) bool { return len(b.lines) > 1 && endsSentence(getLast(b.lines).text) })
+	return hasParagraph && getShare(columns, func(column []*block) bool {
+		return hasProse(column) && getRatio(uniteBounds(column).getWidth(), uniteBounds(columns[0]).getWidth()) <= maxColumnWidthRatio
+	}) == 1
 }
 
 // isNextItem reports whether the enumerator of next follows that of line, as "(b)" follows "(a)" in

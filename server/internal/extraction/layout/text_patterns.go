@@ -18,7 +18,7 @@ var (
 	// captionStartPattern matches "Fig. 8." and "Table 2: Costs", but not "Figure 8.16 shows".
 	captionStartPattern = regexp.MustCompile(
 		`^(?i:fig(ure|ura)?|table|tab|plate|chart|diagram|exhibit|graph|map|photo|illustration|abb(ildung)?)[.,]? ?` +
-			`(\d+|[A-Z]\.?\d+|[IVX]+\b)([.–-]\d+)*[a-z]?([:|]|\.?$|\.? [^\p{Ll}]|\.\p{Lu}|\.? ?[–—])`)
+			`(\d+|[A-Z]{1,2}[.-]?\d+|[IVX]+\b)([.–-]\d+)*[a-z]?([:|]|\.?$|\.? [^\p{Ll}]|\.\p{Lu}|\.? ?[–—])`)
 	sourceNotePattern  = regexp.MustCompile(`^(Source|Note)s?:`)
 	sentenceEndPattern = regexp.MustCompile(`[.!?:…。！？]["'”’»)\]]*[\d⁰¹²³⁴-⁹*†‡,]{0,5}$`)
 	codeLinePattern    = regexp.MustCompile(`[{}]$|^[{}]|\w\(.*\)[;:]$|^[a-z_][\w.\[\]]* ?[:+*-]?= ?\S+( \S+){0,6}$|^(//|#include|>>>|\$ )`)

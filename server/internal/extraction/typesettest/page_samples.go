@@ -129,3 +129,41 @@ func NewPartlyTintedColumnSample() Sample {
 	sample.addSpacedText(&Frame{Left: textLeft, Top: right.Top + blockGap, Width: textWidth}, bodyStyle, brokenText)
 	return sample
 }
+
+// NewInterruptedColumnsSample has two columns that each run on past a box that spans them.
+func NewInterruptedColumnsSample() Sample {
+	const boxTop, lowerTop = 460, 620
+	sample := newSample(pageWidth, pageHeight)
+	sample.addText(&Frame{Left: textLeft, Top: textTop, Width: columnWidth}, bodyStyle, sourceText)
+	sample.AddParagraph(&Frame{Left: textLeft, Top: lowerTop, Width: columnWidth}, bodyStyle, brokenStart+"\n")
+	right := &Frame{Left: textLeft + columnWidth + gutterWidth, Top: textTop, Width: columnWidth}
+	sample.AddParagraph(right, flushStyle, brokenEnd)
+	sample.expect(brokenText)
+	right.Top = lowerTop
+	sample.addText(right, bodyStyle, floodText)
+	sample.addText(&Frame{Left: textLeft, Top: boxTop, Width: textWidth}, smallStyle, damText)
+	return sample
+}
+
+// NewTwoColumnBoxSample has a box with two columns of small print under two columns of text.
+func NewTwoColumnBoxSample() Sample {
+	const rightLeft, boxTop = textLeft + columnWidth + gutterWidth, 520
+	sample := newSample(pageWidth, pageHeight)
+	sample.addText(&Frame{Left: textLeft, Top: textTop, Width: columnWidth}, bodyStyle, sourceText)
+	sample.addText(&Frame{Left: rightLeft, Top: textTop, Width: columnWidth}, bodyStyle, erosionText)
+	sample.addText(&Frame{Left: textLeft, Top: boxTop, Width: columnWidth}, smallStyle, damText)
+	sample.addText(&Frame{Left: rightLeft, Top: boxTop, Width: columnWidth}, smallStyle, deltaText)
+	return sample
+}
+
+// NewProminentHeaderSample has a running header and a footer in the style of a heading.
+func NewProminentHeaderSample() Sample {
+	const header, footer = "Rivers | Erosion", "Water and Landscape 17"
+	sample := newSample(pageWidth, pageHeight)
+	sample.AddLine(textLeft, 70, headingStyle, header)
+	sample.AddLine(textLeft, 1310, headingStyle, footer)
+	sample.LeftOutKinds[header], sample.LeftOutKinds[footer] = layout.LeftOutHeader, layout.LeftOutFooter
+	sample.PageLabel = "17"
+	sample.addText(newTextFrame(), bodyStyle, sourceText, erosionText)
+	return sample
+}

@@ -62,6 +62,10 @@ var SampleKinds = map[string]func() Sample{
 	"margin number":        NewMarginNumberSample,
 	"stamped footer":       NewStampedFooterSample,
 	"partly tinted column": NewPartlyTintedColumnSample,
+	"interrupted columns":  NewInterruptedColumnsSample,
+	"two-column box":       NewTwoColumnBoxSample,
+	"prominent header":     NewProminentHeaderSample,
+	"inset table":          NewInsetTableSample,
 	"code":                 NewCodeSample,
 }
 

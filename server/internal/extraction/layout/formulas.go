@@ -29,7 +29,7 @@ const (
 var (
 	operatorPattern = regexp.MustCompile(`[=≈≅≡≠≤≥∝×∑∏∫]`)
 	// plainWordPattern matches a word that is too long for a product of variables or a function's name.
-	plainWordPattern      = regexp.MustCompile(`^\p{Latin}\p{Ll}{3,}[.,:;]?$|^(the|is|of|to|we|by|as|for)$`)
+	plainWordPattern      = regexp.MustCompile(`^(\pL\p{Ll}{3,}|\p{Lu}{5,})[.,:;]?$|\p{Lo}{3}|^(the|is|of|to|we|by|as|for)$`)
 	equationNumberPattern = regexp.MustCompile(`^\([A-Z]?\d+([.-]\d+)*[a-z]?\)$`)
 )
 

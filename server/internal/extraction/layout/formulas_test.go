@@ -76,3 +76,11 @@ func TestAnalyze_KeepsAFormulaWithinItsColumn(t *testing.T) {
 
 	assert.Equal(t, []string{paragraph, "v = d t", paragraph, "d = 10"}, getParagraphTexts(result))
 }
+
+func TestAnalyze_MarksNoSentenceWithAnOperatorInAnyScript(t *testing.T) {
+	page := typesettest.NewPage(900, 600)
+	page.AddLine(100, 300, typesettest.Style{FontSize: 24}, "Скорость потока v = 2 измеряют около моста")
+	page.AddLine(100, 330, typesettest.Style{FontSize: 17}, "Данные получены весной после паводка")
+
+	assert.Empty(t, collectFormulaWords(layout.Analyze(page.ToLayoutPage(true), lexicontest.Load(t))))
+}

@@ -88,31 +88,41 @@ type tableRow struct {
 // mergeContinuedRows joins each row that only continues cells to the row above it.
 func mergeContinuedRows(rows []tableRow, columnIndexes map[*textLine]int) [][]*textLine {
 	hasTopBorder := func(row tableRow) bool { return row.hasTopBorder }
-	startsInFirstColumn := func(row tableRow) bool {
-		return slices.ContainsFunc(row.lines, func(l *textLine) bool { return columnIndexes[l] == 0 })
+	hasFirstCell := func(lines []*textLine) bool {
+		return slices.ContainsFunc(lines, func(l *textLine) bool { return columnIndexes[l] == 0 })
 	}
 	borderCount := len(filter(rows, hasTopBorder))
-	isRuled := borderCount >= minBorderCount && float64(borderCount) >= minRuledRowShare*float64(len(filter(rows[1:], startsInFirstColumn)))
+	rowCount := len(filter(rows[1:], func(row tableRow) bool { return hasFirstCell(row.lines) }))
+	isRuled := borderCount >= minBorderCount && float64(borderCount) >= minRuledRowShare*float64(rowCount)
 	headerEnd := slices.IndexFunc(rows[:min(len(rows), maxHeaderRowCount+1)], hasTopBorder)
 
 	merged := [][]*textLine{rows[0].lines}
 	for index, row := range rows[1:] {
 		previous := getLast(merged)
 		cellCount, previousCellCount := len(groupIntoColumns(row.lines)), len(groupIntoColumns(previous))
-		isContinuation := !startsInFirstColumn(row) && cellCount < max(2, previousCellCount-1)
-		if isRuled || index+1 < headerEnd {
-			isContinuation = !startsInFirstColumn(row) || !startsInFirstColumn(tableRow{lines: previous}) || cellCount < max(2, previousCellCount)
+		var isContinuation bool
+		switch {
+		case isRuled || index+1 < headerEnd:
+			// Between two borders, only a full row under another is a row of its own.
+			isContinuation = !hasFirstCell(row.lines) || !hasFirstCell(previous) || cellCount < max(2, previousCellCount)
+		case index <= maxHeaderRowCount && !hasFirstCell(previous) && continuesHeadings(row.lines, previous):
+			isContinuation = true
+		default:
+			isContinuation = !hasFirstCell(row.lines) && cellCount < max(2, previousCellCount-1)
 		}
-		// The headings of columns may be aligned at the bottom.
-		isContinuation = isContinuation || index <= maxHeaderRowCount && !startsInFirstColumn(tableRow{lines: previous}) &&
-			!slices.ContainsFunc(slices.Concat(previous, row.lines), func(l *textLine) bool { return hasDigit(l.text) }) &&
-			uniteBounds(row.lines).top-uniteBounds(previous).bottom < row.lines[0].fontSize/3
 		if row.hasTopBorder || !isContinuation || repeatsValue(row.lines, previous) {
 			merged = append(merged, nil)
 		}
 		merged[len(merged)-1] = slices.Concat(getLast(merged), row.lines)
 	}
 	return merged
+}
+
+// continuesHeadings reports whether lines stand directly under previous and neither holds a number, as
+// in column headings that are aligned at the bottom.
+func continuesHeadings(lines, previous []*textLine) bool {
+	return uniteBounds(lines).top-uniteBounds(previous).bottom < edgeToleranceEms*lines[0].fontSize &&
+		!slices.ContainsFunc(slices.Concat(previous, lines), func(l *textLine) bool { return hasDigit(l.text) })
 }
 
 // splitTightRows splits rows where several cells start with a capital after a little extra space, or

@@ -2,19 +2,29 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useUserServices } from '../services/appServices';
-import type { RecordTables } from '../store/records';
+import type { RecordTables, RecordType } from '../store/records';
 
-/** Follows the records only while the screen is focused, so that covered screens do not render. */
-export const useFocusedTables = (): RecordTables => {
+/**
+ * Follows some tables only while the screen is focused, so that covered screens do not render.
+ * `recordTypes` must be a constant.
+ */
+export const useFocusedTables = <Type extends RecordType>(
+  recordTypes: readonly Type[],
+): Pick<RecordTables, Type> => {
   const { state } = useUserServices().records;
   const [tables, setTables] = useState(state.getState().tables);
 
   useFocusEffect(
     useCallback(() => {
-      const readTables = () => setTables(state.getState().tables);
+      const readTables = () => {
+        const nextTables = state.getState().tables;
+        if (recordTypes.some(type => nextTables[type] !== tables[type])) {
+          setTables(nextTables);
+        }
+      };
       readTables();
       return state.subscribe(readTables);
-    }, [state]),
+    }, [state, recordTypes, tables]),
   );
   return tables;
 };

@@ -10,8 +10,10 @@ import {
 import { useFocusedTables } from './useFocusedTables';
 import { useUploads } from './useUploads';
 
+const OUTLINE_TYPES = ['books', 'chapters', 'pages'] as const;
+
 export const useLibraryOutline = (): BookOutline[] => {
-  const tables = useFocusedTables();
+  const tables = useFocusedTables(OUTLINE_TYPES);
   const uploads = useUploads();
   return useMemo(
     () => sortBooks(tables.books.values()).map(book => selectBookOutline(tables, uploads, book)),
@@ -21,7 +23,7 @@ export const useLibraryOutline = (): BookOutline[] => {
 
 /** Returns `undefined` once the book is deleted. */
 export const useBookOutline = (bookId: string): BookOutline | undefined => {
-  const tables = useFocusedTables();
+  const tables = useFocusedTables(OUTLINE_TYPES);
   const uploads = useUploads();
   return useMemo(() => {
     const book = tables.books.get(bookId);
@@ -31,7 +33,7 @@ export const useBookOutline = (bookId: string): BookOutline | undefined => {
 
 /** Returns `undefined` once the chapter is deleted. */
 export const useChapterOutline = (chapterId: string): ChapterOutline | undefined => {
-  const tables = useFocusedTables();
+  const tables = useFocusedTables(OUTLINE_TYPES);
   const uploads = useUploads();
   return useMemo(() => {
     const chapter = tables.chapters.get(chapterId);

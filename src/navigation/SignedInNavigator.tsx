@@ -19,6 +19,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourceScreen } from '../screens/source/SourceScreen';
 import { BottomTabs } from './BottomTabs';
+import { renderGatedScreen } from './RecordGate';
 import type { SignedInParamList } from './routes';
 
 const Stack = createNativeStackNavigator<SignedInParamList>();
@@ -33,26 +34,28 @@ export const SignedInNavigator = () => (
     screenListeners={{ focus: hideToastWithAction }}
   >
     <Stack.Screen name="Tabs" component={BottomTabs} />
-    <Stack.Screen name="Book" getComponent={() => BookScreen} />
-    <Stack.Screen name="Chapter" getComponent={() => ChapterScreen} />
-    <Stack.Screen name="ReorderPages" getComponent={() => ReorderPagesScreen} />
-    <Stack.Screen name="PracticeItemEditor" getComponent={() => PracticeItemEditorScreen} />
-    <Stack.Screen name="PracticeItems" getComponent={() => PracticeItemsScreen} />
-    <Stack.Screen name="PracticeSession" getComponent={() => PracticeSessionScreen} />
-    <Stack.Screen name="RecallPassage" getComponent={() => RecallPassageScreen} />
-    <Stack.Screen name="MemoryAid" getComponent={() => MemoryAidScreen} />
-    <Stack.Screen name="MemoryAidEditor" getComponent={() => MemoryAidEditorScreen} />
-    <Stack.Screen name="PalaceWalk" getComponent={() => PalaceWalkScreen} />
-    <Stack.Screen name="Import" getComponent={() => ImportScreen} />
-    <Stack.Screen name="ErrorNotebook" getComponent={() => ErrorNotebookScreen} />
-    <Stack.Screen name="Mistakes" getComponent={() => MistakesScreen} />
-    <Stack.Screen name="Search" getComponent={() => SearchScreen} />
-    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-    <Stack.Screen
-      name="PageReview"
-      getComponent={() => PageReviewScreen}
-      options={PAGE_VIEWER_OPTIONS}
-    />
-    <Stack.Screen name="Source" getComponent={() => SourceScreen} options={PAGE_VIEWER_OPTIONS} />
+    <Stack.Group screenLayout={renderGatedScreen}>
+      <Stack.Screen name="Book" getComponent={() => BookScreen} />
+      <Stack.Screen name="Chapter" getComponent={() => ChapterScreen} />
+      <Stack.Screen name="ReorderPages" getComponent={() => ReorderPagesScreen} />
+      <Stack.Screen name="PracticeItemEditor" getComponent={() => PracticeItemEditorScreen} />
+      <Stack.Screen name="PracticeItems" getComponent={() => PracticeItemsScreen} />
+      <Stack.Screen name="PracticeSession" getComponent={() => PracticeSessionScreen} />
+      <Stack.Screen name="RecallPassage" getComponent={() => RecallPassageScreen} />
+      <Stack.Screen name="MemoryAid" getComponent={() => MemoryAidScreen} />
+      <Stack.Screen name="MemoryAidEditor" getComponent={() => MemoryAidEditorScreen} />
+      <Stack.Screen name="PalaceWalk" getComponent={() => PalaceWalkScreen} />
+      <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+      <Stack.Screen name="ErrorNotebook" getComponent={() => ErrorNotebookScreen} />
+      <Stack.Screen name="Mistakes" getComponent={() => MistakesScreen} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen
+        name="PageReview"
+        getComponent={() => PageReviewScreen}
+        options={PAGE_VIEWER_OPTIONS}
+      />
+      <Stack.Screen name="Source" getComponent={() => SourceScreen} options={PAGE_VIEWER_OPTIONS} />
+    </Stack.Group>
   </Stack.Navigator>
 );

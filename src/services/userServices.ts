@@ -38,32 +38,15 @@ export const startUserServices = async (options: UserServiceOptions) => {
   const sync = new SyncEngine(connection, api, records);
   const media = createMediaLoader(connection, device.media);
   const pageCache = new PageCache({ api, media, records, storage: storage.extractions });
-  const uploads = await createUploadService({
-    connection,
-    api,
-    files: device.files,
-    storage: storage.drafts,
-    records,
-    sync,
-  });
+  const dependencies = { connection, api, records, sync, storage: storage.drafts };
+  const [uploads, tutor, recordings] = await Promise.all([
+    createUploadService({ ...dependencies, files: device.files }),
+    TutorService.open(dependencies),
+    RecordingQueue.open({ ...dependencies, files: device.files }),
+  ]);
   const importDraft = await ImportDraft.open({ device, storage: storage.drafts, uploads });
   const practice = createPracticeActions({ api, records, sync });
   const grading = new GradingQueue(records, practice);
-  const tutor = await TutorService.open({
-    connection,
-    api,
-    records,
-    sync,
-    storage: storage.drafts,
-  });
-  const recordings = await RecordingQueue.open({
-    connection,
-    api,
-    files: device.files,
-    storage: storage.drafts,
-    records,
-    sync,
-  });
   const live = new LiveConnection({
     apiUrl,
     token: session.token,

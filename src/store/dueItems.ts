@@ -37,5 +37,7 @@ const findDueItems = (
 // Every book card and chapter row asks for its count, so they share one result.
 const findSharedDueItems = memoizeSelector(findDueItems);
 
-export const selectDueItems = (tables: RecordTables, today: LocalDate): DueItems =>
-  findSharedDueItems(tables.attempts, tables.practiceItems, tables.pages, today);
+export const selectDueItems = (
+  tables: Pick<RecordTables, 'attempts' | 'practiceItems' | 'pages'>,
+  today: LocalDate,
+): DueItems => findSharedDueItems(tables.attempts, tables.practiceItems, tables.pages, today);

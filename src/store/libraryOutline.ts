@@ -24,7 +24,7 @@ export const sortChapters = (chapters: Iterable<Chapter>): Chapter[] =>
 
 /** A book with its chapters and their pages, each in reading order. */
 export const selectBookOutline = (
-  tables: RecordTables,
+  tables: Pick<RecordTables, 'chapters' | 'pages'>,
   uploads: readonly Upload[],
   book: Book,
 ): BookOutline => {

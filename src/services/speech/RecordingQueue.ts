@@ -129,6 +129,7 @@ export class RecordingQueue {
   }
 
   private async transcribeQueuedRecordings(): Promise<void> {
+    await this.options.records.loadAllTables();
     while (!this.isStopped && onlineManager.isOnline()) {
       const items = this.options.records.getTable('practiceItems');
       // The latest goes first, since the learner may be waiting for it.

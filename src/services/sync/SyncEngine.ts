@@ -103,6 +103,7 @@ export class SyncEngine {
     }
     this.state.setState({ isSyncing: true });
     try {
+      await this.records.loadAllTables();
       await pushOutbox(this.connection, this.records, () => this.isStopped);
       await pullChanges(this.api, this.records, () => this.isStopped);
     } catch (error) {

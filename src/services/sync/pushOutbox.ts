@@ -14,7 +14,7 @@ import { sendOutboxEntry } from './sendOutboxEntry';
 const acknowledgeEntry = (records: RecordStore, entry: OutboxEntry, stored?: Fields) =>
   records.update(state => ({
     ...(stored
-      ? storeServerRecords(state, entry.recordType, [stored])
+      ? storeServerRecords(state, { [entry.recordType]: [stored] })
       : removeServerRecords(state, [{ recordType: entry.recordType, id: entry.recordId }])),
     outbox: completeEntry(state.outbox, entry, stored),
   }));

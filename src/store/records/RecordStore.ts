@@ -3,22 +3,23 @@ import { SerialTask } from '../../services/SerialTask';
 import type { UserStorage } from '../../services/storage';
 import { applyOutbox, applyOutboxToDetail } from './applyOutbox';
 import { appendChange, isTextEntry, type LocalChange } from './outbox';
+import { readDeferredTables, readLaunchState, type LaunchState } from './readSummaries';
 import { getDetailKey, getTextContent, mapRecordTypes } from './recordFields';
-import { readPersistedState, writeStateChanges, type PersistedState } from './recordPersistence';
 import { storeServerRecords } from './serverRecords';
 import type {
   CreateBody,
   Fields,
+  PersistedState,
   RecordDetail,
   RecordState,
   RecordSummary,
   RecordTable,
-  RecordTables,
   RecordType,
   ServerRecord,
   TextWrite,
   UpdateBody,
 } from './types';
+import { writeStateChanges } from './writeStateChanges';
 
 type LocalFields<Type extends RecordType> = Partial<ServerRecord<Type>>;
 
@@ -28,6 +29,7 @@ const createEmptyState = (): RecordState => ({
   outbox: [],
   cursor: 0,
   tables: mapRecordTypes(() => new Map()),
+  hasAllTables: false,
   hasStorageFailure: false,
 });
 
@@ -36,21 +38,31 @@ export class RecordStore {
   readonly state: StoreApi<RecordState>;
   private readonly storage: UserStorage;
   private readonly saveTask = new SerialTask(() => this.saveChanges());
-  private readonly loadTask = new SerialTask(() => this.loadRequestedDetails());
+  private readonly tableLoadTask = new SerialTask(() => this.loadDeferredTables());
+  private readonly detailLoadTask = new SerialTask(() => this.loadRequestedDetails());
+  private readonly deferredKeys: string[];
   private readonly requestedDetailKeys = new Set<string>();
   private savedState: PersistedState;
   private isClosed = false;
 
+  /** Reads what the Library needs; `loadAllTables` reads the rest. */
   static async open(storage: UserStorage): Promise<RecordStore> {
-    return new RecordStore(storage, await readPersistedState(storage));
+    return new RecordStore(storage, await readLaunchState(storage.summaries));
   }
 
-  private constructor(storage: UserStorage, persisted: PersistedState) {
+  private constructor(storage: UserStorage, { persisted, deferredKeys }: LaunchState) {
     const emptyState = createEmptyState();
     const tables = applyOutbox(persisted, emptyState);
     this.storage = storage;
+    this.deferredKeys = deferredKeys;
     this.savedState = persisted;
-    this.state = createStore(() => ({ ...emptyState, ...persisted, tables }));
+    const hasAllTables = deferredKeys.length === 0;
+    this.state = createStore(() => ({ ...emptyState, ...persisted, tables, hasAllTables }));
+  }
+
+  /** Whatever reads a deferred table, or stores the server's records in one, awaits this first. */
+  loadAllTables(): Promise<void> {
+    return this.tableLoadTask.run();
   }
 
   getTable<Type extends RecordType>(recordType: Type): RecordTable<Type> {
@@ -81,7 +93,7 @@ export class RecordStore {
       return;
     }
     unloadedKeys.forEach(detailKey => this.requestedDetailKeys.add(detailKey));
-    await this.loadTask.run();
+    await this.detailLoadTask.run();
     if (findUnloadedKeys().length > 0) {
       // A full pull restores the unreadable details.
       this.update(() => ({ cursor: 0 }));
@@ -150,19 +162,15 @@ export class RecordStore {
 
   /** Stores records that an online call returned, ahead of the change feed. */
   receiveRecords<Type extends RecordType>(recordType: Type, records: ServerRecord<Type>[]): void {
-    this.update(state => storeServerRecords(state, recordType, records));
+    this.update(state => storeServerRecords(state, { [recordType]: records }));
   }
 
   /** Applies a state transition, derives the visible tables, and schedules the save. */
   update(getChanges: (state: RecordState) => Partial<PersistedState>): void {
-    if (this.isClosed) {
-      return;
+    if (!this.isClosed) {
+      this.applyChanges(getChanges(this.state.getState()));
+      this.saveTask.schedule();
     }
-    const state = this.state.getState();
-    const nextState = { ...state, ...getChanges(state) };
-    const tables: RecordTables = applyOutbox(nextState, state);
-    this.state.setState({ ...nextState, tables });
-    this.saveTask.schedule();
   }
 
   /** Resolves once the current state is on the device, and rejects if it cannot be written. */
@@ -173,11 +181,33 @@ export class RecordStore {
   /** Finishes the pending save and ignores later changes, such as a response that arrives late. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await this.saveTask.waitUntilIdle();
+    await Promise.all([this.tableLoadTask.waitUntilIdle(), this.saveTask.waitUntilIdle()]);
+  }
+
+  private applyChanges(changes: Partial<RecordState>): void {
+    const state = this.state.getState();
+    const nextState = { ...state, ...changes };
+    this.state.setState({ ...nextState, tables: applyOutbox(nextState, state) });
   }
 
   private append(change: LocalChange): void {
     this.update(({ outbox }) => ({ outbox: appendChange(outbox, change) }));
+  }
+
+  private async loadDeferredTables(): Promise<void> {
+    if (this.state.getState().hasAllTables) {
+      return;
+    }
+    const { tables, isCursorRemoved } = await readDeferredTables(
+      this.storage.summaries,
+      this.deferredKeys,
+    );
+    const addTables = ({ serverTables, cursor }: PersistedState) => ({
+      serverTables: { ...serverTables, ...tables },
+      cursor: isCursorRemoved ? 0 : cursor,
+    });
+    this.savedState = { ...this.savedState, ...addTables(this.savedState) };
+    this.applyChanges({ ...addTables(this.state.getState()), hasAllTables: true });
   }
 
   private async loadRequestedDetails(): Promise<void> {
@@ -193,9 +223,11 @@ export class RecordStore {
   }
 
   private async saveChanges(): Promise<void> {
-    const state = this.state.getState();
     let hasStorageFailure = true;
     try {
+      // `savedState` must include the deferred tables, or they would count as changes.
+      await this.loadAllTables();
+      const state = this.state.getState();
       await writeStateChanges(this.storage, this.savedState, state);
       this.savedState = state;
       hasStorageFailure = false;

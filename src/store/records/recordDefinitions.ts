@@ -18,6 +18,8 @@ export interface RecordDefinition<Item> {
   createPath?: keyof paths;
   parent?: { recordType: RecordType; field: keyof Item & string };
   detailFields?: readonly (keyof Item & string)[];
+  /** The table is large and the Library can show without it, so it is read after launch. */
+  isDeferred?: boolean;
   /** Records of a bucket share a storage key. The default bucket is the parent's id. */
   getBucket?(record: Item): string;
   text?: TextDefinition<Item>;
@@ -57,18 +59,21 @@ export const RECORD_DEFINITIONS = {
     path: '/practice-items/{id}',
     parent: { recordType: 'chapters', field: 'chapterId' },
     detailFields: ['prompt', 'passageText', 'passageStart', 'passageEnd', 'choices', 'answerKey'],
+    isDeferred: true,
   },
   attempts: {
     path: '/attempts/{id}',
     createPath: '/attempts',
     parent: { recordType: 'practiceItems', field: 'itemId' },
     detailFields: ['rawInput', 'confirmedText', 'drawingKey', 'feedback', 'keyPoints', 'diff'],
+    isDeferred: true,
     getBucket: attempt => `${attempt.chapterId}:${attempt.localDate.slice(0, 'YYYY-MM'.length)}`,
   },
   errorEntries: {
     path: '/error-entries/{id}',
     parent: { recordType: 'attempts', field: 'attemptId' },
     detailFields: ['note'],
+    isDeferred: true,
     getBucket: entry => getIdBucket(entry.id),
   },
   memoryAids: {
@@ -94,6 +99,7 @@ export const RECORD_DEFINITIONS = {
   reviewStates: {
     path: '/review-states/{id}',
     parent: { recordType: 'practiceItems', field: 'itemId' },
+    isDeferred: true,
     getBucket: state => getIdBucket(state.id),
   },
 } as const satisfies { [Type in RecordType]: RecordDefinition<FullRecord<Type>> };

@@ -3,6 +3,7 @@ import {
   getDefinition,
   getDetailKey,
   getParentId,
+  mapRecordTypes,
   RECORD_TYPES,
   splitFields,
 } from './recordFields';
@@ -10,29 +11,29 @@ import type { Fields, RecordState, RecordType } from './types';
 
 export type ServerRecords = Pick<RecordState, 'serverTables' | 'serverDetails'>;
 
+type RecordLists = Partial<Record<RecordType, readonly Fields[]>>;
+
 /** Stores each record unless a later state of it is already stored. */
-export const storeServerRecords = (
-  current: ServerRecords,
-  recordType: RecordType,
-  records: readonly Fields[],
-): ServerRecords => {
-  if (records.length === 0) {
-    return current;
+export const storeServerRecords = (current: ServerRecords, lists: RecordLists): ServerRecords => {
+  const serverTables = { ...current.serverTables };
+  const recordTypes = RECORD_TYPES.filter(recordType => lists[recordType]?.length);
+  const hasDetails = (recordType: RecordType) => 'detailFields' in getDefinition(recordType);
+  const details = recordTypes.some(hasDetails) ? new Map(current.serverDetails) : undefined;
+  for (const recordType of recordTypes) {
+    const table = new Map(serverTables[recordType]);
+    lists[recordType]?.forEach(record => {
+      const recordId = record.id as string;
+      if (Number(record.changeSequence) >= Number(table.get(recordId)?.changeSequence ?? 0)) {
+        const { summary, detail } = splitFields(recordType, record);
+        table.set(recordId, summary);
+        if (hasDetails(recordType)) {
+          details?.set(getDetailKey(recordType, recordId), detail);
+        }
+      }
+    });
+    serverTables[recordType] = table;
   }
-  const table = new Map(current.serverTables[recordType]);
-  const details = getDefinition(recordType).detailFields && new Map(current.serverDetails);
-  for (const record of records) {
-    const recordId = record.id as string;
-    if (Number(record.changeSequence) >= Number(table.get(recordId)?.changeSequence ?? 0)) {
-      const { summary, detail } = splitFields(recordType, record);
-      table.set(recordId, summary);
-      details?.set(getDetailKey(recordType, recordId), detail);
-    }
-  }
-  return {
-    serverTables: { ...current.serverTables, [recordType]: table },
-    serverDetails: details ?? current.serverDetails,
-  };
+  return { serverTables, serverDetails: details ?? current.serverDetails };
 };
 
 /** Removes the records and their descendants. */
@@ -67,17 +68,9 @@ export const applyChangeSets = (
   current: ServerRecords,
   changeSets: Schemas['ChangeSet'][],
 ): ServerRecords => {
-  const stored = RECORD_TYPES.reduce(
-    (records, recordType) =>
-      storeServerRecords(
-        records,
-        recordType,
-        changeSets.flatMap<Fields>(set => set[recordType] ?? []),
-      ),
-    current,
-  );
+  const lists = mapRecordTypes(type => changeSets.flatMap<Fields>(set => set[type] ?? []));
   return removeServerRecords(
-    stored,
+    storeServerRecords(current, lists),
     changeSets.flatMap(set => set.deletions ?? []),
   );
 };

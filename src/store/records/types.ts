@@ -80,6 +80,13 @@ export interface RecordState {
   cursor: number;
   /** What screens show: `serverTables` with the outbox applied. */
   tables: RecordTables;
+  /** False from launch until the deferred tables are read; they are empty meanwhile. */
+  hasAllTables: boolean;
   /** The last write to the device's storage failed. */
   hasStorageFailure: boolean;
 }
+
+export type PersistedState = Pick<
+  RecordState,
+  'serverTables' | 'serverDetails' | 'outbox' | 'cursor'
+>;

@@ -139,6 +139,7 @@ export class SimulatedPhone {
     const connection = { apiUrl, headers: this.headers };
     const api = createApiClient(connection);
     this.records = await RecordStore.open(this.storage);
+    await this.records.loadAllTables();
     this.syncEngine = new SyncEngine(connection, api, this.records);
     this.library = createLibraryActions(this.records);
     this.practice = createPracticeActions({ api, records: this.records, sync: this.syncEngine });

@@ -1,5 +1,7 @@
 import { launchSignedIn, relaunchServices } from '../../../test/launchServices';
 import { InMemoryServer } from '../../../test/server';
+import { openUserStorage } from '../../services/storage';
+import { RecordStore } from './RecordStore';
 
 let server;
 let page;
@@ -58,6 +60,58 @@ test('pulls unreadable page text again', async () => {
   await phone.sync.syncNow();
 
   expect(phone.records.getDetail('pages', page.id).editedText).toBe('Osmosis');
+});
+
+describe('the deferred tables', () => {
+  let item;
+  let storage;
+  beforeEach(async () => {
+    item = server.addItem(page, { prompt: 'What is osmosis?' });
+    await phone.sync.syncNow();
+    await phone.stop();
+    storage = openUserStorage(phone.openDatabase, server.user.id);
+  });
+
+  test('are not read when the store opens', async () => {
+    const records = await RecordStore.open(storage);
+
+    expect(records.getTable('pages').size).toBe(1);
+    expect(records.getTable('practiceItems').size).toBe(0);
+  });
+
+  test('are read in full when they span several batches', async () => {
+    const chapters = Array.from({ length: 90 }, () => server.addChapter());
+    chapters.forEach(({ id }) => server.addItem(server.addPage(id, { text: 'Osmosis' })));
+    phone = await relaunchServices(phone);
+    await phone.sync.syncNow();
+    await phone.stop();
+    const records = await RecordStore.open(storage);
+
+    await records.loadAllTables();
+
+    expect(records.getTable('practiceItems').size).toBe(91);
+  });
+
+  test('keep their details through a change that is made before they are read', async () => {
+    const records = await RecordStore.open(storage);
+
+    records.createRecord('books', 'book-2', { title: 'First' });
+    await records.loadAllTables();
+    records.updateRecord('books', 'book-2', { title: 'Second' });
+    await records.save();
+    await records.loadDetails('practiceItems', [item.id]);
+
+    expect(records.getDetail('practiceItems', item.id).prompt).toBe('What is osmosis?');
+  });
+
+  test('are pulled again when a value is unreadable', async () => {
+    await corruptValue('dogear-summaries', `practiceItems:${page.chapterId}`);
+
+    phone = await relaunchServices(phone);
+    await phone.sync.syncNow();
+
+    expect(phone.records.getTable('practiceItems').size).toBe(1);
+  });
 });
 
 test('reports a failed write to the device', async () => {

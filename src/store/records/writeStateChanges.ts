@@ -1,58 +1,14 @@
 import type { UserStorage } from '../../services/storage';
-import {
-  getDefinition,
-  getDetailKey,
-  getParentId,
-  mapRecordTypes,
-  RECORD_TYPES,
-} from './recordFields';
-import type { Fields, Outbox, OutboxEntry, RecordState, RecordType, UntypedTable } from './types';
-
-export type PersistedState = Pick<
-  RecordState,
-  'serverTables' | 'serverDetails' | 'outbox' | 'cursor'
->;
-
-const CURSOR_KEY = 'cursor';
-// An entry has a key of its own, so that a keystroke writes one page's text and no other.
-const OUTBOX_KEY_PREFIX = 'outbox:';
-
-const getBucketKey = (recordType: RecordType, record: Fields): string => {
-  const bucket = getDefinition(recordType).getBucket?.(record) ?? getParentId(recordType, record);
-  return `${recordType}:${bucket ?? 'all'}`;
-};
-
-export const readPersistedState = async (storage: UserStorage): Promise<PersistedState> => {
-  const keys = await storage.summaries.listKeys();
-  const values = await storage.summaries.readValues<unknown>(keys);
-  const selectValues = <Value>(keyPrefix: string) =>
-    keys
-      .filter(key => key.startsWith(keyPrefix) && values.has(key))
-      .map(key => values.get(key) as Value);
-
-  const serverTables = mapRecordTypes(recordType => {
-    const table = new Map<string, Fields>();
-    for (const bucket of selectValues<Fields[]>(`${recordType}:`)) {
-      bucket.forEach(record => table.set(record.id as string, record));
-    }
-    return table;
-  });
-  const entries = selectValues<OutboxEntry>(OUTBOX_KEY_PREFIX);
-  const unreadableKeys = keys.filter(key => !values.has(key));
-  if (unreadableKeys.length > 0) {
-    // A full pull restores whatever the unreadable keys held.
-    values.delete(CURSOR_KEY);
-    await storage.summaries.writeValues(
-      new Map([CURSOR_KEY, ...unreadableKeys].map(key => [key, undefined])),
-    );
-  }
-  return {
-    serverTables,
-    serverDetails: new Map(),
-    outbox: entries.sort((first, second) => first.position - second.position),
-    cursor: Number(values.get(CURSOR_KEY) ?? 0),
-  };
-};
+import { getDefinition, getDetailKey, RECORD_TYPES } from './recordFields';
+import { CURSOR_KEY, getBucketKey, OUTBOX_KEY_PREFIX } from './summaryKeys';
+import type {
+  Fields,
+  Outbox,
+  OutboxEntry,
+  PersistedState,
+  RecordType,
+  UntypedTable,
+} from './types';
 
 const findChangedIds = (previous: UntypedTable, next: UntypedTable): string[] => {
   if (previous === next) {

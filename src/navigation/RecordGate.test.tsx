@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderApp, restartApp } from '../../test/renderApp';
+import { InMemoryServer } from '../../test/server';
+
+describe('before the deferred tables are read', () => {
+  let finishItemRead;
+
+  beforeEach(async () => {
+    const server = new InMemoryServer();
+    const chapter = server.addChapter('Cells', server.addBook('Biology').id);
+    server.addItem(server.addPage(chapter.id, { text: 'Osmosis' }));
+    const app = await renderApp(server);
+
+    const database = app.openDatabase('dogear-summaries');
+    const getMany = database.getMany.bind(database);
+    const itemRead = new Promise(resolve => (finishItemRead = resolve));
+    jest.spyOn(database, 'getMany').mockImplementation(async keys => {
+      if (keys.some(key => key.includes(':practiceItems:'))) {
+        await itemRead;
+      }
+      return getMany(keys);
+    });
+    await restartApp(app);
+  });
+
+  afterEach(() => act(async () => finishItemRead()));
+
+  test('the Library shows its books', () => {
+    expect(screen.getByText('Biology')).toBeOnTheScreen();
+  });
+
+  test('another tab shows as loading, not as empty', () => {
+    fireEvent.press(screen.getByRole('tab', { name: 'Progress' }));
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(screen.queryByText('Attempts per day')).not.toBeOnTheScreen();
+  });
+
+  test('an opened screen shows its content after the read', async () => {
+    fireEvent.press(screen.getByText('Biology'));
+
+    await act(async () => finishItemRead());
+
+    expect(await screen.findByText('Cells')).toBeOnTheScreen();
+  });
+});

@@ -1,6 +1,6 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName, type TextVariant } from '../../theme';
+import { createThemedStyles, typography, type ColorName, type TextVariant } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -15,11 +15,22 @@ export const AppText = ({
   style,
   ...textProps
 }: AppTextProps) => {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
     />
   );
 };
+
+const variantStyles = StyleSheet.create(typography);
+
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -5,7 +5,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import DraggableFlatList, { ScaleDecorator } from 'react-native-draggable-flatlist';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { moveItem } from '../../domain/library/moveItem';
 import { sizes, spacing, useTheme } from '../../theme';
@@ -32,6 +32,8 @@ interface ReorderableListProps<Item> {
   getTitle: (item: Item) => string;
   renderRow: (row: ReorderableRow<Item>) => ReactNode;
   onReorder: (orderedIds: string[]) => void;
+  /** Enough rows to fill a phone; the list renders the rest afterwards. */
+  initialRowCount: number;
   header?: ReactElement;
   footer?: ReactElement;
 }
@@ -45,6 +47,7 @@ export const ReorderableList = <Item,>({
   getTitle,
   renderRow,
   onReorder,
+  initialRowCount,
   header,
   footer,
 }: ReorderableListProps<Item>) => {
@@ -77,6 +80,7 @@ export const ReorderableList = <Item,>({
         onScrollOffsetChange={recordScrollOffset}
         data={items}
         extraData={ids.join()}
+        initialNumToRender={initialRowCount}
         keyExtractor={getId}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         onDragEnd={({ data, from, to }) => {
@@ -90,7 +94,7 @@ export const ReorderableList = <Item,>({
         containerStyle={styles.list}
         style={styles.list}
         contentContainerStyle={styles.content}
-        renderItem={({ item, drag }) => {
+        renderItem={({ item, drag, isActive }) => {
           const moveActions = getMoveActions(ids.indexOf(getId(item)));
           const dragHandle =
             items.length === 1 ? (
@@ -112,9 +116,9 @@ export const ReorderableList = <Item,>({
               </Pressable>
             );
           return (
-            <ScaleDecorator activeScale={1.03}>
-              <View style={styles.row}>{renderRow({ item, dragHandle, moveActions })}</View>
-            </ScaleDecorator>
+            <View style={[styles.row, isActive && styles.draggedRow]}>
+              {renderRow({ item, dragHandle, moveActions })}
+            </View>
           );
         }}
       />
@@ -126,6 +130,7 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingBottom: spacing.lg },
   row: { paddingHorizontal: spacing.lg, paddingVertical: 5 },
+  draggedRow: { transform: [{ scale: 1.03 }] },
   handleSpacer: { width: spacing.lg },
   handle: {
     width: sizes.touchTarget,

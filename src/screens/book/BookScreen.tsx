@@ -75,6 +75,7 @@ export const BookScreen = ({ navigation, route }: SignedInScreenProps<'Book'>) =
       {hasChapters ? (
         <ReorderableList
           items={chapters}
+          initialRowCount={6}
           header={listHeader}
           getId={({ chapter }) => chapter.id}
           getTitle={({ chapter }) => chapter.title}

@@ -71,6 +71,7 @@ export const ReorderPagesScreen = ({ navigation, route }: SignedInScreenProps<'R
   return (
     <Screen header={<TitleBar title={t('chapter.organisePages')} subtitle={t('book.dragHint')} />}>
       <ReorderableList
+        initialRowCount={8}
         items={outline?.pages ?? []}
         getId={page => page.id}
         getTitle={page => getPageTitle(t, page)}

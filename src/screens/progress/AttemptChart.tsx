@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Pressable,
@@ -26,7 +26,7 @@ export const AttemptChart = ({ days }: Pick<Progress, 'days'>) => {
   const styles = useStyles();
   const todayIndex = days.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(todayIndex);
-  const [chartWidth, setChartWidth] = useState(1);
+  const chartWidth = useRef(1);
   const highestCount = Math.max(...days.map(day => day.attemptCount));
   const scaleCount = Math.max(MIN_SCALE_ATTEMPT_COUNT, highestCount);
 
@@ -43,8 +43,10 @@ export const AttemptChart = ({ days }: Pick<Progress, 'days'>) => {
 
   const selectDay = (dayIndex: number) =>
     setSelectedIndex(Math.min(todayIndex, Math.max(0, dayIndex)));
-  const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent) =>
-    selectDay(Math.floor((days.length * (nativeEvent.locationX ?? chartWidth)) / chartWidth));
+  const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent) => {
+    const width = chartWidth.current;
+    selectDay(Math.floor((days.length * (nativeEvent.locationX ?? width)) / width));
+  };
   const stepDay = ({ nativeEvent }: AccessibilityActionEvent) =>
     selectDay(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
 
@@ -70,7 +72,7 @@ export const AttemptChart = ({ days }: Pick<Progress, 'days'>) => {
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={stepDay}
         onPressIn={selectTouchedDay}
-        onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => (chartWidth.current = nativeEvent.layout.width)}
       >
         <View style={[styles.bars, highestCount > 0 && styles.fullHeight]}>
           {days.map(({ date, attemptCount }, dayIndex) => (

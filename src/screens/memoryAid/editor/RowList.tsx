@@ -70,6 +70,7 @@ export const RowList = ({ editor, header }: { editor: AidEditor; header: ReactEl
   return (
     <ReorderableList
       items={form.rows}
+      initialRowCount={5}
       getId={row => row.key}
       getTitle={getTitle}
       onReorder={keys =>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { deferUntilVisible } from '../../../components/ModalLayer/deferUntilVisible';
 import { Touchable } from '../../../components/Touchable';
 import type { Schemas } from '../../../services/api';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
@@ -20,39 +21,41 @@ interface DepthSheetProps {
   onClose: () => void;
 }
 
-export const DepthSheet = ({ depth, isVisible, onChoose, onClose }: DepthSheetProps) => {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const styles = useStyles();
-  return (
-    <BottomSheet title={t('tutor.depth.title')} isVisible={isVisible} onClose={onClose}>
-      {DEPTHS.map(option => {
-        const isChosen = option === depth;
-        const Icon = isChosen ? CircleCheck : Circle;
-        return (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => {
-              onChoose(option);
-              onClose();
-            }}
-            style={[styles.option, isChosen && styles.chosenOption]}
-          >
-            <View style={styles.texts}>
-              <AppText variant="subheading">{t(`tutor.depth.${option}`)}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {t(`tutor.depth.${option}Description`)}
-              </AppText>
-            </View>
-            <Icon size={22} color={isChosen ? colors.text : colors.borderStrong} />
-          </Touchable>
-        );
-      })}
-    </BottomSheet>
-  );
-};
+export const DepthSheet = deferUntilVisible(
+  ({ depth, isVisible, onChoose, onClose }: DepthSheetProps) => {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+    const styles = useStyles();
+    return (
+      <BottomSheet title={t('tutor.depth.title')} isVisible={isVisible} onClose={onClose}>
+        {DEPTHS.map(option => {
+          const isChosen = option === depth;
+          const Icon = isChosen ? CircleCheck : Circle;
+          return (
+            <Touchable
+              key={option}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => {
+                onChoose(option);
+                onClose();
+              }}
+              style={[styles.option, isChosen && styles.chosenOption]}
+            >
+              <View style={styles.texts}>
+                <AppText variant="subheading">{t(`tutor.depth.${option}`)}</AppText>
+                <AppText variant="caption" color="textSecondary">
+                  {t(`tutor.depth.${option}Description`)}
+                </AppText>
+              </View>
+              <Icon size={22} color={isChosen ? colors.text : colors.borderStrong} />
+            </Touchable>
+          );
+        })}
+      </BottomSheet>
+    );
+  },
+);
 
 const useStyles = createThemedStyles(colors => ({
   option: {

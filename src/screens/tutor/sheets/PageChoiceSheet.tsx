@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { deferUntilVisible } from '../../../components/ModalLayer/deferUntilVisible';
 import { Touchable } from '../../../components/Touchable';
 import type { ChapterPage, PageSelection } from '../../../store/chapterPages';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
@@ -50,65 +51,67 @@ interface PageChoiceSheetProps {
   onClose: () => void;
 }
 
-export const PageChoiceSheet = ({ pages, isVisible, onChoose, onClose }: PageChoiceSheetProps) => {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const [editedIds, setEditedIds] = useState<string[]>();
-  const pageIds = editedIds ?? pages.chosen.map(page => page.id);
-  const isAllChosen = pageIds.length === pages.approved.length;
-  const uncheckedCount = pages.all.filter(page => page.status !== 'approved').length;
+export const PageChoiceSheet = deferUntilVisible(
+  ({ pages, isVisible, onChoose, onClose }: PageChoiceSheetProps) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const [editedIds, setEditedIds] = useState<string[]>();
+    const pageIds = editedIds ?? pages.chosen.map(page => page.id);
+    const isAllChosen = pageIds.length === pages.approved.length;
+    const uncheckedCount = pages.all.filter(page => page.status !== 'approved').length;
 
-  const closeSheet = () => {
-    setEditedIds(undefined);
-    onClose();
-  };
-  const togglePage = (pageId: string) =>
-    setEditedIds(
-      pageIds.includes(pageId) ? pageIds.filter(id => id !== pageId) : [...pageIds, pageId],
+    const closeSheet = () => {
+      setEditedIds(undefined);
+      onClose();
+    };
+    const togglePage = (pageId: string) =>
+      setEditedIds(
+        pageIds.includes(pageId) ? pageIds.filter(id => id !== pageId) : [...pageIds, pageId],
+      );
+
+    const toggleAllButton = (
+      <Button
+        label={t(isAllChosen ? 'tutor.pages.clear' : 'tutor.pages.selectAll')}
+        variant="plain"
+        size="compact"
+        onPress={() => setEditedIds(isAllChosen ? [] : pages.approved.map(page => page.id))}
+      />
+    );
+    const count = pageIds.length;
+    const confirmButton = (
+      <Button
+        label={count > 0 ? t('tutor.pages.use', { count }) : t('tutor.pages.chooseOne')}
+        disabled={count === 0}
+        onPress={() => {
+          onChoose(isAllChosen ? [] : pageIds);
+          closeSheet();
+        }}
+      />
     );
 
-  const toggleAllButton = (
-    <Button
-      label={t(isAllChosen ? 'tutor.pages.clear' : 'tutor.pages.selectAll')}
-      variant="plain"
-      size="compact"
-      onPress={() => setEditedIds(isAllChosen ? [] : pages.approved.map(page => page.id))}
-    />
-  );
-  const count = pageIds.length;
-  const confirmButton = (
-    <Button
-      label={count > 0 ? t('tutor.pages.use', { count }) : t('tutor.pages.chooseOne')}
-      disabled={count === 0}
-      onPress={() => {
-        onChoose(isAllChosen ? [] : pageIds);
-        closeSheet();
-      }}
-    />
-  );
-
-  return (
-    <BottomSheet
-      title={t('tutor.pages.title')}
-      subtitle={uncheckedCount > 0 ? t('tutor.pages.unchecked', { count: uncheckedCount }) : ''}
-      actions={toggleAllButton}
-      footer={confirmButton}
-      isVisible={isVisible}
-      onClose={closeSheet}
-    >
-      <View style={styles.grid}>
-        {pages.approved.map(page => (
-          <PageOption
-            key={page.id}
-            page={page}
-            isChosen={pageIds.includes(page.id)}
-            onToggle={() => togglePage(page.id)}
-          />
-        ))}
-      </View>
-    </BottomSheet>
-  );
-};
+    return (
+      <BottomSheet
+        title={t('tutor.pages.title')}
+        subtitle={uncheckedCount > 0 ? t('tutor.pages.unchecked', { count: uncheckedCount }) : ''}
+        actions={toggleAllButton}
+        footer={confirmButton}
+        isVisible={isVisible}
+        onClose={closeSheet}
+      >
+        <View style={styles.grid}>
+          {pages.approved.map(page => (
+            <PageOption
+              key={page.id}
+              page={page}
+              isChosen={pageIds.includes(page.id)}
+              onToggle={() => togglePage(page.id)}
+            />
+          ))}
+        </View>
+      </BottomSheet>
+    );
+  },
+);
 
 const MARK_SIZE = 24;
 

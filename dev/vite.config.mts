@@ -38,13 +38,24 @@ const createWorkletsPlugin = (): Plugin => ({
   },
 });
 
+/** Built assets have hashed names. Unless they are immutable, Chromium compiles them at every load. */
+const createAssetCachePlugin = (): Plugin => ({
+  name: 'asset-cache',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use('/assets', (_request, response, next) => {
+      response.setHeader('Cache-Control', 'max-age=31536000, immutable');
+      next();
+    });
+  },
+});
+
 export default defineConfig(({ mode }) => {
   const define = { global: 'globalThis', __DEV__: String(mode !== 'production') };
   return {
     root: import.meta.dirname,
     cacheDir: '../.dev/vite',
     clearScreen: false,
-    plugins: [createWorkletsPlugin(), react()],
+    plugins: [createWorkletsPlugin(), react(), createAssetCachePlugin()],
     define,
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: WEB_FIRST_EXTENSIONS },
     server: { host: '127.0.0.1', strictPort: true },

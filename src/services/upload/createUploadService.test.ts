@@ -200,6 +200,21 @@ describe('a PDF', () => {
     expect(server.countRequests('POST /imports')).toBe(1);
   });
 
+  test('adds no pages when it is cancelled after the server received its range', async () => {
+    server.pdf = { pageCount: 51 };
+    const uploadId = await enqueuePdf();
+    await waitFor(() => expect(getUploads()).toMatchObject([{ stage: 'needsRange' }]));
+    server.failRequests('POST /imports/{id}/pages', 'lostResponse');
+    await Promise.allSettled([
+      phone.uploads.confirmPdfRange(uploadId, { firstPageIndex: 0, pageCount: 2 }),
+    ]);
+
+    phone.pages.cancelImport(uploadId);
+
+    await waitFor(() => expect(server.countRequests('DELETE /pages/{id}')).toBe(2));
+    expect(server.records.list('pages')).toEqual([]);
+  });
+
   test('is uploaded again when the server has discarded it', async () => {
     server.failRequests('POST /imports/{id}/outline', 'not_found');
 

@@ -47,6 +47,9 @@ export const createUploadService = async (options: UploadServiceOptions) => {
     return Math.max(-1, ...[...pages, ...photos].map(page => page.sortOrder)) + 1;
   };
 
+  const listImportedPages = (importId: string) =>
+    [...records.getTable('pages').values()].filter(page => page.importId === importId);
+
   const sendFile = (
     upload: Upload,
     path: string,
@@ -146,7 +149,7 @@ export const createUploadService = async (options: UploadServiceOptions) => {
 
   const sendPdf = async (pdf: PdfUpload, transfer: Transfer) => {
     const { id, chapterId, fileName } = pdf;
-    if ([...records.getTable('pages').values()].some(page => page.importId === id)) {
+    if (listImportedPages(id).length > 0) {
       await finishUpload(id);
     } else if (pdf.stage === 'uploading') {
       await sendFile(pdf, '/imports', { id, chapterId, fileName }, transfer);
@@ -154,6 +157,17 @@ export const createUploadService = async (options: UploadServiceOptions) => {
     } else {
       await openPdf(pdf);
     }
+  };
+
+  /** Also deletes the pages of a range whose confirmation reached the server first. */
+  const discardPdf = async (uploadId: string) => {
+    const knownPages = records.getTable('pages');
+    // If this request fails, the server's copy expires within a day.
+    await Promise.allSettled([api.DELETE('/imports/{id}', { params: { path: { id: uploadId } } })]);
+    await sync.syncNow();
+    listImportedPages(uploadId)
+      .filter(page => !knownPages.has(page.id) && !page.wasApproved)
+      .forEach(page => records.deleteRecord('pages', page.id));
   };
 
   const sendUpload = (upload: Upload, transfer: Transfer) => {
@@ -215,14 +229,10 @@ export const createUploadService = async (options: UploadServiceOptions) => {
     retryUpload: (uploadId: string) => queue.retryUpload(uploadId),
 
     async removeUpload(uploadId: string): Promise<void> {
-      const isPdf = queue.findUpload(uploadId)?.kind === 'pdf';
-      await queue.removeUpload(uploadId);
-      if (isPdf) {
-        // If this request fails, the server's copy expires within a day.
-        void Promise.allSettled([
-          api.DELETE('/imports/{id}', { params: { path: { id: uploadId } } }),
-        ]);
+      if (queue.findUpload(uploadId)?.kind === 'pdf') {
+        void Promise.allSettled([discardPdf(uploadId)]);
       }
+      await queue.removeUpload(uploadId);
     },
   };
 };

@@ -2,9 +2,12 @@ import type { Stroke } from '../domain/ink/strokes';
 import type { JsonStorage } from '../services/storage';
 import type { RecordStore } from './records';
 
+export type Correction = readonly [recognizedText: string, correctedText: string];
+
 /** By the prefix of the storage key, which is `<prefix>/<item id>`. */
 interface DraftValues {
   answerDraft: string;
+  correctionDraft: Correction;
   inkDraft: readonly Stroke[];
 }
 

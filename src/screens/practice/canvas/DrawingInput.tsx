@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readData } from '../../../services/api';
@@ -8,6 +7,7 @@ import type { AnswerInputProps } from '../inputs/types';
 import { useAnswerDraft } from '../inputs/useAnswerDraft';
 import { CanvasStep } from './CanvasStep';
 import { InkPreview } from './InkPreview';
+import { useCorrectionDraft } from './useCorrectionDraft';
 import { useInk } from './useInk';
 import { usePenReading } from './usePenReading';
 
@@ -19,17 +19,17 @@ export const DrawingInput = (props: AnswerInputProps) => {
   const { api } = useUserServices();
   const ink = useInk(item.id);
   const description = useAnswerDraft(item.id);
-  const [labelText, setLabelText] = useState('');
+  const correction = useCorrectionDraft(item.id);
   const reading = usePenReading(item.chapterId, ink.strokes, {
     sendRequest: request => readData(api.POST('/drawings', request)),
-    onResult: ({ labels }) => setLabelText(labels.join(LABEL_SEPARATOR)),
+    onResult: ({ labels }) => correction.setRecognizedText(labels.join(LABEL_SEPARATOR)),
   });
 
   if (!reading.result) {
     return <CanvasStep {...props} kind="drawing" ink={ink} reading={reading} />;
   }
   const { labels, drawingKey } = reading.result;
-  const confirmedText = `${labelText.trim()}\n${description.text.trim()}`.trim();
+  const confirmedText = `${correction.text.trim()}\n${description.text.trim()}`.trim();
   return (
     <ConfirmStep
       text={confirmedText}
@@ -37,7 +37,7 @@ export const DrawingInput = (props: AnswerInputProps) => {
       backAction={{ label: t('inputs.drawing.back'), onPress: reading.closeResult }}
       onSubmit={() => {
         onSubmit({ rawInput: labels.join(LABEL_SEPARATOR), confirmedText, drawingKey });
-        void Promise.all([ink.clearDraft(), description.clearDraft()]);
+        void Promise.all([ink.clearDraft(), correction.clearDraft(), description.clearDraft()]);
       }}
     >
       {header}
@@ -46,8 +46,8 @@ export const DrawingInput = (props: AnswerInputProps) => {
         isShort
         label={t('inputs.drawing.confirmLabels')}
         hint={t(labels.length > 0 ? 'inputs.drawing.labelsHint' : 'inputs.drawing.noLabels')}
-        value={labelText}
-        onChangeText={setLabelText}
+        value={correction.text}
+        onChangeText={correction.changeText}
       />
       <WordsField
         isShort

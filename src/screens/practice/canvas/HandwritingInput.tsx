@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readData } from '../../../services/api';
@@ -7,6 +6,7 @@ import { ConfirmStep, WordsField } from '../inputs/ConfirmStep';
 import type { AnswerInputProps } from '../inputs/types';
 import { CanvasStep } from './CanvasStep';
 import { InkPreview } from './InkPreview';
+import { useCorrectionDraft } from './useCorrectionDraft';
 import { useInk } from './useInk';
 import { usePenReading } from './usePenReading';
 
@@ -15,10 +15,10 @@ export const HandwritingInput = (props: AnswerInputProps) => {
   const { t } = useTranslation();
   const { api } = useUserServices();
   const ink = useInk(item.id);
-  const [editedText, setEditedText] = useState('');
+  const correction = useCorrectionDraft(item.id);
   const reading = usePenReading(item.chapterId, ink.strokes, {
     sendRequest: request => readData(api.POST('/handwriting', request)),
-    onResult: ({ text }) => setEditedText(text),
+    onResult: ({ text }) => correction.setRecognizedText(text),
   });
 
   if (!reading.result) {
@@ -27,19 +27,19 @@ export const HandwritingInput = (props: AnswerInputProps) => {
   const rawInput = reading.result.text;
   return (
     <ConfirmStep
-      text={editedText}
+      text={correction.text}
       backAction={{ label: t('inputs.writing.back'), onPress: reading.closeResult }}
       onSubmit={() => {
-        onSubmit({ rawInput, confirmedText: editedText.trim() });
-        void ink.clearDraft();
+        onSubmit({ rawInput, confirmedText: correction.text.trim() });
+        void Promise.all([ink.clearDraft(), correction.clearDraft()]);
       }}
     >
       {header}
       <WordsField
         label={t('inputs.confirmWords')}
         hint={t(rawInput ? 'inputs.writing.confirmHint' : 'inputs.writing.noWords')}
-        value={editedText}
-        onChangeText={setEditedText}
+        value={correction.text}
+        onChangeText={correction.changeText}
       />
       <InkPreview strokes={ink.strokes} label={t('inputs.writing.preview')} />
     </ConfirmStep>

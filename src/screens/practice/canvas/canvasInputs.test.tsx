@@ -99,6 +99,19 @@ test('keeps the strokes across a restart', async () => {
   expect(await readSentStrokes()).toEqual([createStroke(20)]);
 });
 
+test('keeps corrections across a restart', async () => {
+  const { app, params } = await openCanvas('writing');
+  await drawStroke(20);
+  await pressButton('Continue');
+  await fillField('Confirm your words', 'Water flows');
+
+  await restartApp(app);
+  await openScreen('PracticeSession', params);
+  await readSentStrokes();
+
+  expect(screen.getByLabelText('Confirm your words')).toHaveDisplayValue('Water flows');
+});
+
 test('keeps corrections after a look at unchanged writing', async () => {
   await openCanvas('writing');
   await drawStroke(20);

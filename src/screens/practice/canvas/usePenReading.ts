@@ -6,7 +6,7 @@ import { useUserServices } from '../../../services/appServices';
 
 interface PenReadingCallbacks<Result> {
   sendRequest: (request: { body: Schemas['PenInput']; signal: AbortSignal }) => Promise<Result>;
-  /** Not called when unchanged strokes are read again, so that the learner's corrections stay. */
+  /** Not called when unchanged strokes are read again. */
   onResult: (result: Result) => void;
 }
 

@@ -6,10 +6,15 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import App from './App';
 import { name as appName } from './app.json';
 import { createAppServices } from './src/services/appServices';
-import { createNativeDevice, parsePhoneSettings } from './src/services/device/native';
+import {
+  createNativeDevice,
+  parsePhoneSettings,
+  syncNativeAppearance,
+} from './src/services/device/native';
 
 const { apiUrl, googleClientId } = parsePhoneSettings(Config, __DEV__);
 const services = createAppServices({ device: createNativeDevice(googleClientId), apiUrl });
+syncNativeAppearance();
 
 const PhoneApp = () => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -8,6 +8,7 @@ import { camera, pdfPicker, photos } from './pickers';
 import { resizer } from './resizer';
 
 export { parsePhoneSettings } from './phoneSettings';
+export { syncNativeAppearance } from './syncNativeAppearance';
 
 export const createNativeDevice = (googleClientId: string | undefined): DeviceAdapters => ({
   camera,

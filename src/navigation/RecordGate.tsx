@@ -4,26 +4,33 @@ import { Screen } from '../components/Screen';
 import { SkeletonList } from '../components/Skeleton';
 import { TitleBar } from '../components/TitleBar';
 import { useRecordState } from '../hooks/useRecords';
+import { i18next } from '../i18n';
+import type { TabParamList } from './routes';
 
 interface LayoutProps {
   children: ReactElement;
 }
 
-const RecordGate = ({ children, hasBackButton }: LayoutProps & { hasBackButton: boolean }) =>
+const RecordGate = ({ header, children }: LayoutProps & { header: ReactElement }) =>
   useRecordState(state => state.hasAllTables) ? (
     children
   ) : (
-    <Screen header={<TitleBar size={hasBackButton ? 'regular' : 'large'} />}>
+    <Screen header={header}>
       <SkeletonList />
     </Screen>
   );
 
 /** A stack screen's layout: a skeleton until the deferred tables are read. */
 export const renderGatedScreen = ({ children }: LayoutProps) => (
-  <RecordGate hasBackButton>{children}</RecordGate>
+  <RecordGate header={<TitleBar />}>{children}</RecordGate>
 );
 
 /** The equivalent of `renderGatedScreen` for a tab. */
-export const renderGatedTab = ({ children }: LayoutProps) => (
-  <RecordGate hasBackButton={false}>{children}</RecordGate>
+export const renderGatedTab = ({
+  route,
+  children,
+}: LayoutProps & { route: { name: keyof TabParamList } }) => (
+  <RecordGate header={<TitleBar size="large" title={i18next.t(`tabs.${route.name}`)} />}>
+    {children}
+  </RecordGate>
 );

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { apiUrl, expect, getSamplePath, saveScreenshots, signIn, test } from '../support';
 import { openChapter } from '../support/navigation';
 import { getButton } from '../support/pageReview';
-import { holdRequests } from '../support/requests';
+import { failRequests, holdRequests, replaceFeedPages } from '../support/requests';
 
 let chapterId: string;
 
@@ -82,10 +82,7 @@ test('a chapter shows the pages that are being read or have failed', async ({ pa
     { ...failedPage, ...unread, status: 'failed', failureCode: 'extraction_failed' },
   ];
   // The sample files are read at once and never fail, so the change feed reports these statuses.
-  await page.route(`${apiUrl}/changes?cursor=0*`, async route => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), pages } });
-  });
+  await replaceFeedPages(page, pages);
   await signIn(page, learner);
   await openChapter(page);
   await expect(page.getByText('Reading 1 page…')).toBeVisible();
@@ -145,4 +142,35 @@ test('a page keeps its text on screen while its image loads or fails', async ({
 
   await expect(getButton(page, 'Retry')).toBeVisible();
   await saveScreenshots(page, 'review-image-error');
+});
+
+for (const [notice, title] of [
+  ['blank', 'This page looks blank'],
+  ['picture', 'No text was found'],
+]) {
+  test(`a page with the notice "${notice}" says why it has no text`, async ({ page, learner }) => {
+    const [readPage] = await learner.importPdf(chapterId, 'the-heart.pdf', 1);
+    await replaceFeedPages(page, [
+      { ...readPage, editedText: '', hasText: false, notices: [notice] },
+    ]);
+    await signIn(page, learner);
+
+    await getButton(page, /^Continue checking/).click();
+
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await saveScreenshots(page, `review-${notice}`);
+  });
+}
+
+test('a refused retake can be discarded', async ({ page, learner }) => {
+  await learner.importPhotos(chapterId, ['blurred.jpg']);
+  await failRequests(page, '/pages/*/image', 'image_too_large', 422);
+  await signIn(page, learner);
+
+  for (const name of [/^Continue checking/, 'Retake', 'Continue', 'Allow', 'Osmosis']) {
+    await getButton(page, name).click();
+  }
+
+  await expect(getButton(page, 'Discard photo')).toBeVisible();
+  await saveScreenshots(page, 'review-retake-refused');
 });

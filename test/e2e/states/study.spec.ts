@@ -210,3 +210,25 @@ test('an incomplete question is neither saved nor lost', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
   await saveScreenshots(page, 'question-discard');
 });
+
+test('a session says when its questions have been deleted', async ({ page, learner }) => {
+  await getButton(page, /^Typing/).click();
+
+  for (const { id } of (await listRecords(learner)).practiceItems) {
+    await learner.api.DELETE('/practice-items/{id}', { params: { path: { id } } });
+  }
+
+  await expect(page.getByRole('heading', { name: 'Nothing to practise' })).toBeVisible();
+  await saveScreenshots(page, 'practice-empty');
+});
+
+test('a memory aid with only a title offers Edit', async ({ page }) => {
+  await openTab(page, 'Memory aids');
+  await getButton(page, /^Story/).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('A drop of blood');
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Nothing here yet' })).toBeVisible();
+  await saveScreenshots(page, 'aid-empty');
+});

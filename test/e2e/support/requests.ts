@@ -28,3 +28,11 @@ export const holdRequests = async (page: Page, pathGlob: string) => {
     await Promise.all(heldRoutes.map(route => fulfillWithError(route, code, status)));
   };
 };
+
+/** Replaces the pages in the response to a device's first pull. */
+export const replaceFeedPages = async (page: Page, pages: unknown[]): Promise<void> => {
+  await page.route(`${apiUrl}/changes?cursor=0*`, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), pages } });
+  });
+};

@@ -70,13 +70,15 @@ func (e *Engine) ExtractImage(ctx context.Context, source image.Image, bookTerms
 		return nil, err
 	}
 	words := e.lexicon.WithTerms(bookTerms)
-	// A first analysis spares the left-out lines, which hold many doubtful words, a second recognition.
+	// A first analysis gives each word its neighbours, and spares the left-out lines a second recognition.
 	draft := layout.Analyze(createLayoutPage(detected.image, recognized.lines), words)
-	if err := e.rereadDoubtfulWords(ctx, detected.gray, recognized, draft); err != nil {
+	if err := e.reviseInReadingOrder(ctx, detected.gray, recognized, draft); err != nil {
 		return nil, err
 	}
 	page := createLayoutPage(detected.image, recognized.lines)
-	result := assembleResult(page, layout.Analyze(page, words), recognized.assessWord)
+	analysis := layout.Analyze(page, words)
+	flagThreshold := recognized.computeFlagThreshold(analysis)
+	result := assembleResult(page, analysis, func(word layout.ParagraphWord) Word { return recognized.assessWord(word, flagThreshold) })
 	result.Notices = recognized.findNotices(detected.gray, len(result.Words) > 0)
 	if len(result.Words) == 0 && len(result.LeftOutLines) == 0 {
 		// The orientation of illegible lines is a guess.

@@ -19,7 +19,9 @@ import (
 
 const (
 	bodyFontSize = 30
-	passage      = "The membrane controls what enters and leaves the cell. Water crosses it freely, " +
+	// blurSigma, in pixels, is that of a photo slightly out of focus.
+	blurSigma = 2.0
+	passage   = "The membrane controls what enters and leaves the cell. Water crosses it freely, " +
 		"but larger molecules need a channel or a pump."
 )
 
@@ -163,6 +165,18 @@ func TestExtractImage_KeepsAnExponentRaised(t *testing.T) {
 func TestExtractImage_RejoinsAHyphenatedBookTerm(t *testing.T) {
 	page := typesetPassage("In every green leaf the light reaches a photo-\nsystem before the cell can store its energy.", bodyFontSize)
 	assert.Contains(t, extractImage(t, page.Image, "photosystem").Text, "a photosystem before")
+}
+
+func TestExtractImage_KeepsEmDashesInBlurredPrint(t *testing.T) {
+	const text = "It takes grit—the will to go on—and time. Two forces—heat and pressure—shape the rock."
+	result := extractImage(t, imaging.Blur(typesetPassage(text, bodyFontSize).Image, blurSigma))
+	assert.Equal(t, strings.ReplaceAll(text, "—", "-"), strings.ReplaceAll(result.Text, "—", "-"))
+}
+
+func TestExtractImage_KeepsCommasInBlurredPrint(t *testing.T) {
+	const text = "In 1972, the firm sold maps in Asia,\nand by 1984, it had moved to Peru,\nwhere, in 1990, it closed for good."
+	result := extractImage(t, imaging.Blur(typesetPassage(text, bodyFontSize).Image, blurSigma))
+	assert.Equal(t, strings.Fields(text), strings.Fields(result.Text))
 }
 
 func TestExtractImage_StopsWhenTheContextEnds(t *testing.T) {

@@ -3,6 +3,7 @@ package extraction
 import (
 	"cmp"
 	"image"
+	"math"
 	"slices"
 
 	"github.com/kovidgoyal/imaging"
@@ -11,8 +12,12 @@ import (
 	"dogear/server/internal/extraction/recognition"
 )
 
-// flipSampleCount is the number of longest lines that vote on which way up the page is.
-const flipSampleCount = 7
+const (
+	// Up to flipSampleCount of the longest lines vote, from -1 to 1 each, on which way up the page is.
+	flipSampleCount = 7
+	// decisiveFlipScore ends the vote early.
+	decisiveFlipScore = 2.5
+)
 
 // detectedPage is a page image with its text lines.
 type detectedPage struct {
@@ -76,7 +81,9 @@ func (e *Engine) isFlipped(gray *image.Gray, lines []detection.TextLine) (bool, 
 		if err != nil {
 			return false, err
 		}
-		uprightScore += score
+		if uprightScore += score; math.Abs(uprightScore) >= decisiveFlipScore {
+			break
+		}
 	}
 	return uprightScore < 0, nil
 }

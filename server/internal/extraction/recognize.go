@@ -16,8 +16,6 @@ const (
 	// endPaddingRatio extends each line, in line heights: detection often stops short of a hyphen
 	// or a quotation mark.
 	endPaddingRatio = 0.2
-	// maxRevisionProbability selects the words whose readings are ranked a second time.
-	maxRevisionProbability = 0.95
 )
 
 // recognizedPage is a page's legible lines before layout analysis.
@@ -49,18 +47,18 @@ func (e *Engine) recognizePage(ctx context.Context, detected detectedPage, bookT
 	if page.lines, err = e.addDropCapitals(detected.gray, removeInventedLines(lines, page.lengths)); err != nil {
 		return recognizedPage{}, err
 	}
+	addListMarkers(detected.gray, page.lines)
 	if page.isEnglish = isEnglish(page.lines, words); page.isEnglish {
 		page.decoder = recognition.Decoder{
 			Lexicon: e.lexicon.WithTerms(slices.Concat(bookTerms, findPageTerms(page.lines, words))),
 			Style:   measureStyle(page.lines, words),
 		}
+		return page, nil
 	}
-	// The decoder now knows the page's own terms and style, or has no lexicon for another language.
+	// The lexicon's corrections are wrong in another language.
 	return page, processInParallel(ctx, page.lines, func(line *recognizedLine) error {
 		for index, word := range line.words {
-			if !page.isEnglish || word.Readings[0].Probability < maxRevisionProbability {
-				line.words[index] = page.decoder.Revise(word)
-			}
+			line.words[index] = page.decoder.Revise(word)
 		}
 		return nil
 	})

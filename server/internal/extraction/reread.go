@@ -1,47 +1,32 @@
 package extraction
 
 import (
-	"context"
 	"image"
 
-	"dogear/server/internal/extraction/layout"
 	"dogear/server/internal/extraction/recognition"
 )
 
 const (
 	// maxRereadConfidence selects the words that are recognised a second time.
-	maxRereadConfidence = 0.88
+	maxRereadConfidence = 0.95
 	// rereadPitch gives thin letters, ligatures and quotation marks steps of their own.
-	rereadPitch = 25.0
+	rereadPitch = 21.0
 	// contextRatio is the margin around such a word, in line heights.
-	contextRatio = 0.5
+	contextRatio = 1.2
+	// rereadContrast gives the model another view of the word, in which noise is fainter.
+	rereadContrast = 0.55
 )
 
-// rereadDoubtfulWords recognises each doubtful word of draft's paragraphs again, wider, and combines
-// the two results.
-func (e *Engine) rereadDoubtfulWords(ctx context.Context, gray *image.Gray, page recognizedPage, draft layout.Result) error {
-	if !page.isEnglish {
-		return nil
+// rereadIfDoubtful recognises a doubtful word of line again, wider, and combines the two results.
+func (e *Engine) rereadIfDoubtful(gray *image.Gray, decoder recognition.Decoder, line *recognizedLine, word recognition.Word) (recognition.Word, error) {
+	if decoder.EstimateConfidence(word) >= maxRereadConfidence || recognition.HasScripts(word.Readings[0].Text) {
+		return word, nil
 	}
-	var indexes []layout.WordIndex
-	for _, paragraph := range draft.Paragraphs {
-		for _, word := range paragraph.Words {
-			indexes = append(indexes, word.Sources...)
-		}
+	lattice, err := e.recognizeWord(gray, line, word)
+	if err != nil {
+		return word, err
 	}
-	return processInParallel(ctx, indexes, func(index layout.WordIndex) error {
-		line := page.lines[index.Line]
-		word := line.words[index.Word]
-		if recognition.EstimateConfidence(word.Readings) >= maxRereadConfidence || recognition.HasScripts(word.Readings[0].Text) {
-			return nil
-		}
-		lattice, err := e.recognizeWord(gray, line, word)
-		if err != nil {
-			return err
-		}
-		line.words[index.Word] = page.decoder.Revise(word, lattice)
-		return nil
-	})
+	return decoder.Revise(word, lattice), nil
 }
 
 func (e *Engine) recognizeWord(gray *image.Gray, line *recognizedLine, word recognition.Word) (recognition.Lattice, error) {
@@ -49,9 +34,11 @@ func (e *Engine) recognizeWord(gray *image.Gray, line *recognizedLine, word reco
 	margin := contextRatio * line.Height
 	window := newStripWindow(line.TextLine, max(start-margin, line.window.start), min(end+margin, line.window.end),
 		computeStretch(line.naturalPitch, rereadPitch))
-	lattice, err := e.recognizer.Recognize(window.sampleStrip(gray, line.TextLine))
+	strip := window.sampleStrip(gray, line.TextLine)
+	lattice, err := e.recognizer.Recognize(recognition.ScaleContrast(strip, rereadContrast))
 	if err != nil {
 		return nil, err
 	}
+	recognition.RestoreDashes(lattice, strip)
 	return lattice[window.convertToStep(start):window.convertToStep(end)], nil
 }

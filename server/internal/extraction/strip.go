@@ -37,8 +37,12 @@ func (w stripWindow) convertToDistance(stripX float64) float64 {
 	return w.start + stripX/float64(w.stepCount*recognition.StepWidth)*(w.end-w.start)
 }
 
+func (w stripWindow) convertToX(distance float64) float64 {
+	return (distance - w.start) / (w.end - w.start) * float64(w.stepCount*recognition.StepWidth)
+}
+
 func (w stripWindow) convertToStep(distance float64) int {
-	return int(math.Round((distance - w.start) / (w.end - w.start) * float64(w.stepCount)))
+	return int(math.Round(w.convertToX(distance) / recognition.StepWidth))
 }
 
 // sampleStrip returns the window of line, straight and in black on white.

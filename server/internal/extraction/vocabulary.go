@@ -56,7 +56,9 @@ func measureUnknownShare(lines []*recognizedLine, words *lexicon.Lexicon, minLik
 
 func measureStyle(lines []*recognizedLine, words *lexicon.Lexicon) recognition.Style {
 	singleQuoteExcess := 0
+	var pageWords []recognition.Word
 	for _, line := range lines {
+		pageWords = append(pageWords, line.words...)
 		for _, word := range line.words {
 			switch literal := word.GetLiteralReading(); {
 			case strings.Contains(word.Readings[0].Text, `"`):
@@ -69,6 +71,7 @@ func measureStyle(lines []*recognizedLine, words *lexicon.Lexicon) recognition.S
 	return recognition.Style{
 		UnknownWordShare: measureUnknownShare(lines, words, minTermLikelihood),
 		UsesSingleQuotes: singleQuoteExcess >= minTermCount,
+		LostTailShare:    recognition.MeasureLostTailShare(pageWords),
 	}
 }
 

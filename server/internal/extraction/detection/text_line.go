@@ -3,6 +3,7 @@ package detection
 import (
 	"image"
 	"math"
+	"slices"
 )
 
 // Point is a position or a vector in image pixels.
@@ -37,6 +38,11 @@ func (l TextLine) ComputeLength() float64 {
 func (l TextLine) IsVertical() bool {
 	chord := l.Centerline[len(l.Centerline)-1].addScaled(l.Centerline[0], -1)
 	return math.Abs(chord.Y) > math.Abs(chord.X)
+}
+
+// Contains reports whether point is within the band.
+func (l TextLine) Contains(point Point) bool {
+	return slices.ContainsFunc(l.Centerline, func(center Point) bool { return math.Hypot(point.X-center.X, point.Y-center.Y) < l.Height/2 })
 }
 
 // MapPoint returns the image position at distance along the centreline and offset below it.

@@ -1,32 +1,69 @@
 package recognition
 
-import "strings"
-
-// The posterior overstates doubt, and by how much depends on the kind of rival. Each weight is the
-// measured share of a rival's probability that turns out to be an error.
-const (
-	// The model is unsure of the case of most letters whose capital has the same shape, and rarely wrong.
-	caseRivalWeight  = 0.15
-	otherRivalWeight = 0.6
-	// unlistedWeight applies to the probability that no reading is right.
-	unlistedWeight = 0.9
+import (
+	"strings"
+	"unicode"
+	"unicode/utf8"
 )
 
-// EstimateConfidence returns the calibrated probability that the first of readings is right.
-func EstimateConfidence(readings []Reading) float64 {
-	// The length of a dash is not worth the learner's check.
-	foldDashes := func(text string) string { return strings.ReplaceAll(text, "—", "-") }
-	bestText := foldDashes(readings[0].Text)
-	errorProbability, unlistedProbability := 0.0, 1.0
-	for _, reading := range readings {
+// A word's doubt is the probability of its alternatives, each weighted by how often its kind turns
+// out to be right. The weights and oddsPerSquaredDoubt are a maximum-likelihood fit to labelled pages.
+const (
+	// The model omits faint characters far more often than it invents them.
+	longerRivalWeight      = 1.6
+	sameLengthRivalWeight  = 1.1
+	fewerLettersWeight     = 0.6
+	fewerPunctuationWeight = 0.25
+	caseRivalWeight        = 0.8
+	// The unlisted weights apply to the probability that no reading is right. The prior inflates it
+	// for a name, which the lexicon lacks.
+	unlistedWordWeight = 0.9
+	unlistedNameWeight = 0.25
+	spacingWeight      = 2.1
+
+	oddsPerSquaredDoubt = 2.2
+)
+
+// EstimateConfidence returns the calibrated probability that word's first reading is right.
+func (d Decoder) EstimateConfidence(word Word) float64 {
+	best := word.Readings[0].Text
+	doubt, unlistedProbability := spacingWeight*(1-word.SpacingProbability), 1.0
+	for _, reading := range word.Readings {
+		doubt += getRivalWeight(best, reading.Text) * reading.Probability
 		unlistedProbability -= reading.Probability
-		switch text := foldDashes(reading.Text); {
-		case text == bestText:
-		case strings.EqualFold(text, bestText):
-			errorProbability += caseRivalWeight * reading.Probability
-		default:
-			errorProbability += otherRivalWeight * reading.Probability
-		}
 	}
-	return 1 - errorProbability - unlistedWeight*max(0, unlistedProbability)
+	if d.isUnknownName(best) {
+		doubt += unlistedNameWeight * unlistedProbability
+	} else {
+		doubt += unlistedWordWeight * unlistedProbability
+	}
+	return 1 / (1 + oddsPerSquaredDoubt*doubt*doubt)
+}
+
+func getRivalWeight(best, rival string) float64 {
+	// The length of a dash is not worth the learner's check.
+	best, rival = strings.ReplaceAll(best, "—", "-"), strings.ReplaceAll(rival, "—", "-")
+	switch extraLength := utf8.RuneCountInString(rival) - utf8.RuneCountInString(best); {
+	case rival == best:
+		return 0
+	case strings.EqualFold(rival, best):
+		return caseRivalWeight
+	case extraLength > 0:
+		return longerRivalWeight
+	case extraLength == 0:
+		return sameLengthRivalWeight
+	case removePunctuation(rival) == removePunctuation(best):
+		return fewerPunctuationWeight
+	default:
+		return fewerLettersWeight
+	}
+}
+
+func (d Decoder) isUnknownName(text string) bool {
+	letters := strings.TrimFunc(text, unicode.IsPunct)
+	return startsWithUpper(letters) && (d.Lexicon == nil || !d.Lexicon.Contains(letters))
+}
+
+func removePunctuation(text string) string {
+	return strings.Join(strings.FieldsFunc(text, unicode.IsPunct), "")
 }

@@ -34,6 +34,16 @@ func NormalizeContrast(strip *image.Gray) {
 	}
 }
 
+// ScaleContrast returns a copy of strip whose distances from middle grey are multiplied by factor.
+func ScaleContrast(strip *image.Gray, factor float64) *image.Gray {
+	const middleGray = 128
+	scaled := image.NewGray(strip.Rect)
+	for index, value := range strip.Pix {
+		scaled.Pix[index] = uint8(middleGray + factor*(float64(value)-middleGray))
+	}
+	return scaled
+}
+
 // isLightOnDark reports whether the middle rows, which hold the letters, are lighter than the edges.
 func isLightOnDark(strip *image.Gray) bool {
 	quarter := strip.Rect.Dy() / 4 * strip.Stride

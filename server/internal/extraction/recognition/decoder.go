@@ -6,6 +6,7 @@ import (
 	"math"
 	"slices"
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"dogear/server/internal/lexicon"
@@ -19,6 +20,8 @@ const (
 	// characterBonus offsets, per character, the model's tendency to omit a faint one.
 	characterBonus  = 1.1
 	maxReadingCount = 8
+	// maxRevisionProbability selects the words whose readings are ranked a second time.
+	maxRevisionProbability = 0.97
 )
 
 // Reading is one way to spell a word.
@@ -64,11 +67,21 @@ type Style struct {
 	// UnknownWordShare is the share of the clear lower-case words that the lexicon lacks.
 	UnknownWordShare float64
 	UsesSingleQuotes bool
+	// LostTailShare is the result of MeasureLostTailShare.
+	LostTailShare float64
+}
+
+// Neighbors are the words around a word in its paragraph. Each is empty where there is none.
+type Neighbors struct {
+	Previous, Next string
+	// IsWhole is false for a word that a line break or a page break may have cut.
+	IsWhole bool
 }
 
 // Decode returns the words of one line from left to right. lattice is the recognition of strip,
 // which has dark text on white.
 func (d Decoder) Decode(lattice Lattice, strip *image.Gray) []Word {
+	RestoreDashes(lattice, strip)
 	glyphs := lattice.findGlyphs()
 	if len(glyphs) == 0 {
 		return nil
@@ -76,6 +89,7 @@ func (d Decoder) Decode(lattice Lattice, strip *image.Gray) []Word {
 	gaps := measureGaps(lattice, glyphs, strip)
 	markScripts(lattice, glyphs, gaps, strip)
 	applyTypographyRules(glyphs, gaps)
+	measureDashSpaces(glyphs, gaps, strip)
 	spans := d.divideIntoWords(glyphs, gaps)
 
 	words := make([]Word, len(spans))
@@ -97,28 +111,45 @@ func (d Decoder) Decode(lattice Lattice, strip *image.Gray) []Word {
 // Revise ranks the readings of word again, with the lattices of any further images of it.
 func (d Decoder) Revise(word Word, lattices ...Lattice) Word {
 	word.lattices = slices.Concat(word.lattices, lattices)
+	if len(word.lattices) == 0 {
+		return word // A list marker is found in the ink alone.
+	}
 	likelihoods := map[string]float64{}
 	for _, spelling := range d.listSpellings(word) {
 		likelihoods[normalizeSpelling(spelling)] += combineLikelihoods(word.lattices, spelling)
 	}
 	d.addLigatureReadings(likelihoods, word.ligatureFactor)
-	d.addCommaReadings(likelihoods, word.position)
+	d.addTailedReadings(likelihoods)
 	word.Readings = d.weighReadings(likelihoods, word.position)
 	return word
 }
 
-// JoinReadings returns the readings of a word whose parts are on two lines.
-func (d Decoder) JoinReadings(heads, tails []Reading, keepsHyphen bool) []Reading {
+// ReviseInContext is Revise for a word whose neighbours are known, also across line breaks.
+func (d Decoder) ReviseInContext(word Word, neighbors Neighbors) Word {
+	previous, _ := utf8.DecodeLastRuneInString(neighbors.Previous)
+	word.position.followsLowerCase = continuesSentence(previous)
+	word.position.nextClass = d.classifyWord(neighbors.Next)
+	word.position.isWhole = neighbors.IsWhole
+	last, _ := utf8.DecodeLastRuneInString(word.Readings[0].Text)
+	if word.Readings[0].Probability >= maxRevisionProbability && unicode.IsLetter(last) && word.position.nextClass != classSentenceOpener {
+		return word
+	}
+	return d.Revise(word)
+}
+
+// JoinWords returns the word whose parts, head and tail, are on two lines. It cannot be revised.
+func (d Decoder) JoinWords(head, tail Word, keepsHyphen bool) Word {
 	likelihoods := map[string]float64{}
-	for _, head := range heads {
+	for _, first := range head.Readings {
 		if !keepsHyphen {
-			head.Text = strings.TrimRight(head.Text, "-")
+			first.Text = strings.TrimRight(first.Text, "-")
 		}
-		for _, tail := range tails {
-			likelihoods[normalizeSpelling(head.Text+tail.Text)] += head.Likelihood * tail.Likelihood
+		for _, second := range tail.Readings {
+			likelihoods[normalizeSpelling(first.Text+second.Text)] += first.Likelihood * second.Likelihood
 		}
 	}
-	return d.weighReadings(likelihoods, wordPosition{})
+	position := wordPosition{followsLowerCase: head.position.followsLowerCase, nextClass: tail.position.nextClass}
+	return Word{Readings: d.weighReadings(likelihoods, position), SpacingProbability: head.SpacingProbability * tail.SpacingProbability, position: position}
 }
 
 // combineLikelihoods is the power mean with exponent 1/2. Unlike a product it keeps a spelling

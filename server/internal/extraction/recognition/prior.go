@@ -17,6 +17,8 @@ import (
 const (
 	costPerLevel = 0.05 // Per lexicon level above the most common: 3 for the rarest words.
 	numberCost   = 1.0
+	// thousandsStopCost is for "40.000", whose comma has lost its tail.
+	thousandsStopCost = 2.5
 	// fragmentCost is for the beginning or the end of a word that a line break may have cut.
 	fragmentCost = 2.5
 	// shortWordCost is for one or two letters that are not a common word: an initial, a variable, a unit.
@@ -37,6 +39,8 @@ const (
 	// mixedCaseCost is added for "GlS", and mixedDigitCost for "1o0".
 	mixedCaseCost  = 4.0
 	mixedDigitCost = 6.0
+	// camelCaseCost is for a name or an identifier made of words, such as "BankAccount".
+	camelCaseCost = 3.0
 	// compoundCost is for each joint in "well-known" or "and/or".
 	compoundCost = 0.5
 	// oddPunctuationCost is for punctuation that English does not put in that position.
@@ -60,13 +64,17 @@ var (
 	addressPattern     = regexp.MustCompile(`^\(?(?:https?://|www\.|[\w.]+@)\w`)
 	acronymPattern     = regexp.MustCompile(`^\p{Lu}{2,6}$|^\p{Lu}{3,6}s$`)
 	capitalizedPattern = regexp.MustCompile(`^\p{Lu}\p{Ll}`)
+	camelCasePattern   = regexp.MustCompile(`^\pL\p{Ll}+(?:\p{Lu}\p{Ll}{2,})+$`)
+	camelPartPattern   = regexp.MustCompile(`\pL\p{Ll}+`)
 	numberPattern      = regexp.MustCompile(`^\d+(?:st|nd|rd|th|s|'s)?$`)
 )
 
 // wordPosition is what the prior knows of a word's surroundings.
 type wordPosition struct {
 	isLineStart, isLineEnd bool
-	precedesLowerCase      bool
+	// isWhole is true where the word is known not to be a fragment.
+	isWhole   bool
+	nextClass wordClass
 	// followsLowerCase is true after a lower-case letter or a comma, and so in mid-sentence.
 	followsLowerCase bool
 }
@@ -75,7 +83,7 @@ type wordPosition struct {
 func (d Decoder) computeCost(text string, position wordPosition) float64 {
 	// Most spellings are plain words, and the patterns below take most of the decoder's time.
 	if text != "" && strings.TrimFunc(text, unicode.IsLower) == "" {
-		return d.computeSpellingCost(text, position)
+		return d.computeSpellingCost(text, position) + chargeUnless(position.nextClass != classSentenceOpener, missingStopCost)
 	}
 	if addressPattern.MatchString(text) {
 		return addressCost
@@ -91,17 +99,18 @@ func (d Decoder) computeCost(text string, position wordPosition) float64 {
 	leading, trailing := text[:cores[0][0]], text[cores[len(cores)-1][1]:]
 	cost := chargeUnless(leadingPattern.MatchString(leading), oddPunctuationCost) +
 		chargeUnless(trailingPattern.MatchString(trailing), oddPunctuationCost)
-	cost += d.computePunctuationCost(text, position)
+	cost += d.computePunctuationCost(text, position) + d.computeStopCost(text, position)
 	if position.followsLowerCase && capitalizedPattern.MatchString(text) {
 		cost += misplacedCapitalCost
 	}
 	for index, bounds := range cores {
 		core := text[bounds[0]:bounds[1]]
 		cost += d.computeCoreCost(core, wordPosition{
-			isLineStart:       position.isLineStart && bounds[0] == 0,
-			isLineEnd:         position.isLineEnd && index == len(cores)-1 && (trailing == "" || trailing == "-"),
-			precedesLowerCase: position.precedesLowerCase,
-			followsLowerCase:  position.followsLowerCase,
+			isLineStart:      position.isLineStart && bounds[0] == 0,
+			isLineEnd:        position.isLineEnd && index == len(cores)-1 && (trailing == "" || trailing == "-"),
+			isWhole:          position.isWhole,
+			nextClass:        position.nextClass,
+			followsLowerCase: position.followsLowerCase,
 		})
 		if index > 0 {
 			previous := cores[index-1]
@@ -113,6 +122,8 @@ func (d Decoder) computeCost(text string, position wordPosition) float64 {
 
 func computeJointCost(left, joint, right string) float64 {
 	switch {
+	case joint == "." && right == "000":
+		return thousandsStopCost
 	case numberPattern.MatchString(left) && numberPattern.MatchString(right) && len(joint) == 1:
 		return -numberCost // "1,400.5" is one number.
 	case joint == "." && len(left) == 1 && len(right) == 1:
@@ -130,6 +141,8 @@ func (d Decoder) computeCoreCost(core string, position wordPosition) float64 {
 		return numberCost
 	case strings.ContainsFunc(core, unicode.IsDigit):
 		return mixedDigitCost
+	case d.isCamelCase(core):
+		return camelCaseCost
 	case !hasRegularCase(core):
 		return d.computeSpellingCost(core, position) + mixedCaseCost
 	default:
@@ -153,14 +166,22 @@ func (d Decoder) computeSpellingCost(core string, position wordPosition) float64
 	if isShortForm(core, isKnown && level <= lexicon.LevelCommon) {
 		cost = shortWordCost
 	}
-	isAmongLowerCase := position.followsLowerCase || position.precedesLowerCase
+	isAmongLowerCase := position.followsLowerCase || position.nextClass == classLowerCase
 	if isAmongLowerCase && acronymPattern.MatchString(core) && level != lexicon.LevelTerm {
 		cost = acronymCost
+	}
+	if position.isWhole {
+		return cost
 	}
 	if (position.isLineEnd && d.Lexicon.HasPrefix(core)) || (position.isLineStart && !startsWithUpper(core) && d.Lexicon.HasSuffix(core)) {
 		cost = min(cost, fragmentCost)
 	}
 	return cost
+}
+
+func (d Decoder) isCamelCase(core string) bool {
+	return d.Lexicon != nil && camelCasePattern.MatchString(core) &&
+		!slices.ContainsFunc(camelPartPattern.FindAllString(core, -1), func(part string) bool { return !d.Lexicon.Contains(part) })
 }
 
 // isShortForm reports whether core is one or two letters, but not a common word.

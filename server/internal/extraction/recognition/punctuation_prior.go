@@ -3,16 +3,9 @@ package recognition
 import (
 	"regexp"
 	"strings"
-
-	"dogear/server/internal/lexicon"
 )
 
 const (
-	// misplacedStopCost is for a full stop before a lower-case word, which is usually a speck or a
-	// blurred comma unless it ends an abbreviation.
-	misplacedStopCost = 4.0
-	// maxAbbreviationLength is the length of "prof" and "vols".
-	maxAbbreviationLength = 4
 	// looseDashCost is for a hyphen or a dash with a space on one side only.
 	looseDashCost = 3.0
 	// quotationBonus favours a double quotation mark, which the model often omits or reads as a single one.
@@ -26,7 +19,6 @@ const (
 )
 
 var (
-	finalStopPattern   = regexp.MustCompile(`(\pL{2,})\.([,;:]?)$`)
 	finalDashPattern   = regexp.MustCompile(`\pL[-—]$`)
 	initialDashPattern = regexp.MustCompile(`^["']?[-—]\pL`)
 	// singleQuotationPattern excludes the apostrophe of a plural's possessive.
@@ -41,30 +33,12 @@ func (d Decoder) computePunctuationCost(text string, position wordPosition) floa
 		return 0
 	}
 	cost := chargeUnless(!misplacedMarkPattern.MatchString(text), oddPunctuationCost) +
-		chargeUnless(!d.hasMisplacedStop(text, position), misplacedStopCost) +
 		chargeUnless(position.isLineEnd || !finalDashPattern.MatchString(text), looseDashCost) +
-		chargeUnless(position.isLineStart || !initialDashPattern.MatchString(text), looseDashCost) +
+		chargeUnless((position.isLineStart && strings.HasPrefix(text, "—")) || !initialDashPattern.MatchString(text), looseDashCost) +
 		chargeUnless(!strings.Contains(text, `"'`) && !strings.Contains(text, `'"`), nestedQuotationCost)
 	if d.Style.UsesSingleQuotes {
 		return cost
 	}
 	return cost + chargeUnless(!singleQuotationPattern.MatchString(text), singleQuotationCost) -
 		quotationBonus*float64(min(strings.Count(text, `"`), 2))
-}
-
-// hasMisplacedStop reports whether text ends in a full stop that ends neither a sentence nor an abbreviation.
-func (d Decoder) hasMisplacedStop(text string, position wordPosition) bool {
-	match := finalStopPattern.FindStringSubmatch(text)
-	if match == nil || !position.precedesLowerCase && match[2] == "" {
-		return false
-	}
-	letters := match[1]
-	if len(letters) > maxAbbreviationLength {
-		return true
-	}
-	if d.Lexicon == nil || startsWithUpper(letters) {
-		return false
-	}
-	level, _ := d.Lexicon.GetLevel(letters)
-	return level == lexicon.LevelMostCommon
 }

@@ -13,11 +13,15 @@ const (
 	spaceBias        = 2.0
 	spaceModelWeight = 1.7
 	spaceGapWeight   = 6.5
+	// posteriorSpaceBias is added for the probabilities alone: a doubtful space that is kept is
+	// wrong less often than one that is dropped.
+	posteriorSpaceBias = 1.5
 	// Beyond these log odds a gap is decided without the lexicon.
 	certainSpaceLogOdds = 5.0
 	certainJointLogOdds = -6.5
-	// maxJoinedGapCount bounds the search on noise, where every gap is doubtful.
-	maxJoinedGapCount = 8
+	// maxJoinedGapCount bounds the search on noise, where every gap is doubtful. It is above the
+	// length of a long word, which would otherwise be cut.
+	maxJoinedGapCount = 24
 )
 
 // boundary is a gap between two glyphs, or an end of the line, at which a word may start.
@@ -39,12 +43,15 @@ type wordSpan struct {
 
 func getPosition(glyphs []glyph, start, end boundary) wordPosition {
 	position := wordPosition{isLineStart: start.glyphIndex == 0, isLineEnd: end.glyphIndex == len(glyphs)}
-	position.precedesLowerCase = !position.isLineEnd && unicode.IsLower(glyphs[end.glyphIndex].character)
-	if !position.isLineStart {
-		previous := glyphs[start.glyphIndex-1].character
-		position.followsLowerCase = unicode.IsLower(previous) || previous == ','
+	if !position.isLineEnd && unicode.IsLower(glyphs[end.glyphIndex].character) {
+		position.nextClass = classLowerCase
 	}
+	position.followsLowerCase = !position.isLineStart && continuesSentence(glyphs[start.glyphIndex-1].character)
 	return position
+}
+
+func continuesSentence(character rune) bool {
+	return unicode.IsLower(character) || character == ','
 }
 
 // divideIntoWords returns the spans that give the best total of space odds and word priors.
@@ -58,15 +65,15 @@ func (d Decoder) divideIntoWords(glyphs []glyph, gaps []boundary) []wordSpan {
 		if bestWeight, isReached := best[end]; !isReached || best[start]+span.logWeight > bestWeight {
 			best[end], bestLastSpans[end] = best[start]+span.logWeight, span
 		}
-		addLogWeight(forward, end, forward[start]+span.logWeight)
+		addLogWeight(forward, end, forward[start]+span.logWeight+posteriorSpaceBias)
 	}
 	for _, span := range slices.Backward(spans) {
-		addLogWeight(backward, span.start.glyphIndex, backward[span.end.glyphIndex]+span.logWeight)
+		addLogWeight(backward, span.start.glyphIndex, backward[span.end.glyphIndex]+span.logWeight+posteriorSpaceBias)
 	}
 	var words []wordSpan
 	for end := len(glyphs); end > 0; end = bestLastSpans[end].start.glyphIndex {
 		span := bestLastSpans[end]
-		span.probability = math.Exp(forward[span.start.glyphIndex] + span.logWeight + backward[end] - backward[0])
+		span.probability = math.Exp(forward[span.start.glyphIndex] + span.logWeight + posteriorSpaceBias + backward[end] - backward[0])
 		words = append(words, span)
 	}
 	slices.Reverse(words)

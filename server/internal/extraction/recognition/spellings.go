@@ -1,7 +1,6 @@
 package recognition
 
 import (
-	"maps"
 	"regexp"
 	"slices"
 	"strings"
@@ -13,8 +12,6 @@ const (
 	minClearLikelihood = 0.98
 	// minNeighborSearchCost limits the search for lexicon neighbours to rare and unknown words.
 	minNeighborSearchCost = 2.0
-	// commaShare is the likelihood of a comma as a share of that of a full stop: its tail is easily lost.
-	commaShare = 0.04
 )
 
 var (
@@ -52,15 +49,6 @@ func (d Decoder) listNeighborSpellings(spelling string, position wordPosition) [
 		}
 	}
 	return neighborSpellings
-}
-
-// addCommaReadings offers a comma for a full stop that cannot end a sentence.
-func (d Decoder) addCommaReadings(likelihoods map[string]float64, position wordPosition) {
-	for text, likelihood := range maps.Clone(likelihoods) {
-		if strings.HasSuffix(text, ".") && d.hasMisplacedStop(text, position) {
-			likelihoods[strings.TrimSuffix(text, ".")+","] += commaShare * likelihood
-		}
-	}
 }
 
 func copyCase(model, word string) string {

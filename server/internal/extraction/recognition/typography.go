@@ -1,6 +1,7 @@
 package recognition
 
 import (
+	"regexp"
 	"strings"
 	"unicode"
 )
@@ -21,6 +22,9 @@ const (
 	minLogOddsAfterPunctuation = -2.0
 )
 
+// thousandsPattern matches the end of "80,000", whose comma has a wide gap after it.
+var thousandsPattern = regexp.MustCompile(`^\d[,.]0\d\d$`)
+
 // applyTypographyRules overrides the model where English typography decides. Old books print a
 // space before ";" and inside quotation marks, which a reader does not count as a word break.
 func applyTypographyRules(glyphs []glyph, gaps []boundary) {
@@ -37,6 +41,8 @@ func applyTypographyRules(glyphs []glyph, gaps []boundary) {
 			gaps[index].logOdds = certainJointLogOdds // A dash has a space on both sides or on neither.
 		case unicode.IsDigit(left) && unicode.IsDigit(right):
 			gaps[index].logOdds -= digitGapPenalty
+		case index > 1 && unicode.IsDigit(right) && thousandsPattern.MatchString(spellGlyphs(glyphs[index-2:min(index+3, len(glyphs))])):
+			gaps[index].logOdds = certainJointLogOdds
 		case left == '\'' && strings.ContainsRune("st", right) && !startsWord:
 			gaps[index].logOdds = certainJointLogOdds // "cell's", "don't".
 		case strings.ContainsRune(",;", left) && unicode.IsLetter(right):

@@ -10,7 +10,10 @@ import (
 const (
 	// minTickCount numbers that fall in equal steps are the vertical axis of a chart.
 	minTickCount = 4
-	// maxTickRowShare of them have text in their row. The first column of a table has it in every row.
+	// maxTickStepErrorRatio allows for rounded numbers, and maxTickOffsetEms for uneven boxes.
+	maxTickStepErrorRatio = 0.01
+	maxTickOffsetEms      = 0.5
+	// maxTickRowShare of them have text in their row. A table's column has it in every row.
 	maxTickRowShare = 0.75
 	// chartMarginEms around the axis holds its title, the legend and the labels of the other axis.
 	chartMarginEms = 4
@@ -22,9 +25,9 @@ const (
 func findChartAreas(blocks []*block) []rectangle {
 	lines := sortBy(collectLines(blocks), getTop)
 	numbers := filter(lines, func(l *textLine) bool { return !math.IsNaN(parseTick(l)) })
-	hasRowMate := func(tick *textLine) bool {
+	hasRowNeighbor := func(tick *textLine) bool {
 		return slices.ContainsFunc(lines, func(l *textLine) bool {
-			return l.left > tick.right && l.getWidthInEms() < minTextLineEms &&
+			return l.getOverlapX(tick.rectangle) < 0 && l.getWidthInEms() < minTextLineEms &&
 				isWithin(l.getCenterY(), tick.getCenterY(), edgeToleranceEms*tick.fontSize)
 		})
 	}
@@ -32,7 +35,7 @@ func findChartAreas(blocks []*block) []rectangle {
 	for len(numbers) >= minTickCount {
 		ticks := traceAxis(numbers)
 		numbers = numbers[1:]
-		if len(ticks) < minTickCount || parseTick(getLast(ticks)) != 0 && getShare(ticks, hasRowMate) > maxTickRowShare {
+		if len(ticks) < minTickCount || getShare(ticks, hasRowNeighbor) > maxTickRowShare {
 			continue
 		}
 		numbers = filter(numbers, func(l *textLine) bool { return !slices.Contains(ticks, l) })
@@ -55,8 +58,8 @@ func traceAxis(numbers []*textLine) []*textLine {
 	column := filter(numbers, func(l *textLine) bool { return l == first || l.getOverlapX(first.rectangle) > 0 })
 	for index := 1; index < len(column); index++ {
 		step, firstStep := parseTick(column[index-1])-parseTick(column[index]), parseTick(first)-parseTick(column[1])
-		if step <= 0 || !isWithin(step, firstStep, firstStep/100) ||
-			!isWithin(column[index].top-column[index-1].top, column[1].top-first.top, first.fontSize/2) {
+		if step <= 0 || !isWithin(step, firstStep, maxTickStepErrorRatio*firstStep) ||
+			!isWithin(column[index].top-column[index-1].top, column[1].top-first.top, maxTickOffsetEms*first.fontSize) {
 			return column[:index]
 		}
 	}

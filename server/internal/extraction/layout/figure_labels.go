@@ -6,6 +6,8 @@ import (
 )
 
 const (
+	// minPhraseLineWordCount words a line tell running text from a stack of labels.
+	minPhraseLineWordCount = 3
 	// maxLabelWordCount is the longest line of a label, such as an axis title or a legend entry.
 	maxLabelWordCount = 6
 	// maxAttachedGapEms is the widest space between a heading or a short line and the text it belongs to.
@@ -73,7 +75,7 @@ func (a *analysis) isShort(item *block) bool {
 	words := collectWords(item.lines)
 	isTitle := a.isLargePrint(item.fontSize) && countCharacters(item.lines) > maxFragmentLength+1 && hasLetter(item.lines[0].text)
 	isSentence := len(words) > 1 && endsSentence(getLast(item.lines).text)
-	isPhrase := len(filter(words, func(w *word) bool { return startsInLowerCase(w.Text) })) > maxLabelWordCount && len(words) >= 3*len(item.lines)
+	isPhrase := len(filter(words, func(w *word) bool { return startsInLowerCase(w.Text) })) > maxLabelWordCount && len(words) >= minPhraseLineWordCount*len(item.lines)
 	return item.kind == ParagraphBody && !isTitle && !isSentence && !isProse(item.lines) && !isPhrase &&
 		!slices.ContainsFunc(item.lines, func(l *textLine) bool {
 			isItem := startsWithListMarker(l) && !a.isSmallPrint(l.fontSize)
@@ -139,11 +141,11 @@ func isInGridOfBlocks(item *block, blocks []*block) bool {
 		return filter(blocks, func(b *block) bool { return isAligned(b.rectangle, cell.rectangle, edgeToleranceEms*cell.fontSize) })
 	}
 	column := getColumn(item)
-	return slices.ContainsFunc(blocks, func(rowMate *block) bool {
-		if !isLevel(item, rowMate) || item.getGap(rowMate.rectangle) > minTextLineEms*item.fontSize {
+	return slices.ContainsFunc(blocks, func(rowNeighbor *block) bool {
+		if !isLevel(item, rowNeighbor) || item.getGap(rowNeighbor.rectangle) > minTextLineEms*item.fontSize {
 			return false
 		}
-		otherColumn := getColumn(rowMate)
+		otherColumn := getColumn(rowNeighbor)
 		return len(filter(column, func(cell *block) bool {
 			return slices.ContainsFunc(otherColumn, func(b *block) bool { return isLevel(cell, b) })
 		})) >= minProseTableRowCount
@@ -152,17 +154,17 @@ func isInGridOfBlocks(item *block, blocks []*block) bool {
 
 func isInGridOfLines(item *block, blocks []*block) bool {
 	lines := collectLines(blocks)
-	findRowMates := func(cell *textLine) []*textLine {
+	findRowNeighbors := func(cell *textLine) []*textLine {
 		return filter(lines, func(l *textLine) bool {
 			return l != cell && l.getOverlapY(cell.rectangle) > 0 && getRatio(l.fontSize, cell.fontSize) <= estimatedSizeRatio &&
 				l.getWidthInEms() < minTextLineEms
 		})
 	}
 	return slices.ContainsFunc(item.lines, func(line *textLine) bool {
-		rowMates := findRowMates(line)
-		return len(rowMates) > 0 && slices.ContainsFunc(lines, func(columnMate *textLine) bool {
-			return isInSameColumn(line, columnMate) && slices.ContainsFunc(findRowMates(columnMate), func(diagonal *textLine) bool {
-				return slices.ContainsFunc(rowMates, func(l *textLine) bool { return isInSameColumn(l, diagonal) })
+		rowNeighbors := findRowNeighbors(line)
+		return len(rowNeighbors) > 0 && slices.ContainsFunc(lines, func(columnNeighbor *textLine) bool {
+			return isInSameColumn(line, columnNeighbor) && slices.ContainsFunc(findRowNeighbors(columnNeighbor), func(diagonal *textLine) bool {
+				return slices.ContainsFunc(rowNeighbors, func(l *textLine) bool { return isInSameColumn(l, diagonal) })
 			})
 		})
 	})

@@ -40,7 +40,7 @@ func (a *analysis) removeInterruptingBoxes(paragraphs []*block) (text, boxes []*
 		}
 		switch {
 		case len(box) == 0 || !startsCell(box[0].lines[0]) || hasKind(ParagraphCode) || hasKind(ParagraphFormula):
-		case slices.ContainsFunc(box, isSentences) && !hasKind(ParagraphTableRow):
+		case slices.ContainsFunc(box, hasCompleteSentences) && !hasKind(ParagraphTableRow):
 			boxes = append(boxes, box...)
 		case box[0].kind == ParagraphHeading && following[end].top < paragraph.bottom:
 			for _, item := range box {
@@ -51,7 +51,7 @@ func (a *analysis) removeInterruptingBoxes(paragraphs []*block) (text, boxes []*
 	return partition(paragraphs, func(b *block) bool { return !slices.Contains(boxes, b) })
 }
 
-func isSentences(item *block) bool {
+func hasCompleteSentences(item *block) bool {
 	return len(item.lines) > 1 && endsSentence(getLast(item.lines).text) && !slices.ContainsFunc(item.lines, isFormula)
 }
 

@@ -75,7 +75,7 @@ func attachInlineOperands(lines []*textLine) []*textLine {
 }
 
 func countPlainWords(line *textLine) int {
-	return len(filter(line.words, func(w *word) bool { return plainWordPattern.MatchString(w.Text) }))
+	return len(filter(line.words, func(w *word) bool { return w.isPlain }))
 }
 
 func isOperand(line *textLine) bool {
@@ -179,7 +179,7 @@ func isWithinLine(operand, text *textLine) bool {
 	return operand.left > text.left && operand.right < text.right+text.fontSize &&
 		isWithin(operand.getCenterY(), text.getCenterY(), maxStackShiftEms*text.fontSize) &&
 		!slices.ContainsFunc(text.words, func(w *word) bool {
-			return w.getOverlapX(operand.rectangle) > 0 && plainWordPattern.MatchString(w.Text)
+			return w.getOverlapX(operand.rectangle) > 0 && w.isPlain
 		})
 }
 

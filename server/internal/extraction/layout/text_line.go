@@ -13,6 +13,8 @@ type word struct {
 	sources     []WordIndex
 	fontSize    float64
 	isInFormula bool
+	// isPlain marks a word of a language, as opposed to a symbol or a variable.
+	isPlain bool
 }
 
 // textLine is a run of words on one baseline.
@@ -38,6 +40,7 @@ func readLines(page Page) []*textLine {
 					Word:      source,
 					sources:   []WordIndex{{lineIndex, wordIndex}},
 					fontSize:  max(source.Box.getHeight(), 1),
+					isPlain:   plainWordPattern.MatchString(source.Text),
 				})
 			}
 		}

@@ -47,9 +47,15 @@ export class RecordingQueue {
   private constructor(options: RecordingQueueOptions, recordings: Recording[]) {
     this.options = options;
     this.state = createStore(() => ({ recordings }));
-    this.unsubscribe = options.records.state.subscribe(({ tables }, previous) => {
+    this.unsubscribe = options.records.state.subscribe((state, previous) => {
+      // An item whose book is deleted before its table is read leaves only `serverTables`.
+      const isDeleted = (itemId: string) =>
+        (['tables', 'serverTables'] as const).some(
+          name =>
+            previous[name].practiceItems.has(itemId) && !state[name].practiceItems.has(itemId),
+        );
       for (const { itemId } of this.state.getState().recordings) {
-        if (previous.tables.practiceItems.has(itemId) && !tables.practiceItems.has(itemId)) {
+        if (isDeleted(itemId)) {
           void this.removeRecording(itemId);
         }
       }

@@ -2,9 +2,12 @@ import type { RecordStore } from '../../store/records';
 import { applyChangeSets } from '../../store/records/serverRecords';
 import { readData, type ApiClient, type Schemas } from '../api';
 
+/** The last batch is stored after the download has ended, so the batches grow slowly. */
+const BATCH_GROWTH_FACTOR = 1.4;
+
 /**
  * Reads the change feed to its end. Applying a response copies whole tables, so responses are
- * applied in batches that double in size: the first shows at once, and a long pull stays linear.
+ * applied in batches that grow geometrically: the first shows at once, and a long pull stays linear.
  */
 export const pullChanges = async (
   api: ApiClient,
@@ -12,7 +15,7 @@ export const pullChanges = async (
   isStopped: () => boolean,
 ): Promise<void> => {
   let hasMore = true;
-  for (let batchSize = 1; hasMore && !isStopped(); batchSize *= 2) {
+  for (let batchSize = 1; hasMore && !isStopped(); batchSize *= BATCH_GROWTH_FACTOR) {
     const startCursor = records.state.getState().cursor;
     const changeSets: Schemas['ChangeSet'][] = [];
     let cursor = startCursor;

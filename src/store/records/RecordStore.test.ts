@@ -104,6 +104,27 @@ describe('the deferred tables', () => {
     expect(records.getDetail('practiceItems', item.id).prompt).toBe('What is osmosis?');
   });
 
+  test('need not be read for a change to be stored', async () => {
+    const records = await RecordStore.open(storage);
+
+    records.createRecord('books', 'book-2', { title: 'Statistics' });
+    await records.save();
+
+    expect(records.state.getState().hasAllTables).toBe(false);
+    expect((await RecordStore.open(storage)).getRecord('books', 'book-2')).toBeDefined();
+  });
+
+  test('load when an unreadable value cannot be removed', async () => {
+    await corruptValue('dogear-summaries', `practiceItems:${page.chapterId}`);
+    const database = phone.openDatabase('dogear-summaries');
+    jest.spyOn(database, 'removeMany').mockRejectedValue(new Error('disk full'));
+    const records = await RecordStore.open(storage);
+
+    await records.loadAllTables();
+
+    expect(records.state.getState()).toMatchObject({ hasAllTables: true, cursor: 0 });
+  });
+
   test('are pulled again when a value is unreadable', async () => {
     await corruptValue('dogear-summaries', `practiceItems:${page.chapterId}`);
 

@@ -5,6 +5,7 @@ import { applyOutbox, applyOutboxToDetail } from './applyOutbox';
 import { appendChange, isTextEntry, type LocalChange } from './outbox';
 import { readDeferredTables, readLaunchState, type LaunchState } from './readSummaries';
 import { getDetailKey, getTextContent, mapRecordTypes } from './recordFields';
+import { RecordWriter } from './RecordWriter';
 import { storeServerRecords } from './serverRecords';
 import type {
   CreateBody,
@@ -19,7 +20,6 @@ import type {
   TextWrite,
   UpdateBody,
 } from './types';
-import { writeStateChanges } from './writeStateChanges';
 
 type LocalFields<Type extends RecordType> = Partial<ServerRecord<Type>>;
 
@@ -42,7 +42,7 @@ export class RecordStore {
   private readonly detailLoadTask = new SerialTask(() => this.loadRequestedDetails());
   private readonly deferredKeys: string[];
   private readonly requestedDetailKeys = new Set<string>();
-  private savedState: PersistedState;
+  private readonly writer: RecordWriter;
   private isClosed = false;
 
   /** Reads what the Library needs; `loadAllTables` reads the rest. */
@@ -50,14 +50,18 @@ export class RecordStore {
     return new RecordStore(storage, await readLaunchState(storage.summaries));
   }
 
-  private constructor(storage: UserStorage, { persisted, deferredKeys }: LaunchState) {
+  private constructor(
+    storage: UserStorage,
+    { persisted, deferredKeys, unreadableKeys }: LaunchState,
+  ) {
     const emptyState = createEmptyState();
     const tables = applyOutbox(persisted, emptyState);
     this.storage = storage;
     this.deferredKeys = deferredKeys;
-    this.savedState = persisted;
+    this.writer = new RecordWriter(storage, persisted);
     const hasAllTables = deferredKeys.length === 0;
     this.state = createStore(() => ({ ...emptyState, ...persisted, tables, hasAllTables }));
+    this.discardUnreadableKeys(unreadableKeys);
   }
 
   /** Whatever reads a deferred table, or stores the server's records in one, awaits this first. */
@@ -181,7 +185,7 @@ export class RecordStore {
   /** Finishes the pending save and ignores later changes, such as a response that arrives late. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await Promise.all([this.tableLoadTask.waitUntilIdle(), this.saveTask.waitUntilIdle()]);
+    await this.saveTask.waitUntilIdle();
   }
 
   private applyChanges(changes: Partial<RecordState>): void {
@@ -198,16 +202,22 @@ export class RecordStore {
     if (this.state.getState().hasAllTables) {
       return;
     }
-    const { tables, isCursorRemoved } = await readDeferredTables(
+    const { tables, unreadableKeys } = await readDeferredTables(
       this.storage.summaries,
       this.deferredKeys,
     );
-    const addTables = ({ serverTables, cursor }: PersistedState) => ({
-      serverTables: { ...serverTables, ...tables },
-      cursor: isCursorRemoved ? 0 : cursor,
-    });
-    this.savedState = { ...this.savedState, ...addTables(this.savedState) };
-    this.applyChanges({ ...addTables(this.state.getState()), hasAllTables: true });
+    const serverTables = { ...this.state.getState().serverTables, ...tables };
+    this.writer.addStoredTables(tables);
+    this.applyChanges({ serverTables, hasAllTables: true });
+    this.discardUnreadableKeys(unreadableKeys);
+  }
+
+  /** A full pull restores whatever the keys held. */
+  private discardUnreadableKeys(keys: string[]): void {
+    if (keys.length > 0) {
+      this.writer.addUnreadableKeys(keys);
+      this.update(() => ({ cursor: 0 }));
+    }
   }
 
   private async loadRequestedDetails(): Promise<void> {
@@ -225,11 +235,7 @@ export class RecordStore {
   private async saveChanges(): Promise<void> {
     let hasStorageFailure = true;
     try {
-      // `savedState` must include the deferred tables, or they would count as changes.
-      await this.loadAllTables();
-      const state = this.state.getState();
-      await writeStateChanges(this.storage, this.savedState, state);
-      this.savedState = state;
+      await this.writer.saveState(this.state.getState());
       hasStorageFailure = false;
     } finally {
       if (hasStorageFailure !== this.state.getState().hasStorageFailure) {

@@ -12,15 +12,9 @@ type StoredValues = ReadonlyMap<string, unknown>;
 
 const isDeferredKey = (key: string) => DEFERRED_TYPES.some(type => isBucketKey(key, type));
 
-/** Removes the unreadable keys and the cursor, so that a full pull restores what they held. */
 const readSummaryValues = async (summaries: JsonStorage, keys: string[]) => {
   const values = await summaries.readValues<unknown>(keys);
-  const unreadableKeys = keys.filter(key => !values.has(key));
-  if (unreadableKeys.length > 0) {
-    await summaries.writeValue(CURSOR_KEY, undefined);
-    await summaries.writeValues(new Map(unreadableKeys.map(key => [key, undefined])));
-  }
-  return { values, isCursorRemoved: unreadableKeys.length > 0 };
+  return { values, unreadableKeys: keys.filter(key => !values.has(key)) };
 };
 
 const addRecords = (table: Map<string, Fields>, recordType: RecordType, values: StoredValues) => {
@@ -37,12 +31,13 @@ export interface LaunchState {
   persisted: PersistedState;
   /** The keys to pass to `readDeferredTables`. */
   deferredKeys: string[];
+  unreadableKeys: string[];
 }
 
 export const readLaunchState = async (summaries: JsonStorage): Promise<LaunchState> => {
   const keys = await summaries.listKeys();
   const launchKeys = keys.filter(key => !isDeferredKey(key));
-  const { values, isCursorRemoved } = await readSummaryValues(summaries, launchKeys);
+  const { values, unreadableKeys } = await readSummaryValues(summaries, launchKeys);
   const entries = [...values]
     .filter(([key]) => key.startsWith(OUTBOX_KEY_PREFIX))
     .map(([, entry]) => entry as OutboxEntry);
@@ -51,20 +46,21 @@ export const readLaunchState = async (summaries: JsonStorage): Promise<LaunchSta
       serverTables: mapRecordTypes(recordType => addRecords(new Map(), recordType, values)),
       serverDetails: new Map(),
       outbox: entries.sort((first, second) => first.position - second.position),
-      cursor: isCursorRemoved ? 0 : Number(values.get(CURSOR_KEY) ?? 0),
+      cursor: Number(values.get(CURSOR_KEY) ?? 0),
     },
     deferredKeys: keys.filter(isDeferredKey),
+    unreadableKeys,
   };
 };
 
 export const readDeferredTables = async (summaries: JsonStorage, keys: string[]) => {
   const tables = new Map(DEFERRED_TYPES.map(type => [type, new Map<string, Fields>()]));
-  let isCursorRemoved = false;
+  const unreadableKeys: string[] = [];
   for (let startIndex = 0; startIndex < keys.length; startIndex += DEFERRED_BATCH_KEY_COUNT) {
     const batchKeys = keys.slice(startIndex, startIndex + DEFERRED_BATCH_KEY_COUNT);
     const batch = await readSummaryValues(summaries, batchKeys);
     tables.forEach((table, recordType) => addRecords(table, recordType, batch.values));
-    isCursorRemoved ||= batch.isCursorRemoved;
+    unreadableKeys.push(...batch.unreadableKeys);
   }
-  return { tables: Object.fromEntries(tables) as Partial<UntypedTables>, isCursorRemoved };
+  return { tables: Object.fromEntries(tables) as Partial<UntypedTables>, unreadableKeys };
 };

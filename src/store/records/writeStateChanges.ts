@@ -10,6 +10,18 @@ import type {
   UntypedTable,
 } from './types';
 
+/** The storage thread writes one batch of details while the next is being serialised. */
+const DETAIL_BATCH_SIZE = 2000;
+
+const splitIntoBatches = (details: ReadonlyMap<string, unknown>) => {
+  const entries = [...details];
+  return Array.from(
+    { length: Math.ceil(entries.length / DETAIL_BATCH_SIZE) },
+    (_, index) =>
+      new Map(entries.slice(index * DETAIL_BATCH_SIZE, (index + 1) * DETAIL_BATCH_SIZE)),
+  );
+};
+
 const findChangedIds = (previous: UntypedTable, next: UntypedTable): string[] => {
   if (previous === next) {
     return [];
@@ -81,7 +93,7 @@ export const writeStateChanges = async (
   next: PersistedState,
 ): Promise<void> => {
   const { buckets, details } = collectRecordWrites(previous, next);
-  await storage.details.writeValues(details);
+  await Promise.all(splitIntoBatches(details).map(batch => storage.details.writeValues(batch)));
   await storage.summaries.writeValues(buckets);
   await storage.summaries.writeValues(collectOutboxWrites(previous.outbox, next.outbox));
   if (next.cursor !== previous.cursor) {

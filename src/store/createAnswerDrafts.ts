@@ -2,12 +2,10 @@ import type { Stroke } from '../domain/ink/strokes';
 import type { JsonStorage } from '../services/storage';
 import type { RecordStore } from './records';
 
-export type Correction = readonly [recognizedText: string, correctedText: string];
-
 /** By the prefix of the storage key, which is `<prefix>/<item id>`. */
 interface DraftValues {
   answerDraft: string;
-  correctionDraft: Correction;
+  correctionDraft: string;
   inkDraft: readonly Stroke[];
 }
 

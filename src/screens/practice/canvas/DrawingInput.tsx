@@ -7,7 +7,6 @@ import type { AnswerInputProps } from '../inputs/types';
 import { useAnswerDraft } from '../inputs/useAnswerDraft';
 import { CanvasStep } from './CanvasStep';
 import { InkPreview } from './InkPreview';
-import { useCorrectionDraft } from './useCorrectionDraft';
 import { useInk } from './useInk';
 import { usePenReading } from './usePenReading';
 
@@ -19,25 +18,25 @@ export const DrawingInput = (props: AnswerInputProps) => {
   const { api } = useUserServices();
   const ink = useInk(item.id);
   const description = useAnswerDraft(item.id);
-  const correction = useCorrectionDraft(item.id);
-  const reading = usePenReading(item.chapterId, ink.strokes, {
-    sendRequest: request => readData(api.POST('/drawings', request)),
-    onResult: ({ labels }) => correction.setRecognizedText(labels.join(LABEL_SEPARATOR)),
-  });
+  const reading = usePenReading(item.chapterId, ink.strokes, request =>
+    readData(api.POST('/drawings', request)),
+  );
 
   if (!reading.result) {
     return <CanvasStep {...props} kind="drawing" ink={ink} reading={reading} />;
   }
   const { labels, drawingKey } = reading.result;
-  const confirmedText = `${correction.text.trim()}\n${description.text.trim()}`.trim();
+  const rawInput = labels.join(LABEL_SEPARATOR);
+  const labelText = ink.correctedText ?? rawInput;
+  const confirmedText = `${labelText.trim()}\n${description.text.trim()}`.trim();
   return (
     <ConfirmStep
       text={confirmedText}
       hasAttachment
       backAction={{ label: t('inputs.drawing.back'), onPress: reading.closeResult }}
       onSubmit={() => {
-        onSubmit({ rawInput: labels.join(LABEL_SEPARATOR), confirmedText, drawingKey });
-        void Promise.all([ink.clearDraft(), correction.clearDraft(), description.clearDraft()]);
+        onSubmit({ rawInput, confirmedText, drawingKey });
+        void Promise.all([ink.clearDraft(), description.clearDraft()]);
       }}
     >
       {header}
@@ -46,8 +45,8 @@ export const DrawingInput = (props: AnswerInputProps) => {
         isShort
         label={t('inputs.drawing.confirmLabels')}
         hint={t(labels.length > 0 ? 'inputs.drawing.labelsHint' : 'inputs.drawing.noLabels')}
-        value={correction.text}
-        onChangeText={correction.changeText}
+        value={labelText}
+        onChangeText={ink.changeCorrectedText}
       />
       <WordsField
         isShort

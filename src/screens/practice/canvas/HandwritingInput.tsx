@@ -6,7 +6,6 @@ import { ConfirmStep, WordsField } from '../inputs/ConfirmStep';
 import type { AnswerInputProps } from '../inputs/types';
 import { CanvasStep } from './CanvasStep';
 import { InkPreview } from './InkPreview';
-import { useCorrectionDraft } from './useCorrectionDraft';
 import { useInk } from './useInk';
 import { usePenReading } from './usePenReading';
 
@@ -15,31 +14,30 @@ export const HandwritingInput = (props: AnswerInputProps) => {
   const { t } = useTranslation();
   const { api } = useUserServices();
   const ink = useInk(item.id);
-  const correction = useCorrectionDraft(item.id);
-  const reading = usePenReading(item.chapterId, ink.strokes, {
-    sendRequest: request => readData(api.POST('/handwriting', request)),
-    onResult: ({ text }) => correction.setRecognizedText(text),
-  });
+  const reading = usePenReading(item.chapterId, ink.strokes, request =>
+    readData(api.POST('/handwriting', request)),
+  );
 
   if (!reading.result) {
     return <CanvasStep {...props} kind="writing" ink={ink} reading={reading} />;
   }
   const rawInput = reading.result.text;
+  const editedText = ink.correctedText ?? rawInput;
   return (
     <ConfirmStep
-      text={correction.text}
+      text={editedText}
       backAction={{ label: t('inputs.writing.back'), onPress: reading.closeResult }}
       onSubmit={() => {
-        onSubmit({ rawInput, confirmedText: correction.text.trim() });
-        void Promise.all([ink.clearDraft(), correction.clearDraft()]);
+        onSubmit({ rawInput, confirmedText: editedText.trim() });
+        void ink.clearDraft();
       }}
     >
       {header}
       <WordsField
         label={t('inputs.confirmWords')}
         hint={t(rawInput ? 'inputs.writing.confirmHint' : 'inputs.writing.noWords')}
-        value={correction.text}
-        onChangeText={correction.changeText}
+        value={editedText}
+        onChangeText={ink.changeCorrectedText}
       />
       <InkPreview strokes={ink.strokes} label={t('inputs.writing.preview')} />
     </ConfirmStep>

@@ -112,6 +112,19 @@ test('keeps corrections across a restart', async () => {
   expect(screen.getByLabelText('Confirm your words')).toHaveDisplayValue('Water flows');
 });
 
+test('drops corrections when the writing changes', async () => {
+  await openCanvas('writing');
+  await drawStroke(20);
+  await pressButton('Continue');
+  await fillField('Confirm your words', 'Water flows');
+
+  await pressButton('Edit writing');
+  await drawStroke(120);
+  await readSentStrokes();
+
+  expect(screen.getByLabelText('Confirm your words')).toHaveDisplayValue('Water moves');
+});
+
 test('keeps corrections after a look at unchanged writing', async () => {
   await openCanvas('writing');
   await drawStroke(20);

@@ -4,11 +4,10 @@ import type { Stroke } from '../../../domain/ink/strokes';
 import { getErrorCode, type AppErrorCode, type Schemas } from '../../../services/api';
 import { useUserServices } from '../../../services/appServices';
 
-interface PenReadingCallbacks<Result> {
-  sendRequest: (request: { body: Schemas['PenInput']; signal: AbortSignal }) => Promise<Result>;
-  /** Not called when unchanged strokes are read again. */
-  onResult: (result: Result) => void;
-}
+type SendRequest<Result> = (request: {
+  body: Schemas['PenInput'];
+  signal: AbortSignal;
+}) => Promise<Result>;
 
 export interface PenReading {
   isReading: boolean;
@@ -21,7 +20,7 @@ export interface PenReading {
 export const usePenReading = <Result>(
   chapterId: string,
   strokes: readonly Stroke[],
-  { sendRequest, onResult }: PenReadingCallbacks<Result>,
+  sendRequest: SendRequest<Result>,
 ) => {
   const { sync } = useUserServices();
   const [status, setStatus] = useState<'idle' | 'reading' | 'read'>('idle');
@@ -44,7 +43,6 @@ export const usePenReading = <Result>(
       await sync.waitForOutbox();
       const result = await sendRequest({ body, signal });
       if (!signal.aborted) {
-        onResult(result);
         setLastReading({ strokes, result });
         setStatus('read');
       }

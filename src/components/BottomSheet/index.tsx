@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -20,6 +21,29 @@ interface BottomSheetProps extends ModalProps {
   /** Mounted anew each time the sheet opens. */
   children: ReactNode;
 }
+
+const SheetBody = ({ children }: { children: ReactNode }) => {
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { viewportRef, recordScrollOffset } = useFocusedFieldScrolling(y =>
+    scrollViewRef.current?.scrollTo({ y }),
+  );
+
+  return (
+    <View ref={viewportRef} collapsable={false} style={styles.body}>
+      <ScrollView
+        ref={scrollViewRef}
+        onScroll={({ nativeEvent }) => recordScrollOffset(nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+};
 
 export const BottomSheet = deferUntilVisible(
   ({ title, subtitle, actions, footer, children, ...modalProps }: BottomSheetProps) => {
@@ -44,13 +68,7 @@ export const BottomSheet = deferUntilVisible(
             {actions}
             <IconButton icon={X} label={t('common.close')} onPress={modalProps.onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetBody>{children}</SheetBody>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </ModalLayer>
@@ -77,6 +95,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: spacing.xs,
   },
   titles: { flex: 1, gap: 2, paddingVertical: spacing.sm },
+  body: { flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

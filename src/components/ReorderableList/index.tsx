@@ -2,14 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 
 import { moveItem } from '../../domain/library/moveItem';
+import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
 import { sizes, spacing, useTheme } from '../../theme';
-import { useFocusedFieldScrolling } from './useFocusedFieldScrolling';
 
 export interface MoveAction {
   name: 'moveUp' | 'moveDown';
@@ -53,7 +54,10 @@ export const ReorderableList = <Item,>({
 }: ReorderableListProps<Item>) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { viewportRef, listRef, recordScrollOffset } = useFocusedFieldScrolling<Item>();
+  const listRef = useRef<FlatList<Item>>(null);
+  const { viewportRef, recordScrollOffset } = useFocusedFieldScrolling(offset =>
+    listRef.current?.scrollToOffset({ offset }),
+  );
   const ids = items.map(getId);
 
   const getMoveActions = (index: number): MoveAction[] => {

@@ -10,17 +10,18 @@ const createView = (top, height) => ({
 
 test.each([
   ['leaves a visible field where it is', createView(200, 40), []],
-  ['scrolls a covered field above the keyboard', createView(500, 40), [[{ offset: 1156 }]]],
-  ['scrolls a tall field only to its first line', createView(300, 900), [[{ offset: 1200 }]]],
+  ['scrolls a covered field above the keyboard', createView(500, 40), [[1156]]],
+  ['scrolls a tall field only to its first line', createView(300, 900), [[1200]]],
 ])('%s', async (_name, field, expectedCalls) => {
-  const { viewportRef, listRef, recordScrollOffset } =
-    renderHook(useFocusedFieldScrolling).result.current;
+  const scrollToOffset = jest.fn();
+  const { viewportRef, recordScrollOffset } = renderHook(() =>
+    useFocusedFieldScrolling(scrollToOffset),
+  ).result.current;
   viewportRef.current = createView(100, 300);
-  listRef.current = { scrollToOffset: jest.fn() };
   recordScrollOffset(1000);
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
 
   await KeyboardEvents.addListener.mock.lastCall[1]();
 
-  expect(listRef.current.scrollToOffset.mock.calls).toEqual(expectedCalls);
+  expect(scrollToOffset.mock.calls).toEqual(expectedCalls);
 });

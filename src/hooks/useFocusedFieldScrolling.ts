@@ -1,9 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { TextInput, type HostInstance, type View } from 'react-native';
-import type { FlatList } from 'react-native-gesture-handler';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
 
 const measureVerticalBounds = (view: HostInstance) =>
   new Promise<{ top: number; bottom: number }>(resolve =>
@@ -11,13 +10,15 @@ const measureVerticalBounds = (view: HostInstance) =>
   );
 
 /**
- * Scrolls the focused field into view once the keyboard has shortened the list, which iOS does not
- * do. The draggable list cannot render a `KeyboardAwareScrollView`.
+ * Scrolls the focused field into view once the keyboard has shortened `viewportRef`, which iOS
+ * does not do. It is for sheets and draggable lists, which cannot use a `KeyboardAwareScrollView`.
  */
-export const useFocusedFieldScrolling = <Item>() => {
+export const useFocusedFieldScrolling = (scrollToOffset: (offset: number) => void) => {
   const viewportRef = useRef<View>(null);
-  const listRef = useRef<FlatList<Item>>(null);
   const scrollOffsetRef = useRef(0);
+  const scrollBy = useEffectEvent((distance: number) =>
+    scrollToOffset(scrollOffsetRef.current + distance),
+  );
 
   useEffect(() => {
     const revealFocusedField = async () => {
@@ -35,7 +36,7 @@ export const useFocusedFieldScrolling = <Item>() => {
         field.top - viewport.top,
       );
       if (distance > 0) {
-        listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current + distance });
+        scrollBy(distance);
       }
     };
     const subscription = KeyboardEvents.addListener('keyboardDidShow', revealFocusedField);
@@ -45,5 +46,5 @@ export const useFocusedFieldScrolling = <Item>() => {
   const recordScrollOffset = (offset: number) => {
     scrollOffsetRef.current = offset;
   };
-  return { viewportRef, listRef, recordScrollOffset };
+  return { viewportRef, recordScrollOffset };
 };

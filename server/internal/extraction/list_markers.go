@@ -13,7 +13,7 @@ const (
 	// A marker is searched for within markerSearchLength before a line, in line heights. The strip
 	// also takes markerTextLength of the text, which gives its contrast and its x-height.
 	markerSearchLength = 3.0
-	markerTextLength   = 7.0
+	markerTextLength   = 5.0
 	// minMarkerCount keeps a single speck from becoming a list.
 	minMarkerCount = 2
 )

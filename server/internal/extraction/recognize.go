@@ -16,6 +16,9 @@ const (
 	// endPaddingRatio extends each line, in line heights: detection often stops short of a hyphen
 	// or a quotation mark.
 	endPaddingRatio = 0.2
+	// unclearContrast is for every strip above compactHeight, and so for unclear print. At full
+	// contrast the model reads more of its noise as strokes.
+	unclearContrast = 0.6
 )
 
 // recognizedPage is a page's legible lines before layout analysis.
@@ -89,7 +92,7 @@ func (e *Engine) recognizeLine(gray *image.Gray, line *recognizedLine, scale str
 	scale.stretch = max(scale.stretch, min(1, recognition.MinInputWidth/naturalWidth))
 	line.window = newStripWindow(line.TextLine, -padding, line.ComputeLength()+padding, scale.stretch)
 	strip := line.window.sampleStrip(gray, line.TextLine)
-	lattice, err := e.recognizer.Recognize(recognition.CompactStrip(strip, scale.height))
+	lattice, err := e.recognizeStrip(strip, scale.height)
 	if err != nil {
 		return err
 	}
@@ -101,6 +104,14 @@ func (e *Engine) recognizeLine(gray *image.Gray, line *recognizedLine, scale str
 	}
 	line.words = decoder.Decode(lattice, strip)
 	return nil
+}
+
+func (e *Engine) recognizeStrip(strip *image.Gray, height int) (recognition.Lattice, error) {
+	input := recognition.CompactStrip(strip, height)
+	if height > compactHeight {
+		input = recognition.ScaleContrast(input, unclearContrast)
+	}
+	return e.recognizer.Recognize(input)
 }
 
 // processInParallel calls process for every item, on all cores.

@@ -13,8 +13,6 @@ const (
 	rereadPitch = 21.0
 	// contextRatio is the margin around such a word, in line heights.
 	contextRatio = 1.2
-	// rereadContrast gives the model another view of the word, in which noise is fainter.
-	rereadContrast = 0.55
 )
 
 // rereadIfDoubtful recognises a doubtful word of line again, wider, and combines the two results.
@@ -35,7 +33,7 @@ func (e *Engine) recognizeWord(gray *image.Gray, line *recognizedLine, word reco
 	window := newStripWindow(line.TextLine, max(start-margin, line.window.start), min(end+margin, line.window.end),
 		computeStretch(line.naturalPitch, rereadPitch))
 	strip := window.sampleStrip(gray, line.TextLine)
-	lattice, err := e.recognizer.Recognize(recognition.ScaleContrast(strip, rereadContrast))
+	lattice, err := e.recognizeStrip(strip, recognition.StripHeight)
 	if err != nil {
 		return nil, err
 	}

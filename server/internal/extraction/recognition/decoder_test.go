@@ -68,6 +68,7 @@ func TestDecode_ChoosesThePlausibleSpelling(t *testing.T) {
 		"full stop of an enumerator":         {buildLattice("3. add the salt"), "3. add the salt"},
 		"comma between thousands":            {buildLattice("about 40*000 cells", Step{{'.', 0.7}, {',', 0.3}}), "about 40,000 cells"},
 		"identifier in camel case":           {buildLattice("call getBa*ance now", Step{{'1', 0.7}, {'l', 0.3}}), "call getBalance now"},
+		"digit that looks like a plural":     {buildLattice("in 196* it", Step{{'s', 0.8}, {'5', 0.2}}), "in 1965 it"},
 		"doubled letter across a blank step": {buildLattice("a cell wall"), "a cell wall"},
 	} {
 		t.Run(name, func(t *testing.T) {

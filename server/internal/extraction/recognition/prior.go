@@ -66,7 +66,7 @@ var (
 	capitalizedPattern = regexp.MustCompile(`^\p{Lu}\p{Ll}`)
 	camelCasePattern   = regexp.MustCompile(`^\pL\p{Ll}+(?:\p{Lu}\p{Ll}{2,})+$`)
 	camelPartPattern   = regexp.MustCompile(`\pL\p{Ll}+`)
-	numberPattern      = regexp.MustCompile(`^\d+(?:st|nd|rd|th|s|'s)?$`)
+	numberPattern      = regexp.MustCompile(`^\d+(?:st|nd|rd|th|0s|'s)?$`)
 )
 
 // wordPosition is what the prior knows of a word's surroundings.

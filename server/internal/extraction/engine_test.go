@@ -173,6 +173,13 @@ func TestExtractImage_KeepsCommasInBlurredPrint(t *testing.T) {
 	assert.Equal(t, strings.Fields(text), strings.Fields(result.Text))
 }
 
+func TestExtractImage_KeepsEveryStrokeOfARomanEnumerator(t *testing.T) {
+	const text = "(i) Name the parts of a cell and say what each does.\n(ii) Draw the membrane and label both of its layers.\n" +
+		"(iii) Explain how water crosses it without a pump.\n(viii) Describe what happens to a cell in salt water."
+	result := extractImage(t, typesetPassage(text, bodyFontSize).Photograph(typesettest.HandHeld).Image)
+	assert.Equal(t, strings.Fields(text), strings.Fields(result.Text))
+}
+
 func TestExtractImage_StopsWhenTheContextEnds(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()

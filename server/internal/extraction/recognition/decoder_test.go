@@ -69,6 +69,7 @@ func TestDecode_ChoosesThePlausibleSpelling(t *testing.T) {
 		"comma between thousands":            {buildLattice("about 40*000 cells", Step{{'.', 0.7}, {',', 0.3}}), "about 40,000 cells"},
 		"identifier in camel case":           {buildLattice("call getBa*ance now", Step{{'1', 0.7}, {'l', 0.3}}), "call getBalance now"},
 		"digit that looks like a plural":     {buildLattice("in 196* it", Step{{'s', 0.8}, {'5', 0.2}}), "in 1965 it"},
+		"degree sign in a coordinate":        {buildLattice("at 8*41'N today", Step{{'°', 0.9}, {blank, 0.1}}), "at 8°41'N today"},
 		"doubled letter across a blank step": {buildLattice("a cell wall"), "a cell wall"},
 	} {
 		t.Run(name, func(t *testing.T) {

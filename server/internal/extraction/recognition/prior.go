@@ -47,6 +47,8 @@ const (
 	oddPunctuationCost = 4.5
 	// addressCost is for a whole web or email address, whose parts follow no rule.
 	addressCost = 3.0
+	// romanEnumeratorCost favours "(iii)" at the start of a line over a word in brackets, such as "(it)".
+	romanEnumeratorCost = -2.5
 	// An unknown word costs more for each letter beyond longWordLength: it may be several words.
 	longWordLength     = 12
 	costPerExtraLetter = 0.5
@@ -54,19 +56,20 @@ const (
 
 var (
 	// corePattern matches letters and digits, with the apostrophes between them.
-	corePattern        = regexp.MustCompile(`[\pL\d]+(?:'\pL+)?`)
-	leadingPattern     = regexp.MustCompile(`^(?:[(\["']{0,3}[$£¥#§±<>~@+-]?|—|\.\.\.)$`)
-	trailingPattern    = regexp.MustCompile(`^(?:[%°®™+]?["']{0,2}[)\]]{0,2}(?:\.\.\.|\.?[,;:]|[.?!])?(?:["']{1,2}[)\]]?[.,;:]?|[)\]][.,;:]?)?—?|-)$`)
-	jointPattern       = regexp.MustCompile(`^(?:[-/&=+×]|[.,;:?!]?["')]?(?:—|--)["']?|\.\.\.|\.-|://)$`)
-	symbolWordPattern  = regexp.MustCompile(`^(?:[-—•&±←/|*§©%]|\.\.\.)$`)
-	operatorPattern    = regexp.MustCompile(`^[=+×÷<>≈≠≤≥→⇋]$`)
-	scriptPattern      = regexp.MustCompile("[" + raisedCharacters + loweredCharacters + "]")
-	addressPattern     = regexp.MustCompile(`^\(?(?:https?://|www\.|[\w.]+@)\w`)
-	acronymPattern     = regexp.MustCompile(`^\p{Lu}{2,6}$|^\p{Lu}{3,6}s$`)
-	capitalizedPattern = regexp.MustCompile(`^\p{Lu}\p{Ll}`)
-	camelCasePattern   = regexp.MustCompile(`^\pL\p{Ll}+(?:\p{Lu}\p{Ll}{2,})+$`)
-	camelPartPattern   = regexp.MustCompile(`\pL\p{Ll}+`)
-	numberPattern      = regexp.MustCompile(`^\d+(?:st|nd|rd|th|0s|'s)?$`)
+	corePattern            = regexp.MustCompile(`[\pL\d]+(?:'\pL+)?`)
+	leadingPattern         = regexp.MustCompile(`^(?:[(\["']{0,3}[$£¥#§±<>~@+-]?|—|\.\.\.)$`)
+	trailingPattern        = regexp.MustCompile(`^(?:[%°®™+]?["']{0,2}[)\]]{0,2}(?:\.\.\.|\.?[,;:]|[.?!])?(?:["']{1,2}[)\]]?[.,;:]?|[)\]][.,;:]?)?—?|-)$`)
+	jointPattern           = regexp.MustCompile(`^(?:[-/&=+×]|[.,;:?!]?["')]?(?:—|--)["']?|\.\.\.|\.-|://)$`)
+	symbolWordPattern      = regexp.MustCompile(`^(?:[-—•&±←/|*§©%]|\.\.\.)$`)
+	operatorPattern        = regexp.MustCompile(`^[=+×÷<>≈≠≤≥→⇋]$`)
+	scriptPattern          = regexp.MustCompile("[" + raisedCharacters + loweredCharacters + "]")
+	addressPattern         = regexp.MustCompile(`^\(?(?:https?://|www\.|[\w.]+@)\w`)
+	acronymPattern         = regexp.MustCompile(`^\p{Lu}{2,6}$|^\p{Lu}{3,6}s$`)
+	capitalizedPattern     = regexp.MustCompile(`^\p{Lu}\p{Ll}`)
+	camelCasePattern       = regexp.MustCompile(`^\pL\p{Ll}+(?:\p{Lu}\p{Ll}{2,})+$`)
+	camelPartPattern       = regexp.MustCompile(`\pL\p{Ll}+`)
+	romanEnumeratorPattern = regexp.MustCompile(`^\(?x?(?:i[vx]|v?i{1,3}|[vx])\)$`)
+	numberPattern          = regexp.MustCompile(`^\d+(?:st|nd|rd|th|0s|'[sNESW])?$`)
 )
 
 // wordPosition is what the prior knows of a word's surroundings.
@@ -79,11 +82,19 @@ type wordPosition struct {
 	followsLowerCase bool
 }
 
+// IsRomanEnumerator reports whether text is a list's marker such as "(iii)" or "iv)".
+func IsRomanEnumerator(text string) bool {
+	return romanEnumeratorPattern.MatchString(text)
+}
+
 // computeCost returns how implausible text is as one word of a page.
 func (d Decoder) computeCost(text string, position wordPosition) float64 {
 	// Most spellings are plain words, and the patterns below take most of the decoder's time.
 	if text != "" && strings.TrimFunc(text, unicode.IsLower) == "" {
 		return d.computeSpellingCost(text, position) + chargeUnless(position.nextClass != classSentenceOpener, missingStopCost)
+	}
+	if position.isLineStart && IsRomanEnumerator(text) {
+		return romanEnumeratorCost
 	}
 	if addressPattern.MatchString(text) {
 		return addressCost
@@ -124,8 +135,8 @@ func computeJointCost(left, joint, right string) float64 {
 	switch {
 	case joint == "." && right == "000":
 		return thousandsStopCost
-	case numberPattern.MatchString(left) && numberPattern.MatchString(right) && len(joint) == 1:
-		return -numberCost // "1,400.5" is one number.
+	case numberPattern.MatchString(left) && numberPattern.MatchString(right) && (len(joint) == 1 || joint == "°"):
+		return -numberCost // "1,400.5" and "8°41" are one number.
 	case joint == "." && len(left) == 1 && len(right) == 1:
 		return -shortWordCost // "e.g." and "U.S." are one abbreviation.
 	case jointPattern.MatchString(joint):

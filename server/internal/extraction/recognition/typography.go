@@ -52,8 +52,9 @@ func applyTypographyRules(glyphs []glyph, gaps []boundary) {
 		}
 	}
 	for index, current := range glyphs {
+		mayBePossessive := current.character == '\'' && index > 0 && glyphs[index-1].character == 's' && isSpace(index)
 		switch {
-		case current.character == '"' && isBetweenWords(glyphs, index):
+		case isBetweenWords(glyphs, index) && (current.character == '"' || mayBePossessive):
 			// The mark belongs to the word that is nearer in the ink, and the model knows no better.
 			leftGap, rightGap := gaps[index].endX-gaps[index].startX, gaps[index+1].endX-gaps[index+1].startX
 			gaps[index].logOdds = quotationGapWeight * (leftGap - rightGap) / measurePitch(glyphs)

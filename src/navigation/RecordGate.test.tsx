@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { holdItemReads } from '../../test/holdItemReads';
 import { renderApp, restartApp } from '../../test/renderApp';
 import { InMemoryServer } from '../../test/server';
 
 describe('before the deferred tables are read', () => {
-  let finishItemRead;
+  let finishItemReads;
 
   beforeEach(async () => {
     const server = new InMemoryServer();
@@ -11,19 +12,11 @@ describe('before the deferred tables are read', () => {
     server.addItem(server.addPage(chapter.id, { text: 'Osmosis' }));
     const app = await renderApp(server);
 
-    const database = app.openDatabase('dogear-summaries');
-    const getMany = database.getMany.bind(database);
-    const itemRead = new Promise(resolve => (finishItemRead = resolve));
-    jest.spyOn(database, 'getMany').mockImplementation(async keys => {
-      if (keys.some(key => key.includes(':practiceItems:'))) {
-        await itemRead;
-      }
-      return getMany(keys);
-    });
+    finishItemReads = holdItemReads(app.openDatabase);
     await restartApp(app);
   });
 
-  afterEach(() => act(async () => finishItemRead()));
+  afterEach(() => act(async () => finishItemReads()));
 
   test('the Library shows its books', () => {
     expect(screen.getByText('Biology')).toBeOnTheScreen();
@@ -39,7 +32,7 @@ describe('before the deferred tables are read', () => {
   test('an opened screen shows its content after the read', async () => {
     fireEvent.press(screen.getByText('Biology'));
 
-    await act(async () => finishItemRead());
+    await act(async () => finishItemReads());
 
     expect(await screen.findByText('Cells')).toBeOnTheScreen();
   });

@@ -1,15 +1,13 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { splitAlignedParagraphs, type AlignedWord, type Range } from '../../../domain/proofreading';
+import { splitAlignedParagraphs, type AlignedWord } from '../../../domain/proofreading';
 import { spacing } from '../../../theme';
 import type { SelectionStore } from '../selection';
 import type { Proofreader } from '../useProofreader';
 import { usePaneArrangement } from './paneLayoutStore';
 import { ParagraphList } from './ParagraphList';
 import { useParagraphScrolling } from './useParagraphScrolling';
-
-const EMPTY_RANGE: Range = { start: 0, end: 0 };
 
 interface TextPaneProps {
   proofreader: Proofreader;
@@ -32,8 +30,6 @@ export const TextPane = ({ onScrollToOffset, header, footer, ...listProps }: Tex
     listProps.selectionStore,
     onScrollToOffset,
   );
-  // Pressable words look like plain text, so the page shows without waiting for them.
-  const pressableRange = useDeferredValue(nearbyRange, EMPTY_RANGE);
 
   return (
     <ScrollView
@@ -46,7 +42,7 @@ export const TextPane = ({ onScrollToOffset, header, footer, ...listProps }: Tex
         {...listProps}
         paragraphs={paragraphs}
         isNarrow={hasNarrowPanes}
-        pressableRange={pressableRange}
+        pressableRange={nearbyRange}
         onLayout={recordParagraphLayout}
       />
       {footer}

@@ -12,9 +12,9 @@ import (
 // A word is flagged if its probability of an error exceeds the page's threshold. In blurred print
 // every word has some doubt, so the threshold rises with the page's mean probability.
 const (
-	minFlagThreshold = 0.014
+	minFlagThreshold = 0.012
 	maxFlagThreshold = 0.08
-	pageMeanWeight   = 2.2
+	pageMeanWeight   = 1.5
 	// maxCountedErrorProbability keeps a few misread words from raising the mean of a clear page.
 	maxCountedErrorProbability = 0.1
 )

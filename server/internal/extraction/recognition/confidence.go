@@ -7,14 +7,16 @@ import (
 )
 
 // A word's doubt is the probability of its alternatives, each weighted by how often its kind turns
-// out to be right. The weights and oddsPerSquaredDoubt are a maximum-likelihood fit to labelled pages.
+// out to be right. The weights and oddsPerSquaredDoubt follow a maximum-likelihood fit to labelled pages.
 const (
 	// The model omits faint characters far more often than it invents them.
 	longerRivalWeight      = 1.6
 	sameLengthRivalWeight  = 1.1
 	fewerLettersWeight     = 0.6
 	fewerPunctuationWeight = 0.25
-	caseRivalWeight        = 0.8
+	// The exception is an opening single quotation mark, which may be a speck.
+	speckRivalWeight = 1.0
+	caseRivalWeight  = 0.8
 	// The unlisted weights apply to the probability that no reading is right. The prior inflates it
 	// for a name, which the lexicon lacks.
 	unlistedWordWeight = 0.9
@@ -52,6 +54,8 @@ func getRivalWeight(best, rival string) float64 {
 		return longerRivalWeight
 	case extraLength == 0:
 		return sameLengthRivalWeight
+	case "'"+rival == best:
+		return speckRivalWeight
 	case removePunctuation(rival) == removePunctuation(best):
 		return fewerPunctuationWeight
 	default:

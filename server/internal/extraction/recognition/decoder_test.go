@@ -119,6 +119,14 @@ func TestEstimateConfidence_WeighsARivalByItsKind(t *testing.T) {
 	assert.Less(t, estimateAgainst("sea-cow,"), estimateAgainst("seacow"))
 }
 
+func TestEstimateConfidence_DoubtsAFaintOpeningQuoteMoreThanAFaintComma(t *testing.T) {
+	estimate := func(text string) float64 {
+		readings := []Reading{{Text: text, Probability: 0.8}, {Text: "cell", Probability: 0.2}}
+		return Decoder{}.EstimateConfidence(Word{Readings: readings, SpacingProbability: 1})
+	}
+	assert.Less(t, estimate("'cell"), estimate("cell,"))
+}
+
 func TestEstimateConfidence_TrustsAnUnknownNameMoreThanAnUnknownWord(t *testing.T) {
 	estimate := func(text string) float64 {
 		word := Word{Readings: []Reading{{Text: text, Probability: 0.7}}, SpacingProbability: 1}

@@ -128,6 +128,8 @@ func (d Decoder) Revise(word Word, lattices ...Lattice) Word {
 func (d Decoder) ReviseInContext(word Word, neighbors Neighbors) Word {
 	previous, _ := utf8.DecodeLastRuneInString(neighbors.Previous)
 	word.position.followsLowerCase = continuesSentence(previous)
+	// A word that was read in lower case is no evidence of a sentence's end: the stop may end an abbreviation.
+	word.position.startsSentence = strings.ContainsRune(".!?", previous) && startsWithUpper(word.Readings[0].Text)
 	word.position.nextClass = d.classifyWord(neighbors.Next)
 	word.position.isWhole = neighbors.IsWhole
 	last, _ := utf8.DecodeLastRuneInString(word.Readings[0].Text)
@@ -173,7 +175,8 @@ func (d Decoder) weighReadings(likelihoods map[string]float64, position wordPosi
 	totalWeight := clearUnlistedWeight + unclearUnlistedWeight*max(0, 1-literal.Likelihood)
 	for index, reading := range readings {
 		extraLength := utf8.RuneCountInString(reading.Text) - utf8.RuneCountInString(literal.Text)
-		readings[index].Probability = reading.Likelihood * math.Exp(characterBonus*float64(extraLength)-d.computeCost(reading.Text, position))
+		cost := d.computeCost(reading.Text, position) + chargeUnless(!position.startsSentence || startsWithUpper(reading.Text), missingCapitalCost)
+		readings[index].Probability = reading.Likelihood * math.Exp(characterBonus*float64(extraLength)-cost)
 		totalWeight += readings[index].Probability
 	}
 	for index := range readings {

@@ -36,6 +36,8 @@ const (
 	acronymCost = 2.5
 	// misplacedCapitalCost is for a capital in mid-sentence: "w" and "W" differ only in size.
 	misplacedCapitalCost = 1.0
+	// missingCapitalCost is for a sentence that starts without one.
+	missingCapitalCost = 1.5
 	// mixedCaseCost is added for "GlS", and mixedDigitCost for "1o0".
 	mixedCaseCost  = 4.0
 	mixedDigitCost = 6.0
@@ -80,6 +82,7 @@ type wordPosition struct {
 	nextClass wordClass
 	// followsLowerCase is true after a lower-case letter or a comma, and so in mid-sentence.
 	followsLowerCase bool
+	startsSentence   bool
 }
 
 // IsRomanEnumerator reports whether text is a list's marker such as "(iii)" or "iv)".

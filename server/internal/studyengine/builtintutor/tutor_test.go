@@ -200,3 +200,7 @@ func TestAnswerQuestion_ListsTheTermsThatAreDefinedAsKindsOfTheTopic(t *testing.
 func TestAnswerQuestion_PointsARequestForATestToPractice(t *testing.T) {
 	assert.Contains(t, askChapter(t, "Quiz me on osmosis").Text, "Practise tab")
 }
+
+func TestAnswerQuestion_SaysWhenThereIsNothingToSummarise(t *testing.T) {
+	assert.Contains(t, askText(t, "", "Summarise").Text, "no sentences to summarise")
+}

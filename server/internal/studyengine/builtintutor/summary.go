@@ -49,7 +49,7 @@ func (c *composer) composeSummary(query retrieval.Query, excluded []int) answer 
 		}
 	}
 	points := c.selectSummaryPoints(candidates, excluded, pointCount)
-	if len(points) == 0 {
+	if len(points) == 0 && len(excluded) == 0 {
 		return newNoteAnswer(composed.title, "The chosen pages have no sentences to summarise.")
 	}
 	c.addPointSections(&composed, c.addAntecedents(points))

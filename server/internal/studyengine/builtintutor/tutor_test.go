@@ -204,3 +204,9 @@ func TestAnswerQuestion_PointsARequestForATestToPractice(t *testing.T) {
 func TestAnswerQuestion_SaysWhenThereIsNothingToSummarise(t *testing.T) {
 	assert.Contains(t, askText(t, "", "Summarise").Text, "no sentences to summarise")
 }
+
+func TestAnswerQuestion_SaysWhenASummaryHasNoMorePoints(t *testing.T) {
+	pages := []studyengine.Page{{ID: "only", Label: "1", Text: "Water crosses the membrane."}}
+
+	assert.Contains(t, askInTurn(t, studyengine.TutorRequest{Pages: pages}, "Summarise", "More").Text, "That’s everything")
+}

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AppServicesProvider, type AppServices } from './src/services/appServices';
 import { ThemeProvider } from './src/theme';

@@ -1,4 +1,4 @@
-import { i18next } from '.';
+import { t } from '.';
 import errors from '../locales/en/errors.json';
 import type { components } from '../services/api/schema';
 
@@ -11,5 +11,5 @@ const isKnownCode = (code: unknown): code is keyof typeof errors =>
 /** Returns the learner's wording for an error code, or for a thrown value that has a `code`. */
 export const getErrorMessage = (error: unknown): string => {
   const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : error;
-  return i18next.t(`errors.${isKnownCode(code) ? code : 'unknown'}`);
+  return t(`errors.${isKnownCode(code) ? code : 'unknown'}`);
 };

@@ -1,5 +1,4 @@
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { en } from '../locales/en';
 
@@ -9,7 +8,7 @@ declare module 'i18next' {
   }
 }
 
-i18next.use(initReactI18next).init({
+i18next.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
@@ -17,4 +16,5 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
 
-export { i18next };
+/** The language is constant while the app runs, so components need no subscription to it. */
+export const { t } = i18next;

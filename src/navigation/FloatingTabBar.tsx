@@ -3,13 +3,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/AppText';
 import { useToastClearance } from '../components/Toast';
 import { Touchable } from '../components/Touchable';
+import { t } from '../i18n';
 import { createThemedStyles, radii, spacing, useTheme } from '../theme';
 import type { TabParamList } from './routes';
 
@@ -28,7 +28,6 @@ export const useTabBarInset = (): number =>
   BAR_HEIGHT + Math.max(useSafeAreaInsets().bottom, spacing.md);
 
 export const FloatingTabBar = ({ state, navigation }: BottomTabBarProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const bottom = useTabBarInset() - BAR_HEIGHT;

@@ -4,7 +4,7 @@ import { Screen } from '../components/Screen';
 import { SkeletonList } from '../components/Skeleton';
 import { TitleBar } from '../components/TitleBar';
 import { useRecordState } from '../hooks/useRecords';
-import { i18next } from '../i18n';
+import { t } from '../i18n';
 import type { TabParamList } from './routes';
 
 interface LayoutProps {
@@ -30,7 +30,7 @@ export const renderGatedTab = ({
   route,
   children,
 }: LayoutProps & { route: { name: keyof TabParamList } }) => (
-  <RecordGate header={<TitleBar size="large" title={i18next.t(`tabs.${route.name}`)} />}>
+  <RecordGate header={<TitleBar size="large" title={t(`tabs.${route.name}`)} />}>
     {children}
   </RecordGate>
 );

@@ -1,9 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
+import { t } from '../../i18n';
 import { Notice } from '../Notice';
 
 /** Accompanies everything that a study engine wrote or graded. */
-export const AiWarning = () => {
-  const { t } = useTranslation();
-  return <Notice message={t('common.aiWarning')} />;
-};
+export const AiWarning = () => <Notice message={t('common.aiWarning')} />;

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PageCounts } from '../../domain/pages/pageCounts';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Pill } from '../Pill';
 import { ProgressBar } from '../ProgressBar';
 
-export const useApprovalLabel = ({ pageCount, approvedCount }: PageCounts): string => {
-  const { t } = useTranslation();
+export const getApprovalLabel = ({ pageCount, approvedCount }: PageCounts): string => {
   if (pageCount === 0) {
     return t('library.noPages');
   }
@@ -26,8 +25,7 @@ interface ApprovalProgressProps {
 
 /** How many pages of a book or chapter are approved, and how many wait to be checked. */
 export const ApprovalProgress = ({ counts, children }: ApprovalProgressProps) => {
-  const { t } = useTranslation();
-  const label = useApprovalLabel(counts);
+  const label = getApprovalLabel(counts);
 
   return (
     <View style={styles.progress}>

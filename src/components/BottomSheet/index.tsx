@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
+import { t } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -47,7 +47,6 @@ const SheetBody = ({ children }: { children: ReactNode }) => {
 
 export const BottomSheet = deferUntilVisible(
   ({ title, subtitle, actions, footer, children, ...modalProps }: BottomSheetProps) => {
-    const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
 

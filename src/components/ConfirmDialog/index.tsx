@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { t } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -34,7 +34,6 @@ export const ConfirmDialog = deferUntilVisible(
     isDestructive,
     ...modalProps
   }: ConfirmDialogProps) => {
-    const { t } = useTranslation();
     const styles = useStyles();
 
     return (

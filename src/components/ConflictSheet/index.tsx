@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { t } from '../../i18n';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -15,7 +15,6 @@ interface Conflict {
 }
 
 const DifferenceList = ({ localText, serverText }: Conflict) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const differences = useMemo(
     () => findDifferences(localText, serverText),
@@ -46,29 +45,26 @@ interface ConflictSheetProps {
   onClose: () => void;
 }
 
-export const ConflictSheet = ({ conflict, onChoose, onClose }: ConflictSheetProps) => {
-  const { t } = useTranslation();
-  return (
-    <BottomSheet
-      isVisible={conflict !== undefined}
-      onClose={onClose}
-      title={t('common.conflict.title')}
-      subtitle={t('common.conflict.subtitle')}
-      footer={
-        <>
-          <Button label={t('common.conflict.keepLocal')} onPress={() => onChoose('local')} />
-          <Button
-            label={t('common.conflict.keepServer')}
-            variant="secondary"
-            onPress={() => onChoose('server')}
-          />
-        </>
-      }
-    >
-      {conflict && <DifferenceList {...conflict} />}
-    </BottomSheet>
-  );
-};
+export const ConflictSheet = ({ conflict, onChoose, onClose }: ConflictSheetProps) => (
+  <BottomSheet
+    isVisible={conflict !== undefined}
+    onClose={onClose}
+    title={t('common.conflict.title')}
+    subtitle={t('common.conflict.subtitle')}
+    footer={
+      <>
+        <Button label={t('common.conflict.keepLocal')} onPress={() => onChoose('local')} />
+        <Button
+          label={t('common.conflict.keepServer')}
+          variant="secondary"
+          onPress={() => onChoose('server')}
+        />
+      </>
+    }
+  >
+    {conflict && <DifferenceList {...conflict} />}
+  </BottomSheet>
+);
 
 const useStyles = createThemedStyles(colors => ({
   difference: {

@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../../i18n';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { IconButton } from '../IconButton';
 
@@ -19,7 +19,6 @@ export const DeleteButton = ({
   dialogMessage,
   onDelete,
 }: DeleteButtonProps) => {
-  const { t } = useTranslation();
   const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
   return (
     <>

@@ -1,13 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../../i18n';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 /** Asks before the screen is left while it has unsaved changes. */
 export const DiscardGuard = ({ hasChanges }: { hasChanges: boolean }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [leave, setLeave] = useState<() => void>();
   const [isConfirmed, setIsConfirmed] = useState(false);

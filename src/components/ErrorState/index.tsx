@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../../i18n';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 
@@ -13,11 +13,8 @@ interface ErrorStateProps {
   bottomInset?: number;
 }
 
-export const ErrorState = ({ onRetry, ...stateProps }: ErrorStateProps) => {
-  const { t } = useTranslation();
-  return (
-    <EmptyState icon={TriangleAlert} {...stateProps}>
-      <Button label={t('common.retry')} icon={RotateCw} onPress={onRetry} />
-    </EmptyState>
-  );
-};
+export const ErrorState = ({ onRetry, ...stateProps }: ErrorStateProps) => (
+  <EmptyState icon={TriangleAlert} {...stateProps}>
+    <Button label={t('common.retry')} icon={RotateCw} onPress={onRetry} />
+  </EmptyState>
+);

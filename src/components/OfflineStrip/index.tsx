@@ -1,13 +1,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 
 export const OfflineStrip = () => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();

@@ -2,9 +2,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PermissionPrompt } from '../../hooks/usePermission';
+import { t } from '../../i18n';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 const ICONS = { camera: Camera, photos: Images, microphone: Mic };
@@ -17,7 +17,6 @@ const CONFIRM_LABEL_KEYS = {
 
 /** Answers only once hidden, because iOS presents no picker while a modal is closing. */
 const PromptDialog = ({ name, status, onAnswer }: PermissionPrompt) => {
-  const { t } = useTranslation();
   const [isAccepted, setIsAccepted] = useState<boolean | null>(null);
   return (
     <ConfirmDialog

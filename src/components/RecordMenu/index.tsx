@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../../i18n';
 import { ActionMenu, type MenuAction } from '../ActionMenu';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { TitleSheet } from '../TitleSheet';
@@ -31,7 +31,6 @@ export const RecordMenu = ({
   deletion,
   extraActions = [],
 }: RecordMenuProps) => {
-  const { t } = useTranslation();
   const [step, setStep] = useState<'renaming' | 'confirming' | 'confirmed' | null>(null);
 
   return (

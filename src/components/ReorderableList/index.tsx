@@ -3,13 +3,13 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
 import { moveItem } from '../../domain/library/moveItem';
 import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
+import { t } from '../../i18n';
 import { sizes, spacing, useTheme } from '../../theme';
 
 export interface MoveAction {
@@ -52,7 +52,6 @@ export const ReorderableList = <Item,>({
   header,
   footer,
 }: ReorderableListProps<Item>) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const listRef = useRef<FlatList<Item>>(null);
   const { viewportRef, recordScrollOffset } = useFocusedFieldScrolling(offset =>

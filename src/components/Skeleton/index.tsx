@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   View,
@@ -15,6 +14,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { t } from '../../i18n';
 import { radii, spacing, useTheme } from '../../theme';
 import { Card } from '../Card';
 
@@ -72,14 +72,11 @@ interface SkeletonGroupProps {
 }
 
 /** Presents its skeletons to screen readers as one "Loading" element. */
-export const SkeletonGroup = ({ style, children }: SkeletonGroupProps) => {
-  const { t } = useTranslation();
-  return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={style}>
-      {children}
-    </View>
-  );
-};
+export const SkeletonGroup = ({ style, children }: SkeletonGroupProps) => (
+  <View accessible role="progressbar" aria-label={t('common.loading')} style={style}>
+    {children}
+  </View>
+);
 
 /** The loading state of a list of cards. */
 export const SkeletonList = ({ rowCount = 3 }: { rowCount?: number }) => (

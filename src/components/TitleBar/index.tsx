@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -28,7 +28,6 @@ export const TitleBar = ({
   actions,
   children,
 }: TitleBarProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLarge = size === 'large';
 

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../components/TextField';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { SignedOutScreenProps } from '../../navigation/routes';
 import { useAppServices } from '../../services/appServices';
@@ -11,7 +11,6 @@ import { SignInStep } from './SignInStep';
 const MAX_EMAIL_LENGTH = 320;
 
 export const EmailAddressScreen = ({ navigation }: SignedOutScreenProps<'EmailAddress'>) => {
-  const { t } = useTranslation();
   const { session } = useAppServices();
   const [typedEmail, setTypedEmail] = useState('');
   const codeRequest = useMutation({

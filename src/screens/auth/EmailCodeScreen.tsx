@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { SignedOutScreenProps } from '../../navigation/routes';
 import { getErrorCode } from '../../services/api';
@@ -19,7 +19,6 @@ const RESEND_DELAY_SECONDS = 30;
 
 export const EmailCodeScreen = ({ route }: SignedOutScreenProps<'EmailCode'>) => {
   const { email } = route.params;
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { session } = useAppServices();

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { Text, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
+import { t } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import { Logo } from './Logo';
 
@@ -12,7 +12,6 @@ import { Logo } from './Logo';
 const MIN_HEIGHT_FOR_ILLUSTRATION = 720;
 
 export const WelcomeHero = () => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
 

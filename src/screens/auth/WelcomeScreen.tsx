@@ -3,7 +3,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +14,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useToastClearance } from '../../components/Toast';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { SignedOutScreenProps } from '../../navigation/routes';
 import { useAppServices } from '../../services/appServices';
@@ -24,7 +24,6 @@ import { WelcomeHero } from './WelcomeHero';
 type AgeQuestionState = 'asking' | 'dismissed' | 'declined';
 
 export const WelcomeScreen = ({ navigation }: SignedOutScreenProps<'Welcome'>) => {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { session } = useAppServices();
   const { isAgeConfirmed, endReason } = useSession();

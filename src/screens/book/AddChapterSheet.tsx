@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { TitleSheet } from '../../components/TitleSheet';
 import { MAX_CHAPTER_TITLE_LENGTH } from '../../domain/library/limits';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 
 interface AddChapterSheetProps {
@@ -12,7 +11,6 @@ interface AddChapterSheetProps {
 }
 
 export const AddChapterSheet = ({ bookId, onAdded, ...sheetProps }: AddChapterSheetProps) => {
-  const { t } = useTranslation();
   const { library } = useUserServices();
 
   const addChapter = (title: string) => {

@@ -2,7 +2,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -16,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TitleBar } from '../../components/TitleBar';
 import { useBookOutline } from '../../hooks/useOutline';
+import { t } from '../../i18n';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../navigation/useLeaveWhenDeleted';
 import { useUserServices } from '../../services/appServices';
@@ -27,7 +27,6 @@ import { ChapterRow } from './ChapterRow';
 
 export const BookScreen = ({ navigation, route }: SignedInScreenProps<'Book'>) => {
   const { bookId } = route.params;
-  const { t } = useTranslation();
   const { library } = useUserServices();
   const outline = useBookOutline(bookId);
   const [openModal, setOpenModal] = useState<'menu' | 'addChapter' | null>(null);

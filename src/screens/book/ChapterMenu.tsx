@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { deferUntilVisible } from '../../components/ModalLayer/deferUntilVisible';
 import type { MenuAction } from '../../components/ActionMenu';
 import { RecordMenu } from '../../components/RecordMenu';
 import { MAX_CHAPTER_TITLE_LENGTH } from '../../domain/library/limits';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import type { Chapter } from '../../store/records';
 
@@ -17,7 +16,6 @@ interface ChapterMenuProps {
 
 export const ChapterMenu = deferUntilVisible(
   ({ chapter, pageCount, ...menuProps }: ChapterMenuProps) => {
-    const { t } = useTranslation();
     const { library } = useUserServices();
     const pages = t('library.pageCount', { count: pageCount });
 

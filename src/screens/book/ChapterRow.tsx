@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { useApprovalLabel } from '../../components/ApprovalProgress';
+import { getApprovalLabel } from '../../components/ApprovalProgress';
 import { Card } from '../../components/Card';
 import { DuePill } from '../../components/DuePill';
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +12,7 @@ import { Pill } from '../../components/Pill';
 import type { ReorderableRow } from '../../components/ReorderableList';
 import { Touchable } from '../../components/Touchable';
 import { countPages } from '../../domain/pages/pageCounts';
+import { t } from '../../i18n';
 import type { ChapterOutline } from '../../store/libraryOutline';
 import { spacing } from '../../theme';
 import { ChapterMenu } from './ChapterMenu';
@@ -22,10 +22,9 @@ export const ChapterRow = ({
   dragHandle,
   moveActions,
 }: ReorderableRow<ChapterOutline>) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const counts = countPages(pages);
-  const approvalLabel = useApprovalLabel(counts);
+  const approvalLabel = getApprovalLabel(counts);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   return (

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 
 interface CancelImportButtonProps {
@@ -13,7 +13,6 @@ interface CancelImportButtonProps {
 }
 
 export const CancelImportButton = ({ importId, message }: CancelImportButtonProps) => {
-  const { t } = useTranslation();
   const { pages } = useUserServices();
   const [isConfirming, setIsConfirming] = useState(false);
 

@@ -1,22 +1,21 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { useApprovalLabel } from '../../components/ApprovalProgress';
+import { getApprovalLabel } from '../../components/ApprovalProgress';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { listActiveImports, type ImportProgress } from '../../domain/pages/importProgress';
 import { countPages } from '../../domain/pages/pageCounts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOfflineReadiness } from '../../hooks/useOfflineReadiness';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { CancelImportButton } from './CancelImportButton';
 
 const OfflineReadiness = ({ chapterId }: { chapterId: string }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
@@ -41,7 +40,6 @@ const ImportRow = ({
   unreadCount,
   fraction,
 }: ImportProgress) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
   const activity =
@@ -76,7 +74,7 @@ interface ChapterProgressCardProps {
 export const ChapterProgressCard = ({ chapterId, pages }: ChapterProgressCardProps) => {
   const styles = useStyles();
   const counts = countPages(pages);
-  const approvalLabel = useApprovalLabel(counts);
+  const approvalLabel = getApprovalLabel(counts);
 
   return (
     <Card style={styles.card}>

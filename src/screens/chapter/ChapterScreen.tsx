@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { PillTabs } from '../../components/PillTabs';
 import { Screen } from '../../components/Screen';
 import { useChapterOutline } from '../../hooks/useOutline';
+import { t } from '../../i18n';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../navigation/useLeaveWhenDeleted';
 import { CHAPTER_TABS, type ChapterTabName } from './chapterTabs';
@@ -12,7 +11,6 @@ const TAB_NAMES = Object.keys(CHAPTER_TABS) as ChapterTabName[];
 
 export const ChapterScreen = ({ navigation, route }: SignedInScreenProps<'Chapter'>) => {
   const { chapterId, tab = 'pages' } = route.params;
-  const { t } = useTranslation();
   const outline = useChapterOutline(chapterId);
   useLeaveWhenDeleted(!outline);
 

@@ -2,18 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { TitleBar } from '../../components/TitleBar';
 import { useRecord } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import type { ChapterOutline } from '../../store/libraryOutline';
 import { ChapterMenu } from '../book/ChapterMenu';
 import { ChapterDueButton } from '../review/ChapterDueButton';
 
 /** The chapter's title, due count and menu, which a change of tab leaves as they are. */
 export const ChapterTitleBar = memo(({ chapter, pages }: ChapterOutline) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const book = useRecord('books', chapter.bookId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);

@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 
 interface DeletePageDialogProps {
@@ -12,7 +12,6 @@ interface DeletePageDialogProps {
 }
 
 export const DeletePageDialog = ({ page, onClose, onDeleted }: DeletePageDialogProps) => {
-  const { t } = useTranslation();
   const { pages } = useUserServices();
 
   const deletePage = () => {

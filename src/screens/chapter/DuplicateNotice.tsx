@@ -1,7 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
@@ -11,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { findDuplicatePages } from '../../domain/pages/duplicatePages';
 import type { Vocabulary } from '../../domain/proofreading';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import type { ChapterPage } from '../../store/chapterPages';
 import { spacing } from '../../theme';
@@ -27,7 +27,6 @@ interface DuplicateNoticeProps {
 
 /** Says that a page is in the chapter twice, and shows both copies so that one can be removed. */
 export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNoticeProps) => {
-  const { t } = useTranslation();
   const services = useUserServices();
   const { keptKeys, keepPair } = useKeptDuplicates(chapterId);
   const [comparedKey, setComparedKey] = useState<string>();
@@ -82,7 +81,7 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
           {pair?.pages.map((page, index) => (
             <View key={page.id} style={styles.copy}>
               <ChapterPageThumbnail page={page} aspectRatio={0.75} />
-              <Pill {...getStatusPill(t, page, vocabulary)} />
+              <Pill {...getStatusPill(page, vocabulary)} />
               <Button
                 size="compact"
                 variant="destructive"

@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../components/Notice';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { getFailureCause } from './pagePresentation';
 import { useRetryPages } from './useRetryPages';
 
 export const FailureNotice = ({ pages }: { pages: ChapterPage[] }) => {
-  const { t } = useTranslation();
   const retry = useRetryPages();
   const failedPages = pages.filter(page => page.status === 'failed');
 

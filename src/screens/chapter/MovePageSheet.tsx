@@ -1,7 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
@@ -9,6 +8,7 @@ import { Row } from '../../components/RowGroup';
 import { showToast } from '../../components/Toast';
 import { useChapters } from '../../hooks/useLibrary';
 import { useRecord } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import { AddChapterSheet } from '../book/AddChapterSheet';
 
@@ -25,7 +25,6 @@ interface MovePageSheetProps {
 
 /** Moves a page to another chapter of its book, or to a new one. */
 export const MovePageSheet = ({ page, onClose }: MovePageSheetProps) => {
-  const { t } = useTranslation();
   const { pages } = useUserServices();
   const [isAddingChapter, setIsAddingChapter] = useState(false);
   const bookId = useRecord('chapters', page?.chapterId)?.bookId ?? '';

@@ -5,9 +5,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { ChapterPage } from '../../store/chapterPages';
 import { DeletePageDialog } from './DeletePageDialog';
@@ -24,7 +24,6 @@ interface PageMenuProps {
 }
 
 export const PageMenu = ({ page, moveActions, onClose }: PageMenuProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const retry = useRetryPages();
   const [pageToMove, setPageToMove] = useState<ChapterPage | null>(null);
@@ -75,7 +74,7 @@ export const PageMenu = ({ page, moveActions, onClose }: PageMenuProps) => {
       <ActionMenu
         isVisible={page !== undefined}
         onClose={onClose}
-        title={page ? getPageTitle(t, page) : ''}
+        title={page ? getPageTitle(page) : ''}
         subtitle={page?.status === 'failed' ? getFailureCause(page) : page?.fileName}
         actions={page ? listActions(page) : []}
       />

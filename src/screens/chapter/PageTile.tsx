@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -9,6 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
 import type { Vocabulary } from '../../domain/proofreading';
 import { useUploadProgress } from '../../hooks/useUploads';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { spacing } from '../../theme';
 import { ChapterPageThumbnail } from './ChapterPageThumbnail';
@@ -22,11 +22,10 @@ interface PageTileProps {
 }
 
 export const PageTile = memo(({ page, fileName, vocabulary, onOpenMenu }: PageTileProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const uploadFraction = useUploadProgress(page.upload?.id);
-  const title = getPageTitle(t, page);
-  const status = getStatusPill(t, page, vocabulary, uploadFraction !== undefined);
+  const title = getPageTitle(page);
+  const status = getStatusPill(page, vocabulary, uploadFraction !== undefined);
   const openPage = () => navigation.navigate('PageReview', { pageId: page.id });
   const openMenu = () => onOpenMenu(page.id);
 

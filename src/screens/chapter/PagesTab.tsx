@@ -3,7 +3,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -13,6 +12,7 @@ import { getDistinguishingFileNames } from '../../domain/pages/getDistinguishing
 import { useBookVocabulary } from '../../hooks/useBookVocabulary';
 import { useChapterOutline } from '../../hooks/useOutline';
 import { useUploads } from '../../hooks/useUploads';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { spacing } from '../../theme';
 import { ChapterProgressCard } from './ChapterProgressCard';
@@ -35,7 +35,6 @@ const splitIntoRows = (pages: ChapterPage[], columnCount: number): ChapterPage[]
   );
 
 export const PagesTab = ({ chapterId }: { chapterId: string }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const outline = useChapterOutline(chapterId);

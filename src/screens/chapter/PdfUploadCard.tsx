@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -12,6 +11,7 @@ import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUploadProgress } from '../../hooks/useUploads';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useUserServices } from '../../services/appServices';
 import type { PdfUpload } from '../../services/upload';
@@ -28,7 +28,6 @@ const STAGE_LABEL_KEYS = {
 /** A PDF that has no pages yet: it is uploading, has failed, or waits for a password or a range. */
 export const PdfUploadCard = ({ upload }: { upload: PdfUpload }) => {
   const { id, chapterId, fileName, stage, failureCode } = upload;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { uploads } = useUserServices();
   const isOnline = useIsOnline();

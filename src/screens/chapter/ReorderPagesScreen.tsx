@@ -1,6 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -15,6 +14,7 @@ import { TitleBar } from '../../components/TitleBar';
 import type { Vocabulary } from '../../domain/proofreading';
 import { useBookVocabulary } from '../../hooks/useBookVocabulary';
 import { useChapterOutline } from '../../hooks/useOutline';
+import { t } from '../../i18n';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../navigation/useLeaveWhenDeleted';
 import { useUserServices } from '../../services/appServices';
@@ -29,9 +29,8 @@ interface PageRowProps extends ReorderableRow<ChapterPage> {
 }
 
 const PageRow = ({ item: page, dragHandle, moveActions, vocabulary }: PageRowProps) => {
-  const { t } = useTranslation();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const title = getPageTitle(t, page);
+  const title = getPageTitle(page);
 
   return (
     <Card style={styles.card}>
@@ -44,7 +43,7 @@ const PageRow = ({ item: page, dragHandle, moveActions, vocabulary }: PageRowPro
             {page.fileName}
           </AppText>
         )}
-        <Pill {...getStatusPill(t, page, vocabulary)} />
+        <Pill {...getStatusPill(page, vocabulary)} />
       </View>
       <IconButton
         icon={Ellipsis}
@@ -62,7 +61,6 @@ const PageRow = ({ item: page, dragHandle, moveActions, vocabulary }: PageRowPro
 };
 
 export const ReorderPagesScreen = ({ navigation, route }: SignedInScreenProps<'ReorderPages'>) => {
-  const { t } = useTranslation();
   const { pages } = useUserServices();
   const outline = useChapterOutline(route.params.chapterId);
   const vocabulary = useBookVocabulary(outline?.chapter.bookId ?? '');
@@ -74,7 +72,7 @@ export const ReorderPagesScreen = ({ navigation, route }: SignedInScreenProps<'R
         initialRowCount={8}
         items={outline?.pages ?? []}
         getId={page => page.id}
-        getTitle={page => getPageTitle(t, page)}
+        getTitle={page => getPageTitle(page)}
         renderRow={row => <PageRow {...row} vocabulary={vocabulary} />}
         onReorder={pages.reorderPages}
       />

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,6 +6,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanText from 'lucide-react-native/icons/scan-text';
 
 import { countWordsToCheck, type Vocabulary } from '../../domain/proofreading';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { ChapterPage } from '../../store/chapterPages';
 import type { Tone } from '../../theme';
@@ -21,7 +21,7 @@ export const isPageRead = (page: ChapterPage): boolean =>
   page.status === 'needs_review' || page.status === 'approved';
 
 /** A page's printed number is unknown until the page has been read. */
-export const getPageTitle = (t: TFunction, page: ChapterPage): string =>
+export const getPageTitle = (page: ChapterPage): string =>
   page.pageLabel || isPageRead(page)
     ? t('chapter.pageTitle', { label: page.displayLabel })
     : t('chapter.newPage');
@@ -29,7 +29,7 @@ export const getPageTitle = (t: TFunction, page: ChapterPage): string =>
 export const getFailureCause = (page: ChapterPage): string =>
   getErrorMessage(page.upload?.failureCode ?? page.failureCode);
 
-const getReviewLabel = (t: TFunction, page: ChapterPage, vocabulary: Vocabulary): string => {
+const getReviewLabel = (page: ChapterPage, vocabulary: Vocabulary): string => {
   if (page.notices.includes('blurred')) {
     return t('chapter.statusBlurred');
   }
@@ -43,7 +43,6 @@ const getReviewLabel = (t: TFunction, page: ChapterPage, vocabulary: Vocabulary)
 };
 
 export const getStatusPill = (
-  t: TFunction,
   page: ChapterPage,
   vocabulary: Vocabulary,
   isBeingSent = false,
@@ -56,7 +55,7 @@ export const getStatusPill = (
     case 'extracting':
       return { label: t('chapter.statusReading'), tone: 'info', icon: ScanText };
     case 'needs_review':
-      return { label: getReviewLabel(t, page, vocabulary), tone: 'warning' };
+      return { label: getReviewLabel(page, vocabulary), tone: 'warning' };
     case 'approved':
       return { label: t('chapter.statusApproved'), tone: 'success', icon: Check };
     case 'failed':

@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { showToast } from '../../components/Toast';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { useUserServices } from '../../services/appServices';
 import { DraftEditor } from './draft/DraftEditor';
 import { PdfUploadSteps } from './pdf/PdfUploadSteps';
 
 export const ImportScreen = ({ navigation, route }: SignedInScreenProps<'Import'>) => {
-  const { t } = useTranslation();
   const { importDraft } = useUserServices();
   const isOnline = useIsOnline();
   const { chapterId, uploadId } = route.params ?? {};

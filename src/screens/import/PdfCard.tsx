@@ -1,13 +1,13 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 const BYTES_PER_KILOBYTE = 1024;
@@ -20,7 +20,6 @@ interface PdfCardProps {
 }
 
 export const PdfCard = ({ name, byteCount, onRemove, children }: PdfCardProps) => {
-  const { t } = useTranslation();
   const kilobytes = Math.ceil(byteCount / BYTES_PER_KILOBYTE);
   return (
     <Card style={styles.card}>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { BookCover } from '../../components/BookCover';
@@ -12,6 +11,7 @@ import { MAX_BOOK_AUTHOR_LENGTH, MAX_BOOK_TITLE_LENGTH } from '../../domain/libr
 import { useCatalogEntry } from '../../hooks/queries/useCatalogEntry';
 import { useMediaUri } from '../../hooks/queries/useMediaUri';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { getErrorCode } from '../../services/api';
 import { useUserServices } from '../../services/appServices';
@@ -57,7 +57,6 @@ const getLookupHintKey = (lookup: ReturnType<typeof useCatalogEntry>, isOnline: 
 
 /** The draft outlives the sheet, so closing it by accident loses nothing. */
 export const AddBookSheet = deferUntilVisible(({ isVisible, onClose }: AddBookSheetProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { library } = useUserServices();
   const isOnline = useIsOnline();

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
+import { t } from '../../i18n';
 import { BookMenu } from './BookMenu';
 import { BookSummary } from './BookSummary';
 import type { BookOutline } from '../../store/libraryOutline';
 
 export const BookCard = memo(({ outline }: { outline: BookOutline }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 

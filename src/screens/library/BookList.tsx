@@ -2,13 +2,13 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useToastClearance } from '../../components/Toast';
+import { t } from '../../i18n';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import type { BookOutline } from '../../store/libraryOutline';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -25,7 +25,6 @@ interface BookListProps {
 }
 
 export const BookList = ({ outlines, onAddBook }: BookListProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const importButtonBottom = useTabBarInset() + spacing.md;

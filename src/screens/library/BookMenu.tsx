@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { deferUntilVisible } from '../../components/ModalLayer/deferUntilVisible';
 import { RecordMenu } from '../../components/RecordMenu';
 import { MAX_BOOK_TITLE_LENGTH } from '../../domain/library/limits';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import type { BookOutline } from '../../store/libraryOutline';
 
@@ -14,7 +13,6 @@ interface BookMenuProps {
 
 export const BookMenu = deferUntilVisible(
   ({ outline: { book, chapters, pages }, ...menuProps }: BookMenuProps) => {
-    const { t } = useTranslation();
     const { library } = useUserServices();
 
     const describeDeletion = () => {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -7,6 +6,7 @@ import { BookCover } from '../../components/BookCover';
 import { DuePill } from '../../components/DuePill';
 import { countPages } from '../../domain/pages/pageCounts';
 import { useMediaUri } from '../../hooks/queries/useMediaUri';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import type { BookOutline } from '../../store/libraryOutline';
 
@@ -19,7 +19,6 @@ export const BookSummary = ({
   outline: { book, chapters, pages },
   size = 'regular',
 }: BookSummaryProps) => {
-  const { t } = useTranslation();
   const coverUri = useMediaUri(book.coverUrl).data;
   const isLarge = size === 'large';
   const details = [book.author, t('library.chapterCount', { count: chapters.length })];

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -7,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { countWordsToCheck } from '../../domain/proofreading';
 import { useBookVocabulary } from '../../hooks/useBookVocabulary';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import type { BookOutline, ChapterOutline } from '../../store/libraryOutline';
 
@@ -22,7 +22,6 @@ const findChapterToCheck = (outlines: BookOutline[]): ChapterOutline | undefined
 };
 
 export const ContinueCheckingCard = ({ outlines }: { outlines: BookOutline[] }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const outline = findChapterToCheck(outlines);
   const vocabulary = useBookVocabulary(outline?.chapter.bookId ?? '');

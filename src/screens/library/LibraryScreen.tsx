@@ -5,7 +5,6 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { useUserServices } from '../../services/appServices';
@@ -25,7 +25,6 @@ import { useLibraryOutline } from '../../hooks/useOutline';
 
 /** What stands in for the list while there is no book: loading, a failed first sync, or nothing yet. */
 const NoBooks = ({ onAddBook }: { onAddBook: () => void }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
   const { sync } = useUserServices();
@@ -61,7 +60,6 @@ const NoBooks = ({ onAddBook }: { onAddBook: () => void }) => {
 };
 
 export const LibraryScreen = () => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const outlines = useLibraryOutline();
   const [isAddingBook, setIsAddingBook] = useState(false);

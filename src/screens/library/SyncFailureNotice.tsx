@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
 
 /** Says that a change was refused by the server or could not be stored on the device. */
 export const SyncFailureNotice = () => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { refusedChanges, hasStorageFailure } = useSyncStatus();
 

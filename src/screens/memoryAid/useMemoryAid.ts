@@ -1,5 +1,5 @@
 import { useFullRecord } from '../../hooks/useRecords';
-import { i18next } from '../../i18n';
+import { t } from '../../i18n';
 import type { ServerRecord } from '../../store/records';
 
 export type MemoryAid = ServerRecord<'memoryAids'>;
@@ -8,4 +8,4 @@ export const useMemoryAid = (aidId = ''): MemoryAid | undefined =>
   useFullRecord('memoryAids', aidId);
 
 export const getAidTitle = ({ title, type }: Pick<MemoryAid, 'title' | 'type'>): string =>
-  title || i18next.t(`memoryAid.types.${type}.untitled`);
+  title || t(`memoryAid.types.${type}.untitled`);

@@ -3,12 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import Library from 'lucide-react-native/icons/library';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { Chip } from '../../components/Chip';
 import { useRecords } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import type { MistakeGroup } from './groupMistakes';
 
 interface ChapterFilterProps {
@@ -20,7 +20,6 @@ interface ChapterFilterProps {
 
 /** Chooses among the chapters that have mistakes. */
 export const ChapterFilter = ({ groups, chapterId, onChange }: ChapterFilterProps) => {
-  const { t } = useTranslation();
   const chapters = useRecords('chapters');
   const books = useRecords('books');
   const [isMenuVisible, setIsMenuVisible] = useState(false);

@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ChapterFilter } from './ChapterFilter';
 import { MistakeList } from './MistakeList';
 import { useMistakeGroups } from './useMistakeGroups';
 
 export const ErrorNotebookScreen = () => {
-  const { t } = useTranslation();
   const groups = useMistakeGroups();
   const [chapterId, setChapterId] = useState<string>();
 

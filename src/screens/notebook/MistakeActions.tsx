@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/Toast';
 import { useRecordState } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import { isSourceChanged } from '../../store/practiceSelectors';
 import { spacing } from '../../theme';
@@ -17,7 +17,6 @@ interface MistakeActionsProps {
 
 /** Two buttons for a row. */
 export const MistakeActions = ({ group: { itemId, isResolved }, size }: MistakeActionsProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { practice } = useUserServices();
   const canPractise = useRecordState(({ tables }) => {

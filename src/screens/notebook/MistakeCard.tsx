@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -9,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
 import { usePracticeItem } from '../../hooks/usePractice';
 import { useRecordDetail } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { createThemedStyles, radii, spacing, type ColorName } from '../../theme';
 import { ItemRow } from '../practice/parts/ItemRow';
 import { ScorePill } from '../practice/parts/ScorePill';
@@ -36,7 +36,6 @@ const Excerpt = ({ label, text, color }: ExcerptProps) => {
 };
 
 export const MistakeCard = memo(({ group }: { group: MistakeGroup }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const { itemId, mistakes } = group;

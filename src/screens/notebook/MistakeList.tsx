@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../../components/EmptyState';
 import { layoutStyles } from '../../components/layoutStyles';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import type { MistakeGroup } from './groupMistakes';
 import { MistakeCard } from './MistakeCard';
@@ -19,7 +19,6 @@ const INITIAL_CARD_COUNT = 2;
 
 /** The mistakes, filtered by whether they are resolved. */
 export const MistakeList = ({ groups }: { groups: MistakeGroup[] }) => {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('unresolved');
   const filterGroups = (name: typeof status) =>

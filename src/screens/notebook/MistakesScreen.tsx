@@ -1,5 +1,4 @@
 import moment from 'moment';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -13,6 +12,7 @@ import { SkeletonList } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { useAttempt, usePracticeItem, type PracticeItem } from '../../hooks/usePractice';
 import { useRecord } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../navigation/useLeaveWhenDeleted';
 import { ItemSourceLink } from '../practice/parts/ItemSourceLink';
@@ -27,7 +27,6 @@ import { NoteField } from './NoteField';
 import { useMistakeGroups } from './useMistakeGroups';
 
 const MistakeHeading = ({ mistake: { attempt } }: { mistake: Mistake }) => {
-  const { t } = useTranslation();
   const details = [
     moment(attempt.localDate).format('D MMMM'),
     t(`practice.modes.${attempt.mode}.name`),
@@ -67,7 +66,6 @@ const LatestMistake = ({ item, mistake }: { item: PracticeItem; mistake: Mistake
 };
 
 const EarlierMistake = ({ mistake }: { mistake: Mistake }) => {
-  const { t } = useTranslation();
   const answer = useAttempt(mistake.attempt.id)?.confirmedText;
   return (
     <Card style={layoutStyles.stack}>
@@ -80,7 +78,6 @@ const EarlierMistake = ({ mistake }: { mistake: Mistake }) => {
 
 /** One item's mistakes: the latest beside its source, then the earlier ones. */
 export const MistakesScreen = ({ route }: SignedInScreenProps<'Mistakes'>) => {
-  const { t } = useTranslation();
   const { itemId } = route.params;
   const group = useMistakeGroups().find(candidate => candidate.itemId === itemId);
   const item = usePracticeItem(itemId);

@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '../../components/TextField';
 import { MAX_PRACTICE_TEXT_LENGTH } from '../../domain/practice/practiceRules';
 import { useRecordDetail } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import { spacing } from '../../theme';
 
 /** An error entry's note, saved as it is typed. */
 export const NoteField = ({ entryId }: { entryId: string }) => {
-  const { t } = useTranslation();
   const { practice } = useUserServices();
   const detail = useRecordDetail('errorEntries', entryId);
   return (

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ViewToken } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -14,6 +13,7 @@ import { alignWords, isCleanPdfPage, splitAlignedParagraphs } from '../../domain
 import { useExtraction } from '../../hooks/queries/useExtraction';
 import { useBookVocabulary } from '../../hooks/useBookVocabulary';
 import { usePageTexts } from '../../hooks/usePageText';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { createThemedStyles, spacing } from '../../theme';
 import { getPageTitle } from '../chapter/pagePresentation';
@@ -44,7 +44,6 @@ interface CleanPagesViewProps {
 
 /** A chapter's clean PDF pages in one scroll. Approve covers those that were scrolled through. */
 export const CleanPagesView = ({ bookId, chapterPages, ...props }: CleanPagesViewProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const vocabulary = useBookVocabulary(bookId);
   const cleanPages = useMemo(
@@ -78,7 +77,7 @@ export const CleanPagesView = ({ bookId, chapterPages, ...props }: CleanPagesVie
       <View style={styles.page}>
         <View style={styles.pageHeader}>
           <AppText role="heading" variant="subheading" style={styles.fill}>
-            {getPageTitle(t, page)}
+            {getPageTitle(page)}
           </AppText>
           <Button
             label={t('pageReview.cleanPages.open')}

@@ -1,11 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { hideToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import type { AlignedWord } from '../../domain/proofreading';
+import { t } from '../../i18n';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { findSelectedWords, useSelectionState, type SelectionStore } from './selection';
 
@@ -17,7 +17,6 @@ interface WordButtonProps {
 }
 
 const WordButton = memo(({ word, onPress }: WordButtonProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   // The previous page's approval toast would cover this button, with Undo under the thumb.
   useEffect(hideToast, []);

@@ -1,9 +1,9 @@
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
+import { t } from '../../i18n';
 
 export interface HistoryButtonsProps {
   canUndo: boolean;
@@ -12,17 +12,14 @@ export interface HistoryButtonsProps {
   onRedo: () => void;
 }
 
-export const HistoryButtons = memo(({ canUndo, canRedo, onUndo, onRedo }: HistoryButtonsProps) => {
-  const { t } = useTranslation();
-  return (
-    <>
-      <IconButton icon={Undo2} label={t('common.undo')} disabled={!canUndo} onPress={onUndo} />
-      <IconButton
-        icon={Redo2}
-        label={t('pageReview.actions.redo')}
-        disabled={!canRedo}
-        onPress={onRedo}
-      />
-    </>
-  );
-});
+export const HistoryButtons = memo(({ canUndo, canRedo, onUndo, onRedo }: HistoryButtonsProps) => (
+  <>
+    <IconButton icon={Undo2} label={t('common.undo')} disabled={!canUndo} onPress={onUndo} />
+    <IconButton
+      icon={Redo2}
+      label={t('pageReview.actions.redo')}
+      disabled={!canRedo}
+      onPress={onRedo}
+    />
+  </>
+));

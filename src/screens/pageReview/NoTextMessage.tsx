@@ -1,9 +1,9 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { radii, spacing, toneColors, useTheme } from '../../theme';
 
@@ -12,7 +12,6 @@ const BADGE_SIZE = 52;
 
 /** Fills the text pane of a page that has no text, with the cause and what to do next. */
 export const NoTextMessage = ({ page }: { page: ChapterPage }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const cause =
     page.status === 'approved'

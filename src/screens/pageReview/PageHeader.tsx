@@ -2,10 +2,10 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { TitleBar } from '../../components/TitleBar';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { getPageTitle } from '../chapter/pagePresentation';
 import { usePaneArrangement } from './panes/paneLayoutStore';
@@ -17,11 +17,10 @@ interface PageHeaderProps {
 }
 
 export const PageHeader = memo(({ page, subtitle, onOpenMenu }: PageHeaderProps) => {
-  const { t } = useTranslation();
   const { isSideBySide, toggleArrangement } = usePaneArrangement();
   return (
     <TitleBar
-      title={getPageTitle(t, page)}
+      title={getPageTitle(page)}
       subtitle={subtitle}
       actions={
         <>

@@ -1,9 +1,9 @@
 import Files from 'lucide-react-native/icons/files';
 import Languages from 'lucide-react-native/icons/languages';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
 import { isCleanPdfPage, type Vocabulary } from '../../domain/proofreading';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { NoTextMessage } from './NoTextMessage';
 
@@ -17,7 +17,6 @@ interface PageNoticesProps {
 
 /** What to know before reading the page. It scrolls away with the text. */
 export const PageNotices = ({ page, chapterPages, vocabulary, ...props }: PageNoticesProps) => {
-  const { t } = useTranslation();
   const { status, hasText, notices } = page;
 
   if (!hasText && (status === 'approved' || status === 'needs_review')) {

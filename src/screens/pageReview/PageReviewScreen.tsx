@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,6 +10,7 @@ import { findNextPageToReview } from '../../domain/proofreading';
 import { useChapterPages } from '../../hooks/useLibrary';
 import { useRecord } from '../../hooks/useRecords';
 import { useUploads } from '../../hooks/useUploads';
+import { t } from '../../i18n';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { CleanPagesView } from './CleanPagesView';
 import { PagePreloader, PageView } from './PageView';
@@ -21,7 +21,6 @@ type ViewName = 'page' | 'cleanPages' | 'summary';
 
 /** Takes the learner through a chapter's pages that need review, starting at `pageId`. */
 export const PageReviewScreen = ({ route, navigation }: SignedInScreenProps<'PageReview'>) => {
-  const { t } = useTranslation();
   const { pageId, matchStart, matchEnd } = route.params;
   const storedPage = useRecord('pages', pageId);
   const upload = useUploads().find(({ id }) => id === pageId);

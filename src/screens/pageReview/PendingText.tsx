@@ -1,17 +1,16 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
 import { SkeletonText } from '../../components/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { spacing } from '../../theme';
 import { getFailureCause } from '../chapter/pagePresentation';
 
 /** The text pane of a page whose text is loading, being read, or waiting for its upload. */
 export const PendingText = ({ page }: { page: ChapterPage }) => {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
 
   if (page.status === 'failed' && page.upload) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ConflictSheet } from '../../components/ConflictSheet';
@@ -14,6 +13,7 @@ import {
 import type { PageImageState } from '../../hooks/usePageImage';
 import type { PageText } from '../../hooks/usePageText';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import type { ChapterPage } from '../../store/chapterPages';
 import { CorrectWordButton } from './CorrectWordButton';
@@ -62,7 +62,6 @@ interface ProofreadingProps extends PageViewProps {
 export const Proofreading = (props: ProofreadingProps) => {
   const { page, bookId, chapterPages, text, textStatus, pageImage } = props;
   const { extraction } = pageImage;
-  const { t } = useTranslation();
   const { pages } = useUserServices();
   const proofreader = useProofreader({ page, bookId, text, extraction });
   const { words, flaggedWords } = proofreader;

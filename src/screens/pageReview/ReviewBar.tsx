@@ -4,7 +4,6 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -14,6 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { isTextTooLong } from '../../domain/proofreading';
 import { useRecordState } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { spacing } from '../../theme';
 import { useRetryPages } from '../chapter/useRetryPages';
@@ -35,7 +35,6 @@ interface ReviewBarProps {
 }
 
 const RetryButton = ({ pageId }: { pageId: string }) => {
-  const { t } = useTranslation();
   const retry = useRetryPages();
   return (
     <Button
@@ -55,7 +54,6 @@ export const FailedUploadBar = ({ pageId }: { pageId: string }) => (
 );
 
 const StatusPill = ({ page, proofreader, hasConflict }: ReviewBarProps) => {
-  const { t } = useTranslation();
   const { words, flaggedWords, extraction } = proofreader;
   if (page.status === 'approved') {
     return <Pill tone="success" icon={Check} label={t('pageReview.status.approved')} />;
@@ -77,7 +75,6 @@ const StatusPill = ({ page, proofreader, hasConflict }: ReviewBarProps) => {
 };
 
 const MainButtons = (props: ReviewBarProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { page, proofreader, onNextPage } = props;
   const hasText = proofreader.words.length > 0;
@@ -151,7 +148,6 @@ const MainButtons = (props: ReviewBarProps) => {
 
 /** The page's status, the editing tools, and the next step as the main button. */
 export const ReviewBar = (props: ReviewBarProps) => {
-  const { t } = useTranslation();
   const hasStorageFailure = useRecordState(state => state.hasStorageFailure);
   const { canUndo, canRedo } = props.proofreader;
   const accessory = (

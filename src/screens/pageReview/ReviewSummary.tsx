@@ -1,6 +1,5 @@
 import { useNavigation, StackActions } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -8,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
+import { t } from '../../i18n';
 import type { SignedInParamList } from '../../navigation/routes';
 import { hasApprovedText, type ChapterPage } from '../../store/chapterPages';
 import type { Chapter } from '../../store/records';
@@ -20,7 +20,6 @@ interface ReviewSummaryProps {
 
 /** Ends a run of approvals. It offers a page that finishes reading while it is shown. */
 export const ReviewSummary = ({ chapter, chapterPages, onOpenPage }: ReviewSummaryProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const countPages = (...statuses: ChapterPage['status'][]) =>
     chapterPages.filter(page => statuses.includes(page.status)).length;

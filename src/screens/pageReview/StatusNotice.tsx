@@ -2,7 +2,6 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Notice } from '../../components/Notice';
@@ -10,6 +9,7 @@ import { isTextTooLong } from '../../domain/proofreading';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PageText } from '../../hooks/usePageText';
 import { useRecordState } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useUserServices } from '../../services/appServices';
 import type { ChapterPage } from '../../store/chapterPages';
@@ -39,7 +39,6 @@ const useTextNotice = ({
   proofreader,
   textStatus,
 }: StatusNoticeProps): NoticeContent | undefined => {
-  const { t } = useTranslation();
   const hasStorageFailure = useRecordState(state => state.hasStorageFailure);
   const saveAgain = () => proofreader.saveText(proofreader.text);
 
@@ -67,7 +66,6 @@ const useTextNotice = ({
 };
 
 const useReadingNotice = ({ page, newReading }: StatusNoticeProps): NoticeContent | undefined => {
-  const { t } = useTranslation();
   const { pages, uploads } = useUserServices();
   const isOnline = useIsOnline();
   const { retakeUpload } = newReading;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/Toast';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import type { ChapterPage } from '../../store/chapterPages';
 
@@ -16,7 +16,6 @@ export interface SeenPage {
 
 /** Approves pages, with a toast whose Undo calls `onUndone` with the first page's id. */
 export const useApproval = (onUndone: (pageId: string) => void) => {
-  const { t } = useTranslation();
   const { pages, records } = useUserServices();
   const [approvedPageIds, setApprovedPageIds] = useState<readonly string[]>([]);
   const [isApprovalLocked, setIsApprovalLocked] = useState(false);

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/Toast';
 import { getUnsettledExtractionId } from '../../domain/proofreading';
 import { usePermission } from '../../hooks/usePermission';
 import { useSession } from '../../hooks/useSession';
 import { useUploads } from '../../hooks/useUploads';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useUserServices } from '../../services/appServices';
 import { useDevice } from '../../services/device';
@@ -14,7 +14,6 @@ import type { ChapterPage } from '../../store/chapterPages';
 import type { Proofreader } from './useProofreader';
 
 const useRetakePhoto = (page: ChapterPage) => {
-  const { t } = useTranslation();
   const { camera, files, resizer } = useDevice();
   const { uploads } = useUserServices();
   const userId = useSession().user?.id ?? '';

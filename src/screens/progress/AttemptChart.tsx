@@ -1,6 +1,5 @@
 import moment from 'moment';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Pressable,
   View,
@@ -10,6 +9,7 @@ import {
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { t } from '../../i18n';
 import type { Progress } from '../../store/practiceSelectors';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
@@ -22,7 +22,6 @@ const MIN_SCALE_ATTEMPT_COUNT = 5;
 
 /** One bar a day. The bars are too narrow to be buttons, so a tap anywhere selects the nearest. */
 export const AttemptChart = ({ days }: Pick<Progress, 'days'>) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const todayIndex = days.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(todayIndex);

@@ -2,19 +2,18 @@ import Flame from 'lucide-react-native/icons/flame';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Target from 'lucide-react-native/icons/target';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { useProgress } from '../../hooks/useReview';
+import { t } from '../../i18n';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { spacing } from '../../theme';
 import { AttemptChart } from './AttemptChart';
 import { StatisticCard } from './StatisticCard';
 
 export const ProgressScreen = () => {
-  const { t } = useTranslation();
   const tabBarInset = useTabBarInset();
   const { days, streakDayCount, averageScore = 0, reviewCount, attemptCount } = useProgress();
 

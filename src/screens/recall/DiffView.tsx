@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import { layoutStyles } from '../../components/layoutStyles';
 import { Pill } from '../../components/Pill';
 import type { DiffToken } from '../../domain/recall/compareRecall';
+import { t } from '../../i18n';
 import { createThemedStyles, radii } from '../../theme';
 import { getWordSpacing, passageStyles } from './passageStyles';
 
@@ -20,7 +20,6 @@ const LEGEND_ENTRIES = [
  * struck through, and a changed one follows the learner's struck-through word.
  */
 export const DiffView = memo(({ diff }: { diff: DiffToken[] }) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const spokenText = diff
     .map(({ kind, token, answerToken }) =>

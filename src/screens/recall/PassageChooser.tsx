@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -19,6 +18,7 @@ import { splitRecallWords } from '../../domain/recall/recallWords';
 import { useExtraction } from '../../hooks/queries/useExtraction';
 import { usePageText } from '../../hooks/usePageText';
 import { useRecord } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { SelectableText } from './SelectableText';
 
 export interface Passage {
@@ -43,7 +43,6 @@ export const PassageChooser = ({
   describeSelection,
   onChoose,
 }: PassageChooserProps) => {
-  const { t } = useTranslation();
   const { text } = usePageText(pageId);
   const extraction = useExtraction(useRecord('pages', pageId)?.extractionId).data ?? null;
   const [selection, setSelection] = useState<PassageSelection>();

@@ -1,6 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TitleBar } from '../../components/TitleBar';
 import { getPassageOpening, type SelectionUnit } from '../../domain/recall/passageSelection';
+import { t } from '../../i18n';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../navigation/useLeaveWhenDeleted';
 import { useUserServices } from '../../services/appServices';
@@ -24,7 +24,6 @@ export const RecallPassageScreen = ({
   route,
 }: SignedInScreenProps<'RecallPassage'>) => {
   const { chapterId, pageIds } = route.params;
-  const { t } = useTranslation();
   const { practice, records } = useUserServices();
   const pages = useApprovedPages(chapterId).filter(({ id }) => pageIds.includes(id));
   const savedItems = usePracticeQueue(

@@ -1,6 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
 import { isFailedAttempt } from '../../domain/practice/practiceRules';
 import { summarizeDiff, type DiffToken } from '../../domain/recall/compareRecall';
+import { t } from '../../i18n';
 import { ItemSourceLink } from '../practice/parts/ItemSourceLink';
 import { NotebookCard } from '../practice/result/NotebookCard';
 import { GradeOverride } from '../practice/result/OwnGrade';
@@ -18,17 +18,14 @@ import type { ResultProps } from '../practice/result/types';
 import { DiffView } from './DiffView';
 import { RetryRound } from './RetryRound';
 
-const RetryNotice = ({ wrongWordCount }: { wrongWordCount: number }) => {
-  const { t } = useTranslation();
-  return wrongWordCount === 0 ? (
+const RetryNotice = ({ wrongWordCount }: { wrongWordCount: number }) =>
+  wrongWordCount === 0 ? (
     <Notice tone="success" message={t('recall.retryPassed')} />
   ) : (
     <Notice icon={RotateCw} message={t('recall.retryRemaining', { count: wrongWordCount })} />
   );
-};
 
 export const RecallResult = ({ item, attempt, nextLabel, onNext }: ResultProps) => {
-  const { t } = useTranslation();
   const [retryDiff, setRetryDiff] = useState<DiffToken[]>();
   const [isRetrying, setIsRetrying] = useState(false);
   const diff = retryDiff ?? attempt.diff ?? [];

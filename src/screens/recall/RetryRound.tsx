@@ -1,5 +1,4 @@
 import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -11,6 +10,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { MAX_PRACTICE_TEXT_LENGTH } from '../../domain/practice/practiceRules';
 import type { DiffToken } from '../../domain/recall/compareRecall';
 import { compareRetry, splitRetrySpans, type RetrySpan } from '../../domain/recall/retrySpans';
+import { t } from '../../i18n';
 import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../theme';
 import { UNASSISTED_KEYBOARD_PROPS } from '../practice/inputs/unassistedKeyboard';
 import { getWordSpacing, passageStyles } from './passageStyles';
@@ -31,7 +31,6 @@ interface RetryRoundProps {
 
 /** The passage with a field in place of each run of wrong words. */
 export const RetryRound = ({ passage, diff, onCompare, onCancel }: RetryRoundProps) => {
-  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
   const styles = useStyles();

@@ -1,13 +1,12 @@
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { useDueItems } from '../../hooks/useReview';
+import { t } from '../../i18n';
 import { useStartReview } from './useStartReview';
 
 /** Shows a chapter's due count, and starts its review. */
 export const ChapterDueButton = ({ chapterId }: { chapterId: string }) => {
-  const { t } = useTranslation();
   const items = useDueItems().itemsByChapterId.get(chapterId);
   const startReview = useStartReview();
   return (

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -9,6 +8,7 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { useRecord } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import type { ScheduledItem } from '../../store/practiceSelectors';
 import { spacing } from '../../theme';
 import { ItemRow } from '../practice/parts/ItemRow';
@@ -22,7 +22,6 @@ interface DueChapterCardProps {
 }
 
 export const DueChapterCard = memo(({ chapterId, items }: DueChapterCardProps) => {
-  const { t } = useTranslation();
   const chapter = useRecord('chapters', chapterId);
   const book = useRecord('books', chapter?.bookId);
   const startReview = useStartReview();

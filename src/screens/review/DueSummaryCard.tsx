@@ -1,17 +1,16 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MAX_ROUND_SIZE } from '../../domain/practice/practiceRules';
+import { t } from '../../i18n';
 import type { DueItems } from '../../store/dueItems';
 import { spacing } from '../../theme';
 import { useStartReview } from './useStartReview';
 
 export const DueSummaryCard = memo(({ items, itemsByChapterId }: DueItems) => {
-  const { t } = useTranslation();
   const startReview = useStartReview();
   const details = [
     t('review.chapterCount', { count: itemsByChapterId.size }),

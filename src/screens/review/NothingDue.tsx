@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import moment from 'moment';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { countDaysBetween } from '../../domain/review/localDate';
 import { useLocalTime } from '../../hooks/useLocalTime';
+import { t } from '../../i18n';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import type { DueItems } from '../../store/dueItems';
 
 export const NothingDue = ({ next }: Pick<DueItems, 'next'>) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useLocalTime().localDate;
 

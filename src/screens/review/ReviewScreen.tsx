@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -9,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { useRecordings } from '../../hooks/useRecordings';
 import { useDueItems } from '../../hooks/useReview';
+import { t } from '../../i18n';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { spacing } from '../../theme';
 import { WaitingRecordingsCard } from '../practice/speaking/WaitingRecordingsCard';
@@ -20,7 +20,6 @@ import { NothingDue } from './NothingDue';
 const INITIAL_CARD_COUNT = 2;
 
 export const ReviewScreen = () => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
   const dueItems = useDueItems();

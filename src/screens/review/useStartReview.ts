@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../../i18n';
 import type { ScheduledItem } from '../../store/practiceSelectors';
 
 export const useStartReview = () => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (items: ScheduledItem[]) =>
     navigation.navigate('PracticeSession', {

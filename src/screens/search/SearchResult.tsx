@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { createExcerpt, type SearchMatch } from '../../domain/text/searchText';
+import { t } from '../../i18n';
 import { createThemedStyles, fonts, spacing } from '../../theme';
 
 export interface PageLocation {
@@ -21,7 +21,6 @@ interface SearchResultProps {
 }
 
 export const SearchResult = ({ match, location }: SearchResultProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const excerpt = useMemo(() => createExcerpt(match), [match]);

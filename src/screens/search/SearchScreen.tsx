@@ -2,7 +2,6 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +14,7 @@ import { TextField } from '../../components/TextField';
 import { TitleBar } from '../../components/TitleBar';
 import { searchDocuments } from '../../domain/text/searchText';
 import { useLibraryOutline } from '../../hooks/useOutline';
+import { t } from '../../i18n';
 import type { BookOutline } from '../../store/libraryOutline';
 import { spacing } from '../../theme';
 import { SearchResult, type PageLocation } from './SearchResult';
@@ -39,7 +39,6 @@ const locatePages = (outlines: BookOutline[]): Map<string, PageLocation> => {
 };
 
 const SearchResults = memo(({ query }: { query: string }) => {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const outlines = useLibraryOutline();
   const locations = useMemo(() => locatePages(outlines), [outlines]);
@@ -96,7 +95,6 @@ const SearchResults = memo(({ query }: { query: string }) => {
 });
 
 export const SearchScreen = () => {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
 

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -10,6 +9,7 @@ import { Row, RowGroup } from '../../components/RowGroup';
 import { showToast } from '../../components/Toast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRecords } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useAppServices } from '../../services/appServices';
 import { useTheme } from '../../theme';
@@ -18,7 +18,6 @@ const ICONS = { data: Trash2, account: UserX };
 
 /** Names the library with its non-zero counts, such as "your whole library (1 book, 3 pages)". */
 const useLibraryDescription = (): string => {
-  const { t } = useTranslation();
   const counts = (
     [
       ['settings.bookCount', useRecords('books').size],
@@ -33,7 +32,6 @@ const useLibraryDescription = (): string => {
 };
 
 const DeletionRow = ({ scope }: { scope: keyof typeof ICONS }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { session } = useAppServices();
   const isOnline = useIsOnline();
@@ -85,12 +83,9 @@ const DeletionRow = ({ scope }: { scope: keyof typeof ICONS }) => {
   );
 };
 
-export const DeletionSection = () => {
-  const { t } = useTranslation();
-  return (
-    <RowGroup title={t('settings.yourData')}>
-      <DeletionRow scope="data" />
-      <DeletionRow scope="account" />
-    </RowGroup>
-  );
-};
+export const DeletionSection = () => (
+  <RowGroup title={t('settings.yourData')}>
+    <DeletionRow scope="data" />
+    <DeletionRow scope="account" />
+  </RowGroup>
+);

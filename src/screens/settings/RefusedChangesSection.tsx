@@ -1,7 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -9,6 +8,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { useRecord } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useUserServices } from '../../services/appServices';
 import type { OutboxEntry } from '../../store/records';
@@ -16,7 +16,6 @@ import { spacing } from '../../theme';
 
 /** Names the record that a change belongs to, as the learner knows it. */
 const useChangeTitle = ({ recordId }: OutboxEntry): string => {
-  const { t } = useTranslation();
   const book = useRecord('books', recordId);
   const page = useRecord('pages', recordId);
   const chapter = useRecord('chapters', page?.chapterId ?? recordId);
@@ -31,7 +30,6 @@ const useChangeTitle = ({ recordId }: OutboxEntry): string => {
 };
 
 const RefusedChangeRow = ({ entry, onDiscard }: { entry: OutboxEntry; onDiscard: () => void }) => {
-  const { t } = useTranslation();
   const title = useChangeTitle(entry);
   return (
     <Row
@@ -51,7 +49,6 @@ const RefusedChangeRow = ({ entry, onDiscard }: { entry: OutboxEntry; onDiscard:
 };
 
 export const RefusedChangesSection = ({ entries }: { entries: readonly OutboxEntry[] }) => {
-  const { t } = useTranslation();
   const { sync } = useUserServices();
   const [entryIdToDiscard, setEntryIdToDiscard] = useState('');
 

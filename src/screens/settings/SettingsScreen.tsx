@@ -1,7 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TitleBar } from '../../components/TitleBar';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
 import { setAppearanceMode, spacing, useAppearanceStore } from '../../theme';
 import { AccountCard } from './AccountCard';
 import { DeletionSection } from './DeletionSection';
@@ -21,7 +21,6 @@ import { SyncSection } from './SyncSection';
 const APPEARANCE_MODES = ['system', 'light', 'dark'] as const;
 
 export const SettingsScreen = () => {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const appearanceMode = useAppearanceStore(state => state.mode);
   const { unsentChangeCount, pendingUploadCount, refusedChanges, hasStorageFailure } =

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { t } from '../../i18n';
 import { useAppServices, useUserServices } from '../../services/appServices';
 import type { UserServices } from '../../services/userServices';
 
@@ -38,7 +38,6 @@ interface SignOutDialogProps {
 
 /** Names everything that exists only on this device, since signing out deletes it. */
 export const SignOutDialog = ({ isVisible, onClose, unsentCount }: SignOutDialogProps) => {
-  const { t } = useTranslation();
   const { session } = useAppServices();
   const userServices = useUserServices();
   const draftCounts = useQuery({

@@ -1,19 +1,18 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useUserServices } from '../../services/appServices';
 import { spacing } from '../../theme';
 
 export const SyncSection = ({ unsentCount }: { unsentCount: number }) => {
-  const { t } = useTranslation();
   const { sync, uploads } = useUserServices();
   const isOnline = useIsOnline();
   const { isSyncing, errorCode } = useSyncStatus();

@@ -1,12 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { t } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.2;
@@ -27,7 +27,6 @@ export const QuotePanel = ({
   hasTextChanged,
   onShow,
 }: QuotePanelProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   if (quotes.length === 0) {

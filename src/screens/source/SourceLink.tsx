@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { ChapterPageThumbnail } from '../chapter/ChapterPageThumbnail';
@@ -19,7 +19,6 @@ interface SourceLinkProps {
 
 /** "See it on the page": opens the source viewer. */
 export const SourceLink = ({ page, quotes, description }: SourceLinkProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const styles = useStyles();

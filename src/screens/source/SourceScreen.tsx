@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -16,6 +15,7 @@ import { useChapterOutline } from '../../hooks/useOutline';
 import { usePageImage } from '../../hooks/usePageImage';
 import { usePageText } from '../../hooks/usePageText';
 import { useRecord } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import type { ChapterPage } from '../../store/chapterPages';
 import type { ChapterOutline } from '../../store/libraryOutline';
@@ -30,7 +30,6 @@ interface SourcePageProps {
 }
 
 const SourcePage = ({ outline, page, quotes }: SourcePageProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const pageImage = usePageImage(page);
   const { text } = usePageText(page.id);
@@ -87,7 +86,6 @@ const SourcePage = ({ outline, page, quotes }: SourcePageProps) => {
 /** A page's image with quotes highlighted on it. */
 export const SourceScreen = ({ route }: SignedInScreenProps<'Source'>) => {
   const { pageId, quotes } = route.params;
-  const { t } = useTranslation();
   const outline = useChapterOutline(useRecord('pages', pageId)?.chapterId ?? '');
   const page = outline?.pages.find(({ id }) => id === pageId);
 

@@ -1,12 +1,12 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Square from 'lucide-react-native/icons/square';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import { createThemedStyles, fonts, spacing, useTheme } from '../../theme';
 import { useConversation } from './useConversation';
@@ -35,7 +35,6 @@ export const Composer = ({
   onAsk,
   onOpenSessions,
 }: ComposerProps) => {
-  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const { tutor } = useUserServices();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { SkeletonList } from '../../components/Skeleton';
 import { isActivePhase, type Turn } from '../../domain/tutor/turns';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useChildRecords } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import { Composer } from './Composer';
 import { SessionsSheet } from './sheets/SessionsSheet';
@@ -25,7 +25,6 @@ interface ApprovalNeededProps {
 }
 
 const ApprovalNeeded = ({ chapterId, onOpenSessions }: ApprovalNeededProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const hasSessions = useChildRecords('tutorSessions', chapterId).length > 0;
@@ -48,7 +47,6 @@ const ApprovalNeeded = ({ chapterId, onOpenSessions }: ApprovalNeededProps) => {
 };
 
 export const ExplainTab = ({ chapterId }: { chapterId: string }) => {
-  const { t } = useTranslation();
   const { tutor } = useUserServices();
   const isOnline = useIsOnline();
   const pages = useTutorPages(chapterId);

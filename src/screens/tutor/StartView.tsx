@@ -1,6 +1,5 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -10,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { SkeletonText } from '../../components/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useUserServices } from '../../services/appServices';
 import type { PageSelection } from '../../store/chapterPages';
@@ -26,7 +26,6 @@ interface StartViewProps {
 }
 
 const SuggestedQuestions = ({ chapterId, pages, onAsk }: StartViewProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const { data: questions, error, refetch } = useSuggestedQuestions(chapterId, pages);
@@ -62,7 +61,6 @@ const SuggestedQuestions = ({ chapterId, pages, onAsk }: StartViewProps) => {
 
 /** A session before its first question. */
 export const StartView = (props: StartViewProps) => {
-  const { t } = useTranslation();
   const { tutor } = useUserServices();
   const recentSessions = useSavedSessions(props.chapterId).slice(0, RECENT_SESSION_COUNT);
 

@@ -2,12 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Files from 'lucide-react-native/icons/files';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { findLabelRange } from '../../domain/tutor/sources';
+import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import type { PageSelection } from '../../store/chapterPages';
 import { sizes, spacing } from '../../theme';
@@ -20,8 +20,7 @@ interface TutorControlsProps {
   pages: PageSelection;
 }
 
-const usePagesLabel = (labels: string[]): string => {
-  const { t } = useTranslation();
+const getPagesLabel = (labels: string[]): string => {
   if (labels.length === 1) {
     return t('tutor.page', { label: labels[0] });
   }
@@ -32,11 +31,10 @@ const usePagesLabel = (labels: string[]): string => {
 };
 
 export const TutorControls = ({ chapterId, pages }: TutorControlsProps) => {
-  const { t } = useTranslation();
   const { tutor } = useUserServices();
   const depth = useConversation(chapterId, conversation => conversation.depth);
   const [openSheet, setOpenSheet] = useState<'pages' | 'depth'>();
-  const pagesLabel = usePagesLabel(pages.chosen.map(page => page.displayLabel));
+  const pagesLabel = getPagesLabel(pages.chosen.map(page => page.displayLabel));
   const depthLabel = t(`tutor.depth.${depth}`);
   const closeSheet = () => setOpenSheet(undefined);
 

@@ -1,7 +1,7 @@
 import moment from 'moment';
-import { useTranslation } from 'react-i18next';
 
 import { useChildRecords, useRecords } from '../../hooks/useRecords';
+import { t } from '../../i18n';
 import { selectChildren, type RecordSummary } from '../../store/records';
 
 export interface SavedSession {
@@ -12,7 +12,6 @@ export interface SavedSession {
 
 /** A chapter's sessions, the one with the latest question first. */
 export const useSavedSessions = (chapterId: string): SavedSession[] => {
-  const { t } = useTranslation();
   const messages = useRecords('tutorMessages');
   return [...useChildRecords('tutorSessions', chapterId)]
     .sort((first, second) => second.changeSequence - first.changeSequence)

@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { useChapters } from '../../../hooks/useLibrary';
+import { t } from '../../../i18n';
 import type { Book } from '../../../store/records';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 
@@ -28,7 +28,6 @@ export const BookChapters = ({
   onSelect,
   onAddChapter,
 }: BookChaptersProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const chapters = useChapters(book.id);

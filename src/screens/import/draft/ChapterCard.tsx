@@ -1,12 +1,12 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { useRecords } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import type { Chapter } from '../../../store/records';
 import { spacing, useTheme } from '../../../theme';
 
@@ -16,7 +16,6 @@ interface ChapterCardProps {
 }
 
 export const ChapterCard = ({ chapter, onPress }: ChapterCardProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const books = useRecords('books');
   const book = chapter && books.get(chapter.bookId);

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { useBooks } from '../../../hooks/useLibrary';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 import type { Book } from '../../../store/records';
 import { BookChapters } from './BookChapters';
@@ -29,7 +29,6 @@ export const ChapterSheet = ({
   onSelect,
   onClose,
 }: ChapterSheetProps) => {
-  const { t } = useTranslation();
   const { library } = useUserServices();
   const books = useBooks();
   const [toggledBookId, setToggledBookId] = useState<string | null>();

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -8,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { PermissionDialog } from '../../../components/PermissionDialog';
+import { t } from '../../../i18n';
 import type { ImportSource } from '../../../navigation/routes';
 import { IMPORT_LIMITS, type ImportDraft } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
@@ -37,7 +37,6 @@ export const DraftEditor = ({
   onPhotosImported,
   onPdfEnqueued,
 }: DraftEditorProps) => {
-  const { t } = useTranslation();
   const { photos, pdf, unreadableCount, cameraStatus } = useStore(draft.state);
   const { chapter, selectChapter } = useTargetChapter(draft, origin);
   const { openPicker, isPicking, pickError, permissionPrompt } = useFilePicker(draft);

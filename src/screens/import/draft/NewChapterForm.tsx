@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
 import { MAX_BOOK_TITLE_LENGTH, MAX_CHAPTER_TITLE_LENGTH } from '../../../domain/library/limits';
+import { t } from '../../../i18n';
 
 export interface NewTitles {
   book: string;
@@ -25,7 +25,6 @@ export const NewChapterForm = ({
   onChange,
   onSubmit,
 }: NewChapterFormProps) => {
-  const { t } = useTranslation();
   const chapterFieldRef = useRef<TextInput>(null);
   const [status, setStatus] = useState<'editing' | 'refused' | 'submitted'>('editing');
   const book = titles.book.trim();

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { StoredPdf } from '../../../services/device';
 import type { ImportDraft } from '../../../services/upload';
@@ -17,7 +17,6 @@ interface PdfActionBarProps {
 }
 
 export const PdfActionBar = ({ draft, pdf, chapterId, onEnqueued }: PdfActionBarProps) => {
-  const { t } = useTranslation();
   const importing = useMutation({
     mutationFn: (isRangeRequested: boolean) =>
       draft.importPdf({ chapterId, pdf, isRangeRequested }),

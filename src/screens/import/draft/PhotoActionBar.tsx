@@ -1,10 +1,10 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { hideToast, showToast } from '../../../components/Toast';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { IMPORT_LIMITS, type ImportDraft } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
@@ -27,7 +27,6 @@ export const PhotoActionBar = ({
   chapterId,
   onImported,
 }: PhotoActionBarProps) => {
-  const { t } = useTranslation();
   const isImporting = useIsImportingPhotos();
   const limit = IMPORT_LIMITS.maxImageCount;
   const postponedCount = photoCount - limit;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -7,6 +6,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { showToast } from '../../../components/Toast';
 import { Touchable } from '../../../components/Touchable';
 import { moveItem } from '../../../domain/library/moveItem';
+import { t } from '../../../i18n';
 import { IMPORT_LIMITS, type DraftPhoto, type ImportDraft } from '../../../services/upload';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { getCellOrigin } from '../gridLayout';
@@ -24,7 +24,6 @@ interface PhotoGridProps {
 }
 
 export const PhotoGrid = ({ draft, photos, source, onAddMore }: PhotoGridProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const layout = useGridLayout();

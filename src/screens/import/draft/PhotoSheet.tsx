@@ -2,13 +2,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { PageViewer } from '../../../components/PageViewer';
+import { t } from '../../../i18n';
 import { useDevice } from '../../../services/device';
 import type { DraftPhoto, ImportDraft } from '../../../services/upload';
 import { radii, spacing } from '../../../theme';
@@ -25,7 +25,6 @@ interface PhotoSheetProps {
 
 /** Shows a photo large enough to judge its sharpness, and reorders it without dragging. */
 export const PhotoSheet = ({ draft, photos, photoId, onRemove, onClose }: PhotoSheetProps) => {
-  const { t } = useTranslation();
   const { files } = useDevice();
   const viewerHeight = useWindowDimensions().height * VIEWER_HEIGHT_FRACTION;
   const index = photos.findIndex(({ id }) => id === photoId);

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { PageThumbnail } from '../../../components/PageThumbnail';
 import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../i18n';
 import { useDevice } from '../../../services/device';
 import { IMPORT_LIMITS, type DraftPhoto } from '../../../services/upload';
 import { createThemedStyles, radii, sizes, useTheme } from '../../../theme';
@@ -45,7 +45,6 @@ interface PhotoTileProps {
 const ignoreLongPress = () => {};
 
 export const PhotoTile = ({ photo, position, onOpen, onRotate, onRemove }: PhotoTileProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { files } = useDevice();

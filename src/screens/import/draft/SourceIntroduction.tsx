@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Drawing } from '../../../components/EmptyState/Drawing';
+import { t } from '../../../i18n';
 import type { ImportSource } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 import { SOURCE_ICONS } from './sourceIcons';
@@ -11,7 +11,6 @@ import { SOURCE_ICONS } from './sourceIcons';
 const MIN_HEIGHT_FOR_DRAWING = 760;
 
 export const SourceIntroduction = ({ source }: { source: ImportSource }) => {
-  const { t } = useTranslation();
   const { height } = useWindowDimensions();
   return (
     <View style={styles.introduction}>

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../i18n';
 import type { ImportSource } from '../../../navigation/routes';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { SOURCE_ICONS } from './sourceIcons';
@@ -15,7 +15,6 @@ interface SourceTilesProps {
 }
 
 export const SourceTiles = ({ selectedSource, onPress }: SourceTilesProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   return (

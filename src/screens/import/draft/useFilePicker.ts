@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '../../../hooks/usePermission';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { ImportSource } from '../../../navigation/routes';
 import { useUserServices } from '../../../services/appServices';
@@ -10,7 +10,6 @@ import { IMPORT_LIMITS, type ImportDraft } from '../../../services/upload';
 
 /** Opens the system's camera or picker, and adds what the learner chooses to `draft`. */
 export const useFilePicker = (draft: ImportDraft) => {
-  const { t } = useTranslation();
   const device = useDevice();
   const userId = useUserServices().user.id;
   const { ensurePermission, permissionPrompt } = usePermission();

@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { AppErrorCode } from '../../../services/api';
 import { useUserServices } from '../../../services/appServices';
@@ -22,7 +22,6 @@ interface PdfFailureProps {
 }
 
 export const PdfFailure = ({ uploadId, failureCode, onDiscard }: PdfFailureProps) => {
-  const { t } = useTranslation();
   const { uploads } = useUserServices();
   return (
     <EmptyState

@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { PageThumbnail } from '../../../components/PageThumbnail';
 import { Skeleton } from '../../../components/Skeleton';
 import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../i18n';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { PAGE_ASPECT_RATIO } from '../useGridLayout';
 import { usePdfPreview, type PdfAccess } from './usePdfPreview';
@@ -29,7 +29,6 @@ export const PdfPageCell = ({
   isSelected,
   onPress,
 }: PdfPageCellProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const preview = usePdfPreview(access, pageIndex, pageCount);

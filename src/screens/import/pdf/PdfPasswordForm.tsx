@@ -3,7 +3,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -12,6 +11,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import type { PdfUpload } from '../../../services/upload';
@@ -27,7 +27,6 @@ interface PdfPasswordFormProps {
 }
 
 export const PdfPasswordForm = ({ upload, onRangeNeeded }: PdfPasswordFormProps) => {
-  const { t } = useTranslation();
   const { uploads } = useUserServices();
   const isOnline = useIsOnline();
   const [password, setPassword] = useState('');

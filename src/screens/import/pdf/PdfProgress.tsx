@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -8,6 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUploadProgress } from '../../../hooks/useUploads';
+import { t } from '../../../i18n';
 import type { PdfUpload } from '../../../services/upload';
 import { layoutStyles } from '../layoutStyles';
 import { PdfCard } from '../PdfCard';
@@ -18,7 +18,6 @@ interface PdfProgressProps {
 }
 
 export const PdfProgress = ({ upload, onLeave }: PdfProgressProps) => {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const sentFraction = useUploadProgress(upload.id);
   const isUploaded = upload.stage === 'opening';

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -10,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
 import type { PageRange } from '../../../domain/import/pageRange';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import { IMPORT_LIMITS, type PdfRangeChoice } from '../../../services/upload';
@@ -27,7 +27,6 @@ interface PdfRangePickerProps {
 }
 
 export const PdfRangePicker = ({ access, pageLabels }: PdfRangePickerProps) => {
-  const { t } = useTranslation();
   const { uploads } = useUserServices();
   const isOnline = useIsOnline();
   const layout = useGridLayout();

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import { radii, spacing } from '../../../theme';
@@ -26,7 +26,6 @@ const PageGridSkeleton = () => {
 };
 
 export const PdfRangeStep = (access: PdfAccess) => {
-  const { t } = useTranslation();
   const { uploads } = useUserServices();
   const outline = useQuery({
     queryKey: ['pdfOutline', access.uploadId],

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
 import { useUploads } from '../../../hooks/useUploads';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 import type { PdfUpload } from '../../../services/upload';
 import { PdfFailure } from './PdfFailure';
@@ -23,7 +23,6 @@ interface PdfUploadStepsProps {
 
 /** Follows a queued PDF until its pages exist, asking for a password or a range on the way. */
 export const PdfUploadSteps = ({ uploadId, onLeave, onCancel }: PdfUploadStepsProps) => {
-  const { t } = useTranslation();
   const { uploads } = useUserServices();
   const upload = useUploads().find((other): other is PdfUpload => other.id === uploadId);
   // Held in memory only, for as long as this screen is open.

@@ -1,5 +1,4 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AiWarning } from '../../../components/AiWarning';
@@ -9,6 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { AID_LIMITS } from '../../../domain/memoryAid/aidText';
 import { alignAcrostic, getInitial, splitAtTerms } from '../../../domain/memoryAid/termMatching';
 import { useRecordState } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { AidConflict } from '../parts/AidConflict';
 import { InlineField } from './InlineField';
@@ -20,7 +20,6 @@ interface BodyHintProps {
 }
 
 const InitialsHint = ({ body, terms }: BodyHintProps) => {
-  const { t } = useTranslation();
   const initials = terms.map(getInitial).join(' ');
   const isAcrostic = alignAcrostic(body, terms) !== undefined;
   return (
@@ -31,7 +30,6 @@ const InitialsHint = ({ body, terms }: BodyHintProps) => {
 };
 
 const MissingTermsHint = ({ body, terms }: BodyHintProps) => {
-  const { t } = useTranslation();
   const usedTerms = new Set(splitAtTerms(body, terms).map(segment => segment.term));
   const missingTerms = terms.filter(term => !usedTerms.has(term));
   return (
@@ -44,7 +42,6 @@ const MissingTermsHint = ({ body, terms }: BodyHintProps) => {
 };
 
 const BodyCard = ({ editor, type }: { editor: AidEditor; type: 'mnemonic' | 'story' }) => {
-  const { t } = useTranslation();
   const { body, rows } = editor.form;
   const terms = rows.map(row => row.name.trim()).filter(Boolean);
   const Hint = type === 'mnemonic' ? InitialsHint : MissingTermsHint;
@@ -79,7 +76,6 @@ interface EditorHeaderProps {
 
 /** Everything above the rows: notices, the title, and a mnemonic's or a story's body. */
 export const EditorHeader = ({ editor, onChangeTerms }: EditorHeaderProps) => {
-  const { t } = useTranslation();
   const { type, form, saved } = editor;
   const hasStorageFailure = useRecordState(state => state.hasStorageFailure);
   return (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { t } from '../../../i18n';
 import {
   createThemedStyles,
   fonts,
@@ -31,7 +31,6 @@ export const InlineField = ({
   style,
   ...inputProps
 }: InlineFieldProps) => {
-  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);

@@ -1,7 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { AppText } from '../../../components/AppText';
@@ -12,6 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRecord } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import type { SignedInScreenProps } from '../../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
 import { useUserServices } from '../../../services/appServices';
@@ -29,7 +29,6 @@ export const MemoryAidEditorScreen = ({
   route,
 }: SignedInScreenProps<'MemoryAidEditor'>) => {
   const { chapterId, type, aidId = '' } = route.params;
-  const { t } = useTranslation();
   const storedText = useUserServices().records.getDetail('memoryAids', aidId);
   const editor = useAidEditor(chapterId, type, storedText && { id: aidId, text: storedText });
   const generator = useAidGenerator(chapterId, editor);

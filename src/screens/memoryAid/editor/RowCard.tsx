@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import type { AidRow } from '../../../domain/memoryAid/aidForm';
 import { AID_LIMITS, type AidType } from '../../../domain/memoryAid/aidText';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { InlineField } from './InlineField';
 
@@ -23,7 +23,6 @@ interface RowCardProps {
 }
 
 export const RowCard = ({ type, row, number, onChange, ...props }: RowCardProps) => {
-  const { t } = useTranslation();
   const hasCue = type === 'association' || type === 'palace';
   return (
     <Card style={styles.card}>

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -10,6 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { createAidRow, isBlankRow, type AidRow } from '../../../domain/memoryAid/aidForm';
 import { AID_LIMITS } from '../../../domain/memoryAid/aidText';
 import { getInitial } from '../../../domain/memoryAid/termMatching';
+import { t } from '../../../i18n';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { MARKER_SIZE, RouteStep } from '../parts/RouteStep';
 import { RowCard } from './RowCard';
@@ -30,7 +30,6 @@ const AddRowButton = ({ label, onPress }: { label: string; onPress: () => void }
 
 /** The terms, pairs or loci of an aid, to add, edit, drag and remove. */
 export const RowList = ({ editor, header }: { editor: AidEditor; header: ReactElement }) => {
-  const { t } = useTranslation();
   const { type, form } = editor;
   const [addedKey, setAddedKey] = useState<string>();
   const changeRows = (getRows: (rows: AidRow[]) => AidRow[]) =>

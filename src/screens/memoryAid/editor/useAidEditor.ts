@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components/Toast';
 import {
@@ -14,6 +13,7 @@ import {
   type AidText,
   type AidType,
 } from '../../../domain/memoryAid/aidText';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 import type { SeenAid } from '../../../store/actions/createMemoryAidActions';
 
@@ -38,7 +38,6 @@ export type AidEditor = ReturnType<typeof useAidEditor>;
 
 /** Saves every edit as it is typed, so that neither leaving nor a crash loses text. */
 export const useAidEditor = (chapterId: string, type: AidType, initialAid?: SeenAid) => {
-  const { t } = useTranslation();
   const { memoryAids, records } = useUserServices();
   const [state, setState] = useState(() => createState(initialAid));
   // A toast's Undo and a drafting job call in after later renders.

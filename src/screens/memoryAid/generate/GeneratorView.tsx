@@ -3,7 +3,6 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -14,13 +13,13 @@ import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
 import type { AidType } from '../../../domain/memoryAid/aidText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { t } from '../../../i18n';
 import { useTheme } from '../../../theme';
 import { useApprovedPages } from '../../practice/parts/useApprovedPages';
 import { SourceChooser } from './SourceChooser';
 import type { AidGenerator } from './useAidGenerator';
 
 const RunningJob = ({ generator }: { generator: AidGenerator }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <>
@@ -53,7 +52,6 @@ interface GeneratorViewProps {
 
 /** Takes the editor's place until there is a draft. Going back returns to the editor. */
 export const GeneratorView = ({ chapterId, type, generator }: GeneratorViewProps) => {
-  const { t } = useTranslation();
   const pages = useApprovedPages(chapterId);
   const isOnline = useIsOnline();
   usePreventRemove(true, generator.closeGenerator);

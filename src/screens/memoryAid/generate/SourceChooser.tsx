@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import type { ChapterPage } from '../../../store/chapterPages';
@@ -28,7 +28,6 @@ interface SourceChooserProps {
 
 /** Offers the terms of the whole chapter, or of a passage that the learner marks first. */
 export const SourceChooser = ({ chapterId, pages, generator }: SourceChooserProps) => {
-  const { t } = useTranslation();
   const { memoryAids } = useUserServices();
   const { passage } = generator.choice;
   const [isMarkingPassage, setIsMarkingPassage] = useState(false);

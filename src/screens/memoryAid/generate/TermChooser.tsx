@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Quote from 'lucide-react-native/icons/quote';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -20,6 +19,7 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
 import { AID_LIMITS } from '../../../domain/memoryAid/aidText';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { Schemas } from '../../../services/api';
 import { spacing } from '../../../theme';
@@ -34,7 +34,6 @@ const shortenPassage = (passage: string) =>
     : passage;
 
 const OwnTermField = ({ onAdd }: { onAdd: (term: string) => boolean }) => {
-  const { t } = useTranslation();
   const [text, setText] = useState('');
   const term = text.trim();
   const addTerm = () => isDraftableTerm(term) && onAdd(term) && setText('');
@@ -74,7 +73,6 @@ interface TermChooserProps {
 }
 
 export const TermChooser = ({ suggestions, generator, onChangePassage }: TermChooserProps) => {
-  const { t } = useTranslation();
   const { terms, passage } = generator.choice;
   const setTerms = (nextTerms: string[]) => generator.changeChoice({ terms: nextTerms });
   const canGenerate = terms.length >= minDraftTermCount;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -9,6 +8,7 @@ import { layoutStyles } from '../../../components/layoutStyles';
 import { Pill } from '../../../components/Pill';
 import { Skeleton } from '../../../components/Skeleton';
 import { useConflictingDetail } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { radii } from '../../../theme';
 import { AID_TYPE_ICONS } from '../aidTypes';
 import { getAidTitle, useMemoryAid, type MemoryAid } from '../useMemoryAid';
@@ -19,7 +19,6 @@ const getPreview = ({ body, terms, pairs, loci }: MemoryAid) =>
   [...terms, ...pairs.map(pair => pair.term || pair.cue)].join(' · ');
 
 export const AidCard = ({ aidId }: { aidId: string }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const aid = useMemoryAid(aidId);
   const hasConflict = useConflictingDetail('memoryAids', aidId) !== undefined;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,12 +13,12 @@ import { IconTile } from '../../../components/IconTile';
 import { layoutStyles } from '../../../components/layoutStyles';
 import type { AidType } from '../../../domain/memoryAid/aidText';
 import { useChildRecords } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { AID_TYPE_ICONS, AID_TYPES } from '../aidTypes';
 import { AidCard } from './AidCard';
 
 const FirstAidChoices = ({ onChoose }: { onChoose: (type: AidType) => void }) => {
-  const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <ScrollView contentContainerStyle={[layoutStyles.content, { paddingBottom }]}>
@@ -48,7 +47,6 @@ const FirstAidChoices = ({ onChoose }: { onChoose: (type: AidType) => void }) =>
 };
 
 export const MemoryAidsTab = ({ chapterId }: { chapterId: string }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const aids = [...useChildRecords('memoryAids', chapterId)].sort(
     (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),

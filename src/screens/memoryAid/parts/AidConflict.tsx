@@ -1,11 +1,11 @@
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConflictSheet } from '../../../components/ConflictSheet';
 import { Notice } from '../../../components/Notice';
 import { formatAidText } from '../../../domain/memoryAid/aidText';
 import { useConflictingDetail, useRecordDetail } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 
 interface AidConflictProps {
@@ -15,7 +15,6 @@ interface AidConflictProps {
 
 /** Shows nothing unless another device's text conflicts with this one's. */
 export const AidConflict = ({ aidId, onResolved }: AidConflictProps) => {
-  const { t } = useTranslation();
   const { records } = useUserServices();
   const local = useRecordDetail('memoryAids', aidId);
   const server = useConflictingDetail('memoryAids', aidId);

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { DeleteButton } from '../../../components/DeleteButton';
 import { showToast } from '../../../components/Toast';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 
 interface DeleteAidButtonProps {
@@ -11,7 +10,6 @@ interface DeleteAidButtonProps {
 }
 
 export const DeleteAidButton = ({ aidId, title, onDeleted }: DeleteAidButtonProps) => {
-  const { t } = useTranslation();
   const { memoryAids } = useUserServices();
 
   const deleteAid = () => {

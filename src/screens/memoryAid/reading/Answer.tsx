@@ -1,10 +1,10 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../i18n';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../theme';
 
 interface AnswerProps {
@@ -17,7 +17,6 @@ interface AnswerProps {
 
 /** While `isHidden`, covers its children until it is tapped. */
 export const Answer = ({ name, isHidden, coverStyle, children }: AnswerProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);

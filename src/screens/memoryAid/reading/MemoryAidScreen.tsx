@@ -3,7 +3,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -17,6 +16,7 @@ import { SkeletonList } from '../../../components/Skeleton';
 import { TitleBar } from '../../../components/TitleBar';
 import { isBlankAidText, type AidType } from '../../../domain/memoryAid/aidText';
 import { useRecord } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import type { SignedInScreenProps } from '../../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
 import { spacing } from '../../../theme';
@@ -39,7 +39,6 @@ const AID_VIEWS: Record<AidType, ComponentType<AidViewProps>> = {
 
 export const MemoryAidScreen = ({ navigation, route }: SignedInScreenProps<'MemoryAid'>) => {
   const { aidId } = route.params;
-  const { t } = useTranslation();
   const summary = useRecord('memoryAids', aidId);
   const aid = useMemoryAid(aidId);
   const chapter = useRecord('chapters', summary?.chapterId);

@@ -1,7 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -15,6 +14,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
 import { useRecord } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import type { SignedInScreenProps } from '../../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
 import type { Schemas } from '../../../services/api';
@@ -23,7 +23,6 @@ import { getAidTitle, useMemoryAid } from '../useMemoryAid';
 import { Answer } from './Answer';
 
 const LocusCard = ({ place, item }: Schemas['Locus']) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <Card style={styles.card}>
@@ -51,7 +50,6 @@ const LocusCard = ({ place, item }: Schemas['Locus']) => {
 
 export const PalaceWalkScreen = ({ navigation, route }: SignedInScreenProps<'PalaceWalk'>) => {
   const { aidId } = route.params;
-  const { t } = useTranslation();
   const aid = useMemoryAid(aidId);
   const [index, setIndex] = useState(0);
   useLeaveWhenDeleted(!useRecord('memoryAids', aidId));

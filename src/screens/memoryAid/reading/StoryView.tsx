@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { splitAtTerms } from '../../../domain/memoryAid/termMatching';
+import { t } from '../../../i18n';
 import { createThemedStyles, fonts, spacing } from '../../../theme';
 import type { AidViewProps } from './types';
 
 export const StoryView = ({ text: { body, terms }, isTesting }: AidViewProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [revealedTerms, setRevealedTerms] = useState<string[]>([]);
 

@@ -1,10 +1,10 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { HistoryButtons, type HistoryButtonsProps } from '../HistoryButtons';
 import { SymbolRow } from './SymbolRow';
@@ -18,27 +18,24 @@ interface EditorBarProps extends HistoryButtonsProps {
 
 /** The tools above the keyboard. */
 export const EditorBar = memo(
-  ({ hasText, onInsertSymbol, onRemoveParagraph, onDone, ...historyProps }: EditorBarProps) => {
-    const { t } = useTranslation();
-    return (
-      <ActionBar accessory={<SymbolRow onInsert={onInsertSymbol} />}>
-        <View style={styles.tools}>
-          <HistoryButtons {...historyProps} />
-          <Button
-            label={t('pageReview.editor.paragraph')}
-            accessibilityLabel={t('pageReview.editor.removeParagraph')}
-            icon={Trash2}
-            variant="plain"
-            size="compact"
-            disabled={!hasText}
-            onPress={onRemoveParagraph}
-            style={styles.removeButton}
-          />
-        </View>
-        <Button label={t('common.done')} size="compact" onPress={onDone} />
-      </ActionBar>
-    );
-  },
+  ({ hasText, onInsertSymbol, onRemoveParagraph, onDone, ...historyProps }: EditorBarProps) => (
+    <ActionBar accessory={<SymbolRow onInsert={onInsertSymbol} />}>
+      <View style={styles.tools}>
+        <HistoryButtons {...historyProps} />
+        <Button
+          label={t('pageReview.editor.paragraph')}
+          accessibilityLabel={t('pageReview.editor.removeParagraph')}
+          icon={Trash2}
+          variant="plain"
+          size="compact"
+          disabled={!hasText}
+          onPress={onRemoveParagraph}
+          style={styles.removeButton}
+        />
+      </View>
+      <Button label={t('common.done')} size="compact" onPress={onDone} />
+    </ActionBar>
+  ),
 );
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import { useEffect, useImperativeHandle, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { useStableCallback } from '../../../hooks/useStableCallback';
+import { t } from '../../../i18n';
 import { createThemedStyles, spacing, typography, useTheme } from '../../../theme';
 import { useCaret, type Caret } from './useCaret';
 import { runAfterPaint, useDeferredText } from './useDeferredText';
@@ -20,7 +20,6 @@ export interface EditorPaneProps {
 }
 
 export const EditorPane = ({ text, initialOffset, ref, ...props }: EditorPaneProps) => {
-  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const { value, onChangeText, flushPendingText } = useDeferredText(text, props.onChangeText);

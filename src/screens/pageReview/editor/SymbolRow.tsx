@@ -1,10 +1,10 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../i18n';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../theme';
 
 const SYMBOL_GROUPS = {
@@ -28,7 +28,6 @@ const NEXT_GROUP_NAMES: Record<GroupName, GroupName> = {
 
 /** Characters that phone keyboards lack. The first key switches to the next group of them. */
 export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => void }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const [groupName, setGroupName] = useState<GroupName>('common');

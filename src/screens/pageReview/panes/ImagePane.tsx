@@ -2,7 +2,6 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -11,6 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { PageViewer, type PageViewerProps } from '../../../components/PageViewer';
 import { Skeleton } from '../../../components/Skeleton';
 import type { PageImageState } from '../../../hooks/usePageImage';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { useImageFraction, usePaneArrangement } from './paneLayoutStore';
@@ -27,7 +27,6 @@ interface ImagePaneProps extends MarkProps {
 }
 
 const EnlargeButton = memo(() => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { isEnlarged, toggleEnlarged } = useImageFraction();
   return (
@@ -45,7 +44,6 @@ const EnlargeButton = memo(() => {
 
 export const ImagePane = memo(
   ({ pageImage, isEnlargeable = true, ...markProps }: ImagePaneProps) => {
-    const { t } = useTranslation();
     const { colors } = useTheme();
     const styles = useStyles();
     const { image, extraction, isLoading, error, retry } = pageImage;

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -13,6 +12,7 @@ import {
   restoreLine,
   type LeftOutLine,
 } from '../../../domain/proofreading';
+import { t } from '../../../i18n';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../theme';
 import type { Proofreader } from '../useProofreader';
 
@@ -23,7 +23,6 @@ interface LeftOutLinesProps {
 
 /** Headers, footers, labels and fragments that extraction dropped, each with Restore. */
 export const LeftOutLines = ({ proofreader, onShowLine }: LeftOutLinesProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);

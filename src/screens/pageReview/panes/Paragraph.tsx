@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 
 import { AppText } from '../../../components/AppText';
 import { splitWords } from '../../../domain/proofreading';
-import { i18next } from '../../../i18n';
+import { t } from '../../../i18n';
 import { createThemedStyles, typography } from '../../../theme';
 
 const NARROW_TEXT_STYLE: TextStyle = {
@@ -26,7 +26,7 @@ const Word = memo(({ precedingText, text, offset, isFlagged, style, onPress }: W
   <>
     {precedingText}
     <Text
-      aria-label={isFlagged ? i18next.t('pageReview.flaggedWord', { word: text }) : undefined}
+      aria-label={isFlagged ? t('pageReview.flaggedWord', { word: text }) : undefined}
       style={style}
       onPress={() => onPress(offset)}
     >

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { t } from '../../../i18n';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 import { changeImageFraction, useImageFraction, usePaneArrangement } from './paneLayoutStore';
 
@@ -17,7 +17,6 @@ interface SplitPanesProps {
 }
 
 export const SplitPanes = ({ imagePane, children }: SplitPanesProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { isSideBySide } = usePaneArrangement();
   const { imageFraction } = useImageFraction();

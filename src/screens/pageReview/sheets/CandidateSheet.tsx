@@ -2,7 +2,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -19,6 +18,7 @@ import {
   type TextChange,
 } from '../../../domain/proofreading';
 import { useExtraction } from '../../../hooks/queries/useExtraction';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import { sizes, spacing, useTheme } from '../../../theme';
@@ -32,7 +32,6 @@ interface ChangeRowProps {
 }
 
 const ChangeRow = ({ text, change, isChecked, onToggle }: ChangeRowProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const excerpt = getExcerpt(text, change);
   const wording = { before: excerpt.text, after: change.replacement.trim() };
@@ -69,7 +68,6 @@ export const CandidateSheet = ({
   proofreader,
   onClose,
 }: CandidateSheetProps) => {
-  const { t } = useTranslation();
   const { pages } = useUserServices();
   const { text, extraction, vocabulary } = proofreader;
   const { data: candidate, error, refetch } = useExtraction(candidateId);

@@ -7,12 +7,12 @@ import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
 import { PermissionDialog } from '../../../components/PermissionDialog';
 import { TitleSheet } from '../../../components/TitleSheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import type { ChapterPage } from '../../../store/chapterPages';
@@ -32,7 +32,6 @@ interface PageOptionsProps {
 }
 
 export const PageOptions = ({ isVisible, page, newReading, onClose }: PageOptionsProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { pages } = useUserServices();
   const isOnline = useIsOnline();
@@ -83,7 +82,7 @@ export const PageOptions = ({ isVisible, page, newReading, onClose }: PageOption
       <ActionMenu
         isVisible={isVisible}
         onClose={onClose}
-        title={getPageTitle(t, page)}
+        title={getPageTitle(page)}
         subtitle={page.fileName}
         actions={actions}
       />

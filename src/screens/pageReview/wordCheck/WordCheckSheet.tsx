@@ -2,7 +2,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -18,6 +17,7 @@ import {
   rankSuggestions,
   type WordSuggestions,
 } from '../../../domain/proofreading';
+import { t } from '../../../i18n';
 import { fonts, spacing } from '../../../theme';
 import { SymbolRow } from '../editor/SymbolRow';
 import { useCaret } from '../editor/useCaret';
@@ -26,7 +26,6 @@ import type { Proofreader } from '../useProofreader';
 import type { WordCheck } from './useWordCheck';
 
 const StepButtons = ({ check }: { check: WordCheck }) => {
-  const { t } = useTranslation();
   const { progress, previousWord, nextWord } = check;
   return (
     <>
@@ -58,7 +57,6 @@ const StepButtons = ({ check }: { check: WordCheck }) => {
 
 /** The field, with suggestions under it until the learner starts typing, and symbols after. */
 const WordField = ({ check, suggestions, likeliest }: WordSuggestions & { check: WordCheck }) => {
-  const { t } = useTranslation();
   const [wasFocused, setWasFocused] = useState(false);
   const draft = useDeferredText(check.draft, check.typeDraft);
   const { inputProps, caret } = useCaret(draft);
@@ -104,7 +102,6 @@ const WordField = ({ check, suggestions, likeliest }: WordSuggestions & { check:
 };
 
 const SecondaryButtons = ({ check }: { check: WordCheck }) => {
-  const { t } = useTranslation();
   const buttonProps = {
     variant: 'secondary',
     size: 'compact',
@@ -129,7 +126,6 @@ const SecondaryButtons = ({ check }: { check: WordCheck }) => {
 };
 
 const PrimaryButton = ({ check, likeliest }: { check: WordCheck; likeliest: string }) => {
-  const { t } = useTranslation();
   const { word, draft, hasTyped } = check;
   const replacement = hasTyped ? draft.trim() : likeliest;
   const action = replacement === word.text ? 'keep' : 'use';
@@ -152,7 +148,6 @@ interface WordCheckSheetProps {
 }
 
 export const WordCheckSheet = ({ check, proofreader, image }: WordCheckSheetProps) => {
-  const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const { extraction, vocabulary } = proofreader;
   const word = check?.word;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { spacing } from '../../../theme';
 import { RecognitionBar } from '../inputs/RecognitionBar';
@@ -24,7 +24,6 @@ interface CanvasStepProps extends AnswerInputProps {
 
 export const CanvasStep = (props: CanvasStepProps) => {
   const { header, kind, ink, reading, onSubmit } = props;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isEmpty = ink.strokes.length === 0;
 

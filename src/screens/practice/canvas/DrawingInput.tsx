@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { t } from '../../../i18n';
 import { readData } from '../../../services/api';
 import { useUserServices } from '../../../services/appServices';
 import { ConfirmStep, WordsField } from '../inputs/ConfirmStep';
@@ -14,7 +13,6 @@ const LABEL_SEPARATOR = ', ';
 
 export const DrawingInput = (props: AnswerInputProps) => {
   const { item, header, onSubmit } = props;
-  const { t } = useTranslation();
   const { api } = useUserServices();
   const ink = useInk(item.id);
   const description = useAnswerDraft(item.id);

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { t } from '../../../i18n';
 import { readData } from '../../../services/api';
 import { useUserServices } from '../../../services/appServices';
 import { ConfirmStep, WordsField } from '../inputs/ConfirmStep';
@@ -11,7 +10,6 @@ import { usePenReading } from './usePenReading';
 
 export const HandwritingInput = (props: AnswerInputProps) => {
   const { item, header, onSubmit } = props;
-  const { t } = useTranslation();
   const { api } = useUserServices();
   const ink = useInk(item.id);
   const reading = usePenReading(item.chapterId, ink.strokes, request =>

@@ -5,7 +5,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -13,6 +12,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { measureInkBounds } from '../../../domain/ink/strokes';
+import { t } from '../../../i18n';
 import { createThemedStyles, spacing } from '../../../theme';
 import { InkCanvas, type InkTool } from './InkCanvas';
 import { Paper, RULE_SPACING, type PaperKind } from './Paper';
@@ -32,7 +32,6 @@ interface InkBoardProps {
 
 /** The canvas and its tools. Buttons move the paper, since a drag draws. */
 export const InkBoard = ({ kind, ink, isEnabled }: InkBoardProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [chosenTool, setChosenTool] = useState<InkTool>('pen');
   const [scrollY, setScrollY] = useState(0);

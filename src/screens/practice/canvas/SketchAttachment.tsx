@@ -1,6 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -9,6 +8,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Touchable } from '../../../components/Touchable';
 import { useMediaUri } from '../../../hooks/queries/useMediaUri';
 import type { Attempt, PracticeItem } from '../../../hooks/usePractice';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { getMediaPath } from '../../../services/media';
 import { createThemedStyles, radii, spacing } from '../../../theme';
@@ -40,7 +40,6 @@ const Figure = ({ label, isEnlarged, onPress, children }: FigureProps) => {
 
 /** The learner's sketch beside its page. A tap on either stacks the two at full width. */
 export const SketchAttachment = ({ item, attempt }: { item: PracticeItem; attempt: Attempt }) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const page = useSourcePage(item);
   const sketch = useMediaUri(attempt.drawingKey && getMediaPath(attempt.drawingKey));

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { t } from '../../../i18n';
 
 interface AnswerFormProps {
   /** Offers "Don't know", which submits the empty answer. */
@@ -14,30 +14,27 @@ interface AnswerFormProps {
   children: ReactNode;
 }
 
-export const AnswerForm = ({ isEmpty, isInvalid, onSubmit, children }: AnswerFormProps) => {
-  const { t } = useTranslation();
-  return (
-    <>
-      <ScrollBody>
-        {children}
-        {/* Not in the bar, where a double tap on the last result's Next would score 0. */}
-        {isEmpty && (
-          <Button
-            label={t('practice.answer.giveUp')}
-            variant="plain"
-            size="compact"
-            onPress={onSubmit}
-          />
-        )}
-      </ScrollBody>
-      <ActionBar>
+export const AnswerForm = ({ isEmpty, isInvalid, onSubmit, children }: AnswerFormProps) => (
+  <>
+    <ScrollBody>
+      {children}
+      {/* Not in the bar, where a double tap on the last result's Next would score 0. */}
+      {isEmpty && (
         <Button
-          label={t('practice.answer.submit')}
-          disabled={isEmpty || isInvalid}
+          label={t('practice.answer.giveUp')}
+          variant="plain"
+          size="compact"
           onPress={onSubmit}
-          style={layoutStyles.fill}
         />
-      </ActionBar>
-    </>
-  );
-};
+      )}
+    </ScrollBody>
+    <ActionBar>
+      <Button
+        label={t('practice.answer.submit')}
+        disabled={isEmpty || isInvalid}
+        onPress={onSubmit}
+        style={layoutStyles.fill}
+      />
+    </ActionBar>
+  </>
+);

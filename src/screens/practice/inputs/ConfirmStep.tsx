@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -9,6 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { TextField } from '../../../components/TextField';
 import { isPracticeTextTooLong } from '../../../domain/practice/practiceRules';
+import { t } from '../../../i18n';
 import { spacing, typography } from '../../../theme';
 
 type WordsFieldProps = ComponentProps<typeof TextField> & { isShort?: boolean };
@@ -31,7 +31,6 @@ interface ConfirmStepProps {
 /** Recognised words stay editable, and nothing is graded, until Submit. */
 export const ConfirmStep = (props: ConfirmStepProps) => {
   const { text, hasAttachment, backAction, onSubmit, children } = props;
-  const { t } = useTranslation();
   const isTooLong = isPracticeTextTooLong(text);
   return (
     <>

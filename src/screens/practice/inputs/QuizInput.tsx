@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../i18n';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 import { AnswerForm } from './AnswerForm';
 import { TextAnswerInput } from './TextAnswerInput';
@@ -18,7 +18,6 @@ const shuffleChoices = (choices: readonly string[]): string[] =>
     .map(({ choice }) => choice);
 
 const ChoiceInput = ({ item, header, onSubmit }: AnswerInputProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [choices] = useState(() => shuffleChoices(item.choices ?? []));
   const [chosen, setChosen] = useState('');

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '../../../components/TextField';
 import { isPracticeTextTooLong } from '../../../domain/practice/practiceRules';
+import { t } from '../../../i18n';
 import { spacing, typography } from '../../../theme';
 import { AnswerForm } from './AnswerForm';
 import type { AnswerInputProps } from './types';
@@ -12,7 +12,6 @@ import { useAnswerDraft } from './useAnswerDraft';
 const MODES_WITH_OWN_WORDING = ['teaching', 'apply', 'quiz', 'exact'] as const;
 
 export const TextAnswerInput = ({ item, header, onSubmit }: AnswerInputProps) => {
-  const { t } = useTranslation();
   const { text, changeText, clearDraft } = useAnswerDraft(item.id);
   const mode = MODES_WITH_OWN_WORDING.find(candidate => candidate === item.mode) ?? 'typing';
   const isShortAnswer = mode === 'quiz';

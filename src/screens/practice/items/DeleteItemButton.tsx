@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { DeleteButton } from '../../../components/DeleteButton';
 import { useChildRecords } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 
 export const DeleteItemButton = ({ itemId }: { itemId: string }) => {
-  const { t } = useTranslation();
   const { practice } = useUserServices();
   const attemptCount = useChildRecords('attempts', itemId).length;
   return (

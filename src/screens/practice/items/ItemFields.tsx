@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -13,6 +12,7 @@ import {
   type ItemForm,
   type ItemFormErrors,
 } from '../../../domain/practice/itemForm';
+import { t } from '../../../i18n';
 import { spacing, typography } from '../../../theme';
 
 interface FieldsProps {
@@ -22,7 +22,6 @@ interface FieldsProps {
 }
 
 const WrongChoiceFields = ({ form: { wrongChoices }, errors, onChange }: FieldsProps) => {
-  const { t } = useTranslation();
   const replaceChoice = (index: number, ...replacement: string[]) =>
     onChange({
       wrongChoices: [
@@ -76,7 +75,6 @@ interface ItemFieldsProps extends FieldsProps {
 
 export const ItemFields = ({ hasPassage, promptRef, answerRef, ...props }: ItemFieldsProps) => {
   const { form, errors, onChange } = props;
-  const { t } = useTranslation();
   const isQuiz = form.mode === 'quiz';
   const quizHint = form.wrongChoices.length === 0 ? t('practice.editor.shortAnswerHint') : '';
   const openHint = t(`practice.editor.${hasPassage ? 'optionalAnswerHint' : 'answerHint'}`);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { layoutStyles } from '../../../components/layoutStyles';
 import type { ItemForm } from '../../../domain/practice/itemForm';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { MODE_APPEARANCES } from '../modes';
 import { PageChips } from '../parts/PageChips';
@@ -19,7 +19,6 @@ interface NewItemChoicesProps {
 
 /** The kind and the page, which are fixed once the item is saved. */
 export const NewItemChoices = ({ chapterId, form, onChange }: NewItemChoicesProps) => {
-  const { t } = useTranslation();
   const pages = useApprovedPages(chapterId);
   return (
     <>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -20,6 +19,7 @@ import {
 } from '../../../domain/practice/itemForm';
 import { usePracticeItem, type PracticeItem } from '../../../hooks/usePractice';
 import { useRecord } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import type { SignedInScreenProps } from '../../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
 import { useUserServices } from '../../../services/appServices';
@@ -39,7 +39,6 @@ interface ItemEditorProps {
 }
 
 const ItemEditor = ({ chapterId, item, initialForm }: ItemEditorProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { practice } = useUserServices();
   const [form, setForm] = useState(initialForm);
@@ -112,7 +111,6 @@ const ItemEditor = ({ chapterId, item, initialForm }: ItemEditorProps) => {
 
 export const PracticeItemEditorScreen = ({ route }: SignedInScreenProps<'PracticeItemEditor'>) => {
   const { chapterId, itemId = '', mode = 'typing', pageId } = route.params;
-  const { t } = useTranslation();
   const item = usePracticeItem(itemId);
   const editedRecord = useRecord(itemId ? 'practiceItems' : 'chapters', itemId || chapterId);
   const [firstPage] = useApprovedPages(chapterId);

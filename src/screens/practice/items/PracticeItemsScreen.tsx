@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -19,6 +18,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { TitleBar } from '../../../components/TitleBar';
 import { useChapterPages } from '../../../hooks/useLibrary';
 import { useChildRecords, useRecord, useRecordState } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import type { SignedInScreenProps } from '../../../navigation/routes';
 import { useLeaveWhenDeleted } from '../../../navigation/useLeaveWhenDeleted';
 import { isSourceChanged } from '../../../store/practiceSelectors';
@@ -34,7 +34,6 @@ const compareItems = (first: ItemSummary, second: ItemSummary) =>
   Date.parse(first.createdAt) - Date.parse(second.createdAt);
 
 const useItemSections = (chapterId: string, items: readonly ItemSummary[]) => {
-  const { t } = useTranslation();
   const pages = useChapterPages(chapterId);
   const sortedItems = [...items].sort(compareItems);
   const pageSections = pages.map(page => ({
@@ -51,7 +50,6 @@ const useItemSections = (chapterId: string, items: readonly ItemSummary[]) => {
 };
 
 const ItemCard = memo(({ item }: { item: ItemSummary }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
   const hasChanged = useRecordState(({ tables }) => isSourceChanged(item, tables.pages));
@@ -81,7 +79,6 @@ export const PracticeItemsScreen = ({
   route,
 }: SignedInScreenProps<'PracticeItems'>) => {
   const { chapterId } = route.params;
-  const { t } = useTranslation();
   const items = useChildRecords('practiceItems', chapterId);
   const sections = useItemSections(chapterId, items);
   const hasApprovedPage = useApprovedPages(chapterId).length > 0;

@@ -1,5 +1,5 @@
 import { getItemMode, type PracticeMode } from '../../../domain/practice/practiceRules';
-import { i18next } from '../../../i18n';
+import { t } from '../../../i18n';
 import { PRACTICE_MODES } from '../modes';
 
 /** An exact recall is made by choosing a passage instead. */
@@ -7,4 +7,4 @@ export const listWritableKinds = (): PracticeMode[] =>
   PRACTICE_MODES.filter(mode => mode !== 'exact' && getItemMode(mode) === mode);
 
 export const getItemKindName = (mode: PracticeMode): string =>
-  i18next.t(mode === 'typing' ? 'practice.items.open' : `practice.modes.${mode}.name`);
+  t(mode === 'typing' ? 'practice.items.open' : `practice.modes.${mode}.name`);

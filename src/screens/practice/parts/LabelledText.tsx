@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 
 const MAX_UNCOLLAPSED_LENGTH = 600;
@@ -11,7 +11,6 @@ const COLLAPSED_LINE_COUNT = 8;
 
 /** The learner's or the page's words under a label. A long text starts collapsed. */
 export const LabelledText = ({ label, text }: { label: string; text: string }) => {
-  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && text.length > MAX_UNCOLLAPSED_LENGTH;
   return (

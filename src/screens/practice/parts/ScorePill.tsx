@@ -1,15 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pill } from '../../../components/Pill';
+import { t } from '../../../i18n';
 import { getScoreBand } from './scoreBands';
 
 /** `score` is null until the attempt is graded. */
 export const ScorePill = ({ score }: { score: number | null }) => {
-  const { t } = useTranslation();
   if (score === null) {
     return (
       <View>

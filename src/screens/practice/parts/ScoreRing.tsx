@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '../../../components/AppText';
+import { t } from '../../../i18n';
 import { useTheme } from '../../../theme';
 import { getScoreBand } from './scoreBands';
 
@@ -13,7 +13,6 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
 export const ScoreRing = ({ score }: { score: number }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { tone } = getScoreBand(score);
   return (

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { getItemMode, type PracticeMode } from '../../../domain/practice/practiceRules';
 import { useRecords } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { selectErrorItemIds } from '../../../store/practiceSelectors';
 import { usePracticeQueue } from '../parts/usePracticeQueue';
 import { ModeGrid } from './ModeGrid';
 
 /** The modes, run on the chapter's unresolved errors. */
 export const ErrorScope = ({ chapterId, pageIds }: { chapterId: string; pageIds: string[] }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const errorItemIds = selectErrorItemIds(useRecords('errorEntries'));
   const items = usePracticeQueue(chapterId, pageIds).filter(item => errorItemIds.has(item.id));

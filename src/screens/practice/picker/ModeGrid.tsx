@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -6,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { Touchable } from '../../../components/Touchable';
 import { getItemMode, type PracticeMode } from '../../../domain/practice/practiceRules';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { t } from '../../../i18n';
 import type { ItemSummary } from '../../../store/records';
 import { spacing, useTheme } from '../../../theme';
 import { isInputAvailable } from '../inputs/answerInputs';
@@ -25,7 +25,6 @@ const ModeTile = ({
   startingMode,
   onStart,
 }: ModeGridProps & { mode: PracticeMode }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const isAvailable = isInputAvailable(mode, useIsOnline());
   const count = errorItems?.filter(item => item.mode === getItemMode(mode)).length;

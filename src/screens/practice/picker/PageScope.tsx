@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Row, RowGroup } from '../../../components/RowGroup';
 import { getItemMode, type PracticeMode } from '../../../domain/practice/practiceRules';
+import { t } from '../../../i18n';
 import type { ChapterPage } from '../../../store/chapterPages';
 import { useTheme } from '../../../theme';
 import { MODE_APPEARANCES } from '../modes';
@@ -15,7 +15,6 @@ import { useStartPractice } from './useStartPractice';
 
 /** The modes, run on `pages`. */
 export const PageScope = ({ chapterId, pages }: { chapterId: string; pages: ChapterPage[] }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const [emptyMode, setEmptyMode] = useState<PracticeMode>('typing');

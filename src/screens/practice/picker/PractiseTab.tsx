@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Files from 'lucide-react-native/icons/files';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +11,7 @@ import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useChapterPages } from '../../../hooks/useLibrary';
+import { t } from '../../../i18n';
 import { getPageSelection } from '../../../store/chapterPages';
 import { spacing } from '../../../theme';
 import { PageChoiceSheet } from '../../tutor/sheets/PageChoiceSheet';
@@ -23,7 +23,6 @@ const SCOPES = ['chapter', 'pages', 'errors'] as const;
 type Scope = (typeof SCOPES)[number];
 
 export const PractiseTab = ({ chapterId }: { chapterId: string }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [scope, setScope] = useState<Scope>('chapter');

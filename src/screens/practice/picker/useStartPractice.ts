@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   getItemMode,
@@ -9,6 +8,7 @@ import {
 } from '../../../domain/practice/practiceRules';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLocalTime } from '../../../hooks/useLocalTime';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 import type { ChapterPage } from '../../../store/chapterPages';
 import { selectPracticeQueue } from '../../../store/practiceQueue';
@@ -16,7 +16,6 @@ import { selectChildren } from '../../../store/records';
 
 /** Opens a mode on some approved pages of a chapter. */
 export const useStartPractice = (chapterId: string, onNoItems: (mode: PracticeMode) => void) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { practice, records, sync } = useUserServices();
   const isOnline = useIsOnline();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -6,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { foldText } from '../../../domain/text/foldText';
 import type { Attempt, PracticeItem } from '../../../hooks/usePractice';
+import { t } from '../../../i18n';
 import { createThemedStyles } from '../../../theme';
 import { ANSWER_INPUTS } from '../inputs/answerInputs';
 import { ItemSourceLink } from '../parts/ItemSourceLink';
@@ -18,7 +18,6 @@ interface ComparisonProps {
 }
 
 const OpenAnswers = ({ item, attempt }: ComparisonProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { Attachment } = ANSWER_INPUTS[attempt.mode];
   const { answerKey = '', passageText } = item;
@@ -38,23 +37,20 @@ const OpenAnswers = ({ item, attempt }: ComparisonProps) => {
 };
 
 /** The question and the learner's answer, above the expected answer and its source. */
-export const ComparisonCard = ({ item, attempt }: ComparisonProps) => {
-  const { t } = useTranslation();
-  return (
-    <Card style={layoutStyles.stack}>
-      <AppText variant="readingBold">{item.prompt}</AppText>
-      {item.mode === 'quiz' ? (
-        <QuizAnswers item={item} answer={attempt.confirmedText} />
-      ) : (
-        <OpenAnswers item={item} attempt={attempt} />
-      )}
-      {item.passageText ? (
-        <LabelledText label={t('practice.result.source')} text={item.passageText} />
-      ) : null}
-      <ItemSourceLink item={item} />
-    </Card>
-  );
-};
+export const ComparisonCard = ({ item, attempt }: ComparisonProps) => (
+  <Card style={layoutStyles.stack}>
+    <AppText variant="readingBold">{item.prompt}</AppText>
+    {item.mode === 'quiz' ? (
+      <QuizAnswers item={item} answer={attempt.confirmedText} />
+    ) : (
+      <OpenAnswers item={item} attempt={attempt} />
+    )}
+    {item.passageText ? (
+      <LabelledText label={t('practice.result.source')} text={item.passageText} />
+    ) : null}
+    <ItemSourceLink item={item} />
+  </Card>
+);
 
 const useStyles = createThemedStyles(colors => ({
   separator: { height: 1, backgroundColor: colors.border },

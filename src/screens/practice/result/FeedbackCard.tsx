@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AiWarning } from '../../../components/AiWarning';
@@ -9,10 +8,10 @@ import { Card } from '../../../components/Card';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { Pill } from '../../../components/Pill';
 import type { Attempt } from '../../../hooks/usePractice';
+import { t } from '../../../i18n';
 import { spacing, useTheme } from '../../../theme';
 
 const KeyPointList = ({ attempt, isCovered }: { attempt: Attempt; isCovered: boolean }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const points = attempt.keyPoints?.filter(point => point.isCovered === isCovered) ?? [];
   const Icon = isCovered ? CircleCheck : CircleDashed;
@@ -41,7 +40,6 @@ const KeyPointList = ({ attempt, isCovered }: { attempt: Attempt; isCovered: boo
 
 /** What the server's grader said, which stays when the learner overrules the score. */
 export const FeedbackCard = ({ attempt }: { attempt: Attempt }) => {
-  const { t } = useTranslation();
   const { feedback, gradedBy, keyPoints } = attempt;
   const hasEngine = gradedBy === 'built_in' || gradedBy === 'language_model';
   if (!hasEngine && !feedback && !keyPoints?.length) {

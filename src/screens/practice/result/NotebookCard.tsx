@@ -1,5 +1,4 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -11,6 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { isFailedAttempt } from '../../../domain/practice/practiceRules';
 import type { Attempt } from '../../../hooks/usePractice';
 import { useRecord, useRecordState } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 import { getErrorEntryId } from '../../../store/actions/createPracticeActions';
 import { selectErrorItemIds } from '../../../store/practiceSelectors';
@@ -18,7 +18,6 @@ import { sizes, spacing, useTheme } from '../../../theme';
 import { NoteField } from '../../notebook/NoteField';
 
 const ErrorEntryCard = ({ entryId }: { entryId: string }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { practice } = useUserServices();
   const entry = useRecord('errorEntries', entryId);
@@ -52,7 +51,6 @@ const ErrorEntryCard = ({ entryId }: { entryId: string }) => {
 };
 
 const ResolveNotice = ({ itemId }: { itemId: string }) => {
-  const { t } = useTranslation();
   const { practice } = useUserServices();
   const hasOpenError = useRecordState(({ tables }) =>
     selectErrorItemIds(tables.errorEntries).has(itemId),

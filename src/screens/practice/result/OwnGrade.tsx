@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -8,11 +7,11 @@ import { Button } from '../../../components/Button';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { isEmptyAnswer, isFailedAttempt } from '../../../domain/practice/practiceRules';
 import type { Attempt } from '../../../hooks/usePractice';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 import { spacing } from '../../../theme';
 
 const OwnGradeButton = ({ attemptId, isCorrect }: { attemptId: string; isCorrect: boolean }) => {
-  const { t } = useTranslation();
   const { practice } = useUserServices();
   return (
     <Button
@@ -27,24 +26,20 @@ const OwnGradeButton = ({ attemptId, isCorrect }: { attemptId: string; isCorrect
 };
 
 /** For an attempt that has no score. */
-export const SelfGrading = ({ attemptId }: { attemptId: string }) => {
-  const { t } = useTranslation();
-  return (
-    <>
-      <AppText variant="label" align="center">
-        {t('practice.result.compare')}
-      </AppText>
-      <View style={layoutStyles.wrappingRow}>
-        <OwnGradeButton attemptId={attemptId} isCorrect={false} />
-        <OwnGradeButton attemptId={attemptId} isCorrect />
-      </View>
-    </>
-  );
-};
+export const SelfGrading = ({ attemptId }: { attemptId: string }) => (
+  <>
+    <AppText variant="label" align="center">
+      {t('practice.result.compare')}
+    </AppText>
+    <View style={layoutStyles.wrappingRow}>
+      <OwnGradeButton attemptId={attemptId} isCorrect={false} />
+      <OwnGradeButton attemptId={attemptId} isCorrect />
+    </View>
+  </>
+);
 
 /** Offers the opposite of the attempt's grade. */
 export const GradeOverride = ({ attempt }: { attempt: Attempt }) => {
-  const { t } = useTranslation();
   if (isEmptyAnswer(attempt)) {
     return null;
   }

@@ -1,12 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { gradeQuizAnswer } from '../../../domain/recall/gradeQuizAnswer';
 import type { PracticeItem } from '../../../hooks/usePractice';
+import { t } from '../../../i18n';
 import { radii, spacing, toneColors, useTheme } from '../../../theme';
 
 const MarkedAnswer = ({
@@ -36,7 +36,6 @@ const MarkedAnswer = ({
 
 /** The learner's answer to a quiz and, if it was wrong, the right one. */
 export const QuizAnswers = ({ item, answer }: { item: PracticeItem; answer: string }) => {
-  const { t } = useTranslation();
   const isCorrect = gradeQuizAnswer(item, answer) > 0;
   return (
     <View style={styles.answers}>

@@ -1,5 +1,4 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -12,7 +11,7 @@ import { countDaysBetween } from '../../../domain/review/localDate';
 import { useLocalTime } from '../../../hooks/useLocalTime';
 import type { Attempt } from '../../../hooks/usePractice';
 import { useRecordState } from '../../../hooks/useRecords';
-import { i18next } from '../../../i18n';
+import { t } from '../../../i18n';
 import { selectItemHistory } from '../../../store/practiceSelectors';
 import { spacing } from '../../../theme';
 import { getScoreBand } from '../parts/scoreBands';
@@ -21,37 +20,33 @@ import { ScoreRing } from '../parts/ScoreRing';
 const describeScore = (attempt: Attempt) => {
   const { gradedBy, diff, keyPoints = [], mode, score } = attempt;
   if (isEmptyAnswer(attempt)) {
-    return i18next.t('practice.result.noAnswer');
+    return t('practice.result.noAnswer');
   }
   if (gradedBy === 'learner') {
-    return i18next.t('practice.result.ownGrade');
+    return t('practice.result.ownGrade');
   }
   if (mode === 'exact') {
     const { matchedWordCount, passageWordCount } = summarizeDiff(diff ?? []);
-    return i18next.t(
-      matchedWordCount === passageWordCount ? 'recall.allRecalled' : 'recall.recalled',
-      {
-        matchedCount: matchedWordCount,
-        count: passageWordCount,
-      },
-    );
+    return t(matchedWordCount === passageWordCount ? 'recall.allRecalled' : 'recall.recalled', {
+      matchedCount: matchedWordCount,
+      count: passageWordCount,
+    });
   }
   if (mode === 'quiz') {
-    return i18next.t(score === 100 ? 'practice.result.correct' : 'practice.result.incorrect');
+    return t(score === 100 ? 'practice.result.correct' : 'practice.result.incorrect');
   }
   const coveredCount = keyPoints.filter(point => point.isCovered).length;
   const count = keyPoints.length;
   const key = coveredCount === count ? 'allPoints' : 'pointCount';
-  return count > 0 ? i18next.t(`practice.result.${key}`, { coveredCount, count }) : undefined;
+  return count > 0 ? t(`practice.result.${key}`, { coveredCount, count }) : undefined;
 };
 
 const describeNextReview = (dayCount: number): string =>
   dayCount > 1
-    ? i18next.t('practice.result.reviewInDays', { count: dayCount })
-    : i18next.t(dayCount === 1 ? 'practice.result.reviewTomorrow' : 'practice.result.reviewDue');
+    ? t('practice.result.reviewInDays', { count: dayCount })
+    : t(dayCount === 1 ? 'practice.result.reviewTomorrow' : 'practice.result.reviewDue');
 
 export const ScoreCard = ({ attempt, score }: { attempt: Attempt; score: number }) => {
-  const { t } = useTranslation();
   const today = useLocalTime().localDate;
   const dueAt = useRecordState(
     ({ tables }) => selectItemHistory(tables.attempts, attempt.itemId).schedule?.dueAt,

@@ -1,7 +1,6 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -9,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { layoutStyles } from '../../../components/layoutStyles';
-import { i18next } from '../../../i18n';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { sizes, useTheme } from '../../../theme';
 import type { GradingStatus, useGrading } from './useGrading';
@@ -19,16 +18,15 @@ const getStatusMessage = (status: GradingStatus): string => {
     case 'grading':
     case 'offline':
     case 'stopped':
-      return i18next.t(`practice.result.${status}Message`);
+      return t(`practice.result.${status}Message`);
     case 'page_not_approved':
-      return i18next.t('practice.result.unapprovedMessage');
+      return t('practice.result.unapprovedMessage');
     default:
       return getErrorMessage(status);
   }
 };
 
 export const UngradedCard = (grading: ReturnType<typeof useGrading>) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const isGrading = grading.status === 'grading';
   return (

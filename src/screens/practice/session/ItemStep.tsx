@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -10,6 +9,7 @@ import { TitleBar } from '../../../components/TitleBar';
 import type { PracticeMode } from '../../../domain/practice/practiceRules';
 import { usePracticeItem } from '../../../hooks/usePractice';
 import { useRecord } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { AttemptResult } from '../result/AttemptResult';
 import { Question } from './Question';
@@ -28,7 +28,6 @@ interface ItemStepProps {
 /** One item of a round: its question, then its result. */
 export const ItemStep = (props: ItemStepProps) => {
   const { itemId, preferredInput, title, index, itemCount, onFinish } = props;
-  const { t } = useTranslation();
   const item = usePracticeItem(itemId);
   const [attemptId, setAttemptId] = useState<string>();
   const hasOtherItems = itemCount > 1;

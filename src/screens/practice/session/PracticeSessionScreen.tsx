@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
+import { t } from '../../../i18n';
 import type { SignedInScreenProps } from '../../../navigation/routes';
 import { ItemStep } from './ItemStep';
 import { RoundSummary } from './RoundSummary';
@@ -15,7 +15,6 @@ export const PracticeSessionScreen = ({
   navigation,
   route,
 }: SignedInScreenProps<'PracticeSession'>) => {
-  const { t } = useTranslation();
   const { itemIds, mode, title = t('practice.title') } = route.params;
   const rounds = useRounds(itemIds);
   const { currentItemId } = rounds;

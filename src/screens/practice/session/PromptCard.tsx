@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -9,6 +8,7 @@ import { Pill } from '../../../components/Pill';
 import type { PracticeMode } from '../../../domain/practice/practiceRules';
 import { splitRecallWords } from '../../../domain/recall/recallWords';
 import type { PracticeItem } from '../../../hooks/usePractice';
+import { t } from '../../../i18n';
 import { useIsShortWindow } from '../../../theme';
 import { MODE_APPEARANCES } from '../modes';
 import { useSourcePage } from '../parts/useSourcePage';
@@ -21,7 +21,6 @@ interface PromptCardProps {
 }
 
 export const PromptCard = ({ item, mode, sessionTitle }: PromptCardProps) => {
-  const { t } = useTranslation();
   const page = useSourcePage(item);
   const modeName = t(`practice.modes.${mode}.name`);
   const wordCount = useMemo(

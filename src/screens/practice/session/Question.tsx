@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { gradeOnDevice } from '../../../domain/practice/gradeOnDevice';
@@ -10,6 +9,7 @@ import {
 } from '../../../domain/practice/practiceRules';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PracticeItem } from '../../../hooks/usePractice';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 import { selectItemHistory } from '../../../store/practiceSelectors';
 import { ANSWER_INPUTS, listAvailableInputs } from '../inputs/answerInputs';
@@ -32,7 +32,6 @@ export const Question = ({
   onAnswer,
   onDefer,
 }: QuestionProps) => {
-  const { t } = useTranslation();
   const { practice, records } = useUserServices();
   const isOnline = useIsOnline();
   const availableInputs = listAvailableInputs(item.mode, isOnline);

@@ -1,5 +1,4 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -13,13 +12,13 @@ import { RowGroup } from '../../../components/RowGroup';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { isFailedAttempt } from '../../../domain/practice/practiceRules';
 import { useRecords } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { ItemRow } from '../parts/ItemRow';
 import { ScorePill } from '../parts/ScorePill';
 import { ScoreRing } from '../parts/ScoreRing';
 import type { Rounds } from './useRounds';
 
 export const RoundSummary = ({ rounds, onDone }: { rounds: Rounds; onDone: () => void }) => {
-  const { t } = useTranslation();
   const attempts = useRecords('attempts');
   const rows = rounds.itemIds.map(itemId => {
     const outcome = rounds.outcomes.get(itemId);

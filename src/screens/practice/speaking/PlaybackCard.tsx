@@ -1,7 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -10,13 +9,13 @@ import { IconButton } from '../../../components/IconButton';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { showToast } from '../../../components/Toast';
+import { t } from '../../../i18n';
 import { useDevice } from '../../../services/device';
 import type { Recording } from '../../../services/speech';
 import { spacing } from '../../../theme';
 import { formatDuration } from './formatDuration';
 
 export const PlaybackCard = ({ recording: { file, durationMs } }: { recording: Recording }) => {
-  const { t } = useTranslation();
   const { player } = useDevice();
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
@@ -34,7 +33,7 @@ export const PlaybackCard = ({ recording: { file, durationMs } }: { recording: R
     return () => {
       void playback.then(active => active?.stop());
     };
-  }, [isPlaying, player, file, t]);
+  }, [isPlaying, player, file]);
 
   return (
     <Card style={[layoutStyles.row, styles.card]}>

@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -11,13 +10,13 @@ import { Notice } from '../../../components/Notice';
 import { PermissionDialog } from '../../../components/PermissionDialog';
 import { usePermission } from '../../../hooks/usePermission';
 import { useIsSpeechAvailable } from '../../../hooks/useRecordings';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { AnswerInputProps } from '../inputs/types';
 import { RecorderCard } from './RecorderCard';
 import { useRecorder } from './useRecorder';
 
 export const RecordStep = ({ item, header, onSubmit }: AnswerInputProps) => {
-  const { t } = useTranslation();
   const { ensurePermission, permissionPrompt } = usePermission();
   const isAvailable = useIsSpeechAvailable();
   const { status, durationMs, levels, startRecording, endRecording } = useRecorder(item.id);

@@ -1,9 +1,9 @@
 import Mic from 'lucide-react-native/icons/mic';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { t } from '../../../i18n';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { formatDuration } from './formatDuration';
 import { MAX_RECORDING_DURATION_MS, METER_BAR_COUNT } from './useRecorder';
@@ -20,7 +20,6 @@ interface RecorderCardProps {
 }
 
 export const RecorderCard = ({ isRecording, durationMs, levels }: RecorderCardProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const remainingMs = Math.max(MAX_RECORDING_DURATION_MS - durationMs, 0);

@@ -2,7 +2,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
@@ -14,6 +13,7 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { Skeleton } from '../../../components/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRecordings } from '../../../hooks/useRecordings';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import type { Recording } from '../../../services/speech';
@@ -31,7 +31,6 @@ interface RecordingStepProps extends AnswerInputProps {
 }
 
 const TranscriptStep = ({ item, header, recording, redoAction, onSubmit }: RecordingStepProps) => {
-  const { t } = useTranslation();
   const { recordings, records } = useUserServices();
 
   const submitWords = async () => {
@@ -57,7 +56,6 @@ const TranscriptStep = ({ item, header, recording, redoAction, onSubmit }: Recor
 
 const PendingBar = (props: RecordingStepProps & { stage: Exclude<RecordingStage, 'ready'> }) => {
   const { item, recording, stage, redoAction, onDefer } = props;
-  const { t } = useTranslation();
   const { recordings } = useUserServices();
 
   if (stage === 'transcribing') {
@@ -106,7 +104,6 @@ const PendingBar = (props: RecordingStepProps & { stage: Exclude<RecordingStage,
 
 /** Record, transcribe, confirm. The recording stays on the device until Submit. */
 export const SpeakingInput = (props: AnswerInputProps) => {
-  const { t } = useTranslation();
   const { recordings } = useUserServices();
   const isOnline = useIsOnline();
   const recording = useRecordings().find(({ itemId }) => itemId === props.item.id);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Pill } from '../../../components/Pill';
@@ -9,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRecordings } from '../../../hooks/useRecordings';
 import { useRecords } from '../../../hooks/useRecords';
+import { t } from '../../../i18n';
 import { useTheme, type Tone } from '../../../theme';
 import { ItemRow } from '../parts/ItemRow';
 import { getRecordingStage, type RecordingStage } from './recordingStage';
@@ -24,7 +24,6 @@ const STAGE_TONES: Record<RecordingStage, Tone> = {
 
 /** The spoken answers that have not been submitted. It renders nothing when there are none. */
 export const WaitingRecordingsCard = () => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isOnline = useIsOnline();

@@ -1,9 +1,9 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { isActivePhase, type Turn } from '../../../domain/tutor/turns';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 
 export interface TurnActions {
@@ -20,7 +20,6 @@ export const AnswerActions = ({
   onRegenerate,
   onResume,
 }: TurnActions & { turn: Turn }) => {
-  const { t } = useTranslation();
   if (isActivePhase(turn.phase)) {
     return null;
   }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import type { AnswerBlock, AnswerSpan } from '../../../domain/tutor/answerMarkup';
 import { groupCitationsByPage, type PageSource } from '../../../domain/tutor/sources';
+import { t } from '../../../i18n';
 import type { Schemas } from '../../../services/api';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 
@@ -18,7 +18,6 @@ interface CitationProps {
 }
 
 const CitationChip = ({ source, label }: { source: PageSource; label?: string }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   return (

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AiWarning } from '../../../components/AiWarning';
@@ -9,6 +8,7 @@ import { Pill } from '../../../components/Pill';
 import { parseAnswer } from '../../../domain/tutor/answerMarkup';
 import { groupCitationsByPage } from '../../../domain/tutor/sources';
 import { isActivePhase, type Turn } from '../../../domain/tutor/turns';
+import { t } from '../../../i18n';
 import type { ChapterPage } from '../../../store/chapterPages';
 import { spacing } from '../../../theme';
 import { SourceLink } from '../../source/SourceLink';
@@ -25,7 +25,6 @@ interface AnswerCardProps {
 }
 
 export const AnswerCard = ({ turn, pages, actions }: AnswerCardProps) => {
-  const { t } = useTranslation();
   const { title, blocks } = useMemo(() => parseAnswer(turn.text), [turn.text]);
   const labelsByPageId = useMemo(
     () => new Map(pages.map(page => [page.id, page.displayLabel])),

@@ -1,17 +1,16 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
 import { Skeleton } from '../../../components/Skeleton';
 import type { Turn } from '../../../domain/tutor/turns';
+import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 
 const WaitingForText = ({ hasText }: { hasText: boolean }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -28,7 +27,6 @@ const WaitingForText = ({ hasText }: { hasText: boolean }) => {
 };
 
 const Reconnecting = () => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -43,7 +41,6 @@ const Reconnecting = () => {
 
 /** Says why an answer is not complete. */
 export const TurnStatus = ({ turn: { phase, text, errorCode } }: { turn: Turn }) => {
-  const { t } = useTranslation();
   switch (phase) {
     case 'complete':
       return null;
@@ -67,7 +64,6 @@ export const TurnStatus = ({ turn: { phase, text, errorCode } }: { turn: Turn })
 };
 
 export const NoSourceNotice = ({ turn }: { turn: Turn }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const searched = t('tutor.answer.searched', { count: turn.searchedPageCount });

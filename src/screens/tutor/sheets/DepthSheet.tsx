@@ -1,12 +1,12 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { deferUntilVisible } from '../../../components/ModalLayer/deferUntilVisible';
 import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../i18n';
 import type { Schemas } from '../../../services/api';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 
@@ -23,7 +23,6 @@ interface DepthSheetProps {
 
 export const DepthSheet = deferUntilVisible(
   ({ depth, isVisible, onChoose, onClose }: DepthSheetProps) => {
-    const { t } = useTranslation();
     const { colors } = useTheme();
     const styles = useStyles();
     return (

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -8,6 +7,7 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { deferUntilVisible } from '../../../components/ModalLayer/deferUntilVisible';
 import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../i18n';
 import type { ChapterPage, PageSelection } from '../../../store/chapterPages';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { ChapterPageThumbnail } from '../../chapter/ChapterPageThumbnail';
@@ -19,7 +19,6 @@ interface PageOptionProps {
 }
 
 const PageOption = ({ page, isChosen, onToggle }: PageOptionProps) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const label = t('tutor.page', { label: page.displayLabel });
@@ -53,7 +52,6 @@ interface PageChoiceSheetProps {
 
 export const PageChoiceSheet = deferUntilVisible(
   ({ pages, isVisible, onChoose, onClose }: PageChoiceSheetProps) => {
-    const { t } = useTranslation();
     const styles = useStyles();
     const [editedIds, setEditedIds] = useState<string[]>();
     const pageIds = editedIds ?? pages.chosen.map(page => page.id);

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -11,6 +10,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/RowGroup';
+import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 import { spacing } from '../../../theme';
 import { useConversation } from '../useConversation';
@@ -22,7 +22,6 @@ interface SessionListProps {
 }
 
 const SessionList = ({ chapterId, onOpen }: SessionListProps) => {
-  const { t } = useTranslation();
   const { tutor } = useUserServices();
   const sessions = useSavedSessions(chapterId);
   const openSessionId = useConversation(chapterId, conversation => conversation.sessionId);
@@ -85,7 +84,6 @@ interface SessionsSheetProps {
 }
 
 export const SessionsSheet = ({ chapterId, isVisible, onClose }: SessionsSheetProps) => {
-  const { t } = useTranslation();
   const { tutor } = useUserServices();
   const openSession = (session?: SavedSession['session']) => {
     tutor.openSession(chapterId, session);

@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { createAppServices } from '../src/services/appServices';
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { openWorkerDatabase } from './device/openWorkerDatabase';
@@ -9,6 +10,9 @@ import { SimulatedSafeArea } from './preview/SimulatedSafeArea';
 import { signInFromUrl } from './preview/signInFromUrl';
 
 const MAX_PHONE_WIDTH = 500;
+
+// Detaches inactive tabs, which is the default only on a phone.
+enableScreens();
 
 const renderPreview = async (container: HTMLElement) => {
   const root = createRoot(container);

@@ -1,25 +1,41 @@
-import moment from 'moment';
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { getLocalTime, type LocalTime } from '../domain/review/localDate';
 
-/** The time at which the current day was first seen. It changes when the date does. */
-export const useLocalTime = (): LocalTime => {
-  const [localTime, setLocalTime] = useState(() => getLocalTime(new Date()));
-  useEffect(() => {
-    const refreshDate = () => {
-      const now = getLocalTime(new Date());
-      if (now.localDate !== localTime.localDate) {
-        setLocalTime(now);
-      }
-    };
-    const nextMidnight = moment().add(1, 'day').startOf('day');
-    const timer = setTimeout(refreshDate, nextMidnight.diff(moment()) + 1000);
-    const subscription = AppState.addEventListener('change', refreshDate);
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [localTime]);
-  return localTime;
+let sharedTime: LocalTime | undefined;
+
+const getSharedTime = (): LocalTime => {
+  const now = getLocalTime(new Date());
+  if (
+    now.localDate !== sharedTime?.localDate ||
+    now.utcOffsetMinutes !== sharedTime.utcOffsetMinutes
+  ) {
+    sharedTime = now;
+  }
+  return sharedTime;
 };
+
+const subscribeToDate = (onChange: () => void) => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const notifyAndReschedule = () => {
+    onChange();
+    scheduleMidnight();
+  };
+  const scheduleMidnight = () => {
+    const nextMidnightMs = new Date().setHours(24, 0, 0, 0);
+    clearTimeout(timer);
+    timer = setTimeout(notifyAndReschedule, nextMidnightMs - Date.now() + 1000);
+  };
+  scheduleMidnight();
+  const subscription = AppState.addEventListener('change', notifyAndReschedule);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+};
+
+/**
+ * The time at which the current day and time zone were first seen. Every caller gets the same
+ * object, so that memoised selectors are shared.
+ */
+export const useLocalTime = (): LocalTime => useSyncExternalStore(subscribeToDate, getSharedTime);

@@ -13,11 +13,9 @@ export interface LocalTime {
   createdAt: string;
 }
 
-export const getLocalTime = (now: Date): LocalTime => ({
-  localDate: moment(now).format('YYYY-MM-DD'),
-  utcOffsetMinutes: 0 - now.getTimezoneOffset(),
-  createdAt: now.toISOString(),
-});
+/** `format` holds moment's tokens. A number skips moment's slow detection of a string's format. */
+export const formatLocalDate = (date: LocalDate, format: string): string =>
+  moment.utc(Date.parse(date)).format(format);
 
 // Replaying a long history formats the same few hundred days tens of thousands of times.
 const datesByDayIndex = new Map<number, LocalDate>();
@@ -40,3 +38,9 @@ export const countDaysBetween = (start: LocalDate, end: LocalDate): number =>
 
 export const getDateAtOffset = (instant: string, utcOffsetMinutes: number): LocalDate =>
   formatUtcDate(Date.parse(instant) + utcOffsetMinutes * MS_PER_MINUTE);
+
+export const getLocalTime = (now: Date): LocalTime => {
+  const createdAt = now.toISOString();
+  const utcOffsetMinutes = 0 - now.getTimezoneOffset();
+  return { localDate: getDateAtOffset(createdAt, utcOffsetMinutes), utcOffsetMinutes, createdAt };
+};

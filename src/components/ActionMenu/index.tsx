@@ -12,6 +12,8 @@ export interface MenuAction {
   /** A second line, such as the reason why the action is disabled. */
   description?: string;
   isDestructive?: boolean;
+  /** Set on an action that only pushes a screen, which need not wait for the menu to go. */
+  isImmediate?: boolean;
   disabled?: boolean;
 }
 
@@ -28,8 +30,12 @@ export const ActionMenu = ({ actions, ...sheetProps }: ActionMenuProps) => {
   const chosenAction = useRef<MenuAction | null>(null);
 
   const chooseAction = (action: MenuAction) => {
-    chosenAction.current = action;
     sheetProps.onClose();
+    if (action.isImmediate) {
+      action.onPress();
+    } else {
+      chosenAction.current = action;
+    }
   };
 
   const runChosenAction = () => {

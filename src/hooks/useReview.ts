@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
 import { selectDueItems } from '../store/dueItems';
+import { memoizeSelector } from '../store/memoizeSelector';
 import { selectProgress } from '../store/practiceSelectors';
 import { useFocusedTables } from './useFocusedTables';
 import { useLocalTime } from './useLocalTime';
@@ -10,8 +10,7 @@ const PROGRESS_TYPES = ['attempts'] as const;
 export const useDueItems = () =>
   selectDueItems(useFocusedTables(DUE_ITEM_TYPES), useLocalTime().localDate);
 
-export const useProgress = () => {
-  const { attempts } = useFocusedTables(PROGRESS_TYPES);
-  const now = useLocalTime();
-  return useMemo(() => selectProgress(attempts, now), [attempts, now]);
-};
+const selectSharedProgress = memoizeSelector(selectProgress);
+
+export const useProgress = () =>
+  selectSharedProgress(useFocusedTables(PROGRESS_TYPES).attempts, useLocalTime());

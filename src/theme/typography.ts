@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 /** PostScript names, which resolve on both platforms provided that no `fontWeight` is set. */
 export const fonts = {
@@ -24,5 +24,7 @@ export const typography = {
   readingBold: { fontFamily: fonts.readingBold, fontSize: 17, lineHeight: 28 },
   excerpt: { fontFamily: fonts.reading, fontSize: 15, lineHeight: 23 },
 } satisfies Record<string, TextStyle>;
+
+export const textStyles = StyleSheet.create(typography);
 
 export type TextVariant = keyof typeof typography;

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { createThemedStyles, typography, type ColorName, type TextVariant } from '../../theme';
+import { createThemedStyles, textStyles, type ColorName, type TextVariant } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,12 +19,10 @@ export const AppText = ({
   return (
     <Text
       {...textProps}
-      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
+      style={[textStyles[variant], colorStyles[color], align && alignStyles[align], style]}
     />
   );
 };
-
-const variantStyles = StyleSheet.create(typography);
 
 const alignStyles = StyleSheet.create({
   center: { textAlign: 'center' },

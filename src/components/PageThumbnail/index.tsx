@@ -1,8 +1,8 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radii, useTheme } from '../../theme';
+import { FileText } from '../rowIcons';
 
 interface PageThumbnailProps {
   /** A local file; a placeholder is drawn while there is none. */

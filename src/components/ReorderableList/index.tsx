@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
@@ -11,6 +10,7 @@ import { moveItem } from '../../domain/library/moveItem';
 import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
 import { t } from '../../i18n';
 import { sizes, spacing, useTheme } from '../../theme';
+import { GripVertical } from '../rowIcons';
 
 export interface MoveAction {
   name: 'moveUp' | 'moveDown';

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState } from 'react';
@@ -11,6 +10,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ReorderableList } from '../../components/ReorderableList';
+import { Ellipsis } from '../../components/rowIcons';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TitleBar } from '../../components/TitleBar';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { DuePill } from '../../components/DuePill';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import type { ReorderableRow } from '../../components/ReorderableList';
+import { Ellipsis } from '../../components/rowIcons';
 import { Touchable } from '../../components/Touchable';
 import { countPages } from '../../domain/pages/pageCounts';
 import { t } from '../../i18n';

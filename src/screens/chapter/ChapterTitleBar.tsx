@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
+import { Ellipsis } from '../../components/rowIcons';
 import { TitleBar } from '../../components/TitleBar';
 import { useRecord } from '../../hooks/useRecords';
 import { t } from '../../i18n';
@@ -30,6 +30,7 @@ export const ChapterTitleBar = memo(({ chapter, pages }: ChapterOutline) => {
   const organiseAction = {
     label: t('chapter.organisePages'),
     icon: ArrowDownUp,
+    isImmediate: true,
     onPress: () => navigation.navigate('ReorderPages', { chapterId: chapter.id }),
   };
 

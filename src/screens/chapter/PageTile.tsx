@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Pill } from '../../components/Pill';
@@ -14,42 +14,46 @@ import { spacing } from '../../theme';
 import { ChapterPageThumbnail } from './ChapterPageThumbnail';
 import { getPageTitle, getStatusPill, isPageRead } from './pagePresentation';
 
+/** Half of the gap between two tiles. */
+export const TILE_PADDING = 5;
+
 interface PageTileProps {
+  columnCount: number;
   page: ChapterPage;
   fileName?: string;
   vocabulary: Vocabulary;
   onOpenMenu: (pageId: string) => void;
 }
 
-export const PageTile = memo(({ page, fileName, vocabulary, onOpenMenu }: PageTileProps) => {
-  const navigation = useNavigation();
-  const uploadFraction = useUploadProgress(page.upload?.id);
-  const title = getPageTitle(page);
-  const status = getStatusPill(page, vocabulary, uploadFraction !== undefined);
-  const openPage = () => navigation.navigate('PageReview', { pageId: page.id });
-  const openMenu = () => onOpenMenu(page.id);
+export const PageTile = memo(
+  ({ columnCount, page, fileName, vocabulary, onOpenMenu }: PageTileProps) => {
+    const navigation = useNavigation();
+    const uploadFraction = useUploadProgress(page.upload?.id);
+    const title = getPageTitle(page);
+    const status = getStatusPill(page, vocabulary, uploadFraction !== undefined);
+    const openPage = () => navigation.navigate('PageReview', { pageId: page.id });
+    const openMenu = () => onOpenMenu(page.id);
 
-  return (
-    <Touchable
-      aria-label={[title, fileName, status.label].filter(Boolean).join(', ')}
-      accessibilityActions={[{ name: 'longpress', label: t('library.optionsFor', { title }) }]}
-      onAccessibilityAction={openMenu}
-      onPress={isPageRead(page) ? openPage : openMenu}
-      onLongPress={openMenu}
-      style={styles.tile}
-    >
-      <ChapterPageThumbnail page={page}>
-        {uploadFraction !== undefined && (
-          <ProgressBar
-            label={t('chapter.uploadProgress')}
-            fraction={uploadFraction}
-            color="info"
-            style={styles.progress}
-          />
-        )}
-      </ChapterPageThumbnail>
-      <View>
-        <AppText variant="label" numberOfLines={1}>
+    return (
+      <Touchable
+        aria-label={[title, fileName, status.label].filter(Boolean).join(', ')}
+        accessibilityActions={[{ name: 'longpress', label: t('library.optionsFor', { title }) }]}
+        onAccessibilityAction={openMenu}
+        onPress={isPageRead(page) ? openPage : openMenu}
+        onLongPress={openMenu}
+        style={[styles.tile, { width: `${100 / columnCount}%` }]}
+      >
+        <ChapterPageThumbnail page={page}>
+          {uploadFraction !== undefined && (
+            <ProgressBar
+              label={t('chapter.uploadProgress')}
+              fraction={uploadFraction}
+              color="info"
+              style={styles.progress}
+            />
+          )}
+        </ChapterPageThumbnail>
+        <AppText variant="label" numberOfLines={1} style={styles.spaced}>
           {title}
         </AppText>
         {fileName && (
@@ -57,13 +61,14 @@ export const PageTile = memo(({ page, fileName, vocabulary, onOpenMenu }: PageTi
             {fileName}
           </AppText>
         )}
-      </View>
-      <Pill {...status} />
-    </Touchable>
-  );
-});
+        <Pill {...status} style={styles.spaced} />
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
-  tile: { gap: 6 },
+  tile: { paddingHorizontal: TILE_PADDING, marginBottom: spacing.lg },
+  spaced: { marginTop: 6 },
   progress: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Preload } from '../../components/Preload';
 import { getDistinguishingFileNames } from '../../domain/pages/getDistinguishingFileNames';
 import { useBookVocabulary } from '../../hooks/useBookVocabulary';
 import { useChapterOutline } from '../../hooks/useOutline';
@@ -15,16 +16,17 @@ import { useUploads } from '../../hooks/useUploads';
 import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';
 import { spacing } from '../../theme';
+import { PagePreloader } from '../pageReview/PagePreloader';
 import { ChapterProgressCard } from './ChapterProgressCard';
 import { DuplicateNotice } from './DuplicateNotice';
 import { FailureNotice } from './FailureNotice';
 import { PageMenu } from './PageMenu';
-import { PageTile } from './PageTile';
+import { PageTile, TILE_PADDING } from './PageTile';
 import { PdfUploadCard } from './PdfUploadCard';
 
 /** Fits the longest status on one line, with the gap to the next tile. */
 const MIN_COLUMN_WIDTH = 116;
-const GRID_PADDING = spacing.lg - 5;
+const GRID_PADDING = spacing.lg - TILE_PADDING;
 /** Enough rows to fill a phone; the list renders the rest as they come near. */
 const INITIAL_ROW_COUNT = 3;
 
@@ -45,6 +47,7 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
   const [menuPageId, setMenuPageId] = useState<string>();
 
   const pages = outline?.pages ?? [];
+  const menuPage = pages.find(page => page.id === menuPageId);
   const fileNames = getDistinguishingFileNames(pages);
   const pagesToCheck = pages.filter(page => page.status === 'needs_review');
   const [firstPageToCheck] = pagesToCheck;
@@ -63,14 +66,14 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
   }
 
   const renderTile = (page: ChapterPage) => (
-    <View key={page.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-      <PageTile
-        page={page}
-        fileName={fileNames.get(page.id)}
-        vocabulary={vocabulary}
-        onOpenMenu={setMenuPageId}
-      />
-    </View>
+    <PageTile
+      key={page.id}
+      columnCount={columnCount}
+      page={page}
+      fileName={fileNames.get(page.id)}
+      vocabulary={vocabulary}
+      onOpenMenu={setMenuPageId}
+    />
   );
 
   const header = (
@@ -121,8 +124,10 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
           />
         )}
       </ActionBar>
+      <Preload>{firstPageToCheck && <PagePreloader page={firstPageToCheck} />}</Preload>
       <PageMenu
-        page={pages.find(page => page.id === menuPageId)}
+        isVisible={menuPage !== undefined}
+        page={menuPage}
         onClose={() => setMenuPageId(undefined)}
       />
     </>
@@ -131,8 +136,12 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: GRID_PADDING, paddingBottom: spacing.sm },
-  header: { gap: spacing.sm, paddingHorizontal: 5, paddingTop: spacing.xs, paddingBottom: 14 },
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: TILE_PADDING,
+    paddingTop: spacing.xs,
+    paddingBottom: 14,
+  },
   row: { flexDirection: 'row' },
-  cell: { paddingHorizontal: 5, paddingBottom: spacing.lg },
   mainButton: { flex: 1 },
 });

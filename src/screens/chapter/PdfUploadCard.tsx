@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
+import { FileText } from '../../components/rowIcons';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUploadProgress } from '../../hooks/useUploads';
 import { t } from '../../i18n';

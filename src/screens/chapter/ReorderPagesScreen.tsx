@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { ReorderableList, type ReorderableRow } from '../../components/ReorderableList';
+import { Ellipsis } from '../../components/rowIcons';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import type { Vocabulary } from '../../domain/proofreading';
@@ -52,7 +52,8 @@ const PageRow = ({ item: page, dragHandle, moveActions, vocabulary }: PageRowPro
         onPress={() => setIsMenuVisible(true)}
       />
       <PageMenu
-        page={isMenuVisible ? page : undefined}
+        isVisible={isMenuVisible}
+        page={page}
         moveActions={moveActions}
         onClose={() => setIsMenuVisible(false)}
       />
@@ -69,7 +70,7 @@ export const ReorderPagesScreen = ({ navigation, route }: SignedInScreenProps<'R
   return (
     <Screen header={<TitleBar title={t('chapter.organisePages')} subtitle={t('book.dragHint')} />}>
       <ReorderableList
-        initialRowCount={8}
+        initialRowCount={7}
         items={outline?.pages ?? []}
         getId={page => page.id}
         getTitle={page => getPageTitle(page)}

@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
+import { FileText } from '../../components/rowIcons';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 

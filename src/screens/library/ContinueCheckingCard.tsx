@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Preload } from '../../components/Preload';
 import { countWordsToCheck } from '../../domain/proofreading';
 import { useBookVocabulary } from '../../hooks/useBookVocabulary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import type { BookOutline, ChapterOutline } from '../../store/libraryOutline';
+import { PagePreloader } from '../pageReview/PagePreloader';
 
 /** Finds the chapter that was worked on last among those with a page to check. */
 const findChapterToCheck = (outlines: BookOutline[]): ChapterOutline | undefined => {
@@ -57,6 +59,9 @@ export const ContinueCheckingCard = ({ outlines }: { outlines: BookOutline[] }) 
         accessibilityLabel={t('library.continueChecking')}
         onPress={() => navigation.navigate('PageReview', { pageId: nextPage.id })}
       />
+      <Preload>
+        <PagePreloader page={nextPage} />
+      </Preload>
     </Card>
   );
 };

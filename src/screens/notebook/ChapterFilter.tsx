@@ -7,7 +7,8 @@ import { StyleSheet } from 'react-native';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { Chip } from '../../components/Chip';
-import { useRecords } from '../../hooks/useRecords';
+import { deferUntilVisible } from '../../components/ModalLayer/deferUntilVisible';
+import { useRecord, useRecords } from '../../hooks/useRecords';
 import { t } from '../../i18n';
 import type { MistakeGroup } from './groupMistakes';
 
@@ -18,26 +19,44 @@ interface ChapterFilterProps {
   onChange: (chapterId: string | undefined) => void;
 }
 
-/** Chooses among the chapters that have mistakes. */
-export const ChapterFilter = ({ groups, chapterId, onChange }: ChapterFilterProps) => {
-  const chapters = useRecords('chapters');
-  const books = useRecords('books');
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const label = chapters.get(chapterId ?? '')?.title ?? t('notebook.allChapters');
+interface ChapterFilterMenuProps extends ChapterFilterProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
 
-  const chapterActions = [...new Set(groups.map(group => group.chapterId))]
-    .flatMap(id => chapters.get(id) ?? [])
-    .map(chapter => ({
-      label: chapter.title,
-      description: books.get(chapter.bookId)?.title,
-      icon: chapter.id === chapterId ? Check : BookOpen,
-      onPress: () => onChange(chapter.id),
-    }));
-  const allChaptersAction = {
-    label: t('notebook.allChapters'),
-    icon: chapterId ? Library : Check,
-    onPress: () => onChange(undefined),
-  };
+const ChapterFilterMenu = deferUntilVisible(
+  ({ groups, chapterId, onChange, ...menuProps }: ChapterFilterMenuProps) => {
+    const chapters = useRecords('chapters');
+    const books = useRecords('books');
+
+    const chapterActions = [...new Set(groups.map(group => group.chapterId))]
+      .flatMap(id => chapters.get(id) ?? [])
+      .map(chapter => ({
+        label: chapter.title,
+        description: books.get(chapter.bookId)?.title,
+        icon: chapter.id === chapterId ? Check : BookOpen,
+        onPress: () => onChange(chapter.id),
+      }));
+    const allChaptersAction = {
+      label: t('notebook.allChapters'),
+      icon: chapterId ? Library : Check,
+      onPress: () => onChange(undefined),
+    };
+
+    return (
+      <ActionMenu
+        {...menuProps}
+        title={t('notebook.chooseChapter')}
+        actions={[allChaptersAction, ...chapterActions]}
+      />
+    );
+  },
+);
+
+/** Chooses among the chapters that have mistakes. */
+export const ChapterFilter = (props: ChapterFilterProps) => {
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const label = useRecord('chapters', props.chapterId)?.title ?? t('notebook.allChapters');
 
   return (
     <>
@@ -48,9 +67,8 @@ export const ChapterFilter = ({ groups, chapterId, onChange }: ChapterFilterProp
         onPress={() => setIsMenuVisible(true)}
         style={styles.chip}
       />
-      <ActionMenu
-        title={t('notebook.chooseChapter')}
-        actions={[allChaptersAction, ...chapterActions]}
+      <ChapterFilterMenu
+        {...props}
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
       />

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import moment from 'moment';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
+import { formatLocalDate } from '../../domain/review/localDate';
 import { usePracticeItem } from '../../hooks/usePractice';
 import { useRecordDetail } from '../../hooks/useRecords';
 import { t } from '../../i18n';
@@ -47,7 +47,7 @@ export const MistakeCard = memo(({ group }: { group: MistakeGroup }) => {
     t(mistakes.length === 2 ? 'notebook.twoMistakes' : 'notebook.mistakeCount', {
       count: mistakes.length,
     }),
-    moment(attempt.localDate).format('D MMM'),
+    formatLocalDate(attempt.localDate, 'D MMM'),
   ];
   const footer = (
     <AppText variant="caption" color="textSecondary">

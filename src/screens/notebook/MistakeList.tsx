@@ -15,7 +15,7 @@ import { MistakeCard } from './MistakeCard';
 const STATUSES = ['unresolved', 'resolved'] as const;
 
 /** Enough cards to fill a phone; the list renders the rest as they come near. */
-const INITIAL_CARD_COUNT = 2;
+export const INITIAL_CARD_COUNT = 2;
 
 /** The mistakes, filtered by whether they are resolved. */
 export const MistakeList = ({ groups }: { groups: MistakeGroup[] }) => {

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
@@ -10,6 +9,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
+import { formatLocalDate } from '../../domain/review/localDate';
 import { useAttempt, usePracticeItem, type PracticeItem } from '../../hooks/usePractice';
 import { useRecord } from '../../hooks/useRecords';
 import { t } from '../../i18n';
@@ -28,7 +28,7 @@ import { useMistakeGroups } from './useMistakeGroups';
 
 const MistakeHeading = ({ mistake: { attempt } }: { mistake: Mistake }) => {
   const details = [
-    moment(attempt.localDate).format('D MMMM'),
+    formatLocalDate(attempt.localDate, 'D MMMM'),
     t(`practice.modes.${attempt.mode}.name`),
   ];
   return (

@@ -1,9 +1,9 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 import { memo } from 'react';
 
 import { IconButton } from '../../components/IconButton';
+import { Ellipsis } from '../../components/rowIcons';
 import { TitleBar } from '../../components/TitleBar';
 import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';

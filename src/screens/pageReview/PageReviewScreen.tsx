@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Preload } from '../../components/Preload';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { findNextPageToReview } from '../../domain/proofreading';
@@ -13,7 +14,8 @@ import { useUploads } from '../../hooks/useUploads';
 import { t } from '../../i18n';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { CleanPagesView } from './CleanPagesView';
-import { PagePreloader, PageView } from './PageView';
+import { PagePreloader } from './PagePreloader';
+import { PageView } from './PageView';
 import { ReviewSummary } from './ReviewSummary';
 import { useApproval, type SeenPage } from './useApproval';
 
@@ -116,7 +118,7 @@ export const PageReviewScreen = ({ route, navigation }: SignedInScreenProps<'Pag
         onNextPage={nextPage && (() => openPage(nextPage.id))}
         onOpenCleanPages={() => setViewName('cleanPages')}
       />
-      {nextPage && <PagePreloader page={nextPage} />}
+      <Preload>{nextPage && <PagePreloader page={nextPage} />}</Preload>
     </>
   );
 };

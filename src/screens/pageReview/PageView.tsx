@@ -1,20 +1,12 @@
 import { Screen } from '../../components/Screen';
 import { usePageImage } from '../../hooks/usePageImage';
 import { usePageText } from '../../hooks/usePageText';
-import type { ChapterPage } from '../../store/chapterPages';
 import { ImagePane } from './panes/ImagePane';
 import { SplitPanes } from './panes/SplitPanes';
 import { PageHeader } from './PageHeader';
 import { PendingText } from './PendingText';
 import { Proofreading, type PageViewProps } from './Proofreading';
 import { FailedUploadBar } from './ReviewBar';
-
-/** Loads a page ahead of time, so that Approve shows it with no loading state. */
-export const PagePreloader = ({ page }: { page: ChapterPage }) => {
-  usePageImage(page);
-  usePageText(page.id);
-  return null;
-};
 
 /** Loads one page, and shows its progress until there is text to proofread. */
 export const PageView = (props: PageViewProps) => {

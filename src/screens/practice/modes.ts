@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mic from 'lucide-react-native/icons/mic';
@@ -8,6 +7,7 @@ import Presentation from 'lucide-react-native/icons/presentation';
 import Quote from 'lucide-react-native/icons/quote';
 import Shapes from 'lucide-react-native/icons/shapes';
 
+import { Keyboard } from '../../components/rowIcons';
 import type { PracticeMode } from '../../domain/practice/practiceRules';
 import type { Tone } from '../../theme';
 

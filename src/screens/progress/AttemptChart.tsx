@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useRef, useState } from 'react';
 import {
   Pressable,
@@ -9,6 +8,7 @@ import {
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { formatLocalDate } from '../../domain/review/localDate';
 import { t } from '../../i18n';
 import type { Progress } from '../../store/practiceSelectors';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -29,8 +29,10 @@ export const AttemptChart = ({ days }: Pick<Progress, 'days'>) => {
   const highestCount = Math.max(...days.map(day => day.attemptCount));
   const scaleCount = Math.max(MIN_SCALE_ATTEMPT_COUNT, highestCount);
 
-  const getDayName = (dayIndex: number) =>
-    dayIndex === todayIndex ? t('progress.today') : moment(days[dayIndex]?.date).format('D MMM');
+  const getDayName = (dayIndex: number) => {
+    const day = days[dayIndex];
+    return day && dayIndex < todayIndex ? formatLocalDate(day.date, 'D MMM') : t('progress.today');
+  };
   const selectedLabel = t('progress.dayAttempts', {
     day: getDayName(selectedIndex),
     count: days[selectedIndex]?.attemptCount ?? 0,

@@ -12,9 +12,8 @@ import { t } from '../../i18n';
 import type { ScheduledItem } from '../../store/practiceSelectors';
 import { spacing } from '../../theme';
 import { ItemRow } from '../practice/parts/ItemRow';
+import { MAX_LISTED_ITEM_COUNT } from './dueListLimits';
 import { useStartReview } from './useStartReview';
-
-const MAX_LISTED_ITEM_COUNT = 3;
 
 interface DueChapterCardProps {
   chapterId: string;

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import moment from 'moment';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { countDaysBetween } from '../../domain/review/localDate';
+import { countDaysBetween, formatLocalDate } from '../../domain/review/localDate';
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
@@ -17,7 +16,7 @@ export const NothingDue = ({ next }: Pick<DueItems, 'next'>) => {
   const describeNextReview = ({ date, itemCount: count }: NonNullable<DueItems['next']>) =>
     countDaysBetween(today, date) === 1
       ? t('review.nextTomorrow', { count })
-      : t('review.nextOnDate', { count, date: moment(date).format('dddd D MMMM') });
+      : t('review.nextOnDate', { count, date: formatLocalDate(date, 'dddd D MMMM') });
 
   return (
     <EmptyState

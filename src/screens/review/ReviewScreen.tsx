@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { layoutStyles } from '../../components/layoutStyles';
+import { Preload } from '../../components/Preload';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { useRecordings } from '../../hooks/useRecordings';
@@ -11,13 +12,12 @@ import { useDueItems } from '../../hooks/useReview';
 import { t } from '../../i18n';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { spacing } from '../../theme';
+import { NotebookPreloader } from '../notebook/NotebookPreloader';
 import { WaitingRecordingsCard } from '../practice/speaking/WaitingRecordingsCard';
 import { DueChapterCard } from './DueChapterCard';
+import { INITIAL_CARD_COUNT } from './dueListLimits';
 import { DueSummaryCard } from './DueSummaryCard';
 import { NothingDue } from './NothingDue';
-
-/** Enough cards to fill a phone; the list renders the rest as they come near. */
-const INITIAL_CARD_COUNT = 2;
 
 export const ReviewScreen = () => {
   const navigation = useNavigation();
@@ -61,6 +61,9 @@ export const ReviewScreen = () => {
           ]}
         />
       )}
+      <Preload>
+        <NotebookPreloader />
+      </Preload>
     </Screen>
   );
 };

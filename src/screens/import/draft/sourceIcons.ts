@@ -1,5 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
+import { FileText } from '../../../components/rowIcons';
 
 export const SOURCE_ICONS = { camera: Camera, photos: Images, pdf: FileText };

@@ -7,7 +7,7 @@ import {
   createThemedStyles,
   fonts,
   sizes,
-  typography,
+  textStyles,
   useTheme,
   type TextVariant,
 } from '../../../theme';
@@ -49,7 +49,7 @@ export const InlineField = ({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
-          typography[variant],
+          textStyles[variant],
           styles.input,
           isSingleParagraph && inputProps.value === '' && styles.placeholder,
           isFocused && styles.focused,

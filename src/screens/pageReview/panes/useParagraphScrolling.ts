@@ -1,5 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import type { LayoutRectangle, ScrollView, ScrollViewProps } from 'react-native';
+import {
+  Dimensions,
+  type LayoutRectangle,
+  type ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Range } from '../../../domain/proofreading';
@@ -11,10 +16,16 @@ import { getOffsetAtY, getOffsetY } from './paragraphLayouts';
 const LINE_HEIGHT = typography.reading.lineHeight;
 /** The learner's eye is taken to be this far down the pane. */
 const READING_LINE_FRACTION = 0.35;
-/** More than a phone's pane holds. */
-const INITIAL_NEARBY_RANGE: Range = { start: 0, end: 900 };
+/** Square points of the window per character that the pane shows, at its default size. */
+const WINDOW_AREA_PER_CHARACTER = 600;
 /** Text within this many points of the pane must be in the nearby range. */
 const NEARBY_MARGIN = 6 * LINE_HEIGHT;
+
+/** Stands until the paragraphs are laid out. */
+const estimateVisibleRange = (): Range => {
+  const { width, height } = Dimensions.get('window');
+  return { start: 0, end: Math.ceil((width * height) / WINDOW_AREA_PER_CHARACTER) };
+};
 
 /**
  * Scrolls a selection into view, and reports the offset being read while it is out of view.
@@ -28,7 +39,7 @@ export const useParagraphScrolling = (
   const scrollView = useRef<ScrollView>(null);
   const metrics = useRef({ scrollY: 0, height: 0 });
   const [layouts] = useState(() => new Map<number, LayoutRectangle>());
-  const [nearbyRange, setNearbyRange] = useState(INITIAL_NEARBY_RANGE);
+  const [nearbyRange, setNearbyRange] = useState(estimateVisibleRange);
   const pendingOffset = useRef<number | null>(null);
   const isRevealing = useRef(false);
   const isAnimated = !useReducedMotion();

@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
+import { Preload } from '../../../components/Preload';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useChapterPages } from '../../../hooks/useLibrary';
 import { t } from '../../../i18n';
@@ -16,6 +17,7 @@ import { getPageSelection } from '../../../store/chapterPages';
 import { spacing } from '../../../theme';
 import { PageChoiceSheet } from '../../tutor/sheets/PageChoiceSheet';
 import { ErrorScope } from './ErrorScope';
+import { ItemPreloader } from './ItemPreloader';
 import { PageScope } from './PageScope';
 
 const SCOPES = ['chapter', 'pages', 'errors'] as const;
@@ -91,6 +93,9 @@ export const PractiseTab = ({ chapterId }: { chapterId: string }) => {
         onChoose={setChosenIds}
         onClose={() => setIsChoosingPages(false)}
       />
+      <Preload>
+        <ItemPreloader chapterId={chapterId} />
+      </Preload>
     </ScrollView>
   );
 };

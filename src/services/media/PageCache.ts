@@ -4,6 +4,7 @@ import { classifyFailure, readData, type ApiClient, type Schemas } from '../api'
 import { SerialTask } from '../SerialTask';
 import type { JsonStorage } from '../storage';
 import { getMediaPath, type MediaLoader } from './createMediaLoader';
+import { sharePendingCalls } from './sharePendingCalls';
 
 interface PageCacheOptions {
   api: ApiClient;
@@ -20,6 +21,7 @@ interface PageCacheState {
 /** Keeps the image and words of every page that needs review, and of every page once opened. */
 export class PageCache {
   readonly state = createStore<PageCacheState>(() => ({ readyExtractionIds: new Set() }));
+  readonly loadExtraction = sharePendingCalls(id => this.readOrDownloadExtraction(id));
   private readonly options: PageCacheOptions;
   private readonly prefetchTask = new SerialTask(() => this.prefetchPages());
   private readonly unsubscribe: () => void;
@@ -36,7 +38,17 @@ export class PageCache {
     });
   }
 
-  async loadExtraction(extractionId: string): Promise<Schemas['Extraction']> {
+  /** A failed download is tried again by the next call. */
+  prefetch(): void {
+    this.prefetchTask.schedule();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.unsubscribe();
+  }
+
+  private async readOrDownloadExtraction(extractionId: string): Promise<Schemas['Extraction']> {
     const { api, storage } = this.options;
     const stored = await storage.readValue<Schemas['Extraction']>(extractionId);
     if (stored) {
@@ -49,16 +61,6 @@ export class PageCache {
       await Promise.allSettled([storage.writeValue(extractionId, extraction)]);
     }
     return extraction;
-  }
-
-  /** A failed download is tried again by the next call. */
-  prefetch(): void {
-    this.prefetchTask.schedule();
-  }
-
-  stop(): void {
-    this.isStopped = true;
-    this.unsubscribe();
   }
 
   private async prefetchPages(): Promise<void> {

@@ -1,5 +1,6 @@
 import { ApiError, type ApiConnection } from '../api';
 import { MediaStatusError, type MediaAdapter } from '../device';
+import { sharePendingCalls } from './sharePendingCalls';
 
 const NOT_FOUND_STATUS = 404;
 
@@ -18,21 +19,14 @@ const convertToApiError = (path: string, error: unknown) => {
 
 /** Downloads the API's images, by path, into the device's cache. */
 export const createMediaLoader = (connection: ApiConnection, adapter: MediaAdapter) => {
-  const pendingDownloads = new Map<string, Promise<string>>();
-
   const downloadMedia = (path: string) =>
     adapter
       .downloadMedia({ url: connection.apiUrl + path, headers: connection.headers, cacheKey: path })
-      .catch((error: unknown) => Promise.reject(convertToApiError(path, error)))
-      .finally(() => pendingDownloads.delete(path));
+      .catch((error: unknown) => Promise.reject(convertToApiError(path, error)));
 
   return {
     /** Resolves to a local URI for `Image`. */
-    loadMedia(path: string): Promise<string> {
-      const download = pendingDownloads.get(path) ?? downloadMedia(path);
-      pendingDownloads.set(path, download);
-      return download;
-    },
+    loadMedia: sharePendingCalls(downloadMedia),
     removeMedia: (path: string) => adapter.removeMedia(path),
   };
 };

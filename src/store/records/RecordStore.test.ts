@@ -62,6 +62,18 @@ test('pulls unreadable page text again', async () => {
   expect(phone.records.getDetail('pages', page.id).editedText).toBe('Osmosis');
 });
 
+test('keeps the cursor when the same unreadable text is read again', async () => {
+  await corruptValue('dogear-details', `pages:${page.id}`);
+  server.setOffline(true);
+  phone = await relaunchServices(phone);
+  await phone.records.loadDetails('pages', [page.id]);
+  phone.records.update(() => ({ cursor: 1 }));
+
+  await phone.records.loadDetails('pages', [page.id]);
+
+  expect(phone.records.state.getState().cursor).toBe(1);
+});
+
 describe('the deferred tables', () => {
   let item;
   let storage;

@@ -42,6 +42,7 @@ export class RecordStore {
   private readonly detailLoadTask = new SerialTask(() => this.loadRequestedDetails());
   private readonly deferredKeys: string[];
   private readonly requestedDetailKeys = new Set<string>();
+  private readonly unreadableDetailKeys = new Set<string>();
   private readonly writer: RecordWriter;
   private isClosed = false;
 
@@ -98,8 +99,10 @@ export class RecordStore {
     }
     unloadedKeys.forEach(detailKey => this.requestedDetailKeys.add(detailKey));
     await this.detailLoadTask.run();
-    if (findUnloadedKeys().length > 0) {
-      // A full pull restores the unreadable details.
+    const unreadableKeys = findUnloadedKeys().filter(key => !this.unreadableDetailKeys.has(key));
+    if (unreadableKeys.length > 0) {
+      // A full pull restores the details. Reading them again meanwhile must not restart it.
+      unreadableKeys.forEach(detailKey => this.unreadableDetailKeys.add(detailKey));
       this.update(() => ({ cursor: 0 }));
     }
   }

@@ -2,31 +2,36 @@ import type { LucideIcon, LucideProps } from 'lucide-react-native';
 import { forwardRef } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-// Lucide's icons that repeat in every row of a list, each redrawn as one path. The library mounts a
+// Lucide's icons (ISC licence) that repeat in every row of a list, each redrawn as one path. The library mounts a
 // native view per shape, and these have up to nine.
 
 const createPathIcon = (...subpaths: string[]): LucideIcon => {
   const pathData = subpaths.join('');
-  return forwardRef<Svg, LucideProps>(({ size, color, strokeWidth = 2 }, ref) => (
-    <Svg ref={ref} width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-      <Path
-        d={pathData}
-        fill="none"
-        stroke={color}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+  return forwardRef<Svg, LucideProps>(({ size = 24, color = 'black', ...svgProps }, ref) => (
+    <Svg
+      ref={ref}
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      aria-hidden
+      fill="none"
+      stroke={color}
+      strokeWidth={2}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      {...svgProps}
+    >
+      <Path d={pathData} />
     </Svg>
   ));
 };
 
-const traceDot = (x: number, y: number) => `M${x - 1} ${y}a1 1 0 0 0 2 0a1 1 0 0 0-2 0`;
+const createDotPath = (x: number, y: number) => `M${x - 1} ${y}a1 1 0 0 0 2 0a1 1 0 0 0-2 0`;
 
-export const Ellipsis = createPathIcon(...[5, 12, 19].map(x => traceDot(x, 12)));
+export const Ellipsis = createPathIcon(...[5, 12, 19].map(x => createDotPath(x, 12)));
 
 export const GripVertical = createPathIcon(
-  ...[5, 12, 19].map(y => traceDot(9, y) + traceDot(15, y)),
+  ...[5, 12, 19].map(y => createDotPath(9, y) + createDotPath(15, y)),
 );
 
 export const FileText = createPathIcon(

@@ -19,14 +19,14 @@ const subscribeToDate = (onChange: () => void) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const notifyAndReschedule = () => {
     onChange();
-    scheduleMidnight();
+    scheduleMidnightTimer();
   };
-  const scheduleMidnight = () => {
+  const scheduleMidnightTimer = () => {
     const nextMidnightMs = new Date().setHours(24, 0, 0, 0);
     clearTimeout(timer);
     timer = setTimeout(notifyAndReschedule, nextMidnightMs - Date.now() + 1000);
   };
-  scheduleMidnight();
+  scheduleMidnightTimer();
   const subscription = AppState.addEventListener('change', notifyAndReschedule);
   return () => {
     clearTimeout(timer);

@@ -37,12 +37,21 @@ export const useChildRecords = <Type extends RecordType>(recordType: Type, paren
     ),
   );
 
+/** Reads the records' long fields into memory. Those already there cost only a lookup. */
+export const useLoadDetails = (recordType: RecordType, recordIds: readonly string[]): void => {
+  const { records } = useUserServices();
+  useEffect(() => {
+    void records.loadDetails(recordType, recordIds);
+  }, [records, recordType, recordIds]);
+};
+
 /** Loads a record's long fields; returns `undefined` until they are read. */
 export const useRecordDetail = <Type extends RecordType>(recordType: Type, recordId: string) => {
   const { records } = useUserServices();
-  useEffect(() => {
-    void records.loadDetails(recordType, [recordId]);
-  }, [records, recordType, recordId]);
+  useLoadDetails(
+    recordType,
+    useMemo(() => [recordId], [recordId]),
+  );
   return useRecordState(useShallow(() => records.getDetail(recordType, recordId)));
 };
 
@@ -58,12 +67,9 @@ export const useRecordDetails = <Type extends RecordType>(
   recordType: Type,
   recordIds: readonly string[],
 ): ReadonlyMap<string, RecordDetail<Type>> => {
-  const { records } = useUserServices();
   const serverDetails = useRecordState(state => state.serverDetails);
   const outbox = useRecordState(state => state.outbox);
-  useEffect(() => {
-    void records.loadDetails(recordType, recordIds);
-  }, [records, recordType, recordIds]);
+  useLoadDetails(recordType, recordIds);
   return useMemo(() => {
     const details = new Map<string, RecordDetail<Type>>();
     for (const recordId of recordIds) {

@@ -12,7 +12,7 @@ export interface MenuAction {
   /** A second line, such as the reason why the action is disabled. */
   description?: string;
   isDestructive?: boolean;
-  /** Set on an action that only pushes a screen, which need not wait for the menu to go. */
+  /** Runs before the menu's exit animation. Only for an action that pushes a screen. */
   isImmediate?: boolean;
   disabled?: boolean;
 }
@@ -25,7 +25,7 @@ interface ActionMenuProps {
   actions: MenuAction[];
 }
 
-/** Runs the chosen action after the menu has gone, so the action may open a picker or a modal. */
+/** By default, runs the chosen action after its exit animation, so the action may open a picker or a modal. */
 export const ActionMenu = ({ actions, ...sheetProps }: ActionMenuProps) => {
   const chosenAction = useRef<MenuAction | null>(null);
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radii, useTheme } from '../../theme';
-import { FileText } from '../rowIcons';
+import { FileText } from '../singlePathIcons';
 
 interface PageThumbnailProps {
   /** A local file; a placeholder is drawn while there is none. */

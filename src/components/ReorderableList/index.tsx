@@ -10,7 +10,7 @@ import { moveItem } from '../../domain/library/moveItem';
 import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
 import { t } from '../../i18n';
 import { sizes, spacing, useTheme } from '../../theme';
-import { GripVertical } from '../rowIcons';
+import { GripVertical } from '../singlePathIcons';
 
 export interface MoveAction {
   name: 'moveUp' | 'moveDown';

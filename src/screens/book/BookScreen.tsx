@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ReorderableList } from '../../components/ReorderableList';
-import { Ellipsis } from '../../components/rowIcons';
+import { Ellipsis } from '../../components/singlePathIcons';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TitleBar } from '../../components/TitleBar';

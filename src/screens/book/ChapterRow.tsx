@@ -9,7 +9,7 @@ import { DuePill } from '../../components/DuePill';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import type { ReorderableRow } from '../../components/ReorderableList';
-import { Ellipsis } from '../../components/rowIcons';
+import { Ellipsis } from '../../components/singlePathIcons';
 import { Touchable } from '../../components/Touchable';
 import { countPages } from '../../domain/pages/pageCounts';
 import { t } from '../../i18n';

@@ -1,19 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { memo, useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { Ellipsis } from '../../components/rowIcons';
+import { Ellipsis } from '../../components/singlePathIcons';
 import { TitleBar } from '../../components/TitleBar';
 import { useRecord } from '../../hooks/useRecords';
 import { t } from '../../i18n';
 import type { ChapterOutline } from '../../store/libraryOutline';
 import { ChapterMenu } from '../book/ChapterMenu';
 import { ChapterDueButton } from '../review/ChapterDueButton';
+import { useOrganiseAction } from './useOrganiseAction';
 
 /** The chapter's title, due count and menu, which a change of tab leaves as they are. */
 export const ChapterTitleBar = memo(({ chapter, pages }: ChapterOutline) => {
-  const navigation = useNavigation();
+  const organiseAction = useOrganiseAction(chapter.id);
   const book = useRecord('books', chapter.bookId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
@@ -27,12 +26,6 @@ export const ChapterTitleBar = memo(({ chapter, pages }: ChapterOutline) => {
       />
     </>
   );
-  const organiseAction = {
-    label: t('chapter.organisePages'),
-    icon: ArrowDownUp,
-    isImmediate: true,
-    onPress: () => navigation.navigate('ReorderPages', { chapterId: chapter.id }),
-  };
 
   return (
     <>

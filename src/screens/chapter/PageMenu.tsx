@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -14,6 +13,7 @@ import type { ChapterPage } from '../../store/chapterPages';
 import { DeletePageDialog } from './DeletePageDialog';
 import { MovePageSheet } from './MovePageSheet';
 import { getFailureCause, getPageTitle } from './pagePresentation';
+import { useOrganiseAction } from './useOrganiseAction';
 import { useRetryPages } from './useRetryPages';
 
 interface PageMenuProps {
@@ -28,12 +28,13 @@ interface PageMenuProps {
 export const PageMenu = deferUntilVisible(
   ({ isVisible, page, moveActions, onClose }: PageMenuProps) => {
     const navigation = useNavigation();
+    const organiseAction = useOrganiseAction(page?.chapterId ?? '');
     const retry = useRetryPages();
     const [pageToMove, setPageToMove] = useState<ChapterPage | null>(null);
     const [pageToDelete, setPageToDelete] = useState<ChapterPage | null>(null);
 
     const listActions = (target: ChapterPage): MenuAction[] => {
-      const { id: pageId, chapterId, wasApproved } = target;
+      const { id: pageId, wasApproved } = target;
       const isFailed = target.status === 'failed';
       const isOnServer = !target.upload;
       const actions: (MenuAction | false)[] = [
@@ -49,14 +50,7 @@ export const PageMenu = deferUntilVisible(
             isImmediate: true,
             onPress: () => navigation.navigate('PageReview', { pageId }),
           },
-        ...(moveActions ?? [
-          {
-            label: t('chapter.organisePages'),
-            icon: ArrowDownUp,
-            isImmediate: true,
-            onPress: () => navigation.navigate('ReorderPages', { chapterId }),
-          },
-        ]),
+        ...(moveActions ?? [organiseAction]),
         isOnServer && {
           label: t('chapter.movePage'),
           description: wasApproved ? getErrorMessage('page_move_after_approval') : undefined,

@@ -53,7 +53,7 @@ export const PageTile = memo(
             />
           )}
         </ChapterPageThumbnail>
-        <AppText variant="label" numberOfLines={1} style={styles.spaced}>
+        <AppText variant="label" numberOfLines={1} style={styles.topMargin}>
           {title}
         </AppText>
         {fileName && (
@@ -61,7 +61,7 @@ export const PageTile = memo(
             {fileName}
           </AppText>
         )}
-        <Pill {...status} style={styles.spaced} />
+        <Pill {...status} style={styles.topMargin} />
       </Touchable>
     );
   },
@@ -69,6 +69,6 @@ export const PageTile = memo(
 
 const styles = StyleSheet.create({
   tile: { paddingHorizontal: TILE_PADDING, marginBottom: spacing.lg },
-  spaced: { marginTop: 6 },
+  topMargin: { marginTop: 6 },
   progress: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
-import { FileText } from '../../components/rowIcons';
+import { FileText } from '../../components/singlePathIcons';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUploadProgress } from '../../hooks/useUploads';
 import { t } from '../../i18n';

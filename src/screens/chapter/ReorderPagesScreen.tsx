@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { ReorderableList, type ReorderableRow } from '../../components/ReorderableList';
-import { Ellipsis } from '../../components/rowIcons';
+import { Ellipsis } from '../../components/singlePathIcons';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import type { Vocabulary } from '../../domain/proofreading';

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
-import { FileText } from '../../components/rowIcons';
+import { FileText } from '../../components/singlePathIcons';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 

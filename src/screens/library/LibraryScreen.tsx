@@ -10,7 +10,6 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
-import { Preload } from '../../components/Preload';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
@@ -21,10 +20,9 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { useUserServices } from '../../services/appServices';
 import { useReturnToInterruptedImport } from '../import/useReturnToInterruptedImport';
-import { ProgressPreloader } from '../progress/ProgressPreloader';
-import { ReviewPreloader } from '../review/ReviewPreloader';
 import { AddBookSheet } from './AddBookSheet';
 import { BookList } from './BookList';
+import { TabPreloader } from './TabPreloader';
 
 /** What stands in for the list while there is no book: loading, a failed first sync, or nothing yet. */
 const NoBooks = ({ onAddBook }: { onAddBook: () => void }) => {
@@ -95,10 +93,7 @@ export const LibraryScreen = () => {
         <NoBooks onAddBook={openAddBook} />
       )}
       <AddBookSheet isVisible={isAddingBook} onClose={() => setIsAddingBook(false)} />
-      <Preload>
-        <ReviewPreloader />
-        <ProgressPreloader />
-      </Preload>
+      <TabPreloader />
     </Screen>
   );
 };

@@ -3,7 +3,7 @@ import Rows2 from 'lucide-react-native/icons/rows-2';
 import { memo } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { Ellipsis } from '../../components/rowIcons';
+import { Ellipsis } from '../../components/singlePathIcons';
 import { TitleBar } from '../../components/TitleBar';
 import { t } from '../../i18n';
 import type { ChapterPage } from '../../store/chapterPages';

@@ -7,7 +7,7 @@ import Presentation from 'lucide-react-native/icons/presentation';
 import Quote from 'lucide-react-native/icons/quote';
 import Shapes from 'lucide-react-native/icons/shapes';
 
-import { Keyboard } from '../../components/rowIcons';
+import { Keyboard } from '../../components/singlePathIcons';
 import type { PracticeMode } from '../../domain/practice/practiceRules';
 import type { Tone } from '../../theme';
 

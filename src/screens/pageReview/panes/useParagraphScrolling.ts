@@ -21,7 +21,7 @@ const WINDOW_AREA_PER_CHARACTER = 600;
 /** Text within this many points of the pane must be in the nearby range. */
 const NEARBY_MARGIN = 6 * LINE_HEIGHT;
 
-/** Stands until the paragraphs are laid out. */
+/** The initial `nearbyRange`, used until the paragraphs are laid out. */
 const estimateVisibleRange = (): Range => {
   const { width, height } = Dimensions.get('window');
   return { start: 0, end: Math.ceil((width * height) / WINDOW_AREA_PER_CHARACTER) };

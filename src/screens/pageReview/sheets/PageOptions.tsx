@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Camera from 'lucide-react-native/icons/camera';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Hash from 'lucide-react-native/icons/hash';
@@ -19,6 +18,7 @@ import type { ChapterPage } from '../../../store/chapterPages';
 import { DeletePageDialog } from '../../chapter/DeletePageDialog';
 import { MovePageSheet } from '../../chapter/MovePageSheet';
 import { getPageTitle } from '../../chapter/pagePresentation';
+import { useOrganiseAction } from '../../chapter/useOrganiseAction';
 import type { NewReading } from '../useNewReading';
 
 /** The API's limit on `PageLabel`. */
@@ -34,6 +34,7 @@ interface PageOptionsProps {
 export const PageOptions = ({ isVisible, page, newReading, onClose }: PageOptionsProps) => {
   const navigation = useNavigation();
   const { pages } = useUserServices();
+  const organiseAction = useOrganiseAction(page.chapterId);
   const isOnline = useIsOnline();
   const [followUp, setFollowUp] = useState<'pageNumber' | 'move' | 'delete' | null>(null);
   const closeFollowUp = () => setFollowUp(null);
@@ -57,11 +58,7 @@ export const PageOptions = ({ isVisible, page, newReading, onClose }: PageOption
       onPress: newReading.rerunOcr,
     },
     { label: t('pageReview.menu.retake'), icon: Camera, onPress: newReading.retakePhoto },
-    {
-      label: t('chapter.organisePages'),
-      icon: ArrowDownUp,
-      onPress: () => navigation.navigate('ReorderPages', { chapterId: page.chapterId }),
-    },
+    organiseAction,
     {
       label: t('chapter.movePage'),
       description: page.wasApproved ? getErrorMessage('page_move_after_approval') : undefined,

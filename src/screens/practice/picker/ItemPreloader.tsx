@@ -1,17 +1,8 @@
-import { useEffect } from 'react';
-
-import { useChildRecords } from '../../../hooks/useRecords';
-import { useUserServices } from '../../../services/appServices';
+import { useChildRecords, useLoadDetails } from '../../../hooks/useRecords';
 
 /** Loads a chapter's prompts and passages, which every mode and the list of questions show. */
 export const ItemPreloader = ({ chapterId }: { chapterId: string }) => {
-  const { records } = useUserServices();
-  const items = useChildRecords('practiceItems', chapterId);
-
-  useEffect(() => {
-    const itemIds = items.map(item => item.id);
-    void records.loadDetails('practiceItems', itemIds);
-  }, [records, items]);
-
+  const itemIds = useChildRecords('practiceItems', chapterId).map(item => item.id);
+  useLoadDetails('practiceItems', itemIds);
   return null;
 };

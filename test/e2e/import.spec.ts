@@ -165,6 +165,7 @@ test('a 60-page PDF imports the range chosen from its previews', async ({ page, 
   const lastPage = page.getByRole('checkbox', { name: 'Page 57' });
   await expect(lastPage.locator('img')).toBeAttached();
   await lastPage.click();
+  await expect(page.getByText('Tap a page to start a different range.')).toBeVisible();
   await saveScreenshots(page, 'import-range');
   await getButton(page, 'Import 3 pages').click();
 
@@ -203,8 +204,10 @@ for (const [name, content, expectedMessage] of [
     });
 
     await expect(page.getByText(expectedMessage)).toBeVisible();
+    await expect(page.getByText('notes.pdf')).toBeVisible();
+    await expect(getButton(page, 'Cancel import')).toBeHidden();
     await saveScreenshots(page, `import-${name}-pdf`);
-    await getButton(page, 'Choose another PDF').click();
+    await getButton(page, 'Choose another file').click();
     await expect(getButton(page, 'Choose a PDF')).toBeVisible();
   });
 }

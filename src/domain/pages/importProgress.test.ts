@@ -8,8 +8,17 @@ it('counts an uploaded page that is not read yet as half done', () => {
   ]);
 
   expect(imports).toEqual([
-    { importId: 'a', pageCount: 3, uploadingCount: 1, unreadCount: 2, fraction: 0.5 },
+    { importId: 'a', pageCount: 3, uploadingCount: 1, unreadCount: 2, readCount: 1, fraction: 0.5 },
   ]);
+});
+
+it('does not count a failed page as read', () => {
+  const imports = listActiveImports([
+    { importId: 'a', status: 'failed' },
+    { importId: 'a', status: 'extracting' },
+  ]);
+
+  expect(imports).toMatchObject([{ pageCount: 2, readCount: 0, fraction: 0.25 }]);
 });
 
 it('leaves out an import whose pages are all read or failed', () => {

@@ -8,6 +8,8 @@ export interface ImportProgress {
   uploadingCount: number;
   /** Pages that are uploading or wait for their first reading. */
   unreadCount: number;
+  /** Pages that are neither unread nor failed. */
+  readCount: number;
   /** From 0 to 1; uploading and reading each count for half of a page. */
   fraction: number;
 }
@@ -25,7 +27,9 @@ export const listActiveImports = (pages: readonly ImportedPage[]): ImportProgres
     const uploadingCount = unreadPages
       .filter(isInImport)
       .filter(page => page.status === 'uploading').length;
-    const fraction = 1 - (unreadCount + uploadingCount) / (2 * pageCount);
-    return { importId, pageCount, uploadingCount, unreadCount, fraction };
+    const failedCount = pages.filter(isInImport).filter(page => page.status === 'failed').length;
+    const readCount = pageCount - unreadCount - failedCount;
+    const fraction = (readCount + (unreadCount - uploadingCount) / 2) / pageCount;
+    return { importId, pageCount, uploadingCount, unreadCount, readCount, fraction };
   });
 };

@@ -1,27 +1,32 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { t } from '../../i18n';
-import { useUserServices } from '../../services/appServices';
 
 interface CancelImportButtonProps {
-  importId: string;
   /** Says what cancelling removes. */
   message: string;
+  hasFailed?: boolean;
+  /** Draws a bin, because a cross in a title bar reads as "close". */
+  isInTitleBar?: boolean;
+  onConfirm: () => void;
 }
 
-export const CancelImportButton = ({ importId, message }: CancelImportButtonProps) => {
-  const { pages } = useUserServices();
+export const CancelImportButton = ({
+  message,
+  hasFailed,
+  isInTitleBar,
+  onConfirm,
+}: CancelImportButtonProps) => {
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       <IconButton
-        icon={X}
-        iconSize={18}
-        fill="surfaceSubtle"
+        {...(isInTitleBar ? { icon: Trash2 } : { icon: X, iconSize: 18, fill: 'surfaceSubtle' })}
         label={t('chapter.cancelImport')}
         onPress={() => setIsConfirming(true)}
       />
@@ -29,14 +34,14 @@ export const CancelImportButton = ({ importId, message }: CancelImportButtonProp
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         isDestructive
-        icon={X}
+        icon={Trash2}
         title={t('chapter.cancelImportTitle')}
         message={message}
         confirmLabel={t('chapter.cancelImport')}
-        cancelLabel={t('chapter.keepImporting')}
+        cancelLabel={t(hasFailed ? 'chapter.keepForLater' : 'chapter.keepImporting')}
         onConfirm={() => {
           setIsConfirming(false);
-          pages.cancelImport(importId);
+          onConfirm();
         }}
       />
     </>

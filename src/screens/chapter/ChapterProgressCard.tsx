@@ -11,6 +11,7 @@ import { countPages } from '../../domain/pages/pageCounts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOfflineReadiness } from '../../hooks/useOfflineReadiness';
 import { t } from '../../i18n';
+import { useUserServices } from '../../services/appServices';
 import type { ChapterPage } from '../../store/chapterPages';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { CancelImportButton } from './CancelImportButton';
@@ -38,9 +39,11 @@ const ImportRow = ({
   pageCount,
   uploadingCount,
   unreadCount,
+  readCount,
   fraction,
 }: ImportProgress) => {
   const styles = useStyles();
+  const { pages } = useUserServices();
   const isOnline = useIsOnline();
   const activity =
     uploadingCount > 0
@@ -53,14 +56,14 @@ const ImportRow = ({
         <View style={styles.labels}>
           <AppText variant="label">{isOnline ? activity : t('chapter.importWaiting')}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {t('chapter.importDoneCount', { doneCount: pageCount - unreadCount, pageCount })}
+            {t('chapter.importDoneCount', { doneCount: readCount, pageCount })}
           </AppText>
         </View>
         <ProgressBar label={t('chapter.importProgress')} fraction={fraction} color="info" />
       </View>
       <CancelImportButton
-        importId={importId}
         message={t('chapter.cancelImportMessage', { count: unreadCount })}
+        onConfirm={() => pages.cancelImport(importId)}
       />
     </View>
   );
@@ -75,13 +78,16 @@ export const ChapterProgressCard = ({ chapterId, pages }: ChapterProgressCardPro
   const styles = useStyles();
   const counts = countPages(pages);
   const approvalLabel = getApprovalLabel(counts);
+  const activeImports = listActiveImports(pages);
 
   return (
     <Card style={styles.card}>
       <AppText variant="subheading">{approvalLabel}</AppText>
       <ProgressBar label={approvalLabel} fraction={counts.approvedCount / counts.pageCount} />
-      {counts.needsReviewCount > 0 && <OfflineReadiness chapterId={chapterId} />}
-      {listActiveImports(pages).map(progress => (
+      {counts.needsReviewCount > 0 && activeImports.length === 0 && (
+        <OfflineReadiness chapterId={chapterId} />
+      )}
+      {activeImports.map(progress => (
         <ImportRow key={progress.importId} {...progress} />
       ))}
     </Card>

@@ -122,7 +122,7 @@ describe('duplicates', () => {
     await openChapter();
     await pressButton('Compare');
 
-    await pressButton('Remove the first copy');
+    await pressButton('Delete the first copy');
     await pressButton('Delete');
 
     await waitFor(() => expect(getPageIds()).toEqual([secondCopy.id]));
@@ -136,7 +136,7 @@ describe('duplicates', () => {
     await openChapter();
     await pressButton('Compare');
 
-    await pressButton('Remove 2 repeated pages');
+    await pressButton('Delete 2 repeated pages');
     await pressButton('Delete');
 
     await waitFor(() => expect(getPageIds()).toEqual(originalIds));

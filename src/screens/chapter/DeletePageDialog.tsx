@@ -3,10 +3,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
+import type { ChapterPage } from '../../store/chapterPages';
+import { hasPageNumber } from './pagePresentation';
 
 interface DeletePageDialogProps {
   /** Null hides the dialog. */
-  page: { id: string } | null;
+  page: ChapterPage | null;
   onClose: () => void;
   onDeleted?: () => void;
 }
@@ -28,7 +30,11 @@ export const DeletePageDialog = ({ page, onClose, onDeleted }: DeletePageDialogP
       onClose={onClose}
       isDestructive
       icon={Trash2}
-      title={t('chapter.deletePageTitle')}
+      title={
+        page && hasPageNumber(page)
+          ? t('chapter.deletePageTitle', { label: page.displayLabel })
+          : t('chapter.deleteNewPageTitle')
+      }
       message={t('chapter.deletePageMessage')}
       confirmLabel={t('common.delete')}
       onConfirm={deletePage}

@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -80,15 +81,18 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
         <View style={styles.copies}>
           {pair?.pages.map((page, index) => (
             <View key={page.id} style={styles.copy}>
+              <AppText variant="label">
+                {t(index === 0 ? 'chapter.firstCopy' : 'chapter.secondCopy')}
+              </AppText>
               <ChapterPageThumbnail page={page} aspectRatio={0.75} />
               <Pill {...getStatusPill(page, vocabulary)} />
               <Button
                 size="compact"
                 variant="destructive"
                 icon={Trash2}
-                label={t('common.remove')}
+                label={t('common.delete')}
                 accessibilityLabel={t(
-                  index === 0 ? 'chapter.removeFirstCopy' : 'chapter.removeSecondCopy',
+                  index === 0 ? 'chapter.deleteFirstCopy' : 'chapter.deleteSecondCopy',
                 )}
                 onPress={() => confirmRemoval(page)}
               />
@@ -97,7 +101,7 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
         </View>
         {uncheckedCopies.length > 1 && (
           <Button
-            label={t('chapter.removeAllCopies', { count: uncheckedCopies.length })}
+            label={t('chapter.deleteAllCopies', { count: uncheckedCopies.length })}
             onPress={confirmBulkRemoval}
           />
         )}

@@ -117,7 +117,7 @@ export const PagesTab = ({ chapterId }: { chapterId: string }) => {
           </>
         ) : (
           <Button
-            icon={Plus}
+            icon={ScanText}
             label={t('chapter.importPages')}
             onPress={openImport}
             style={styles.mainButton}

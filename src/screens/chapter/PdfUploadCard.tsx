@@ -29,7 +29,7 @@ const STAGE_LABEL_KEYS = {
 export const PdfUploadCard = ({ upload }: { upload: PdfUpload }) => {
   const { id, chapterId, fileName, stage, failureCode } = upload;
   const navigation = useNavigation();
-  const { uploads } = useUserServices();
+  const { pages, uploads } = useUserServices();
   const isOnline = useIsOnline();
   const uploadFraction = useUploadProgress(id) ?? 0;
   const needsInput = stage === 'needsPassword' || stage === 'needsRange';
@@ -85,7 +85,11 @@ export const PdfUploadCard = ({ upload }: { upload: PdfUpload }) => {
             {failureCode ? getErrorMessage(failureCode) : stageLabel}
           </AppText>
         </View>
-        <CancelImportButton importId={id} message={t('chapter.cancelPdfMessage', { fileName })} />
+        <CancelImportButton
+          message={t('chapter.cancelPdfMessage', { fileName })}
+          hasFailed={Boolean(failureCode)}
+          onConfirm={() => pages.cancelImport(id)}
+        />
       </View>
       {renderFooter()}
     </Card>

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import LoaderCircle from 'lucide-react-native/icons/loader-circle';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import ScanText from 'lucide-react-native/icons/scan-text';
 
 import { countWordsToCheck, type Vocabulary } from '../../domain/proofreading';
 import { t } from '../../i18n';
@@ -21,10 +21,11 @@ export const isPageRead = (page: ChapterPage): boolean =>
   page.status === 'needs_review' || page.status === 'approved';
 
 /** A page's printed number is unknown until the page has been read. */
+export const hasPageNumber = (page: ChapterPage): boolean =>
+  Boolean(page.pageLabel) || isPageRead(page);
+
 export const getPageTitle = (page: ChapterPage): string =>
-  page.pageLabel || isPageRead(page)
-    ? t('chapter.pageTitle', { label: page.displayLabel })
-    : t('chapter.newPage');
+  hasPageNumber(page) ? t('chapter.pageTitle', { label: page.displayLabel }) : t('chapter.newPage');
 
 export const getFailureCause = (page: ChapterPage): string =>
   getErrorMessage(page.upload?.failureCode ?? page.failureCode);
@@ -53,7 +54,7 @@ export const getStatusPill = (
         ? { label: t('chapter.statusUploading'), tone: 'info', icon: CloudUpload }
         : { label: t('chapter.statusWaiting'), tone: 'neutral', icon: Clock };
     case 'extracting':
-      return { label: t('chapter.statusReading'), tone: 'info', icon: ScanText };
+      return { label: t('chapter.statusReading'), tone: 'info', icon: LoaderCircle };
     case 'needs_review':
       return { label: getReviewLabel(page, vocabulary), tone: 'warning' };
     case 'approved':

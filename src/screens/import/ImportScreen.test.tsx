@@ -332,11 +332,24 @@ describe('PDF', () => {
     expect(await listImportedLabels()).toEqual(['1']);
   });
 
-  test('cancelling discards the upload and returns to the source choice', async () => {
+  test('declining to cancel keeps the upload', async () => {
     await importPdf({ pageCount: 120 });
     await screen.findByLabelText('From page');
-
     await pressButton('Cancel import');
+    expect(await screen.findByText('No pages will be added from “Notes.pdf”.')).toBeOnTheScreen();
+
+    await pressButton('Keep importing');
+
+    expect(app.uploads.queue.getUploads()).toHaveLength(1);
+    expect(server.countRequests('DELETE /imports/{id}')).toBe(0);
+  });
+
+  test('a confirmed cancellation discards the upload and returns to the source choice', async () => {
+    await importPdf({ pageCount: 120 });
+    await screen.findByLabelText('From page');
+    await pressButton('Cancel import');
+
+    fireEvent.press(await screen.findByText('Cancel import'));
 
     expect(await screen.findByRole('button', { name: 'Choose a PDF' })).toBeVisible();
     await waitFor(() => expect(server.countRequests('DELETE /imports/{id}')).toBe(1));

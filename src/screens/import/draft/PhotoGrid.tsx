@@ -53,7 +53,7 @@ export const PhotoGrid = ({ draft, photos, source, onAddMore }: PhotoGridProps) 
     <View>
       <SectionHeader title={t('import.photos.count', { count: photos.length })}>
         <AppText variant="caption" color="textSecondary">
-          {t('import.photos.hint', { limit: IMPORT_LIMITS.maxImageCount })}
+          {t('import.photos.hint', { count: photos.length, limit: IMPORT_LIMITS.maxImageCount })}
         </AppText>
       </SectionHeader>
       <View style={{ height: addCellOrigin.y + layout.cellHeight }}>

@@ -15,6 +15,9 @@ const INVALID_FILE_CODES: AppErrorCode[] = [
   'pdf_type_unsupported',
 ];
 
+export const isInvalidFile = (failureCode?: AppErrorCode): boolean =>
+  failureCode !== undefined && INVALID_FILE_CODES.includes(failureCode);
+
 interface PdfFailureProps {
   uploadId: string;
   failureCode: AppErrorCode;
@@ -29,7 +32,7 @@ export const PdfFailure = ({ uploadId, failureCode, onDiscard }: PdfFailureProps
       title={t('import.pdf.failed')}
       message={getErrorMessage(failureCode)}
     >
-      {INVALID_FILE_CODES.includes(failureCode) ? (
+      {isInvalidFile(failureCode) ? (
         <Button label={t('import.pdf.chooseAnother')} onPress={onDiscard} />
       ) : (
         <Button label={t('common.retry')} onPress={() => uploads.retryUpload(uploadId)} />

@@ -21,6 +21,9 @@ import { PdfPageCell } from './PdfPageCell';
 import type { PdfAccess } from './usePdfPreview';
 import { useRangeSelection } from './useRangeSelection';
 
+/** By the end of the range that was changed last. */
+const HINT_KEYS = { none: 'tapFirst', first: 'tapLast', last: 'tapAgain' } as const;
+
 interface PdfRangePickerProps {
   access: PdfAccess;
   pageLabels: string[];
@@ -31,7 +34,8 @@ export const PdfRangePicker = ({ access, pageLabels }: PdfRangePickerProps) => {
   const isOnline = useIsOnline();
   const layout = useGridLayout();
   const listRef = useRef<FlatList<string>>(null);
-  const { range, nextEnd, rangeCheck, selectPage, typeRangeEnd } = useRangeSelection(pageLabels);
+  const { range, lastChangedEnd, rangeCheck, selectPage, typeRangeEnd } =
+    useRangeSelection(pageLabels);
   const confirming = useMutation({
     mutationFn: ({ firstPageIndex, pageCount }: PdfRangeChoice) =>
       uploads.confirmPdfRange(access.uploadId, {
@@ -52,7 +56,7 @@ export const PdfRangePicker = ({ access, pageLabels }: PdfRangePickerProps) => {
     first: pageLabels[0],
     last: pageLabels.at(-1),
   };
-  const hintKey = nextEnd === 'first' ? 'tapFirst' : 'tapLast';
+  const hintKey = HINT_KEYS[lastChangedEnd];
   const submitLabel = isValid
     ? t('import.photos.submit', { count: pageCount })
     : t('common.import');

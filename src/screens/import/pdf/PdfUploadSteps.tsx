@@ -1,14 +1,13 @@
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
 import { useUploads } from '../../../hooks/useUploads';
 import { t } from '../../../i18n';
 import { useUserServices } from '../../../services/appServices';
 import type { PdfUpload } from '../../../services/upload';
-import { PdfFailure } from './PdfFailure';
+import { CancelImportButton } from '../../chapter/CancelImportButton';
+import { isInvalidFile, PdfFailure } from './PdfFailure';
 import { PdfPasswordForm } from './PdfPasswordForm';
 import { PdfProgress } from './PdfProgress';
 import { PdfRangeStep } from './PdfRangeStep';
@@ -59,13 +58,23 @@ export const PdfUploadSteps = ({ uploadId, onLeave, onCancel }: PdfUploadStepsPr
     return <PdfProgress upload={pdf} onLeave={onLeave} />;
   };
 
+  // The failure of an invalid file has its own button that discards the upload.
+  const cancelButton = upload && !isInvalidFile(upload.failureCode) && (
+    <CancelImportButton
+      message={t('chapter.cancelPdfMessage', { fileName: upload.fileName })}
+      hasFailed={Boolean(upload.failureCode)}
+      isInTitleBar
+      onConfirm={cancelUpload}
+    />
+  );
+
   return (
     <Screen
       header={
         <TitleBar
           title={t(isChoosingRange ? 'import.pdf.choosePages' : 'import.pdf.submit')}
-          subtitle={isChoosingRange ? upload?.fileName : undefined}
-          actions={<IconButton icon={X} label={t('import.pdf.cancel')} onPress={cancelUpload} />}
+          subtitle={isChoosingRange || upload?.failureCode ? upload?.fileName : undefined}
+          actions={cancelButton}
         />
       }
     >

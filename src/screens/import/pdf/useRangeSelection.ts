@@ -15,12 +15,13 @@ import { IMPORT_LIMITS } from '../../../services/upload';
 export const useRangeSelection = (pageLabels: readonly string[]) => {
   const bounds = { pageLabels, maxPageCount: IMPORT_LIMITS.maxPdfPageCount };
   const [range, setRange] = useState(() => createInitialRange(bounds));
-  const [nextEnd, setNextEnd] = useState<keyof PageRange>('first');
+  const [lastChangedEnd, setLastChangedEnd] = useState<keyof PageRange | 'none'>('none');
+  const nextEnd = lastChangedEnd === 'first' ? 'last' : 'first';
   const firstPageIndex = range.first.pageIndex ?? 0;
 
   const setRangeEnd = (endName: keyof PageRange, end: RangeEnd) => {
     setRange(endName === 'last' ? { ...range, last: end } : moveRangeStart(range, end, bounds));
-    setNextEnd(endName === 'last' ? 'first' : 'last');
+    setLastChangedEnd(endName);
   };
 
   const selectPage = (pageIndex: number) =>
@@ -38,7 +39,7 @@ export const useRangeSelection = (pageLabels: readonly string[]) => {
 
   return {
     range,
-    nextEnd,
+    lastChangedEnd,
     rangeCheck: checkRange(range, bounds.maxPageCount),
     selectPage,
     typeRangeEnd,

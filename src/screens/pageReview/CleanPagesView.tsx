@@ -126,10 +126,10 @@ export const CleanPagesView = ({ bookId, chapterPages, ...props }: CleanPagesVie
       <ActionBar
         accessory={
           <>
+            <ProgressBar fraction={count / Math.max(total, 1)} label={progressLabel} />
             <AppText variant="caption" color="textSecondary">
               {progressLabel}
             </AppText>
-            <ProgressBar fraction={count / Math.max(total, 1)} label={progressLabel} />
           </>
         }
       >

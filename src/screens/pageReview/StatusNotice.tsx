@@ -71,13 +71,18 @@ const useReadingNotice = ({ page, newReading }: StatusNoticeProps): NoticeConten
   const { retakeUpload } = newReading;
 
   if (retakeUpload?.failureCode) {
+    const { failureCode } = retakeUpload;
     const retry = { label: t('common.retry'), onPress: () => uploads.retryUpload(retakeUpload.id) };
     const discard = {
-      label: t('pageReview.actions.discardPhoto'),
+      label: t('pageReview.actions.keepOldPhoto'),
       onPress: () => uploads.removeUpload(retakeUpload.id),
     };
-    const isRefusedFile = retakeUpload.failureCode.startsWith('image_');
-    return createError(getErrorMessage(retakeUpload.failureCode), isRefusedFile ? discard : retry);
+    if (failureCode.startsWith('image_')) {
+      const messageKey = failureCode === 'image_too_large' ? 'retakeTooLarge' : 'retakeUnreadable';
+      return createError(t(`pageReview.notices.${messageKey}`), discard);
+    }
+    const cause = getErrorMessage(failureCode);
+    return createError(t('pageReview.notices.retakeNotUploaded', { cause }), retry);
   }
   if (retakeUpload || newReading.isReading) {
     const messageKey = retakeUpload && !isOnline ? 'retakeWaiting' : 'rereading';

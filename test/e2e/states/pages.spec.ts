@@ -110,8 +110,8 @@ test('a page imported twice is shown beside its copy', async ({ page, learner })
   await expect(getButton(page, 'Keep both')).toBeVisible();
   await saveScreenshots(page, 'chapter-duplicate-sheet');
 
-  await getButton(page, 'Remove the second copy').click();
-  await expect(page.getByRole('heading', { name: 'Delete this page?' })).toBeVisible();
+  await getButton(page, 'Delete the second copy').click();
+  await expect(page.getByRole('heading', { name: 'Delete page 112?' })).toBeVisible();
   await saveScreenshots(page, 'page-delete');
 });
 
@@ -141,6 +141,7 @@ test('a page keeps its text on screen while its image loads or fails', async ({
   await failImage();
 
   await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(page.getByText('Couldn’t load this page’s image.')).toBeVisible();
   await saveScreenshots(page, 'review-image-error');
 });
 
@@ -171,6 +172,6 @@ test('a refused retake can be discarded', async ({ page, learner }) => {
     await getButton(page, name).click();
   }
 
-  await expect(getButton(page, 'Discard photo')).toBeVisible();
+  await expect(getButton(page, 'Keep old photo')).toBeVisible();
   await saveScreenshots(page, 'review-retake-refused');
 });

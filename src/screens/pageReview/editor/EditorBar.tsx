@@ -23,8 +23,7 @@ export const EditorBar = memo(
       <View style={styles.tools}>
         <HistoryButtons {...historyProps} />
         <Button
-          label={t('pageReview.editor.paragraph')}
-          accessibilityLabel={t('pageReview.editor.removeParagraph')}
+          label={t('pageReview.editor.removeParagraph')}
           icon={Trash2}
           variant="plain"
           size="compact"

@@ -1,6 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { memo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
@@ -26,12 +26,23 @@ const NEXT_GROUP_NAMES: Record<GroupName, GroupName> = {
   greek: 'common',
 };
 
+const SWITCH_KEY_WIDTH = 64;
+const KEY_GAP = spacing.xs;
+
+/** Returns the width at which the last visible key is cut in half, to show that the row scrolls. */
+const getKeyWidth = (windowWidth: number): number => {
+  const visibleWidth = windowWidth - 2 * spacing.lg - SWITCH_KEY_WIDTH - KEY_GAP;
+  const wholeKeyCount = Math.floor(visibleWidth / (sizes.touchTarget + KEY_GAP) - 0.5);
+  return visibleWidth / (wholeKeyCount + 0.5) - KEY_GAP;
+};
+
 /** Characters that phone keyboards lack. The first key switches to the next group of them. */
 export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => void }) => {
   const { colors } = useTheme();
   const styles = useStyles();
   const [groupName, setGroupName] = useState<GroupName>('common');
   const nextGroupName = NEXT_GROUP_NAMES[groupName];
+  const keyStyle = [styles.key, { minWidth: getKeyWidth(useWindowDimensions().width) }];
 
   return (
     <View style={styles.row}>
@@ -57,7 +68,7 @@ export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => voi
             key={symbol}
             aria-label={symbol}
             onPress={() => onInsert(symbol)}
-            style={styles.key}
+            style={keyStyle}
           >
             <AppText variant="reading" style={styles.symbol}>
               {SCRIPT_SYMBOLS.includes(symbol) && (
@@ -75,9 +86,8 @@ export const SymbolRow = memo(({ onInsert }: { onInsert: (symbol: string) => voi
 });
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: KEY_GAP },
   key: {
-    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
@@ -85,6 +95,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceSubtle,
   },
   switchKey: {
+    minWidth: SWITCH_KEY_WIDTH,
     flexDirection: 'row',
     gap: 2,
     paddingHorizontal: spacing.sm,

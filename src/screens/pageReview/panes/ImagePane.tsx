@@ -26,6 +26,11 @@ interface ImagePaneProps extends MarkProps {
   isEnlargeable?: boolean;
 }
 
+const getImageErrorMessage = (error: Error): string =>
+  'code' in error && error.code === 'network_unavailable'
+    ? getErrorMessage(error)
+    : t('pageReview.imageFailed');
+
 const EnlargeButton = memo(() => {
   const styles = useStyles();
   const { isEnlarged, toggleEnlarged } = useImageFraction();
@@ -71,7 +76,7 @@ export const ImagePane = memo(
       <View style={[styles.fill, styles.unavailable]}>
         <ImageOff size={24} color={colors.textSecondary} />
         <AppText variant="caption" color="textSecondary" align="center">
-          {error ? getErrorMessage(error) : t('pageReview.imageMissing')}
+          {error ? getImageErrorMessage(error) : t('pageReview.imageMissing')}
         </AppText>
         {error && (
           <Button label={t('common.retry')} variant="secondary" size="compact" onPress={retry} />

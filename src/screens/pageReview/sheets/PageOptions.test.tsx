@@ -91,7 +91,7 @@ test('a retaken photo that the server refuses can be discarded', async () => {
   server.failRequests('POST /pages/{id}/image', 'image_corrupt');
   await pressButton('Retake');
 
-  await pressButton('Discard photo');
+  await pressButton('Keep old photo');
 
   await waitFor(() => expect(app.uploads.queue.getUploads()).toEqual([]));
 });

@@ -40,6 +40,18 @@ test('one tap on another suggestion settles the word and moves on', async () => 
   expect(screen.getByLabelText('Word')).toHaveDisplayValue('solnte');
 });
 
+test('Keep as is is offered only when the primary button changes the word', async () => {
+  const { getServerPage } = await startChecking();
+  await screen.findByLabelText('Keep “Golgi”');
+  expect(screen.queryByText('Keep as is')).toBeNull();
+  await pressButton('Next word');
+
+  await pressButton('Keep as is');
+
+  expect((await getServerPage()).editedText).toBe(MISREAD_PAGE.text);
+  expect(screen.getByLabelText('Word')).toHaveDisplayValue('solnte');
+});
+
 test('the primary button takes the typed text', async () => {
   const { getServerPage } = await startChecking();
 
@@ -120,7 +132,7 @@ test('a correction is the first suggestion on another page, whose text is unchan
 test('a kept word is not flagged on another page of the book', async () => {
   const otherPage = { text: 'The (Golgi) body.', lowConfidenceWords: { '(Golgi)': [] } };
   const { pageIds } = await startChecking([MISREAD_PAGE, otherPage]);
-  await pressButton('Keep as is');
+  await pressButton('Keep “Golgi”');
   await pressButton('Close');
 
   await openPage(pageIds[1]);

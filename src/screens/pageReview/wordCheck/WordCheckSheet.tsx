@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -101,7 +102,16 @@ const WordField = ({ check, suggestions, likeliest }: WordSuggestions & { check:
   );
 };
 
-const SecondaryButtons = ({ check }: { check: WordCheck }) => {
+interface SettleButtonProps {
+  check: WordCheck;
+  likeliest: string;
+}
+
+/** Returns the text with which the primary button settles the word. */
+const getReplacement = (check: WordCheck, likeliest: string): string =>
+  check.hasTyped ? check.draft.trim() : likeliest;
+
+const SecondaryButtons = ({ check, likeliest }: SettleButtonProps) => {
   const buttonProps = {
     variant: 'secondary',
     size: 'compact',
@@ -109,25 +119,32 @@ const SecondaryButtons = ({ check }: { check: WordCheck }) => {
   } as const;
   return (
     <View style={styles.row}>
-      <Button {...buttonProps} label={t('common.remove')} onPress={() => check.settleWord('')} />
+      <Button
+        {...buttonProps}
+        icon={Trash2}
+        label={t('common.remove')}
+        onPress={() => check.settleWord('')}
+      />
       <Button
         {...buttonProps}
         label={t('pageReview.check.joinNext')}
         disabled={!check.canJoin}
         onPress={check.joinNextWord}
       />
-      <Button
-        {...buttonProps}
-        label={t('pageReview.check.keepAsIs')}
-        onPress={() => check.settleWord(check.word.text)}
-      />
+      {getReplacement(check, likeliest) !== check.word.text && (
+        <Button
+          {...buttonProps}
+          label={t('pageReview.check.keepAsIs')}
+          onPress={() => check.settleWord(check.word.text)}
+        />
+      )}
     </View>
   );
 };
 
-const PrimaryButton = ({ check, likeliest }: { check: WordCheck; likeliest: string }) => {
-  const { word, draft, hasTyped } = check;
-  const replacement = hasTyped ? draft.trim() : likeliest;
+const PrimaryButton = ({ check, likeliest }: SettleButtonProps) => {
+  const { word } = check;
+  const replacement = getReplacement(check, likeliest);
   const action = replacement === word.text ? 'keep' : 'use';
   return (
     <Button
@@ -184,7 +201,7 @@ export const WordCheckSheet = ({ check, proofreader, image }: WordCheckSheetProp
               ))}
           </View>
           <WordField key={`${check.word.start} ${check.word.text}`} check={check} {...ranking} />
-          {!isKeyboardVisible && <SecondaryButtons check={check} />}
+          {!isKeyboardVisible && <SecondaryButtons check={check} likeliest={ranking.likeliest} />}
         </>
       )}
     </BottomSheet>
@@ -193,7 +210,7 @@ export const WordCheckSheet = ({ check, proofreader, image }: WordCheckSheetProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  secondaryButton: { flex: 1, paddingHorizontal: spacing.xs },
+  secondaryButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   crop: { flex: 1, height: 116 },
   shortCrop: { height: 60 },
   field: { fontFamily: fonts.reading, fontSize: 19 },

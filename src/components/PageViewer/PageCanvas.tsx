@@ -16,7 +16,7 @@ interface MarksProps {
 
 export const Marks = memo(({ image, boxes, isOutlined }: MarksProps) => {
   const styles = useStyles();
-  return boxes.map((box, index) => {
+  const marks = boxes.map((box, index) => {
     const { centre, angleRadians, ...size } = getCanvasRectangle(box, image);
     const width = size.width + 3 * MARK_PADDING * size.height;
     const height = size.height + 2 * MARK_PADDING * size.height;
@@ -33,10 +33,11 @@ export const Marks = memo(({ image, boxes, isOutlined }: MarksProps) => {
       <View
         key={index}
         testID={isOutlined ? 'selected-mark' : 'highlight-mark'}
-        style={[styles.mark, isOutlined && styles.selectedMark, geometry]}
+        style={[styles.mark, geometry]}
       />
     );
   });
+  return marks.length > 0 && <View style={styles.markLayer}>{marks}</View>;
 });
 
 /** The image in canvas coordinates, with its display rotation. */
@@ -73,6 +74,6 @@ const useStyles = createThemedStyles(colors => ({
     outlineColor: colors.imageOutline,
     outlineStyle: 'solid',
   },
-  // Keeps the ink dark. Each blended view is a layer of its own, so highlights go without.
-  selectedMark: { mixBlendMode: 'multiply' },
+  // Keeps the ink dark. Each blended view costs an offscreen layer, so the marks share one.
+  markLayer: { ...StyleSheet.absoluteFill, mixBlendMode: 'multiply' },
 }));

@@ -28,7 +28,7 @@ export const useTabBarInset = (): number =>
   BAR_HEIGHT + Math.max(useSafeAreaInsets().bottom, spacing.md);
 
 export const FloatingTabBar = ({ state, navigation }: BottomTabBarProps) => {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const styles = useStyles();
   const bottom = useTabBarInset() - BAR_HEIGHT;
   useToastClearance(bottom + BAR_HEIGHT);
@@ -36,7 +36,7 @@ export const FloatingTabBar = ({ state, navigation }: BottomTabBarProps) => {
   return (
     <>
       <View style={[styles.underlay, { height: bottom + BAR_HEIGHT / 2 }]} />
-      <View role="tablist" style={[styles.bar, { bottom }]}>
+      <View role="tablist" style={[styles.bar, isDark && styles.darkBar, { bottom }]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
           const Icon = TAB_ICONS[name];
@@ -93,6 +93,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: `0 6px 20px ${colors.shadowStrong}`,
   },
+  // The shadow is invisible on a dark background, so a lighter fill separates the bar from cards.
+  darkBar: { borderColor: colors.surfaceRaised, backgroundColor: colors.surfaceSubtle },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   icon: {
     width: 54,

@@ -14,21 +14,25 @@ interface BookCoverProps {
 const HEIGHT_TO_WIDTH = 1.39;
 /** Literata's mean glyph width, in ems, with a margin for capitals. */
 const GLYPH_WIDTH_EM = 0.6;
+/** A title that needs smaller type is drawn as its initial. */
+const MIN_FONT_SIZE = 7;
 
 const selectBackground = (seed: string): string | undefined => {
   const codeSum = [...seed].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return coverColors.backgrounds[codeSum % coverColors.backgrounds.length];
 };
 
-/** Returns the largest legible size at which the title's longest word fits one line. */
+/** Returns the largest size at which the title's longest word fits one line. */
 const fitFontSize = (title: string, lineWidth: number): number => {
   const longestWordLength = Math.max(...title.split(/\s+/).map(word => word.length));
   const fittedSize = lineWidth / (longestWordLength * GLYPH_WIDTH_EM);
-  return Math.max(lineWidth / 8, Math.min(lineWidth / 4.2, fittedSize));
+  return Math.min(lineWidth / 4.2, fittedSize);
 };
 
 export const BookCover = ({ title, bookId = title, uri, width = 62 }: BookCoverProps) => {
-  const fontSize = fitFontSize(title, width * 0.77);
+  const titleFontSize = fitFontSize(title, width * 0.77);
+  const isTitleLegible = titleFontSize >= MIN_FONT_SIZE;
+  const fontSize = isTitleLegible ? titleFontSize : width / 2;
   return (
     <View
       aria-hidden
@@ -40,9 +44,13 @@ export const BookCover = ({ title, bookId = title, uri, width = 62 }: BookCoverP
       <Text
         allowFontScaling={false}
         numberOfLines={4}
-        style={[styles.title, { fontSize, lineHeight: fontSize * 1.25 }]}
+        style={[
+          styles.title,
+          !isTitleLegible && styles.initial,
+          { fontSize, lineHeight: fontSize * 1.25 },
+        ]}
       >
-        {title}
+        {isTitleLegible ? title : [...title][0]}
       </Text>
       {uri ? (
         <Image source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
@@ -66,6 +74,7 @@ const styles = StyleSheet.create({
     fontFamily: fonts.readingBold,
     color: coverColors.title,
   },
+  initial: { marginTop: '36%', marginLeft: '11%', textAlign: 'center' },
   spine: {
     position: 'absolute',
     top: 0,

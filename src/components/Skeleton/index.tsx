@@ -15,7 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { t } from '../../i18n';
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, sizes, spacing, useTheme } from '../../theme';
 import { Card } from '../Card';
 
 /** A read from the device ends sooner, and setting up an animation would only delay it. */
@@ -61,7 +61,7 @@ export const Skeleton = ({
   return (
     <Shape
       testID="skeleton"
-      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, style]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.borderMedium }, style]}
     />
   );
 };
@@ -78,9 +78,20 @@ export const SkeletonGroup = ({ style, children }: SkeletonGroupProps) => (
   </View>
 );
 
+interface SkeletonListProps {
+  rowCount?: number;
+  /** Reserves the height of a `SectionHeader` above the cards. */
+  hasHeader?: boolean;
+}
+
 /** The loading state of a list of cards. */
-export const SkeletonList = ({ rowCount = 3 }: { rowCount?: number }) => (
+export const SkeletonList = ({ rowCount = 3, hasHeader }: SkeletonListProps) => (
   <SkeletonGroup style={styles.list}>
+    {hasHeader && (
+      <View style={styles.header}>
+        <Skeleton width={104} height={20} />
+      </View>
+    )}
     {Array.from({ length: rowCount }, (_, index) => (
       <Card key={index} style={styles.row}>
         <Skeleton width={62} height={86} />
@@ -105,6 +116,7 @@ export const SkeletonText = () => (
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  header: { height: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   lines: { flex: 1, gap: spacing.md },
   text: { gap: 14, paddingVertical: spacing.sm },

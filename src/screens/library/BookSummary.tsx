@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ApprovalProgress } from '../../components/ApprovalProgress';
@@ -10,6 +10,10 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import type { BookOutline } from '../../store/libraryOutline';
 
+/** In a narrower window the cover and the title shrink, so that a long word fits one line. */
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+const COVER_WIDTHS = { compact: 48, regular: 62, large: 84 };
+
 interface BookSummaryProps {
   outline: BookOutline;
   size?: 'regular' | 'large';
@@ -20,17 +24,23 @@ export const BookSummary = ({
   size = 'regular',
 }: BookSummaryProps) => {
   const coverUri = useMediaUri(book.coverUrl).data;
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const isLarge = size === 'large';
   const details = [book.author, t('library.chapterCount', { count: chapters.length })];
 
   return (
     <View style={styles.summary}>
-      <BookCover title={book.title} bookId={book.id} uri={coverUri} width={isLarge ? 84 : 62} />
+      <BookCover
+        title={book.title}
+        bookId={book.id}
+        uri={coverUri}
+        width={COVER_WIDTHS[isCompact ? 'compact' : size]}
+      />
       <View style={styles.texts}>
         <View style={styles.titles}>
           <AppText
             role={isLarge ? 'heading' : undefined}
-            variant={isLarge ? 'heading' : 'subheading'}
+            variant={isLarge && !isCompact ? 'heading' : 'subheading'}
             numberOfLines={isLarge ? 4 : 2}
           >
             {book.title}

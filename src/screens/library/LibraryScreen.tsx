@@ -40,7 +40,7 @@ const NoBooks = ({ onAddBook }: { onAddBook: () => void }) => {
         bottomInset={tabBarInset}
       />
     ) : (
-      <SkeletonList />
+      <SkeletonList hasHeader />
     );
   }
   return (

@@ -5,7 +5,12 @@ import { t } from '../../i18n';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { findDifferences, getExcerpt } from '../../domain/proofreading';
+import {
+  findDifferences,
+  getJoinedExcerpts,
+  groupDifferences,
+  type Range,
+} from '../../domain/proofreading';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { ExcerptText } from '../ExcerptText';
 
@@ -14,26 +19,37 @@ interface Conflict {
   serverText: string;
 }
 
+const Version = ({ label, text, ranges }: { label: string; text: string; ranges: Range[] }) => (
+  <View>
+    <AppText variant="badge" color="textSecondary">
+      {label}
+    </AppText>
+    <AppText variant="excerpt">
+      {getJoinedExcerpts(text, ranges).map((excerpt, index) => (
+        <ExcerptText key={index} excerpt={excerpt} />
+      ))}
+    </AppText>
+  </View>
+);
+
 const DifferenceList = ({ localText, serverText }: Conflict) => {
   const styles = useStyles();
-  const differences = useMemo(
-    () => findDifferences(localText, serverText),
+  const groups = useMemo(
+    () => groupDifferences(localText, findDifferences(localText, serverText)),
     [localText, serverText],
   );
-  return differences.map(({ first, second }) => (
-    <View key={first.start} style={styles.difference}>
-      <View>
-        <AppText variant="badge" color="textSecondary">
-          {t('common.conflict.local')}
-        </AppText>
-        <ExcerptText excerpt={getExcerpt(localText, first)} />
-      </View>
-      <View>
-        <AppText variant="badge" color="textSecondary">
-          {t('common.conflict.server')}
-        </AppText>
-        <ExcerptText excerpt={getExcerpt(serverText, second)} />
-      </View>
+  return groups.map((group, index) => (
+    <View key={index} style={styles.difference}>
+      <Version
+        label={t('common.conflict.local')}
+        text={localText}
+        ranges={group.map(({ first }) => first)}
+      />
+      <Version
+        label={t('common.conflict.server')}
+        text={serverText}
+        ranges={group.map(({ second }) => second)}
+      />
     </View>
   ));
 };

@@ -24,6 +24,18 @@ export const getExcerpt = (text: string, { start, end }: Range): Excerpt => {
   };
 };
 
+/** Returns one excerpt for each of the ordered `ranges`; concatenated, they form one passage. */
+export const getJoinedExcerpts = (text: string, ranges: Range[]): Excerpt[] =>
+  ranges.map((range, index) => {
+    const excerpt = getExcerpt(text, range);
+    const nextRange = ranges[index + 1];
+    return {
+      before: index === 0 ? excerpt.before : '',
+      text: excerpt.text,
+      after: nextRange ? text.slice(range.end, nextRange.start) : excerpt.after,
+    };
+  });
+
 export interface Difference {
   first: Range;
   second: Range;
@@ -62,4 +74,19 @@ export const findDifferences = (firstText: string, secondText: string): Differen
     wasEqual = isEqual;
   }
   return differences;
+};
+
+/** Groups the differences on one line of `firstText` whose excerpts would overlap. */
+export const groupDifferences = (firstText: string, differences: Difference[]): Difference[][] => {
+  const groups: Difference[][] = [];
+  for (const difference of differences) {
+    const group = groups.at(-1);
+    const gap = firstText.slice(group?.at(-1)?.first.end, difference.first.start);
+    if (group && !gap.includes('\n') && splitWords(gap).length < 2 * CONTEXT_WORD_COUNT) {
+      group.push(difference);
+    } else {
+      groups.push([difference]);
+    }
+  }
+  return groups;
 };

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { t } from '../../i18n';
@@ -20,6 +21,8 @@ interface ConfirmDialogProps extends ModalProps {
   /** Defaults to `onClose`; set it where declining differs from dismissing. */
   onCancel?: () => void;
   isDestructive?: boolean;
+  /** Shown below `message`. */
+  children?: ReactNode;
 }
 
 export const ConfirmDialog = deferUntilVisible(
@@ -32,6 +35,7 @@ export const ConfirmDialog = deferUntilVisible(
     cancelLabel,
     onCancel,
     isDestructive,
+    children,
     ...modalProps
   }: ConfirmDialogProps) => {
     const styles = useStyles();
@@ -49,6 +53,7 @@ export const ConfirmDialog = deferUntilVisible(
             <AppText variant="paragraph" color="textSecondary" align="center">
               {message}
             </AppText>
+            {children}
           </ScrollView>
           <Button
             label={confirmLabel}

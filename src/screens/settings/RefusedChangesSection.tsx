@@ -34,7 +34,11 @@ const RefusedChangeRow = ({ entry, onDiscard }: { entry: OutboxEntry; onDiscard:
   return (
     <Row
       label={title}
-      description={getErrorMessage(entry.failureCode)}
+      description={
+        entry.failureCode === 'invalid_request'
+          ? t('settings.invalidChange')
+          : getErrorMessage(entry.failureCode)
+      }
       trailing={
         <IconButton
           icon={Trash2}

@@ -47,6 +47,7 @@ it('sends unsent changes on Sync now', async () => {
 it('names a refused change and sends it again on Retry', async () => {
   await addBookInSettings(() => server.failRequests('PUT /books/{id}', 'invalid_request'));
   await screen.findByLabelText('Discard the change to Statistics');
+  expect(screen.getByText(/Retry or discard it above/)).toBeOnTheScreen();
 
   await pressButton('Retry');
 

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { AppText } from '../../components/AppText';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { t } from '../../i18n';
 import { useAppServices, useUserServices } from '../../services/appServices';
@@ -51,7 +52,6 @@ export const SignOutDialog = ({ isVisible, onClose, unsentCount }: SignOutDialog
     return count > 0 ? t(`settings.signOutLosses.${kind}`, { count }) : [];
   });
   const hasLosses = lines.length > 0;
-  const warning = [t('settings.signOutWarning'), lines.join('\n'), t('settings.signOutAdvice')];
 
   return (
     <ConfirmDialog
@@ -60,9 +60,15 @@ export const SignOutDialog = ({ isVisible, onClose, unsentCount }: SignOutDialog
       isDestructive={hasLosses}
       icon={hasLosses ? TriangleAlert : LogOut}
       title={t('settings.signOutTitle')}
-      message={hasLosses ? warning.join('\n\n') : t('settings.signOutMessage')}
+      message={t(hasLosses ? 'settings.signOutWarning' : 'settings.signOutMessage')}
       confirmLabel={t(hasLosses ? 'settings.signOutAnyway' : 'settings.signOut')}
       onConfirm={() => session.signOut()}
-    />
+    >
+      {lines.map(line => (
+        <AppText key={line} variant="label" align="center">
+          {line}
+        </AppText>
+      ))}
+    </ConfirmDialog>
   );
 };

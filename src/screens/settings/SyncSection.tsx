@@ -15,7 +15,7 @@ import { spacing } from '../../theme';
 export const SyncSection = ({ unsentCount }: { unsentCount: number }) => {
   const { sync, uploads } = useUserServices();
   const isOnline = useIsOnline();
-  const { isSyncing, errorCode } = useSyncStatus();
+  const { isSyncing, errorCode, refusedChanges } = useSyncStatus();
 
   const describeSync = () => {
     if (!isOnline) {
@@ -23,6 +23,9 @@ export const SyncSection = ({ unsentCount }: { unsentCount: number }) => {
     }
     if (errorCode) {
       return getErrorMessage(errorCode);
+    }
+    if (refusedChanges.length > 0) {
+      return t('settings.refusedDetail', { count: refusedChanges.length });
     }
     return t(unsentCount > 0 ? 'settings.unsentDetail' : 'settings.allSyncedDetail');
   };

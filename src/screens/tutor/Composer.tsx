@@ -4,8 +4,8 @@ import Square from 'lucide-react-native/icons/square';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { t } from '../../i18n';
 import { useUserServices } from '../../services/appServices';
 import { createThemedStyles, fonts, spacing, useTheme } from '../../theme';
@@ -54,10 +54,20 @@ export const Composer = ({
   };
 
   const message = isTooLong ? t('tutor.composer.tooLong') : disabledReason;
-  const notice = message && <Notice message={message} tone={isTooLong ? 'error' : 'neutral'} />;
+  const caption = message && (
+    <AppText
+      variant="caption"
+      color={isTooLong ? 'error' : 'textSecondary'}
+      align="center"
+      role={isTooLong ? 'alert' : undefined}
+      aria-live="polite"
+    >
+      {message}
+    </AppText>
+  );
 
   return (
-    <ActionBar accessory={notice}>
+    <ActionBar accessory={caption}>
       <View style={styles.row}>
         <IconButton
           icon={MessagesSquare}

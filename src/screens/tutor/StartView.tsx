@@ -3,14 +3,12 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
 import { Row, RowGroup } from '../../components/RowGroup';
-import { SkeletonText } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { useUserServices } from '../../services/appServices';
 import type { PageSelection } from '../../store/chapterPages';
 import { spacing, useTheme } from '../../theme';
@@ -18,6 +16,7 @@ import { useSavedSessions } from './useSavedSessions';
 import { useSuggestedQuestions } from './useSuggestedQuestions';
 
 const RECENT_SESSION_COUNT = 3;
+const SKELETON_ROW_WIDTHS = ['60%', '80%', '70%'] as const;
 
 interface StartViewProps {
   chapterId: string;
@@ -50,12 +49,16 @@ const SuggestedQuestions = ({ chapterId, pages, onAsk }: StartViewProps) => {
   }
   if (error) {
     const action = { label: t('common.retry'), onPress: refetch };
-    return <Notice tone="error" message={getErrorMessage(error)} action={action} />;
+    return <Notice tone="error" message={t('tutor.start.suggestionsFailed')} action={action} />;
   }
   return (
-    <Card>
-      <SkeletonText />
-    </Card>
+    <SkeletonGroup>
+      <RowGroup title={t('tutor.start.suggestions')}>
+        {SKELETON_ROW_WIDTHS.map(width => (
+          <Skeleton key={width} width={width} height={16} style={styles.skeletonRow} />
+        ))}
+      </RowGroup>
+    </SkeletonGroup>
   );
 };
 
@@ -94,5 +97,6 @@ export const StartView = (props: StartViewProps) => {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, padding: spacing.lg },
+  skeletonRow: { marginVertical: 20 },
   introduction: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

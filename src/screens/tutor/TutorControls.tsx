@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Files from 'lucide-react-native/icons/files';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
@@ -40,13 +40,7 @@ export const TutorControls = ({ chapterId, pages }: TutorControlsProps) => {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.row}
-      >
+      <View style={styles.row}>
         <Touchable
           aria-label={t('tutor.pages.change', { pages: pagesLabel })}
           onPress={() => setOpenSheet('pages')}
@@ -62,7 +56,7 @@ export const TutorControls = ({ chapterId, pages }: TutorControlsProps) => {
           <Pill label={depthLabel} trailingIcon={ChevronDown} style={styles.pill} />
         </Touchable>
         <Pill label={t('tutor.onlyMyPages')} icon={Lock} tone="success" style={styles.pill} />
-      </ScrollView>
+      </View>
       <PageChoiceSheet
         pages={pages}
         isVisible={openSheet === 'pages'}
@@ -80,8 +74,19 @@ export const TutorControls = ({ chapterId, pages }: TutorControlsProps) => {
 };
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  row: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
   control: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  pill: { alignSelf: 'center', paddingVertical: 6, borderRadius: spacing.lg },
+  pill: {
+    alignSelf: 'center',
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+    borderRadius: spacing.lg,
+  },
 });

@@ -24,12 +24,13 @@ export const AnswerActions = ({
     return null;
   }
   const hasError = turn.phase === 'interrupted' || turn.phase === 'failed';
+  const repeatLabel = t(turn.text ? 'tutor.answer.regenerate' : 'tutor.answer.askAgain');
   const canFollowUp = turn.phase === 'complete' && turn.citations.length > 0;
   return (
     <View style={styles.row}>
       <Chip
         icon={RefreshCw}
-        label={t(hasError ? 'common.retry' : 'tutor.answer.regenerate')}
+        label={hasError ? t('common.retry') : repeatLabel}
         disabled={isDisabled}
         onPress={() => (turn.phase === 'interrupted' ? onResume(turn) : onRegenerate(turn))}
         style={styles.chip}

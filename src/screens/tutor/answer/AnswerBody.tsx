@@ -11,6 +11,8 @@ import type { Schemas } from '../../../services/api';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 
 const CHIP_HEIGHT = 22;
+/** U+00A0 and a word joiner, without which a browser still breaks before an inline view. */
+const NON_BREAKING_SPACE = '\u00a0\u2060';
 
 interface CitationProps {
   citations: Schemas['Citation'][];
@@ -45,12 +47,14 @@ const Spans = ({ spans, citations, labelsByPageId }: CitationProps & { spans: An
         </Fragment>
       ));
     }
+    const precedesCitation = spans[index + 1]?.kind === 'citations';
+    const text = precedesCitation ? span.text.replace(/ $/, NON_BREAKING_SPACE) : span.text;
     return span.isBold ? (
       <AppText key={index} variant="readingBold">
-        {span.text}
+        {text}
       </AppText>
     ) : (
-      span.text
+      text
     );
   });
 

@@ -24,6 +24,9 @@ interface AnswerCardProps {
   actions?: TurnActions;
 }
 
+/** Keeps a final page number from wrapping onto a line of its own. */
+const attachPageNumber = (title?: string) => title?.replace(/ (?=\d+$)/, '\u00a0');
+
 export const AnswerCard = ({ turn, pages, actions }: AnswerCardProps) => {
   const { title, blocks } = useMemo(() => parseAnswer(turn.text), [turn.text]);
   const labelsByPageId = useMemo(
@@ -43,7 +46,7 @@ export const AnswerCard = ({ turn, pages, actions }: AnswerCardProps) => {
     <Card style={styles.card}>
       <View style={styles.header}>
         <AppText role="heading" variant="subheading" style={styles.title}>
-          {title || (hasText ? t('tutor.answer.defaultTitle') : emptyTitle)}
+          {attachPageNumber(title) || (hasText ? t('tutor.answer.defaultTitle') : emptyTitle)}
         </AppText>
         {turn.engine && <Pill label={t(`tutor.engine.${turn.engine}`)} />}
       </View>
@@ -61,6 +64,6 @@ export const AnswerCard = ({ turn, pages, actions }: AnswerCardProps) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
 });

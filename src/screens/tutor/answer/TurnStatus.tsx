@@ -1,4 +1,4 @@
-import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -51,7 +51,7 @@ export const TurnStatus = ({ turn: { phase, text, errorCode } }: { turn: Turn })
     case 'stopped':
       return (
         <Notice
-          icon={CirclePause}
+          icon={CircleStop}
           message={t(text ? 'tutor.answer.stopped' : 'tutor.answer.stoppedEmpty')}
         />
       );

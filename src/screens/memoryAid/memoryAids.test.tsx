@@ -192,6 +192,14 @@ describe('Generate', () => {
     expect(screen.getByText('Approve at least one page')).toBeOnTheScreen();
   });
 
+  test('leads to the Pages tab when no page is approved', async () => {
+    await openGenerator();
+
+    await pressButton('Go to pages');
+
+    expect(await screen.findByRole('tab', { name: 'Pages', selected: true })).toBeOnTheScreen();
+  });
+
   test('is disabled offline', async () => {
     await openTab();
     await pressButton(/Mnemonic/);

@@ -1,4 +1,3 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 
 import { AiWarning } from '../../../components/AiWarning';
@@ -84,13 +83,11 @@ export const EditorHeader = ({ editor, onChangeTerms }: EditorHeaderProps) => {
       {saved && <AidConflict aidId={saved.id} onResolved={editor.reloadForm} />}
       {editor.showsDraft && (
         <Notice
-          tone="info"
-          icon={Sparkles}
-          message={t('memoryAid.editor.draftNotice')}
+          message={t('common.aiWarning')}
           action={{ label: t('memoryAid.editor.changeTerms'), onPress: onChangeTerms }}
         />
       )}
-      {form.isGenerated && <AiWarning />}
+      {form.isGenerated && !editor.showsDraft && <AiWarning />}
       <Card style={styles.titleCard}>
         <AppText variant="caption" color="textSecondary" aria-hidden>
           {t('memoryAid.editor.title')}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -33,7 +32,6 @@ export const InlineField = ({
 }: InlineFieldProps) => {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
       <TextInput
@@ -46,13 +44,10 @@ export const InlineField = ({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         cursorColor={colors.text}
         onChangeText={text => onChangeText(isSingleParagraph ? text.replaceAll('\n', ' ') : text)}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
         style={[
           textStyles[variant],
           styles.input,
           isSingleParagraph && inputProps.value === '' && styles.placeholder,
-          isFocused && styles.focused,
           style,
         ]}
       />
@@ -72,12 +67,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 11,
     color: colors.text,
     textAlignVertical: 'top',
-    borderBottomWidth: 1,
-    borderBottomColor: colors.surface,
-    // The underline shows the focus.
+    // The caret shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
   placeholder: { fontFamily: fonts.regular },
-  focused: { borderBottomColor: colors.borderStrong },
 }));

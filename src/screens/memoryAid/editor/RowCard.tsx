@@ -46,6 +46,7 @@ export const RowCard = ({ type, row, number, onChange, ...props }: RowCardProps)
             maxLength={AID_LIMITS.paragraphLength}
             value={row.cue}
             onChangeText={cue => onChange({ cue })}
+            style={styles.cue}
           />
         )}
         {type === 'association' && (
@@ -77,7 +78,8 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingVertical: 0, paddingRight: spacing.xs },
   fields: { flex: 1, paddingBottom: 6 },
   // Takes the card's top padding into its touch target, which keeps the two texts close.
-  nameAboveCue: { paddingTop: 18, paddingBottom: spacing.xs },
+  nameAboveCue: { paddingTop: 19, paddingBottom: spacing.xs },
+  cue: { paddingTop: 0, paddingBottom: spacing.sm },
   singleField: { paddingTop: 6 },
   buttonColumn: { paddingVertical: 6 },
   buttonRow: { flexDirection: 'row', alignItems: 'center' },

@@ -1,8 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -54,7 +55,15 @@ interface GeneratorViewProps {
 export const GeneratorView = ({ chapterId, type, generator }: GeneratorViewProps) => {
   const pages = useApprovedPages(chapterId);
   const isOnline = useIsOnline();
-  usePreventRemove(true, generator.closeGenerator);
+  const navigation = useNavigation();
+  // Navigation waits for the render in which `usePreventRemove` no longer blocks it.
+  const [isLeavingForPages, setIsLeavingForPages] = useState(false);
+  usePreventRemove(!isLeavingForPages, generator.closeGenerator);
+  useEffect(() => {
+    if (isLeavingForPages) {
+      navigation.dispatch(StackActions.popTo('Chapter', { chapterId, tab: 'pages' }));
+    }
+  }, [isLeavingForPages, chapterId, navigation]);
 
   const renderStep = () => {
     if (generator.isRunning) {
@@ -70,7 +79,14 @@ export const GeneratorView = ({ chapterId, type, generator }: GeneratorViewProps
         title={t(isOnline ? 'errors.page_not_approved' : 'common.needsConnection')}
         message={t(`memoryAid.generate.${isOnline ? 'approvalMessage' : 'offlineMessage'}`)}
       >
-        <Button label={t('memoryAid.generate.writeOwn')} onPress={generator.closeGenerator} />
+        {isOnline && (
+          <Button label={t('tutor.goToPages')} onPress={() => setIsLeavingForPages(true)} />
+        )}
+        <Button
+          label={t('memoryAid.generate.writeOwn')}
+          variant={isOnline ? 'plain' : 'primary'}
+          onPress={generator.closeGenerator}
+        />
       </EmptyState>
     );
   };

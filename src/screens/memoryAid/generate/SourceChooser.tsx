@@ -4,21 +4,18 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
-import { layoutStyles } from '../../../components/layoutStyles';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import type { ChapterPage } from '../../../store/chapterPages';
-import { radii, sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { PageChips } from '../../practice/parts/PageChips';
 import { PassageChooser } from '../../recall/PassageChooser';
-import { TermChooser } from './TermChooser';
+import { TermChooser, TermChooserSkeleton } from './TermChooser';
 import type { AidGenerator } from './useAidGenerator';
 
 const SOURCES = ['terms', 'passage'] as const;
-const SKELETON_CHIP_WIDTHS = [96, 132, 84, 120, 100, 76, 140, 92];
 
 interface SourceChooserProps {
   chapterId: string;
@@ -80,11 +77,7 @@ export const SourceChooser = ({ chapterId, pages, generator }: SourceChooserProp
         onChangePassage={() => changeSource('passage')}
       />
     ) : (
-      <SkeletonGroup style={[layoutStyles.content, layoutStyles.wrappingRow]}>
-        {SKELETON_CHIP_WIDTHS.map(width => (
-          <Skeleton key={width} width={width} height={sizes.touchTarget} radius={radii.round} />
-        ))}
-      </SkeletonGroup>
+      <TermChooserSkeleton passage={passage} onChangePassage={() => changeSource('passage')} />
     );
   };
 

@@ -1,7 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import Quote from 'lucide-react-native/icons/quote';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,22 +15,18 @@ import { IconTile } from '../../../components/IconTile';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
 import { AID_LIMITS } from '../../../domain/memoryAid/aidText';
 import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { Schemas } from '../../../services/api';
-import { spacing } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme';
 import { isDraftableTerm, type AidGenerator } from './useAidGenerator';
 
 const { minDraftTermCount, maxDraftTermCount } = AID_LIMITS;
-const PASSAGE_PREVIEW_LENGTH = 90;
-
-const shortenPassage = (passage: string) =>
-  passage.length > PASSAGE_PREVIEW_LENGTH
-    ? `${passage.slice(0, PASSAGE_PREVIEW_LENGTH).replace(/\s+\S*$/, '')}…`
-    : passage;
+const SKELETON_CHIP_WIDTHS = [96, 132, 84, 120, 100, 76, 140, 92];
 
 const OwnTermField = ({ onAdd }: { onAdd: (term: string) => boolean }) => {
   const [text, setText] = useState('');
@@ -64,6 +59,41 @@ const SectionTitle = ({ title }: { title: string }) => (
   <AppText role="heading" variant="subheading" style={styles.sectionTitle}>
     {title}
   </AppText>
+);
+
+interface TermsHeaderProps {
+  passage?: string;
+  onChangePassage: () => void;
+}
+
+const TermsHeader = ({ passage, onChangePassage }: TermsHeaderProps) => (
+  <>
+    {passage && (
+      <Card style={styles.passageCard}>
+        <AppText variant="excerpt" numberOfLines={3} style={layoutStyles.fill}>
+          {passage}
+        </AppText>
+        <Button
+          label={t('memoryAid.generate.changePassage')}
+          size="compact"
+          variant="secondary"
+          onPress={onChangePassage}
+        />
+      </Card>
+    )}
+    <SectionTitle title={t(`memoryAid.generate.${passage ? 'passageTerms' : 'keyTerms'}`)} />
+  </>
+);
+
+export const TermChooserSkeleton = (props: TermsHeaderProps) => (
+  <View style={layoutStyles.content}>
+    <TermsHeader {...props} />
+    <SkeletonGroup style={layoutStyles.wrappingRow}>
+      {SKELETON_CHIP_WIDTHS.map(width => (
+        <Skeleton key={width} width={width} height={sizes.touchTarget} radius={radii.round} />
+      ))}
+    </SkeletonGroup>
+  </View>
 );
 
 interface TermChooserProps {
@@ -138,15 +168,7 @@ export const TermChooser = ({ suggestions, generator, onChangePassage }: TermCho
   return (
     <>
       <ScrollBody>
-        {passage && (
-          <Notice
-            tone="info"
-            icon={Quote}
-            message={shortenPassage(passage)}
-            action={{ label: t('memoryAid.generate.changePassage'), onPress: onChangePassage }}
-          />
-        )}
-        <SectionTitle title={t(`memoryAid.generate.${passage ? 'passageTerms' : 'keyTerms'}`)} />
+        <TermsHeader passage={passage} onChangePassage={onChangePassage} />
         {offeredTerms.length === 0 && <Notice message={t('memoryAid.generate.noTerms')} />}
         <View style={layoutStyles.wrappingRow}>{offeredTerms.map(renderTerm)}</View>
         <OwnTermField onAdd={addTerm} />
@@ -175,5 +197,6 @@ export const TermChooser = ({ suggestions, generator, onChangePassage }: TermCho
 
 const styles = StyleSheet.create({
   sectionTitle: { marginTop: spacing.xs, marginLeft: spacing.xs },
+  passageCard: { ...layoutStyles.row, paddingVertical: spacing.md, paddingRight: spacing.md },
   listCard: { ...layoutStyles.row, padding: spacing.md },
 });

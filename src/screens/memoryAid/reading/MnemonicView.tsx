@@ -51,7 +51,11 @@ export const MnemonicView = ({ text: { body, terms }, isTesting }: AidViewProps)
                 {words[index]}
               </AppText>
             )}
-            <Answer name={words[index] ?? getInitial(term)} isHidden={isTesting}>
+            <Answer
+              name={words[index] ?? getInitial(term)}
+              isHidden={isTesting}
+              coverStyle={styles.cover}
+            >
               <AppText variant="subheading">{term}</AppText>
             </Answer>
           </Card>
@@ -65,5 +69,6 @@ const useStyles = createThemedStyles(colors => ({
   sentenceCard: { paddingVertical: spacing.xl },
   sentence: { fontSize: 24, lineHeight: 36 },
   initial: { fontFamily: fonts.readingBold, color: colors.accent },
+  cover: { marginVertical: 6 },
   termCard: { minHeight: 58, justifyContent: 'center', gap: 2, paddingVertical: 10 },
 }));

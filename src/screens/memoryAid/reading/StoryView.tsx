@@ -31,6 +31,11 @@ export const StoryView = ({ text: { body, terms }, isTesting }: AidViewProps) =>
 
   return (
     <Card style={styles.card}>
+      {isTesting && (
+        <AppText variant="caption" color="textSecondary">
+          {t('memoryAid.reading.blankHint')}
+        </AppText>
+      )}
       {(body || terms.join(', ')).split(/\n\s*\n/).map((paragraph, paragraphIndex) => (
         <AppText key={paragraphIndex} variant="reading">
           {splitAtTerms(paragraph, terms).map(({ text, term }, index) =>

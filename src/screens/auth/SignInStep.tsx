@@ -51,7 +51,7 @@ export const SignInStep = ({
 );
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: 20, paddingVertical: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   message: { marginBottom: spacing.md },
   submit: { flex: 1 },
 });

@@ -38,11 +38,15 @@ it('highlights nothing, and says why, when the page no longer holds the quote', 
   expect(getViewerProps().highlightedBoxes).toEqual([]);
 });
 
-it('says when the page was deleted', async () => {
+it('says when the page was deleted, and offers to go back', async () => {
   const { server, app, page } = await openSource(['Salt stays.']);
 
   server.records.delete('pages', page.id);
   await act(() => app.sync.syncNow());
 
   expect(screen.getByText('This page was deleted')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Go back' }));
+
+  expect(screen.queryByText('This page was deleted')).not.toBeOnTheScreen();
 });

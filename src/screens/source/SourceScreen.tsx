@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -84,7 +85,7 @@ const SourcePage = ({ outline, page, quotes }: SourcePageProps) => {
 };
 
 /** A page's image with quotes highlighted on it. */
-export const SourceScreen = ({ route }: SignedInScreenProps<'Source'>) => {
+export const SourceScreen = ({ navigation, route }: SignedInScreenProps<'Source'>) => {
   const { pageId, quotes } = route.params;
   const outline = useChapterOutline(useRecord('pages', pageId)?.chapterId ?? '');
   const page = outline?.pages.find(({ id }) => id === pageId);
@@ -98,7 +99,9 @@ export const SourceScreen = ({ route }: SignedInScreenProps<'Source'>) => {
         icon={FileX}
         title={t('source.deletedTitle')}
         message={t('source.deletedMessage')}
-      />
+      >
+        <Button label={t('source.goBack')} onPress={navigation.goBack} />
+      </EmptyState>
     </Screen>
   );
 };

@@ -21,11 +21,11 @@ func (a *assessment) writeFeedback(score int) string {
 	case faultKeywordList:
 		return "Those are key words, but not yet an answer. Write a sentence that shows how they connect."
 	case faultContradiction:
-		return fmt.Sprintf("Part of your answer seems to say the opposite of the source: “%s”.", a.fault.sourceClause.text)
+		return fmt.Sprintf("Part of your answer seems to say the opposite of your page: “%s”.", a.fault.sourceClause.text)
 	case faultWrongNumber:
-		return fmt.Sprintf("Check your numbers against the source: “%s”.", a.fault.sourceClause.text)
+		return fmt.Sprintf("Check your numbers against your page: “%s”.", a.fault.sourceClause.text)
 	case faultWrongTerm:
-		return fmt.Sprintf("Nearly: the source has “%s” where you have “%s”.", a.fault.replaced.expected.Text, a.fault.replaced.stated.Text)
+		return fmt.Sprintf("Nearly: your page has “%s” where you have “%s”.", a.fault.replaced.expected.Text, a.fault.replaced.stated.Text)
 	case faultNoExample:
 		return "Stating the idea is only half of the task. Describe a situation of your own, and show where the idea appears in it."
 	default:
@@ -41,13 +41,13 @@ func (a *assessment) describeCoverage(score int) string {
 	}
 	switch {
 	case coveredCount == 0:
-		return "Your answer doesn’t match the source yet. Read it again, then have another go."
+		return "Your answer doesn’t match your page yet. Compare the two to see what’s missing."
 	case coveredCount < pointCount:
 		return fmt.Sprintf("You have %d of the %d %s.", coveredCount, pointCount, noun)
 	case score < studyengine.PassingScore:
-		return "You’re on the right track, but the source says more."
+		return "You’re on the right track, but your page says more."
 	case score < maxScore:
-		return "That’s the main idea. The source adds a little detail."
+		return "That’s the main idea. Your page adds a little detail."
 	case pointCount == 1:
 		return "That’s right."
 	default:

@@ -107,7 +107,7 @@ func TestGradeAnswer_PassesAFairAnswer(t *testing.T) {
 
 func TestGradeAnswer_FailsAFaultyAnswerAndSaysWhy(t *testing.T) {
 	for expectedFeedback, cases := range map[string][]answerCase{
-		"the opposite of the source": {
+		"the opposite of your page": {
 			{diffusion, "Diffusion is not the net movement of particles from a high concentration to a low concentration."},
 			{diffusion, "The net movement of particles from a low concentration to a high concentration."},
 			{glucose, "Because it isn't large and polar."},
@@ -170,7 +170,7 @@ func TestGradeAnswer_FailsAWordThatThePageSaysOfSomethingElse(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Less(t, grade.Score, studyengine.PassingScore)
-	assert.Equal(t, "Nearly: the source has “receives” where you have “pumps”.", grade.Feedback)
+	assert.Equal(t, "Nearly: your page has “receives” where you have “pumps”.", grade.Feedback)
 }
 
 func TestGradeAnswer_ListsCoveredAndMissedPoints(t *testing.T) {

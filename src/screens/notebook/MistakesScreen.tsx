@@ -46,16 +46,17 @@ const LatestMistake = ({ item, mistake }: { item: PracticeItem; mistake: Mistake
   if (!attempt) {
     return <SkeletonList rowCount={2} />;
   }
+  const heading = <MistakeHeading mistake={mistake} />;
   return (
     <>
-      <MistakeHeading mistake={mistake} />
       {attempt.diff ? (
         <Card style={layoutStyles.stack}>
+          {heading}
           <DiffView diff={attempt.diff} />
           <ItemSourceLink item={item} />
         </Card>
       ) : (
-        <ComparisonCard item={item} attempt={attempt} />
+        <ComparisonCard item={item} attempt={attempt} heading={heading} />
       )}
       <Card>
         <NoteField entryId={mistake.entry.id} />

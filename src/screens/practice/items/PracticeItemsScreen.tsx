@@ -12,6 +12,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { layoutStyles } from '../../../components/layoutStyles';
+import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -82,6 +83,9 @@ export const PracticeItemsScreen = ({
   const items = useChildRecords('practiceItems', chapterId);
   const sections = useItemSections(chapterId, items);
   const hasApprovedPage = useApprovedPages(chapterId).length > 0;
+  const hasChangedItem = useRecordState(({ tables }) =>
+    items.some(item => isSourceChanged(item, tables.pages)),
+  );
   useLeaveWhenDeleted(!useRecord('chapters', chapterId));
 
   const subtitle = t('practice.items.count', { count: items.length });
@@ -93,6 +97,11 @@ export const PracticeItemsScreen = ({
           sections={sections}
           windowSize={5}
           stickySectionHeadersEnabled={false}
+          ListHeaderComponent={
+            hasChangedItem ? (
+              <Notice tone="warning" message={t('practice.items.sourceChangedNotice')} />
+            ) : null
+          }
           renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
           renderItem={({ item }) => <ItemCard item={item} />}
           contentContainerStyle={styles.list}

@@ -33,7 +33,7 @@ export const ItemRow = ({ itemId, mode, footer, children }: ItemRowProps) => {
         </AppText>
         {footer}
       </View>
-      <View>{children}</View>
+      {children && <View>{children}</View>}
     </View>
   );
 };

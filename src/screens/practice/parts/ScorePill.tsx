@@ -1,5 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 
@@ -19,7 +17,7 @@ export const ScorePill = ({ score }: { score: number | null }) => {
   const { tone } = getScoreBand(score);
   return (
     <View accessible aria-label={t('practice.result.score', { score })}>
-      <Pill icon={tone === 'success' ? CircleCheck : CircleX} tone={tone} label={String(score)} />
+      <Pill tone={tone} label={t('practice.result.shortScore', { score })} />
     </View>
   );
 };

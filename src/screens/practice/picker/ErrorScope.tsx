@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { getItemMode, type PracticeMode } from '../../../domain/practice/practiceRules';
@@ -10,8 +11,14 @@ import { selectErrorItemIds } from '../../../store/practiceSelectors';
 import { usePracticeQueue } from '../parts/usePracticeQueue';
 import { ModeGrid } from './ModeGrid';
 
+interface ErrorScopeProps {
+  chapterId: string;
+  pageIds: string[];
+  onChooseChapter: () => void;
+}
+
 /** The modes, run on the chapter's unresolved errors. */
-export const ErrorScope = ({ chapterId, pageIds }: { chapterId: string; pageIds: string[] }) => {
+export const ErrorScope = ({ chapterId, pageIds, onChooseChapter }: ErrorScopeProps) => {
   const navigation = useNavigation();
   const errorItemIds = selectErrorItemIds(useRecords('errorEntries'));
   const items = usePracticeQueue(chapterId, pageIds).filter(item => errorItemIds.has(item.id));
@@ -31,7 +38,9 @@ export const ErrorScope = ({ chapterId, pageIds }: { chapterId: string; pageIds:
         icon={CircleCheck}
         title={t('practice.picker.noErrors')}
         message={t('practice.picker.noErrorsMessage')}
-      />
+      >
+        <Button label={t('practice.picker.practiseChapter')} onPress={onChooseChapter} />
+      </EmptyState>
     );
   }
   return (
@@ -40,6 +49,9 @@ export const ErrorScope = ({ chapterId, pageIds }: { chapterId: string; pageIds:
         label={t('practice.picker.practiseErrors', { count: items.length })}
         onPress={() => practiseErrors()}
       />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('practice.picker.errorModesHint')}
+      </AppText>
       <ModeGrid errorItems={items} onStart={practiseErrors} />
     </>
   );

@@ -83,7 +83,11 @@ export const PractiseTab = ({ chapterId }: { chapterId: string }) => {
         />
       )}
       {scope === 'errors' ? (
-        <ErrorScope chapterId={chapterId} pageIds={approved.map(page => page.id)} />
+        <ErrorScope
+          chapterId={chapterId}
+          pageIds={approved.map(page => page.id)}
+          onChooseChapter={() => changeScope('chapter')}
+        />
       ) : (
         <PageScope chapterId={chapterId} pages={scope === 'pages' ? chosen : approved} />
       )}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -37,8 +38,13 @@ const OpenAnswers = ({ item, attempt }: ComparisonProps) => {
 };
 
 /** The question and the learner's answer, above the expected answer and its source. */
-export const ComparisonCard = ({ item, attempt }: ComparisonProps) => (
+export const ComparisonCard = ({
+  item,
+  attempt,
+  heading,
+}: ComparisonProps & { heading?: ReactNode }) => (
   <Card style={layoutStyles.stack}>
+    {heading}
     <AppText variant="readingBold">{item.prompt}</AppText>
     {item.mode === 'quiz' ? (
       <QuizAnswers item={item} answer={attempt.confirmedText} />

@@ -70,13 +70,20 @@ export const RoundSummary = ({ rounds, onDone }: { rounds: Rounds; onDone: () =>
         )}
         <RowGroup>
           {rows.map(({ itemId, attempt, isDeferred }) => (
-            <ItemRow key={itemId} itemId={itemId} mode={attempt?.mode}>
-              {attempt ? (
-                <ScorePill score={attempt.score} />
-              ) : (
-                <Pill label={t(`practice.summary.${isDeferred ? 'deferred' : 'skipped'}`)} />
-              )}
-            </ItemRow>
+            <ItemRow
+              key={itemId}
+              itemId={itemId}
+              mode={attempt?.mode}
+              footer={
+                <View style={layoutStyles.row}>
+                  {attempt ? (
+                    <ScorePill score={attempt.score} />
+                  ) : (
+                    <Pill label={t(`practice.summary.${isDeferred ? 'deferred' : 'skipped'}`)} />
+                  )}
+                </View>
+              }
+            />
           ))}
         </RowGroup>
       </ScrollBody>

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../src/screens/practice/inputs/GiveUpButton';
 import { fillField, pressButton } from './pressButton';
 import type { InMemoryServer } from './server';
 
@@ -14,6 +15,13 @@ export const addApprovedPage = (
 export const submitAnswer = async (text: string): Promise<void> => {
   await fillField('Your answer', text);
   await pressButton('Submit');
+};
+
+/** Presses "Don't know" once its double-tap timeout has elapsed. */
+export const pressGiveUp = async (): Promise<void> => {
+  await screen.findByRole('button', { name: 'Don’t know' });
+  await act(() => new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS)));
+  await pressButton('Don’t know');
 };
 
 export const chooseOption = async (name: string): Promise<void> => {

@@ -8,6 +8,7 @@ import {
   getScoreRing,
   listRecords,
   openPractiseTab,
+  pressGiveUp,
   submitAnswer,
 } from './support/practice';
 
@@ -64,7 +65,7 @@ test('runs a quiz round to its summary', async ({ page }) => {
   const itemCount = Math.min(10, items.filter(item => item.mode === 'quiz').length);
   await findShownItem(page);
   await saveScreenshots(page, 'quiz-question');
-  await getButton(page, 'Don’t know').click();
+  await pressGiveUp(page);
   await saveScreenshots(page, 'quiz-result');
 
   for (let index = 1; index < itemCount; index++) {
@@ -112,6 +113,8 @@ test('puts a failed answer in the error notebook, due tomorrow', async ({ page, 
 test('limits a round to the chosen pages', async ({ page }) => {
   await page.getByRole('radio', { name: 'My errors' }).click();
   await saveScreenshots(page, 'practise-no-errors');
+  await getButton(page, 'Practise this chapter').click();
+  await expect(page.getByRole('radio', { name: 'Chapter' })).toBeChecked();
   await page.getByRole('radio', { name: 'Some pages' }).click();
   await page.getByRole('checkbox', { name: 'Page 112' }).click();
   await getButton(page, 'Use 2 pages').click();
@@ -152,7 +155,7 @@ test('keeps an offline answer and grades it on reconnection', async ({ page, con
 test('stores the learner’s own grade', async ({ page, learner }) => {
   await getButton(page, /^Typing/).click();
 
-  await getButton(page, 'Don’t know').click();
+  await pressGiveUp(page);
 
   await expect
     .poll(async () => (await listRecords(learner)).attempts)
@@ -194,5 +197,6 @@ test('marks the questions of a rewritten page', async ({ page, learner }) => {
   await learner.approvePages([{ ...firstPage!, editedText: 'Cells divide.' }]);
 
   await expect(page.getByText('Source changed').first()).toBeVisible();
+  await expect(page.getByText(/^Marked questions no longer match/)).toBeVisible();
   await saveScreenshots(page, 'questions-changed');
 });

@@ -6,6 +6,7 @@ import {
   createPracticeChapter,
   listRecords,
   openPractiseTab,
+  pressGiveUp,
   submitAnswer,
 } from '../support/practice';
 import { failRequests, holdRequests } from '../support/requests';
@@ -136,7 +137,7 @@ test('a source page says when it has been deleted', async ({ page, learner }) =>
 
 test('the notebook says how an error becomes resolved', async ({ page }) => {
   await getButton(page, /^Typing/).click();
-  await getButton(page, 'Don’t know').click();
+  await pressGiveUp(page);
   await getButton(page, 'Back').click();
   await openTab(page, 'Errors');
 
@@ -144,6 +145,9 @@ test('the notebook says how an error becomes resolved', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Nothing resolved yet' })).toBeVisible();
   await saveScreenshots(page, 'chapter-errors-none-resolved');
+
+  await getButton(page, 'Show unresolved').click();
+  await expect(getButton(page, 'Practise again')).toBeVisible();
 });
 
 test('a failed grading offers the learner’s own grade', async ({ page }) => {
@@ -193,6 +197,7 @@ test('handwriting shows that it is being read, then why that failed', async ({ p
   await failReading();
 
   await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(page.getByText(/^Your handwriting can’t be read/)).toBeVisible();
   await saveScreenshots(page, 'writing-error');
 });
 

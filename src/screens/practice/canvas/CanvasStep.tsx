@@ -9,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { spacing } from '../../../theme';
+import { GiveUpButton } from '../inputs/GiveUpButton';
 import { RecognitionBar } from '../inputs/RecognitionBar';
 import type { AnswerInputProps } from '../inputs/types';
 import { InkBoard } from './InkBoard';
@@ -26,6 +27,10 @@ export const CanvasStep = (props: CanvasStepProps) => {
   const { header, kind, ink, reading, onSubmit } = props;
   const navigation = useNavigation();
   const isEmpty = ink.strokes.length === 0;
+  const errorMessage =
+    reading.errorCode === 'service_unavailable'
+      ? t(`inputs.${kind}.unavailable`)
+      : getErrorMessage(reading.errorCode);
 
   // On iOS, a stroke to the right would otherwise swipe the screen away.
   useEffect(() => {
@@ -46,19 +51,9 @@ export const CanvasStep = (props: CanvasStepProps) => {
       {reading.isReading ? (
         <RecognitionBar message={t(`inputs.${kind}.reading`)} onStop={reading.stopReading} />
       ) : (
-        <ActionBar
-          accessory={
-            reading.errorCode && (
-              <Notice tone="error" message={getErrorMessage(reading.errorCode)} />
-            )
-          }
-        >
+        <ActionBar accessory={reading.errorCode && <Notice tone="error" message={errorMessage} />}>
           {isEmpty && (
-            <Button
-              label={t('practice.answer.giveUp')}
-              variant="secondary"
-              onPress={() => onSubmit({ rawInput: '', confirmedText: '' })}
-            />
+            <GiveUpButton onPress={() => onSubmit({ rawInput: '', confirmedText: '' })} />
           )}
           <Button
             label={t(reading.errorCode ? 'common.retry' : 'common.continue')}

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { t } from '../../../i18n';
+import { GiveUpButton } from './GiveUpButton';
 
 interface AnswerFormProps {
   /** Offers "Don't know", which submits the empty answer. */
@@ -16,19 +17,9 @@ interface AnswerFormProps {
 
 export const AnswerForm = ({ isEmpty, isInvalid, onSubmit, children }: AnswerFormProps) => (
   <>
-    <ScrollBody>
-      {children}
-      {/* Not in the bar, where a double tap on the last result's Next would score 0. */}
-      {isEmpty && (
-        <Button
-          label={t('practice.answer.giveUp')}
-          variant="plain"
-          size="compact"
-          onPress={onSubmit}
-        />
-      )}
-    </ScrollBody>
+    <ScrollBody>{children}</ScrollBody>
     <ActionBar>
+      {isEmpty && <GiveUpButton onPress={onSubmit} />}
       <Button
         label={t('practice.answer.submit')}
         disabled={isEmpty || isInvalid}

@@ -1,20 +1,32 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { Skeleton } from '../../../components/Skeleton';
 import { TextField } from '../../../components/TextField';
 import { isPracticeTextTooLong } from '../../../domain/practice/practiceRules';
 import { t } from '../../../i18n';
-import { spacing, typography } from '../../../theme';
+import { radii, spacing, typography } from '../../../theme';
+
+const LONG_FIELD_HEIGHT = 140;
 
 type WordsFieldProps = ComponentProps<typeof TextField> & { isShort?: boolean };
 
 export const WordsField = ({ isShort, ...fieldProps }: WordsFieldProps) => (
   <TextField multiline style={[styles.field, !isShort && styles.longField]} {...fieldProps} />
+);
+
+/** The shape of a `WordsField`: its label, box and hint. */
+export const WordsFieldSkeleton = () => (
+  <View style={styles.skeleton}>
+    <Skeleton width="45%" height={16} />
+    <Skeleton height={LONG_FIELD_HEIGHT} radius={radii.button} />
+    <Skeleton width="80%" />
+  </View>
 );
 
 interface ConfirmStepProps {
@@ -56,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
-  longField: { minHeight: 140 },
+  longField: { minHeight: LONG_FIELD_HEIGHT },
+  skeleton: { gap: spacing.sm },
 });

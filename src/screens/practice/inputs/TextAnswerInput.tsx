@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components/TextField';
 import { isPracticeTextTooLong } from '../../../domain/practice/practiceRules';
 import { t } from '../../../i18n';
-import { spacing, typography } from '../../../theme';
+import { spacing, typography, useIsShortWindow } from '../../../theme';
 import { AnswerForm } from './AnswerForm';
 import type { AnswerInputProps } from './types';
 import { UNASSISTED_KEYBOARD_PROPS } from './unassistedKeyboard';
@@ -15,6 +15,7 @@ export const TextAnswerInput = ({ item, header, onSubmit }: AnswerInputProps) =>
   const { text, changeText, clearDraft } = useAnswerDraft(item.id);
   const mode = MODES_WITH_OWN_WORDING.find(candidate => candidate === item.mode) ?? 'typing';
   const isShortAnswer = mode === 'quiz';
+  const longAnswerStyle = [styles.longAnswer, useIsShortWindow() && styles.compactAnswer];
   const isEmpty = text.trim() === '';
   const isTooLong = isPracticeTextTooLong(text);
 
@@ -36,7 +37,7 @@ export const TextAnswerInput = ({ item, header, onSubmit }: AnswerInputProps) =>
         value={text}
         onChangeText={changeText}
         onSubmitEditing={isShortAnswer && !isEmpty && !isTooLong ? submitText : undefined}
-        style={isShortAnswer ? styles.shortAnswer : styles.longAnswer}
+        style={isShortAnswer ? styles.shortAnswer : longAnswerStyle}
       />
     </AnswerForm>
   );
@@ -52,4 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
+  compactAnswer: { minHeight: 108 },
 });

@@ -13,6 +13,8 @@ export interface AnswerInputProps {
   onSubmit: (answer: Answer) => void;
   /** Moves on without an attempt, because the input kept the answer to confirm later. */
   onDefer: () => void;
+  /** Replaces this input with the item's text input. */
+  onSwitchToTyping: () => void;
 }
 
 export interface AnswerInputDefinition {

@@ -4,6 +4,7 @@ import {
   addApprovedPage,
   findScore,
   OSMOSIS_TEXT,
+  pressGiveUp,
   submitAnswer,
 } from '../../../../test/practiceSteps';
 import { fillField, pressButton } from '../../../../test/pressButton';
@@ -108,7 +109,7 @@ it('offers to resolve an earlier error after a pass', async () => {
 it('scores "Don’t know" as 0 without asking the grader', async () => {
   const app = await openQuestion();
 
-  await pressButton('Don’t know');
+  await pressGiveUp();
   await act(() => app.sync.syncNow());
 
   expect(await findScore(0)).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import {
   addApprovedPage,
   chooseOption,
   findScore,
+  pressGiveUp,
   submitAnswer,
 } from '../../../../test/practiceSteps';
 import { fillField, pressButton } from '../../../../test/pressButton';
@@ -64,12 +65,31 @@ it('repeats only the failed questions of a round', async () => {
   await startSession([{}, choiceQuiz]);
   await pressButton('Skip');
   await screen.findByText('What diffuses?');
-  await pressButton('Don’t know');
+  await pressGiveUp();
   await pressButton('Finish');
 
   await pressButton('Retry 1 question');
 
   expect(await screen.findByRole('radio', { name: 'water' })).toBeOnTheScreen();
+});
+
+describe('a double tap on Next', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it.each(['typing', 'speaking', 'writing'] as const)('does not give up in %s', async mode => {
+    const itemIds = [server.addItem(page).id, server.addItem(page).id];
+    const app = await renderApp(server);
+    await openScreen('PracticeSession', { itemIds, mode });
+    await pressGiveUp();
+    await findScore(0);
+    jest.useFakeTimers();
+
+    await pressButton('Next');
+    await pressButton('Don’t know');
+
+    expect(screen.getByText('Question 2 of 2')).toBeOnTheScreen();
+    expect(app.records.getTable('attempts').size).toBe(1);
+  });
 });
 
 it('leaves the eleventh item for the next round', async () => {

@@ -4,6 +4,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { gradeOnDevice } from '../../../domain/practice/gradeOnDevice';
 import {
   getAttemptMode,
+  getItemMode,
   isEmptyAnswer,
   type PracticeMode,
 } from '../../../domain/practice/practiceRules';
@@ -73,5 +74,13 @@ export const Question = ({
   );
 
   const { Input } = ANSWER_INPUTS[inputMode];
-  return <Input item={item} header={header} onSubmit={submitAnswer} onDefer={onDefer} />;
+  return (
+    <Input
+      item={item}
+      header={header}
+      onSubmit={submitAnswer}
+      onDefer={onDefer}
+      onSwitchToTyping={() => setInputMode(getItemMode(item.mode))}
+    />
+  );
 };

@@ -12,11 +12,12 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useIsSpeechAvailable } from '../../../hooks/useRecordings';
 import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import { GiveUpButton } from '../inputs/GiveUpButton';
 import type { AnswerInputProps } from '../inputs/types';
 import { RecorderCard } from './RecorderCard';
 import { useRecorder } from './useRecorder';
 
-export const RecordStep = ({ item, header, onSubmit }: AnswerInputProps) => {
+export const RecordStep = ({ item, header, onSubmit, onSwitchToTyping }: AnswerInputProps) => {
   const { ensurePermission, permissionPrompt } = usePermission();
   const isAvailable = useIsSpeechAvailable();
   const { status, durationMs, levels, startRecording, endRecording } = useRecorder(item.id);
@@ -60,20 +61,25 @@ export const RecordStep = ({ item, header, onSubmit }: AnswerInputProps) => {
             )
           }
         >
-          <Button
-            label={t('practice.answer.giveUp')}
-            variant="secondary"
+          <GiveUpButton
             disabled={status === 'busy'}
             onPress={() => onSubmit({ rawInput: '', confirmedText: '' })}
           />
-          <Button
-            label={t('inputs.speaking.record')}
-            icon={Mic}
-            disabled={!isAvailable}
-            isLoading={status === 'busy'}
-            onPress={() => requestRecording()}
-            style={layoutStyles.fill}
-          />
+          {isAvailable ? (
+            <Button
+              label={t('inputs.speaking.record')}
+              icon={Mic}
+              isLoading={status === 'busy'}
+              onPress={() => requestRecording()}
+              style={layoutStyles.fill}
+            />
+          ) : (
+            <Button
+              label={t('inputs.speaking.typeInstead')}
+              onPress={onSwitchToTyping}
+              style={layoutStyles.fill}
+            />
+          )}
         </ActionBar>
       )}
       <PermissionDialog prompt={permissionPrompt} />

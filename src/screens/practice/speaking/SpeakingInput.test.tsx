@@ -164,7 +164,11 @@ test('says why the mode is unavailable before any recording', async () => {
   await openSpeaking();
 
   await screen.findByText(/^Speech recognition isn’t set up/);
-  expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Record' })).toBeNull();
+
+  await pressButtonAndFlush('Type instead');
+
+  expect(screen.getByLabelText('Your answer')).toBeOnTheScreen();
 });
 
 test('keeps an offline recording across a restart, to confirm from the Review tab', async () => {

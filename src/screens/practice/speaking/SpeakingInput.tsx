@@ -5,19 +5,17 @@ import { useState } from 'react';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { layoutStyles } from '../../../components/layoutStyles';
 import { Notice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
-import { Skeleton } from '../../../components/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRecordings } from '../../../hooks/useRecordings';
 import { t } from '../../../i18n';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useUserServices } from '../../../services/appServices';
 import type { Recording } from '../../../services/speech';
-import { ConfirmStep, WordsField } from '../inputs/ConfirmStep';
+import { ConfirmStep, WordsField, WordsFieldSkeleton } from '../inputs/ConfirmStep';
 import { RecognitionBar } from '../inputs/RecognitionBar';
 import type { AnswerInputProps } from '../inputs/types';
 import { UNASSISTED_KEYBOARD_PROPS } from '../inputs/unassistedKeyboard';
@@ -123,13 +121,7 @@ export const SpeakingInput = (props: AnswerInputProps) => {
         <ScrollBody>
           {props.header}
           <PlaybackCard recording={recording} />
-          {stage === 'transcribing' && (
-            <Card style={layoutStyles.stack}>
-              <Skeleton />
-              <Skeleton />
-              <Skeleton width="60%" />
-            </Card>
-          )}
+          {stage === 'transcribing' && <WordsFieldSkeleton />}
         </ScrollBody>
         <PendingBar {...stepProps} stage={stage} />
       </>

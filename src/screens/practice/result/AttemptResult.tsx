@@ -17,7 +17,6 @@ import { useGrading } from './useGrading';
 const AnswerResult = ({ item, attempt, nextLabel, onNext }: ResultProps) => {
   const grading = useGrading(attempt);
   const { score } = attempt;
-  const canSelfGrade = score === null && grading.status !== 'grading';
   return (
     <>
       {/* The key scrolls back to the top when the score arrives. */}
@@ -26,6 +25,7 @@ const AnswerResult = ({ item, attempt, nextLabel, onNext }: ResultProps) => {
           <>
             <UngradedCard {...grading} />
             <ComparisonCard item={item} attempt={attempt} />
+            {grading.status !== 'grading' && <SelfGrading attemptId={attempt.id} />}
           </>
         ) : (
           <>
@@ -37,7 +37,7 @@ const AnswerResult = ({ item, attempt, nextLabel, onNext }: ResultProps) => {
           </>
         )}
       </ScrollBody>
-      <ActionBar accessory={canSelfGrade && <SelfGrading attemptId={attempt.id} />}>
+      <ActionBar>
         <Button label={nextLabel} onPress={onNext} style={layoutStyles.fill} />
       </ActionBar>
     </>

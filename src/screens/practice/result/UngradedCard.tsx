@@ -1,6 +1,7 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -29,6 +30,7 @@ const getStatusMessage = (status: GradingStatus): string => {
 export const UngradedCard = (grading: ReturnType<typeof useGrading>) => {
   const { colors } = useTheme();
   const isGrading = grading.status === 'grading';
+  const isPaused = grading.status === 'offline' || grading.status === 'stopped';
   return (
     <Card style={layoutStyles.stack}>
       <View style={layoutStyles.row}>
@@ -40,7 +42,7 @@ export const UngradedCard = (grading: ReturnType<typeof useGrading>) => {
             style={styles.spinner}
           />
         ) : (
-          <IconTile icon={Clock} tone="neutral" />
+          <IconTile icon={isPaused ? Clock : TriangleAlert} tone={isPaused ? 'neutral' : 'error'} />
         )}
         <View aria-live="polite" style={layoutStyles.texts}>
           <AppText role="heading" variant="subheading">

@@ -15,11 +15,16 @@ const LEGEND_ENTRIES = [
   { kind: 'extra', tone: 'neutral' },
 ] as const;
 
+interface DiffViewProps {
+  diff: DiffToken[];
+  showsCounts?: boolean;
+}
+
 /**
  * An exact recall's words, with their counts. A missing word has a dashed outline, an extra one is
  * struck through, and a changed one follows the learner's struck-through word.
  */
-export const DiffView = memo(({ diff }: { diff: DiffToken[] }) => {
+export const DiffView = memo(({ diff, showsCounts = true }: DiffViewProps) => {
   const styles = useStyles();
   const spokenText = diff
     .map(({ kind, token, answerToken }) =>
@@ -49,13 +54,15 @@ export const DiffView = memo(({ diff }: { diff: DiffToken[] }) => {
           </Text>
         ))}
       </View>
-      <View style={layoutStyles.wrappingRow}>
-        {LEGEND_ENTRIES.map(({ kind, tone }) => {
-          const count = diff.filter(token => token.kind === kind).length;
-          const label = t(`recall.counts.${kind}`, { count });
-          return count > 0 && <Pill key={kind} tone={tone} label={label} />;
-        })}
-      </View>
+      {showsCounts && (
+        <View style={layoutStyles.wrappingRow}>
+          {LEGEND_ENTRIES.map(({ kind, tone }) => {
+            const count = diff.filter(token => token.kind === kind).length;
+            const label = t(`recall.counts.${kind}`, { count });
+            return count > 0 && <Pill key={kind} tone={tone} label={label} />;
+          })}
+        </View>
+      )}
     </View>
   );
 });

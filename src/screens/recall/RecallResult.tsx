@@ -48,10 +48,10 @@ export const RecallResult = ({ item, attempt, nextLabel, onNext }: ResultProps) 
   return (
     <>
       <ScrollBody>
-        <ScoreCard attempt={attempt} score={attempt.score ?? 0} />
+        <ScoreCard attempt={attempt} score={attempt.score ?? 0} isRetried={!!retryDiff} />
         <Card style={layoutStyles.stack}>
           {retryDiff && <RetryNotice wrongWordCount={wrongWordCount} />}
-          <DiffView diff={diff} />
+          <DiffView diff={diff} showsCounts={!retryDiff} />
           <ItemSourceLink item={item} />
         </Card>
         <NotebookCard attempt={attempt} />

@@ -93,7 +93,7 @@ export const RetryRound = ({ passage, diff, onCompare, onCancel }: RetryRoundPro
               ) : (
                 <AppText
                   key={spanIndex}
-                  style={[passageStyles.word, getWordSpacing(joinWords(span))]}
+                  style={[passageStyles.word, styles.word, getWordSpacing(joinWords(span))]}
                 >
                   {joinWords(span)}
                 </AppText>
@@ -111,6 +111,8 @@ export const RetryRound = ({ passage, diff, onCompare, onCancel }: RetryRoundPro
 };
 
 const useStyles = createThemedStyles(colors => ({
+  // As tall as a blank, so that every line has the same height.
+  word: { paddingVertical: (sizes.touchTarget - passageStyles.word.lineHeight) / 2 },
   blank: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',

@@ -82,6 +82,8 @@ it('retries the wrong spans until none is left, without another attempt', async 
   await pressButton('Compare');
 
   expect(screen.getByText('You filled in every gap.')).toBeOnTheScreen();
+  expect(screen.getByText('Score from your first try')).toBeOnTheScreen();
+  expect(screen.queryByText('5 correct')).toBeNull();
   expect([...app.records.getTable('attempts').values()]).toMatchObject([{ score: 40 }]);
 });
 

@@ -46,12 +46,22 @@ const describeNextReview = (dayCount: number): string =>
     ? t('practice.result.reviewInDays', { count: dayCount })
     : t(dayCount === 1 ? 'practice.result.reviewTomorrow' : 'practice.result.reviewDue');
 
-export const ScoreCard = ({ attempt, score }: { attempt: Attempt; score: number }) => {
+interface ScoreCardProps {
+  attempt: Attempt;
+  score: number;
+  /** An exact recall's gaps were retried, so the words below the card are not the scored ones. */
+  isRetried?: boolean;
+}
+
+export const ScoreCard = ({ attempt, score, isRetried }: ScoreCardProps) => {
   const today = useLocalTime().localDate;
   const dueAt = useRecordState(
     ({ tables }) => selectItemHistory(tables.attempts, attempt.itemId).schedule?.dueAt,
   );
-  const description = describeScore(attempt);
+  const description =
+    isRetried && attempt.gradedBy !== 'learner'
+      ? t('recall.firstTryScore')
+      : describeScore(attempt);
   return (
     <Card style={[layoutStyles.row, styles.card]}>
       <ScoreRing score={score} />

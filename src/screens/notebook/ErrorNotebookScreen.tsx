@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { t } from '../../i18n';
+import type { SignedInScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { ChapterFilter } from './ChapterFilter';
 import { MistakeList } from './MistakeList';
 import { useMistakeGroups } from './useMistakeGroups';
 
-export const ErrorNotebookScreen = () => {
+export const ErrorNotebookScreen = ({ navigation }: SignedInScreenProps<'ErrorNotebook'>) => {
   const groups = useMistakeGroups();
   const [chapterId, setChapterId] = useState<string>();
 
@@ -20,7 +21,13 @@ export const ErrorNotebookScreen = () => {
           <ChapterFilter groups={groups} chapterId={chapterId} onChange={setChapterId} />
         </View>
       )}
-      <MistakeList groups={groups.filter(group => !chapterId || group.chapterId === chapterId)} />
+      <MistakeList
+        groups={groups.filter(group => !chapterId || group.chapterId === chapterId)}
+        emptyAction={{
+          label: t('review.openLibrary'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Library' }),
+        }}
+      />
     </Screen>
   );
 };

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { layoutStyles } from '../../components/layoutStyles';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -17,13 +18,20 @@ const STATUSES = ['unresolved', 'resolved'] as const;
 /** Enough cards to fill a phone; the list renders the rest as they come near. */
 export const INITIAL_CARD_COUNT = 2;
 
+interface MistakeListProps {
+  groups: MistakeGroup[];
+  /** Offered when `groups` is empty. */
+  emptyAction: { label: string; onPress: () => void };
+}
+
 /** The mistakes, filtered by whether they are resolved. */
-export const MistakeList = ({ groups }: { groups: MistakeGroup[] }) => {
+export const MistakeList = ({ groups, emptyAction }: MistakeListProps) => {
   const insets = useSafeAreaInsets();
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('unresolved');
   const filterGroups = (name: typeof status) =>
     groups.filter(group => group.isResolved === (name === 'resolved'));
   const shownGroups = filterGroups(status);
+  const otherStatus = status === 'resolved' ? 'unresolved' : 'resolved';
 
   if (groups.length === 0) {
     return (
@@ -32,7 +40,10 @@ export const MistakeList = ({ groups }: { groups: MistakeGroup[] }) => {
         icon={NotebookPen}
         title={t('notebook.emptyTitle')}
         message={t('practice.picker.noErrorsMessage')}
-      />
+        bottomInset={insets.bottom}
+      >
+        <Button {...emptyAction} />
+      </EmptyState>
     );
   }
   return (
@@ -54,7 +65,13 @@ export const MistakeList = ({ groups }: { groups: MistakeGroup[] }) => {
           icon={Check}
           title={t(`notebook.statuses.${status}.emptyTitle`)}
           message={t(`notebook.statuses.${status}.emptyMessage`)}
-        />
+          bottomInset={insets.bottom}
+        >
+          <Button
+            label={t(`notebook.statuses.${otherStatus}.show`)}
+            onPress={() => setStatus(otherStatus)}
+          />
+        </EmptyState>
       ) : (
         <FlatList
           key={status}

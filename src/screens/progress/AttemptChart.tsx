@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import {
   Pressable,
@@ -7,6 +8,7 @@ import {
 } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { formatLocalDate } from '../../domain/review/localDate';
 import { t } from '../../i18n';
@@ -19,6 +21,23 @@ const EMPTY_BAR_HEIGHT = 4;
 const MIN_BAR_HEIGHT = 10;
 /** Keeps a first attempt from filling the chart. */
 const MIN_SCALE_ATTEMPT_COUNT = 5;
+
+const NoAttempts = () => {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <View style={styles.noAttempts}>
+      <AppText variant="paragraph" color="textSecondary" align="center">
+        {t('progress.chartEmpty')}
+      </AppText>
+      <Button
+        label={t('review.openLibrary')}
+        size="compact"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Library' })}
+      />
+    </View>
+  );
+};
 
 /** One bar a day. The bars are too narrow to be buttons, so a tap anywhere selects the nearest. */
 export const AttemptChart = ({ days }: Pick<Progress, 'days'>) => {
@@ -61,11 +80,7 @@ export const AttemptChart = ({ days }: Pick<Progress, 'days'>) => {
           {t('progress.chartPeriod')}
         </AppText>
       </View>
-      {highestCount === 0 && (
-        <AppText variant="paragraph" color="textSecondary" align="center" style={styles.message}>
-          {t('progress.chartEmpty')}
-        </AppText>
-      )}
+      {highestCount === 0 && <NoAttempts />}
       <Pressable
         accessibilityRole="adjustable"
         aria-label={t('progress.chartTitle')}
@@ -107,7 +122,12 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  message: { paddingHorizontal: spacing.xl, paddingVertical: 40 },
+  noAttempts: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, pointerEvents: 'none' },
   fullHeight: { height: CHART_HEIGHT },
   bar: { flex: 1, borderRadius: radii.round, backgroundColor: colors.text },

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Preload } from '../../components/Preload';
@@ -53,11 +54,14 @@ export const ReviewScreen = () => {
               <WaitingRecordingsCard />
             </View>
           }
-          ListEmptyComponent={<NothingDue next={dueItems.next} />}
+          ListEmptyComponent={
+            <AppText variant="caption" color="textSecondary" align="center">
+              {t('review.emptyCaption')}
+            </AppText>
+          }
           contentContainerStyle={[
             layoutStyles.content,
-            // `NothingDue` fills the rest of the screen, and clears the tab bar itself.
-            hasDueItems ? { paddingBottom: tabBarInset + spacing.lg } : styles.emptyContent,
+            { paddingBottom: tabBarInset + spacing.lg },
           ]}
         />
       )}
@@ -67,5 +71,3 @@ export const ReviewScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1, paddingBottom: 0 } });

@@ -1,4 +1,4 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { Button } from '../../../components/Button';
@@ -44,7 +44,7 @@ export const PracticeSessionScreen = ({
       ) : (
         <EmptyState
           drawing="cards"
-          icon={needsConnection ? WifiOff : CircleCheck}
+          icon={needsConnection ? WifiOff : Trash2}
           title={t(needsConnection ? 'common.needsConnection' : 'practice.session.emptyTitle')}
           message={t(`practice.session.${needsConnection ? 'offlineMessage' : 'emptyMessage'}`)}
         >

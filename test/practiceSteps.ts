@@ -20,7 +20,7 @@ export const submitAnswer = async (text: string): Promise<void> => {
 /** Presses "Don't know" once its double-tap timeout has elapsed. */
 export const pressGiveUp = async (): Promise<void> => {
   await screen.findByRole('button', { name: 'Don’t know' });
-  await act(() => new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS)));
+  await act(() => new Promise<void>(resolve => setTimeout(resolve, 2 * DOUBLE_TAP_TIMEOUT_MS)));
   await pressButton('Don’t know');
 };
 

@@ -34,7 +34,7 @@ test('the tutor shows its loading and failed requests', async ({ page }) => {
   await saveScreenshots(page, 'tutor-answer-loading');
 
   await failTurn('rate_limited', 429);
-  await expect(page.getByText('That’s a lot at once.')).toBeVisible();
+  await expect(page.getByText('Too many requests in a row.')).toBeVisible();
   await saveScreenshots(page, 'tutor-answer-error');
 });
 
@@ -167,7 +167,7 @@ test('Speaking says when the server cannot transcribe', async ({ page }) => {
 
   await getButton(page, /^Speaking/).click();
 
-  await expect(page.getByText(/^Speech recognition isn’t set up/)).toBeVisible();
+  await expect(page.getByText(/^Speech recognition isn’t available/)).toBeVisible();
   await saveScreenshots(page, 'speaking-unavailable');
 });
 

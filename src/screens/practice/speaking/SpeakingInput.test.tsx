@@ -163,7 +163,7 @@ test('says why the mode is unavailable before any recording', async () => {
 
   await openSpeaking();
 
-  await screen.findByText(/^Speech recognition isn’t set up/);
+  await screen.findByText(/^Speech recognition isn’t available/);
   expect(screen.queryByRole('button', { name: 'Record' })).toBeNull();
 
   await pressButtonAndFlush('Type instead');

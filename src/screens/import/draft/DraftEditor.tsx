@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { AppText } from '../../../components/AppText';
@@ -37,7 +38,15 @@ export const DraftEditor = ({
   onPhotosImported,
   onPdfEnqueued,
 }: DraftEditorProps) => {
-  const { photos, pdf, unreadableCount, cameraStatus } = useStore(draft.state);
+  const { photos, pdf, unreadableCount, cameraStatus } = useStore(
+    draft.state,
+    useShallow(state => ({
+      photos: state.photos,
+      pdf: state.pdf,
+      unreadableCount: state.unreadableCount,
+      cameraStatus: state.cameraStatus,
+    })),
+  );
   const { chapter, selectChapter } = useTargetChapter(draft, origin);
   const { openPicker, isPicking, pickError, permissionPrompt } = useFilePicker(draft);
   const isImporting = useIsImportingPhotos();

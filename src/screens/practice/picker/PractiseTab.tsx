@@ -17,8 +17,8 @@ import { getPageSelection } from '../../../store/chapterPages';
 import { spacing } from '../../../theme';
 import { PageChoiceSheet } from '../../tutor/sheets/PageChoiceSheet';
 import { ErrorScope } from './ErrorScope';
-import { ItemPreloader } from './ItemPreloader';
 import { PageScope } from './PageScope';
+import { PracticePreloader } from './PracticePreloader';
 
 const SCOPES = ['chapter', 'pages', 'errors'] as const;
 
@@ -98,7 +98,7 @@ export const PractiseTab = ({ chapterId }: { chapterId: string }) => {
         onClose={() => setIsChoosingPages(false)}
       />
       <Preload>
-        <ItemPreloader chapterId={chapterId} />
+        <PracticePreloader chapterId={chapterId} pages={approved} />
       </Preload>
     </ScrollView>
   );

@@ -37,7 +37,7 @@ export const useChildRecords = <Type extends RecordType>(recordType: Type, paren
     ),
   );
 
-/** Reads the records' long fields into memory. Those already there cost only a lookup. */
+/** Loads the details of `recordIds`; cached details are not read again. */
 export const useLoadDetails = (recordType: RecordType, recordIds: readonly string[]): void => {
   const { records } = useUserServices();
   useEffect(() => {

@@ -3,4 +3,5 @@ export * from './metrics';
 export * from './palettes';
 export * from './ThemeProvider';
 export * from './typography';
+export * from './useIsNarrowWindow';
 export * from './useIsShortWindow';

@@ -19,7 +19,15 @@ interface Conflict {
   serverText: string;
 }
 
-const Version = ({ label, text, ranges }: { label: string; text: string; ranges: Range[] }) => (
+const VersionExcerpt = ({
+  label,
+  text,
+  ranges,
+}: {
+  label: string;
+  text: string;
+  ranges: Range[];
+}) => (
   <View>
     <AppText variant="badge" color="textSecondary">
       {label}
@@ -40,12 +48,12 @@ const DifferenceList = ({ localText, serverText }: Conflict) => {
   );
   return groups.map((group, index) => (
     <View key={index} style={styles.difference}>
-      <Version
+      <VersionExcerpt
         label={t('common.conflict.local')}
         text={localText}
         ranges={group.map(({ first }) => first)}
       />
-      <Version
+      <VersionExcerpt
         label={t('common.conflict.server')}
         text={serverText}
         ranges={group.map(({ second }) => second)}

@@ -10,7 +10,7 @@ export interface ImportProgress {
   unreadCount: number;
   /** Pages that are neither unread nor failed. */
   readCount: number;
-  /** From 0 to 1; uploading and reading each count for half of a page. */
+  /** From 0 to 1; uploading and reading each count for half of a page, and a failure for all of it. */
   fraction: number;
 }
 
@@ -29,7 +29,7 @@ export const listActiveImports = (pages: readonly ImportedPage[]): ImportProgres
       .filter(page => page.status === 'uploading').length;
     const failedCount = pages.filter(isInImport).filter(page => page.status === 'failed').length;
     const readCount = pageCount - unreadCount - failedCount;
-    const fraction = (readCount + (unreadCount - uploadingCount) / 2) / pageCount;
+    const fraction = (readCount + failedCount + (unreadCount - uploadingCount) / 2) / pageCount;
     return { importId, pageCount, uploadingCount, unreadCount, readCount, fraction };
   });
 };

@@ -10,7 +10,7 @@ interface CancelImportButtonProps {
   /** Says what cancelling removes. */
   message: string;
   hasFailed?: boolean;
-  /** Draws a bin, because a cross in a title bar reads as "close". */
+  /** Uses the `Trash2` icon, because `X` in a title bar means "close". */
   isInTitleBar?: boolean;
   onConfirm: () => void;
 }

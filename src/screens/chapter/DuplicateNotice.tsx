@@ -26,13 +26,13 @@ interface DuplicateNoticeProps {
   vocabulary: Vocabulary;
 }
 
-/** Says that a page is in the chapter twice, and shows both copies so that one can be removed. */
+/** Says that a page is in the chapter twice, and shows both copies so that one can be deleted. */
 export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNoticeProps) => {
   const services = useUserServices();
   const { keptKeys, keepPair } = useKeptDuplicates(chapterId);
   const [comparedKey, setComparedKey] = useState<string>();
   const [pageToDelete, setPageToDelete] = useState<ChapterPage | null>(null);
-  const [isRemovingAll, setIsRemovingAll] = useState(false);
+  const [isDeletingAll, setIsDeletingAll] = useState(false);
 
   const pairs = findDuplicatePages(pages).filter(({ key }) => keptKeys && !keptKeys.includes(key));
   const [pair] = pairs;
@@ -45,18 +45,18 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
 
   const closeSheet = () => setComparedKey(undefined);
 
-  const confirmRemoval = (page: ChapterPage) => {
+  const confirmDeletion = (page: ChapterPage) => {
     closeSheet();
     setPageToDelete(page);
   };
 
-  const confirmBulkRemoval = () => {
+  const confirmBulkDeletion = () => {
     closeSheet();
-    setIsRemovingAll(true);
+    setIsDeletingAll(true);
   };
 
-  const removeUncheckedCopies = () => {
-    setIsRemovingAll(false);
+  const deleteUncheckedCopies = () => {
+    setIsDeletingAll(false);
     uncheckedCopies.forEach(copy => services.pages.deletePage(copy.id));
   };
 
@@ -94,7 +94,7 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
                 accessibilityLabel={t(
                   index === 0 ? 'chapter.deleteFirstCopy' : 'chapter.deleteSecondCopy',
                 )}
-                onPress={() => confirmRemoval(page)}
+                onPress={() => confirmDeletion(page)}
               />
             </View>
           ))}
@@ -102,7 +102,7 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
         {uncheckedCopies.length > 1 && (
           <Button
             label={t('chapter.deleteAllCopies', { count: uncheckedCopies.length })}
-            onPress={confirmBulkRemoval}
+            onPress={confirmBulkDeletion}
           />
         )}
         {pair && (
@@ -114,14 +114,14 @@ export const DuplicateNotice = ({ chapterId, pages, vocabulary }: DuplicateNotic
         )}
       </BottomSheet>
       <ConfirmDialog
-        isVisible={isRemovingAll}
-        onClose={() => setIsRemovingAll(false)}
+        isVisible={isDeletingAll}
+        onClose={() => setIsDeletingAll(false)}
         isDestructive
         icon={Trash2}
-        title={t('chapter.removeAllTitle', { count: uncheckedCopies.length })}
-        message={t('chapter.removeAllMessage')}
+        title={t('chapter.deleteAllTitle', { count: uncheckedCopies.length })}
+        message={t('chapter.deleteAllMessage')}
         confirmLabel={t('common.delete')}
-        onConfirm={removeUncheckedCopies}
+        onConfirm={deleteUncheckedCopies}
       />
       <DeletePageDialog page={pageToDelete} onClose={() => setPageToDelete(null)} />
     </>

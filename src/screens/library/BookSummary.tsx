@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ApprovalProgress } from '../../components/ApprovalProgress';
@@ -7,11 +7,9 @@ import { DuePill } from '../../components/DuePill';
 import { countPages } from '../../domain/pages/pageCounts';
 import { useMediaUri } from '../../hooks/queries/useMediaUri';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
+import { spacing, useIsNarrowWindow } from '../../theme';
 import type { BookOutline } from '../../store/libraryOutline';
 
-/** In a narrower window the cover and the title shrink, so that a long word fits one line. */
-const MIN_REGULAR_WINDOW_WIDTH = 360;
 const COVER_WIDTHS = { compact: 48, regular: 62, large: 84 };
 
 interface BookSummaryProps {
@@ -24,7 +22,7 @@ export const BookSummary = ({
   size = 'regular',
 }: BookSummaryProps) => {
   const coverUri = useMediaUri(book.coverUrl).data;
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isCompact = useIsNarrowWindow();
   const isLarge = size === 'large';
   const details = [book.author, t('library.chapterCount', { count: chapters.length })];
 

@@ -56,7 +56,7 @@ export const ReviewScreen = () => {
           }
           ListEmptyComponent={
             <AppText variant="caption" color="textSecondary" align="center">
-              {t('review.emptyCaption')}
+              {t('review.emptyTitle')}
             </AppText>
           }
           contentContainerStyle={[

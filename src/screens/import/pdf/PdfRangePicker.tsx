@@ -21,7 +21,7 @@ import { PdfPageCell } from './PdfPageCell';
 import type { PdfAccess } from './usePdfPreview';
 import { useRangeSelection } from './useRangeSelection';
 
-/** By the end of the range that was changed last. */
+/** The locale key of the hint, indexed by `lastChangedEnd`. */
 const HINT_KEYS = { none: 'tapFirst', first: 'tapLast', last: 'tapAgain' } as const;
 
 interface PdfRangePickerProps {

@@ -49,7 +49,14 @@ export const MemoryAidEditorScreen = ({
     return null;
   }
   if (generator.isOpen) {
-    return <GeneratorView chapterId={chapterId} type={type} generator={generator} />;
+    return (
+      <GeneratorView
+        chapterId={chapterId}
+        type={type}
+        generator={generator}
+        hasUnsavedDraft={isUnsavedDraft}
+      />
+    );
   }
 
   const saveAndLeave = () => {

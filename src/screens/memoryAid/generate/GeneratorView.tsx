@@ -49,13 +49,21 @@ interface GeneratorViewProps {
   chapterId: string;
   type: AidType;
   generator: AidGenerator;
+  /** Leaving for the Pages tab would discard the draft, so that action is hidden. */
+  hasUnsavedDraft: boolean;
 }
 
 /** Takes the editor's place until there is a draft. Going back returns to the editor. */
-export const GeneratorView = ({ chapterId, type, generator }: GeneratorViewProps) => {
+export const GeneratorView = ({
+  chapterId,
+  type,
+  generator,
+  hasUnsavedDraft,
+}: GeneratorViewProps) => {
   const pages = useApprovedPages(chapterId);
   const isOnline = useIsOnline();
   const navigation = useNavigation();
+  const offersPagesTab = isOnline && !hasUnsavedDraft;
   // Navigation waits for the render in which `usePreventRemove` no longer blocks it.
   const [isLeavingForPages, setIsLeavingForPages] = useState(false);
   usePreventRemove(!isLeavingForPages, generator.closeGenerator);
@@ -79,12 +87,12 @@ export const GeneratorView = ({ chapterId, type, generator }: GeneratorViewProps
         title={t(isOnline ? 'errors.page_not_approved' : 'common.needsConnection')}
         message={t(`memoryAid.generate.${isOnline ? 'approvalMessage' : 'offlineMessage'}`)}
       >
-        {isOnline && (
+        {offersPagesTab && (
           <Button label={t('tutor.goToPages')} onPress={() => setIsLeavingForPages(true)} />
         )}
         <Button
           label={t('memoryAid.generate.writeOwn')}
-          variant={isOnline ? 'plain' : 'primary'}
+          variant={offersPagesTab ? 'plain' : 'primary'}
           onPress={generator.closeGenerator}
         />
       </EmptyState>

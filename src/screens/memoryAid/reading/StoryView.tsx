@@ -11,9 +11,14 @@ import type { AidViewProps } from './types';
 export const StoryView = ({ text: { body, terms }, isTesting }: AidViewProps) => {
   const styles = useStyles();
   const [revealedTerms, setRevealedTerms] = useState<string[]>([]);
+  const paragraphs = (body || terms.join(', '))
+    .split(/\n\s*\n/)
+    .map(paragraph => splitAtTerms(paragraph, terms));
+  const isBlank = (term: string) => isTesting && !revealedTerms.includes(term);
+  const hasBlank = paragraphs.flat().some(({ term }) => term && isBlank(term));
 
   const renderTerm = (text: string, term: string, key: number) =>
-    isTesting && !revealedTerms.includes(term) ? (
+    isBlank(term) ? (
       <Text
         key={key}
         role="button"
@@ -31,16 +36,14 @@ export const StoryView = ({ text: { body, terms }, isTesting }: AidViewProps) =>
 
   return (
     <Card style={styles.card}>
-      {isTesting && (
+      {hasBlank && (
         <AppText variant="caption" color="textSecondary">
           {t('memoryAid.reading.blankHint')}
         </AppText>
       )}
-      {(body || terms.join(', ')).split(/\n\s*\n/).map((paragraph, paragraphIndex) => (
+      {paragraphs.map((segments, paragraphIndex) => (
         <AppText key={paragraphIndex} variant="reading">
-          {splitAtTerms(paragraph, terms).map(({ text, term }, index) =>
-            term ? renderTerm(text, term, index) : text,
-          )}
+          {segments.map(({ text, term }, index) => (term ? renderTerm(text, term, index) : text))}
         </AppText>
       ))}
     </Card>

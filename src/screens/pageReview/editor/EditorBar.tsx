@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import { t } from '../../../i18n';
-import { spacing } from '../../../theme';
+import { spacing, useIsNarrowWindow } from '../../../theme';
 import { HistoryButtons, type HistoryButtonsProps } from '../HistoryButtons';
 import { SymbolRow } from './SymbolRow';
 
@@ -18,23 +18,26 @@ interface EditorBarProps extends HistoryButtonsProps {
 
 /** The tools above the keyboard. */
 export const EditorBar = memo(
-  ({ hasText, onInsertSymbol, onRemoveParagraph, onDone, ...historyProps }: EditorBarProps) => (
-    <ActionBar accessory={<SymbolRow onInsert={onInsertSymbol} />}>
-      <View style={styles.tools}>
-        <HistoryButtons {...historyProps} />
-        <Button
-          label={t('pageReview.editor.removeParagraph')}
-          icon={Trash2}
-          variant="plain"
-          size="compact"
-          disabled={!hasText}
-          onPress={onRemoveParagraph}
-          style={styles.removeButton}
-        />
-      </View>
-      <Button label={t('common.done')} size="compact" onPress={onDone} />
-    </ActionBar>
-  ),
+  ({ hasText, onInsertSymbol, onRemoveParagraph, onDone, ...historyProps }: EditorBarProps) => {
+    const isNarrow = useIsNarrowWindow();
+    return (
+      <ActionBar accessory={<SymbolRow onInsert={onInsertSymbol} />}>
+        <View style={styles.tools}>
+          <HistoryButtons {...historyProps} />
+          <Button
+            label={t('pageReview.editor.removeParagraph')}
+            icon={isNarrow ? undefined : Trash2}
+            variant="plain"
+            size="compact"
+            disabled={!hasText}
+            onPress={onRemoveParagraph}
+            style={styles.removeButton}
+          />
+        </View>
+        <Button label={t('common.done')} size="compact" onPress={onDone} />
+      </ActionBar>
+    );
+  },
 );
 
 const styles = StyleSheet.create({

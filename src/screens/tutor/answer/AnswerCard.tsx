@@ -25,7 +25,7 @@ interface AnswerCardProps {
 }
 
 /** Keeps a final page number from wrapping onto a line of its own. */
-const attachPageNumber = (title?: string) => title?.replace(/ (?=\d+$)/, '\u00a0');
+const preventPageNumberWrap = (title?: string) => title?.replace(/ (?=\d+$)/, '\u00a0');
 
 export const AnswerCard = ({ turn, pages, actions }: AnswerCardProps) => {
   const { title, blocks } = useMemo(() => parseAnswer(turn.text), [turn.text]);
@@ -46,7 +46,7 @@ export const AnswerCard = ({ turn, pages, actions }: AnswerCardProps) => {
     <Card style={styles.card}>
       <View style={styles.header}>
         <AppText role="heading" variant="subheading" style={styles.title}>
-          {attachPageNumber(title) || (hasText ? t('tutor.answer.defaultTitle') : emptyTitle)}
+          {preventPageNumberWrap(title) || (hasText ? t('tutor.answer.defaultTitle') : emptyTitle)}
         </AppText>
         {turn.engine && <Pill label={t(`tutor.engine.${turn.engine}`)} />}
       </View>

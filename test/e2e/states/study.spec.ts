@@ -150,6 +150,28 @@ test('the notebook says how an error becomes resolved', async ({ page }) => {
   await expect(getButton(page, 'Practise again')).toBeVisible();
 });
 
+test('the notebook says when every error is resolved', async ({ page }) => {
+  await getButton(page, /^Typing/).click();
+  await pressGiveUp(page);
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Errors');
+
+  await getButton(page, 'Mark resolved').click();
+
+  await expect(page.getByRole('heading', { name: 'All resolved' })).toBeVisible();
+  await saveScreenshots(page, 'chapter-errors-all-resolved');
+});
+
+test('an empty notebook says which answers it collects', async ({ page }) => {
+  await page.reload();
+  await page.getByRole('tab', { name: 'Review' }).click();
+
+  await getButton(page, 'Error notebook').click();
+
+  await expect(page.getByRole('heading', { name: 'No errors yet' })).toBeVisible();
+  await saveScreenshots(page, 'notebook-empty');
+});
+
 test('a failed grading offers the learner’s own grade', async ({ page }) => {
   await failRequests(page, '/grade', 'internal_error', 500);
   await getButton(page, /^Typing/).click();
